@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { foodEntrySchema, mealTemplateSchema, ownFoodSchema } from '../food/entries';
+import type { ChallengeProgress, CheckIn, UserAchievement } from '../game/progress';
+import type { XpEvent } from '../game/xp';
+import { habitCheckSchema, habitSchema } from '../habits/habits';
+import { idSchema } from '../ids';
+import { reminderSchema } from '../reminders/reminders';
+import { waterEntrySchema, type PastWaterGoal } from '../water/water';
+import { weightEntrySchema } from '../weight/weight';
+import {
+  exerciseSchema,
+  routineSchema,
+  workoutSchema,
+  type PersonalRecord,
+} from '../workouts/workouts';
+
+/** What a player can write. A kind comes after the kinds that it can refer to. */
+export const RECORD_SCHEMAS = {
+  ownFood: ownFoodSchema,
+  foodEntry: foodEntrySchema,
+  mealTemplate: mealTemplateSchema,
+  waterEntry: waterEntrySchema,
+  weightEntry: weightEntrySchema,
+  habit: habitSchema,
+  habitCheck: habitCheckSchema,
+  exercise: exerciseSchema,
+  routine: routineSchema,
+  workout: workoutSchema,
+  reminder: reminderSchema,
+};
+export type WritableKind = keyof typeof RECORD_SCHEMAS;
+export const WRITABLE_KINDS = Object.keys(RECORD_SCHEMAS) as WritableKind[];
+export const isWritable = (kind: string): kind is WritableKind =>
+  (WRITABLE_KINDS as string[]).includes(kind);
+
+/** What only the server makes. */
+interface ServerRecords {
+  xpEvent: XpEvent;
+  personalRecord: PersonalRecord;
+  pastWaterGoal: PastWaterGoal;
+  checkIn: CheckIn;
+  challengeProgress: ChallengeProgress;
+  userAchievement: UserAchievement;
+}
+
+type Records = { [K in WritableKind]: z.output<(typeof RECORD_SCHEMAS)[K]> } & ServerRecords;
+export type Kind = keyof Records;
+export type RecordOf<K extends Kind> = Records[K];
+export type RecordInput<K extends WritableKind> = z.input<(typeof RECORD_SCHEMAS)[K]>;
+
+/** Kinds that are keyed by something other than `id`. */
+const NATURAL_KEYS = {
+  weightEntry: weightEntrySchema.pick({ date: true }),
+  habitCheck: habitCheckSchema,
+  pastWaterGoal: z.object({ date: z.string() }),
+  challengeProgress: z.object({ challengeId: z.string(), periodStart: z.string() }),
+  userAchievement: z.object({ achievementId: z.string(), tier: z.int() }),
+};
+const ID_KEY = z.object({ id: idSchema });
+
+/** The fields that identify a record: all that a delete carries. */
+export type KeyOf<K extends Kind> = K extends keyof typeof NATURAL_KEYS
+  ? z.output<(typeof NATURAL_KEYS)[K]>
+  : { id: string };
+
+export const keySchemaOf = (kind: Kind): z.ZodObject =>
+  (NATURAL_KEYS as Partial<Record<Kind, z.ZodObject>>)[kind] ?? ID_KEY;
+
+export const keyFieldsOf = (kind: Kind, record: object) =>
+  Object.fromEntries(
+    Object.keys(keySchemaOf(kind).shape).map((field) => [field, Reflect.get(record, field)]),
+  );
+
+export const keyOf = (kind: Kind, record: object) =>
+  Object.values(keyFieldsOf(kind, record)).join(':');
+
+/** The schema that a write's record must pass, on the phone and on the server. */
+export const schemaOfWrite = (kind: WritableKind, op: 'put' | 'delete'): z.ZodType<object> =>
+  op === 'put' ? RECORD_SCHEMAS[kind] : keySchemaOf(kind);

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { timezoneSchema, userSchema } from '../account/user';
+import { instantSchema } from '../dates';
+import { problemSchema } from '../errors';
+import { idSchema } from '../ids';
+
+export const MOST_WRITES_PER_SYNC = 500;
+export const MOST_CHANGES_PER_SYNC = 2000;
+export const LARGEST_BODY_BYTES = 2 * 1024 * 1024;
+
+const opSchema = z.enum(['put', 'delete'], 'op must be put or delete');
+const recordSchema = z.record(z.string(), z.unknown(), 'A write needs a record');
+
+export const writeSchema = z.object({
+  id: idSchema,
+  at: instantSchema.describe('When the player acted.'),
+  timezone: timezoneSchema.optional().describe("Where the player acted, if not the call's zone."),
+  kind: z.string('A write needs a kind').max(40, 'No kind of record has so long a name'),
+  op: opSchema,
+  record: recordSchema,
+  replaces: idSchema
+    .nullish()
+    .describe(
+      "The id of the last write to this record that the device had seen, or null for none. If left out, the call's cursor says what it had seen.",
+    ),
+  createdAt: instantSchema
+    .optional()
+    .describe('When the record was first written, for one that is sent again after a restore.'),
+});
+export type Write = z.infer<typeof writeSchema>;
+
+export const syncRequestSchema = z.object({
+  cursor: z.int('cursor must be 0 or the cursor of an earlier answer').min(0),
+  timezone: timezoneSchema,
+  // Each write is checked alone, so that a bad one does not hold back the others.
+  writes: z
+    .array(z.looseObject({ id: z.string('A write needs an id').max(64) }))
+    .max(MOST_WRITES_PER_SYNC, `One sync can carry up to ${MOST_WRITES_PER_SYNC} writes`)
+    .default([]),
+});
+export type SyncRequest = z.infer<typeof syncRequestSchema>;
+
+const writeResultSchema = z.object({
+  id: z.string(),
+  status: z.enum(['applied', 'rejected']),
+  error: problemSchema.optional(),
+});
+export type WriteResult = z.infer<typeof writeResultSchema>;
+
+const changeSchema = z.object({
+  kind: z.string(),
+  op: opSchema,
+  record: recordSchema,
+  createdAt: z.string().nullable().describe('When the record was first written.'),
+  write: z
+    .object({ id: z.string(), at: z.string(), timezone: z.string() })
+    .nullable()
+    .describe('The write that made this version; null for records that the server makes.'),
+});
+export type Change = z.infer<typeof changeSchema>;
+
+export const syncAnswerSchema = z.object({
+  results: z.array(writeResultSchema),
+  changes: z.array(changeSchema),
+  cursor: z.int(),
+  more: z.boolean(),
+  remaining: z.int().describe('How many changes are left after this page.'),
+  me: userSchema,
+});
+export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
+
+/** The 409 for a cursor that the server never gave out: it was restored from a backup. */
+export const UNKNOWN_CURSOR = 'unknown_cursor';
