@@ -1,0 +1,42 @@
+// Letters that Unicode does not split into a plain letter and an accent.
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+
+const ENDS_IN_IE = /(?:cook|brown|smooth|vegg|blond|hoag|calor|krisp|twink|pot|birch|good)ies$/;
+const ENDS_IN_F = /(?:lea|loa|hal|cal)ves$/;
+const DROPS_ES = /(?:[^hl]o|[^i]cho|chio|ss|sh|x|(?<!qui|brio|gana)ch)es$/;
+
+/** The words of `text` in lower case, without accents, punctuation or a possessive "'s". */
+export function foldedWords(text: string): string[] {
+  const folded = text
+    .replace(/[™℠]/g, ' ')
+    .replace(/['’`´](?:s\b)?/gi, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    // Initials such as M&M's and A&W are one word.
+    .replace(/\b([a-z]) ?& ?([a-z])s?\b/g, '$1$2');
+  return folded.match(/\d+|[\p{L}\p{M}]+/gu) ?? [];
+}
+
+/** The singular of a folded English word. A word that is no plural stays as it is. */
+export function singular(word: string): string {
+  if (word.length < 4 || !word.endsWith('s') || /(?:ss|us)$/.test(word)) return word;
+  if (/chill?ies$/.test(word)) return word.slice(0, -2);
+  if (word.length > 4 && word.endsWith('ies') && !ENDS_IN_IE.test(word)) {
+    return `${word.slice(0, -3)}y`;
+  }
+  if (ENDS_IN_F.test(word)) return `${word.slice(0, -3)}f`;
+  return word.slice(0, word.length > 4 && DROPS_ES.test(word) ? -2 : -1);
+}
+
+/** What searches compare, on the phone and on the server: "Crème Brûlées" is creme, brulee. */
+export const searchWords = (text: string): string[] => foldedWords(text).map(singular);
