@@ -1,0 +1,78 @@
+import { keyOf, type Kind, type RecordOf } from '@tracker/core/sync/kinds';
+import type { Change } from '@tracker/core/sync/protocol';
+import { slotOf, type Queued } from '../../storage/tables';
+
+/** A record as screens see it. */
+export type Saved<K extends Kind> = RecordOf<K> & {
+  /** When the player first saved it. */
+  createdAt: string;
+  /** True until the server has it. */
+  pending: boolean;
+  /** The server's reason, if it refused the last change. */
+  refusal: string | null;
+};
+
+export type RecordMaps = { readonly [K in Kind]?: ReadonlyMap<string, Saved<K>> };
+
+/** The server's records with the queued writes laid over them, so each shows once. */
+export class Overlay {
+  readonly confirmed = new Map<string, Change>();
+  /** By write id, oldest first. */
+  readonly queue = new Map<string, Queued>();
+  readonly lastQueued = new Map<string, Queued>();
+  private readonly stale = new Map<string, { kind: string; record: object }>();
+  private maps: Record<string, Map<string, object>> = {};
+
+  confirm(change: Change) {
+    const slot = slotOf(change);
+    this.confirmed.set(slot, change);
+    this.stale.set(slot, change);
+  }
+
+  /** Adds a write, or updates one that is queued. */
+  enqueue(queued: Queued) {
+    const slot = slotOf(queued.write);
+    this.queue.set(queued.write.id, queued);
+    this.lastQueued.set(slot, queued);
+    this.stale.set(slot, queued.write);
+  }
+
+  dequeue(writeId: string) {
+    const queued = this.queue.get(writeId);
+    if (!queued) return;
+    const slot = slotOf(queued.write);
+    this.queue.delete(writeId);
+    if (this.lastQueued.get(slot) === queued) this.lastQueued.delete(slot);
+    this.stale.set(slot, queued.write);
+  }
+
+  /** Only the kinds that changed get a new map, so other screens do not render again. */
+  records() {
+    const copies: typeof this.maps = {};
+    for (const [slot, { kind, record }] of this.stale) {
+      const map = (copies[kind] ??= new Map(this.maps[kind]));
+      const key = keyOf(kind as Kind, record);
+      const saved = this.visible(slot, map.get(key));
+      if (saved) map.set(key, saved);
+      else map.delete(key);
+    }
+    this.stale.clear();
+    this.maps = { ...this.maps, ...copies };
+    return this.maps as RecordMaps;
+  }
+
+  private visible(slot: string, shown?: { createdAt?: string }) {
+    const confirmed = this.confirmed.get(slot);
+    const queued = this.lastQueued.get(slot);
+    const deleteWasRefused = queued?.write.op === 'delete' && queued.refusal !== null;
+    const latest = queued && !deleteWasRefused ? queued.write : confirmed;
+    if (latest?.op !== 'put') return undefined;
+    return {
+      ...latest.record,
+      createdAt:
+        confirmed?.createdAt ?? shown?.createdAt ?? queued?.write.createdAt ?? queued?.write.at,
+      pending: queued !== undefined,
+      refusal: queued?.refusal ?? null,
+    };
+  }
+}

@@ -1,0 +1,23 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { useStore } from 'zustand';
+import { api } from '@/lib/api';
+import { newId } from '@/lib/newId';
+import { createDevice } from '@/lib/sync/device';
+import type { DeviceState } from '@/lib/sync/state';
+import { credentialVault } from '@/storage/credentials';
+
+export const device = createDevice({
+  openDatabase: () => openDatabaseAsync('health-tracker.db'),
+  vault: credentialVault,
+  http: api,
+  now: () => new Date(),
+  timezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  newId,
+  after(milliseconds, task) {
+    const timer = setTimeout(task, milliseconds);
+    return () => clearTimeout(timer);
+  },
+});
+
+export const useDevice = <Slice>(select: (state: DeviceState) => Slice) =>
+  useStore(device.store, select);
