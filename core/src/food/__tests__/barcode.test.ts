@@ -48,7 +48,7 @@ describe('readBarcode', () => {
     for (const text of [
       '',
       '1234',
-      '4900000634',
+      '4900000635',
       'oreo',
       '1'.repeat(15),
       '00000000',
