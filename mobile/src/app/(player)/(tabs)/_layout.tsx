@@ -1,0 +1,12 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar, TABS } from '@/components/ui/TabBar';
+
+export default function TabsLayout() {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

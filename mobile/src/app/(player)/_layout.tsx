@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router';
+
+// A link straight to an inner screen still has the tabs beneath it.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function PlayerLayout() {
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        animation: route.name === 'food/scan' ? 'slide_from_bottom' : 'default',
+      })}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StartFailure } from '@/components/sync/StartFailure';
+import { ConfirmHost } from '@/components/ui/Confirm';
+import { queryClient } from '@/lib/queryClient';
+import { startSession, useSession } from '@/store/session';
+import { keepInSync } from '@/store/sync';
+import { fontFiles } from '@/theme/fontFiles';
+import { navigationTheme } from '@/theme/navigationTheme';
+import { usePalette } from '@/theme/usePalette';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout() {
+  const palette = usePalette();
+  const [fontsLoaded, fontFailure] = useFonts(fontFiles);
+  const status = useSession((session) => session.status);
+  const failure = useSession((session) => session.startFailure);
+  // The system's own face is better than a splash screen that never ends.
+  const ready = status !== 'starting' && (fontsLoaded || fontFailure !== null);
+
+  useEffect(() => {
+    void startSession();
+    return keepInSync();
+  }, []);
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
+      <ThemeProvider value={navigationTheme(palette)}>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          {ready && (status === 'failed' ? <StartFailure failure={failure} /> : <GuardedStack />)}
+          <ConfirmHost />
+        </QueryClientProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function GuardedStack() {
+  const signedIn = useSession((session) => session.status === 'signedIn');
+  const onboarded = useSession((session) => Boolean(session.me?.username));
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={signedIn && onboarded}>
+        <Stack.Screen name="(player)" />
+      </Stack.Protected>
+      <Stack.Protected guard={signedIn && !onboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatCount } from '@tracker/core/format';
+import { router, usePathname } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useSession } from '@/store/session';
+import { syncNow, useSyncStatus } from '@/store/sync';
+import { column, space } from '@/theme/tokens';
+
+const RETRY = { label: 'Retry', onPress: () => void syncNow() };
+
+/** Under every screen's header: whatever keeps this device and the server apart. */
+export function SyncBanner() {
+  const onboarded = useSession(({ status, me }) => status === 'signedIn' && !!me?.username);
+  const offline = useSyncStatus((status) => status.offline);
+  const failure = useSyncStatus((status) => status.syncFailure);
+  const progress = useSyncStatus((status) => status.pullProgress);
+  const refused = useSyncStatus((status) => status.refused.length);
+  if (!onboarded || !(offline || failure || progress !== null || refused)) return null;
+
+  return (
+    <View style={styles.banner}>
+      {offline && <OfflineNotice />}
+      {!!failure && <Notice kind="warning" message={`Not synced. ${failure}`} action={RETRY} />}
+      {progress !== null && (
+        <>
+          <Notice icon="cloud-download-outline" message="Fetching your history…" />
+          <ProgressBar label="History fetched" value={progress} max={1} height={4} />
+        </>
+      )}
+      {refused > 0 && <RefusedNotice count={refused} />}
+    </View>
+  );
+}
+
+function OfflineNotice() {
+  const unsent = useSyncStatus((status) => status.unsentCount);
+  const waiting = unsent ? formatCount(unsent, 'change') : 'What you log';
+  return (
+    <Notice kind="warning" icon="cloud-offline" message={`Offline. ${waiting} will sync later.`} />
+  );
+}
+
+function RefusedNotice({ count }: { count: number }) {
+  if (usePathname() === '/refused') return null;
+  return (
+    <Notice
+      kind="error"
+      message={`The server refused ${formatCount(count, 'change')}.`}
+      action={{ label: 'Review', onPress: () => router.push('/refused') }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { ...column, gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

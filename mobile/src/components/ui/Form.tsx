@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useController,
+  useForm,
+  useFormState,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { describeFailure } from '@/lib/failures';
+import { ChipGroup, type ChoiceProps } from './Chip';
+import { Notice } from './Notice';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { FieldError, TextField, type TextFieldProps } from './TextField';
+
+/**
+ * A form checked by `schema`. `submit` passes the parsed values to `save`, once at a time;
+ * if that throws, `<FormError>` shows why and the fields keep what was typed.
+ */
+export function useZodForm<Typed extends FieldValues, Parsed>(
+  schema: z.ZodType<Parsed, Typed>,
+  defaultValues: DefaultValues<Typed>,
+  save: (values: Parsed) => unknown,
+) {
+  const form = useForm<Typed, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
+  const { isSubmitting: busy, isDirty: dirty } = useFormState({ control: form.control });
+
+  async function submit() {
+    if (busy) return;
+    try {
+      await form.handleSubmit((values) => save(values))();
+    } catch (error) {
+      form.setError('root', { message: describeFailure(error) });
+    }
+  }
+
+  const { control, getValues, setValue, setError, setFocus, reset } = form;
+  return { control, getValues, setValue, setError, setFocus, reset, submit, busy, dirty };
+}
+
+interface Binding<Typed extends FieldValues, Parsed> {
+  control: Control<Typed, unknown, Parsed>;
+  name: FieldPath<Typed>;
+}
+
+export function FormField<Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  ...rest
+}: Binding<Typed, Parsed> & TextFieldProps) {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...rest}
+      onChangeText={(text) => {
+        onChange(text);
+        rest.onChangeText?.(text);
+      }}
+    />
+  );
+}
+
+export function FormChoice<Typed extends FieldValues, Parsed>({
+  control,
+  name,
+  ...group
+}: Binding<Typed, Parsed> &
+  Pick<ChoiceProps<string | number>, 'label' | 'options'> & { look?: 'chip' | 'segment' }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Column gap="sm">
+      <Text aria-hidden variant="field">
+        {group.label}
+      </Text>
+      <ChipGroup {...group} value={field.value} onChange={field.onChange} />
+      <FieldError message={fieldState.error?.message} />
+    </Column>
+  );
+}
+
+/** Why the last save failed. Put it beside the save button. */
+export function FormError<Typed extends FieldValues, Parsed>({
+  control,
+}: Pick<Binding<Typed, Parsed>, 'control'>) {
+  const message = useFormState({ control }).errors.root?.message;
+  return message ? <Notice kind="error" message={message} /> : null;
+}

@@ -1,0 +1,48 @@
+import { washOf, type Tone } from '@/theme/palettes';
+import { CONTROL_HEIGHT, MIN_TARGET, radius } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  onPress: () => void;
+  look?: 'plain' | 'card' | 'wash';
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, look = 'plain', ...rest }: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={rest.disabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[look]]}
+    >
+      <Icon name={icon} size={22} tone={rest.tone ?? (look === 'wash' ? 'accent' : 'text')} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  button: {
+    width: MIN_TARGET,
+    height: MIN_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+  },
+  plain: {},
+  card: {
+    width: CONTROL_HEIGHT,
+    height: CONTROL_HEIGHT,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  wash: { backgroundColor: washOf(palette) },
+}));

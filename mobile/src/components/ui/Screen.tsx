@@ -1,0 +1,91 @@
+import { useIsFocused } from 'expo-router';
+import type { ReactNode, Ref } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type FlatListProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { column, space } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ToastHost } from './Toast';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** In place of the usual header. */
+  header?: ReactNode;
+  /** Stays under the header while the body scrolls, as a search field does. */
+  pinned?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the body is a `ScreenList`, or lays itself out. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+const SCROLLING = { keyboardShouldPersistTaps: 'handled' } as const;
+
+export function Screen({ header, pinned, footer, scroll = true, children, ...rest }: ScreenProps) {
+  const styles = useStyles();
+  const focused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  // The tab bar clears the home bar itself, and the keyboard covers it.
+  const bottom = rest.tab ? 0 : insets.bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
+      <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottom }]}>
+        {header ?? <ScreenHeader {...rest} />}
+        {focused && <SyncBanner />}
+        {pinned && <View style={styles.pinned}>{pinned}</View>}
+        {scroll ? (
+          <ScrollView {...SCROLLING} contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {focused && <ToastHost />}
+        {footer && (
+          <View style={styles.footerRule}>
+            <View style={styles.footer}>{footer}</View>
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A long list with the screen's gutters, as the body of `<Screen scroll={false}>`. */
+export function ScreenList<Item>({
+  contentContainerStyle,
+  ...list
+}: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
+  const styles = useStyles();
+  return (
+    <FlatList
+      {...SCROLLING}
+      contentContainerStyle={[styles.body, styles.list, contentContainerStyle]}
+      {...list}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  pinned: { ...column, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  body: {
+    ...column,
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+  list: { gap: space.sm },
+  footerRule: { borderTopWidth: 1, borderColor: palette.outline },
+  footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

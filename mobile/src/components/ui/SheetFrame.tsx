@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Hue } from '@/theme/palettes';
+import { column, radius, space } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { IconSquare, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+export interface SheetFrameProps {
+  title: string;
+  icon?: IconName;
+  hue?: Hue;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The look of a bottom sheet. Screens use `Sheet` or `confirm`. */
+export function SheetFrame({ title, icon, hue, onClose, children }: SheetFrameProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.scrim}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+          <View style={styles.handle} />
+          <Row style={styles.header}>
+            {icon && <IconSquare name={icon} hue={hue} size={44} />}
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  sheet: {
+    ...column,
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.card,
+  },
+  handle: {
+    width: 42,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radius.round,
+    backgroundColor: palette.outline,
+  },
+  header: { paddingLeft: space.lg, paddingRight: space.sm },
+  title: { flex: 1 },
+  body: { gap: space.md, padding: space.lg },
+}));

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { radius } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SwipeToDeleteProps {
+  /** What is deleted: the button is spoken as "Delete <name>". */
+  name: string;
+  onDelete: () => void;
+  /** For a row that is a card of its own. */
+  rounded?: boolean;
+  children: ReactNode;
+}
+
+/** A swipe to the left uncovers Delete, which screen readers reach without the swipe. */
+export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDeleteProps) {
+  const styles = useStyles();
+  return (
+    <Swipeable
+      overshootRight={false}
+      containerStyle={rounded && styles.rounded}
+      renderRightActions={(_progress, _offset, row) => (
+        <Touchable
+          aria-label={`Delete ${name}`}
+          onPress={() => {
+            row.close();
+            onDelete();
+          }}
+          style={styles.action}
+        >
+          <Icon name="trash-outline" tone="onSolid" />
+          <Text variant="label" tone="onSolid">
+            Delete
+          </Text>
+        </Touchable>
+      )}
+    >
+      <View style={styles.front}>{children}</View>
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  rounded: { borderRadius: radius.card },
+  front: { backgroundColor: palette.card },
+  action: {
+    width: 84,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.badFill,
+  },
+}));
