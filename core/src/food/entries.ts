@@ -3,11 +3,22 @@ import { localDateSchema } from '../dates';
 import { idSchema } from '../ids';
 import { numberBetween } from '../range';
 import { textLine } from '../text';
-import { catalogueSourceSchema, foodSchema, nutrientsSchema } from './food';
+import { catalogueSourceSchema, foodSchema, nutrientsSchema, type Food } from './food';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const mealSchema = z.enum(MEALS, 'Meal must be breakfast, lunch, dinner or snack');
 export type Meal = z.infer<typeof mealSchema>;
+
+/** The meal that someone logging at this local time most likely means. */
+export function mealAt(time: Date): Meal {
+  const hour = time.getHours() + time.getMinutes() / 60;
+  if (hour >= 4 && hour < 11) return 'breakfast';
+  if (hour >= 11 && hour < 15) return 'lunch';
+  return hour >= 17 && hour < 22 ? 'dinner' : 'snack';
+}
+
+const weighingUnitSchema = z.enum(['g', 'oz', 'ml', 'fl oz']);
+export type WeighingUnit = z.infer<typeof weighingUnitSchema>;
 
 export const servingsSchema = numberBetween('Servings', 0.1, 50);
 
@@ -23,16 +34,43 @@ const snapshotSchema = nutrientsSchema.extend({
   kcalEstimated: z.boolean().optional(),
 });
 
-export const ownFoodSchema = snapshotSchema.extend({ id: idSchema });
+const sourceIdSchema = textLine('The source id', 64).nullish();
+
+/** How the packet printed its numbers, so that the form reopens as it was typed. */
+export const labelStyleSchema = z.object({
+  basis: z.enum(['serving', 'hundred']),
+  energyUnit: z.enum(['kcal', 'kJ']),
+  saltUnit: z.enum(['sodium', 'salt']),
+});
+
+export const ownFoodSchema = snapshotSchema.extend({
+  id: idSchema,
+  /** The catalogue food that this one corrects and stands in for. */
+  corrects: sourceIdSchema,
+  labelStyle: labelStyleSchema.optional(),
+});
 export type OwnFood = z.infer<typeof ownFoodSchema>;
 
 export const mealItemSchema = snapshotSchema.extend({
   /** The id of the catalogue food or own food that it came from. */
-  sourceId: textLine('The source id', 64).nullish(),
+  sourceId: sourceIdSchema,
   source: z.enum([...catalogueSourceSchema.options, 'own']).optional(),
   servings: servingsSchema,
+  /** Set when the serving is a weighed amount, not one of the food's portions. */
+  weighedIn: weighingUnitSchema.optional(),
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
+
+/** Anything that can be logged: a catalogue food, an own food or an earlier entry. */
+export type Loggable = Omit<MealItem, 'servings'>;
+
+export const fromCatalogue = ({ id, ...food }: Food): Loggable => ({ ...food, sourceId: id });
+
+export const fromOwnFood = ({ id, corrects, labelStyle, ...food }: OwnFood): Loggable => ({
+  ...food,
+  sourceId: id,
+  source: 'own',
+});
 
 export const foodEntrySchema = mealItemSchema.extend({
   id: idSchema,
@@ -40,6 +78,8 @@ export const foodEntrySchema = mealItemSchema.extend({
   meal: mealSchema,
 });
 export type FoodEntry = z.infer<typeof foodEntrySchema>;
+
+export const itemOfEntry = ({ id, date, meal, ...item }: FoodEntry): MealItem => item;
 
 export const mealTemplateSchema = z.object({
   id: idSchema,

@@ -1,0 +1,157 @@
+import { formatQuantity, roundTo } from '../format';
+import { numberBetween } from '../range';
+import { servingsSchema, type Loggable, type MealItem, type WeighingUnit } from './entries';
+import type { Portion } from './food';
+import { scaleNutrients } from './nutrients';
+import { labelForOne, readPortionLabel } from './portionLabels';
+
+/** Grams or millilitres in one of each. */
+export const UNIT_SIZES = { g: 1, oz: 28.349523125, ml: 1, 'fl oz': 29.5735295625 };
+const UNITS_FOR = { g: ['g', 'oz'], ml: ['ml', 'fl oz'] } as const;
+
+/** What a quantity counts: one of a food's portions, or a unit that it is weighed in. */
+export interface Measure {
+  label: string;
+  /** In the food's own unit; null for a serving of unknown weight. */
+  amount: number | null;
+  unit?: WeighingUnit;
+}
+
+export interface Helping {
+  quantity: number;
+  measure: Measure;
+}
+
+export const unitMeasure = (unit: WeighingUnit): Measure => ({
+  label: unit,
+  amount: UNIT_SIZES[unit],
+  unit,
+});
+
+const ownServing = (food: Loggable): Measure => ({
+  label: food.servingLabel ?? '1 serving',
+  amount: food.servingAmount ?? null,
+});
+
+function listedPortions(food: Loggable): Portion[] {
+  if (!food.servingAmount) return [];
+  if (food.portions?.length) return food.portions;
+  return food.weighedIn ? [] : [{ ...ownServing(food), amount: food.servingAmount }];
+}
+
+/** "100 g" stands in for a serving where a food has none; the unit says the same better. */
+const isReferenceWeight = ({ label }: Portion) => /^100 ?(?:g|ml)$/.test(label);
+
+/** A label's "3 cookies" or "2/3 cup" also gives "1 cookie" or "1 cup". */
+function withSingles(portions: Portion[]) {
+  const listed = new Set(portions.map(({ label }) => readPortionLabel(label).text));
+  return portions.flatMap((portion) => {
+    const { count, noun } = readPortionLabel(portion.label);
+    const single = { label: labelForOne(noun), amount: portion.amount / count };
+    const isUseful =
+      count !== 1 && single.amount >= 0.1 && !listed.has(single.label) && !(noun in UNIT_SIZES);
+    if (isUseful) listed.add(single.label);
+    return isUseful && !/[(\d]/.test(noun) ? [portion, single] : [portion];
+  });
+}
+
+export function portionsOf(food: Loggable): Measure[] {
+  if (!food.servingAmount) return [ownServing(food)];
+  return withSingles(listedPortions(food).filter((portion) => !isReferenceWeight(portion)));
+}
+
+export const unitsOf = (food: Loggable): Measure[] =>
+  food.servingAmount ? UNITS_FOR[food.servingUnit ?? 'g'].map(unitMeasure) : [];
+
+export function defaultHelping(food: Loggable): Helping {
+  const [first] = listedPortions(food);
+  if (!food.servingAmount) return { quantity: 1, measure: ownServing(food) };
+  if (first && !isReferenceWeight(first)) return { quantity: 1, measure: first };
+  return { quantity: 100, measure: unitMeasure(food.servingUnit ?? 'g') };
+}
+
+/** The amount that an item was saved with. */
+export function helpingOf(item: MealItem): Helping {
+  if (!item.weighedIn || !item.servingAmount) {
+    return { quantity: item.servings, measure: ownServing(item) };
+  }
+  const quantity = (item.servingAmount * item.servings) / UNIT_SIZES[item.weighedIn];
+  return { quantity: roundTo(quantity, 6), measure: unitMeasure(item.weighedIn) };
+}
+
+/** The amount last used, as far as it still applies to a food that may have been edited since. */
+export function usualHelping(food: Loggable, last?: MealItem): Helping {
+  if (!last) return defaultHelping(food);
+  const { quantity, measure } = helpingOf(last);
+  const known = [...portionsOf(food), ...unitsOf(food)].find((m) => m.label === measure.label);
+  if (known) return { quantity, measure: known };
+  const stillFits = food.source !== 'own' && food.servingUnit === last.servingUnit;
+  return stillFits && measure.amount ? { quantity, measure } : defaultHelping(food);
+}
+
+/** 0.1–50 of a portion, or 0.1–5,000 g or ml. */
+export function quantityLimits({ unit }: Measure) {
+  if (!unit) return servingsSchema;
+  return numberBetween('The amount', 0.1, Math.floor(5000 / UNIT_SIZES[unit]), unit);
+}
+
+export const isAllowed = ({ quantity, measure }: Helping) =>
+  quantityLimits(measure).safeParse(quantity).success;
+
+/** The snapshot to save. A weighed amount becomes one serving of that weight. */
+export function itemFor(
+  { weighedIn, ...food }: Loggable,
+  { quantity, measure }: Helping,
+): MealItem {
+  if (!food.servingAmount || !measure.amount) return { ...food, servings: quantity };
+  const amount = measure.unit ? measure.amount * quantity : measure.amount;
+  return {
+    ...food,
+    ...scaleNutrients(food, amount / food.servingAmount),
+    portions: listedPortions({ ...food, weighedIn }),
+    servingAmount: amount,
+    servingLabel: measure.unit ? formatQuantity(quantity, measure.unit, 2) : measure.label,
+    servings: measure.unit ? 1 : quantity,
+    ...(measure.unit && { weighedIn: measure.unit }),
+  };
+}
+
+/** More portions than this are rarely meant. */
+const MANY_PORTIONS = 12;
+
+/** The quantity to show after a change of measure: 100 g becomes 2 eggs, never 100. */
+export function quantityIn(target: Measure, { quantity, measure }: Helping) {
+  if (!target.amount || !measure.amount) return 1;
+  const weight = quantity * measure.amount;
+  const converted = weight / target.amount;
+
+  if (target.unit) {
+    // "150" typed over "1 cup" and then "g" is a weight that was typed before its unit.
+    const typedFirst = !measure.unit && quantity > MANY_PORTIONS && weight > 300;
+    const inUnit = typedFirst ? quantity / target.amount : converted;
+    const rounded = roundTo(inUnit, inUnit < 10 || target.amount > 1 ? 1 : 0);
+    if (isAllowed({ quantity: rounded, measure: target })) return rounded;
+    return target.amount > 1 ? 1 : 100;
+  }
+
+  const ratio = target.amount / measure.amount;
+  if (!measure.unit && ratio > 0.5 && ratio < 2) {
+    return isAllowed({ quantity, measure: target }) ? quantity : 1;
+  }
+  const isSameAmount = measure.unit || Math.abs(converted - Math.round(converted)) < 0.01;
+  return isSameAmount && converted >= 1 && converted <= MANY_PORTIONS ? Math.round(converted) : 1;
+}
+
+function stepSize({ unit }: Measure, near: number) {
+  if (unit === 'g' || unit === 'ml') return near < 50 ? 5 : 10;
+  if (near < 0.5) return 0.25;
+  return near < 1 ? 0.5 : 1;
+}
+
+/** The next round quantity up or down; the same quantity at either limit. */
+export function stepQuantity({ quantity, measure }: Helping, direction: 1 | -1) {
+  const beside = quantity + direction * 1e-6;
+  const step = stepSize(measure, beside);
+  const next = (direction > 0 ? Math.ceil : Math.floor)(beside / step) * step;
+  return isAllowed({ quantity: next, measure }) ? next : quantity;
+}
