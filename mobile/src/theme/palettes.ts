@@ -6,6 +6,8 @@ export const lightPalette = {
   outline: '#D5DEEA',
   /** The accent as a fill. As text or an icon, use `accent`. */
   solid: '#2563EB',
+  /** Where the hero's gradient ends; it starts at `solid`. */
+  heroEnd: '#0B7C99',
   scrim: '#10182880',
   shade: '#101828',
 
@@ -34,6 +36,7 @@ export const darkPalette: Palette = {
   inset: '#172033',
   outline: '#26334A',
   solid: '#22D3EE',
+  heroEnd: '#A3E635',
   scrim: '#000000AD',
   shade: '#000000',
 

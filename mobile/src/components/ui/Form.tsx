@@ -58,8 +58,8 @@ export function FormField<Typed extends FieldValues, Parsed>({
       ref={ref}
       value={value}
       onBlur={onBlur}
-      error={fieldState.error?.message}
       {...rest}
+      error={fieldState.error?.message ?? rest.error}
       onChangeText={(text) => {
         onChange(text);
         rest.onChangeText?.(text);

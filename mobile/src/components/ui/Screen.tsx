@@ -1,12 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
-import {
-  FlatList,
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type FlatListProps,
-} from 'react-native';
+import { FlatList, KeyboardAvoidingView, ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { column, space } from '@/theme/tokens';

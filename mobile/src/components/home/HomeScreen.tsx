@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { Brand } from '@/components/ui/Brand';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Row } from '@/components/ui/Stack';
+import { column, space } from '@/theme/tokens';
+import { LevelHero } from './LevelHero';
+import { Tiles } from './Tiles';
+
+export function HomeScreen() {
+  return (
+    <Screen
+      tab
+      title="Home"
+      header={
+        <Row spread style={styles.brand}>
+          <Brand />
+          <IconButton
+            look="card"
+            icon="options-outline"
+            label="Settings"
+            onPress={() => router.push('/settings')}
+          />
+        </Row>
+      }
+    >
+      <LevelHero />
+      <Row>
+        <Button
+          grow
+          icon="search"
+          label="Search food"
+          onPress={() => router.push('/food/search')}
+        />
+        <Button
+          look="wash"
+          icon="barcode-outline"
+          label="Scan"
+          aria-label="Scan a barcode"
+          onPress={() => router.push('/food/scan')}
+        />
+      </Row>
+      <SectionHeading overline="All in one place" title="More to track" />
+      <Tiles />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});
