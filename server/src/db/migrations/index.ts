@@ -1,0 +1,9 @@
+import type { Migration } from 'kysely';
+import * as accounts from './001_accounts';
+import * as records from './002_records';
+
+/** They run in name order. A released migration never changes: add another. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001_accounts': accounts,
+  '002_records': records,
+};

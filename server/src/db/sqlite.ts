@@ -1,0 +1,41 @@
+import Sqlite from 'better-sqlite3';
+import { SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
+
+const MOST_CACHED_STATEMENTS = 500;
+
+/** Kysely prepares each query anew, which costs as much as running it. */
+function reusingStatements(sqlite: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+    prepare(source) {
+      if (statements.size > MOST_CACHED_STATEMENTS) statements.clear();
+      // A transaction that reads first could not wait for an import in another process.
+      const statement =
+        statements.get(source) ?? sqlite.prepare(source === 'begin' ? 'begin immediate' : source);
+      statements.set(source, statement);
+      return statement;
+    },
+  };
+}
+
+/** Kysely assumes otherwise, and a crash would then leave half a migration. */
+class TransactionalDdlAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function sqliteDialect(path: string) {
+  const sqlite = new Sqlite(path);
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('secure_delete = ON');
+  const dialect = new SqliteDialect({ database: reusingStatements(sqlite) });
+  dialect.createAdapter = () => new TransactionalDdlAdapter();
+  return dialect;
+}

@@ -1,0 +1,88 @@
+import type { Kysely } from 'kysely';
+import type { WeightUnit } from '@tracker/core/weight/weight';
+
+// Instants are milliseconds since 1970, dates are YYYY-MM-DD, and flags are 0 or 1, so that
+// SQLite and PostgreSQL hold the same values.
+
+export interface UserRow {
+  id: string;
+  email: string | null;
+  username: string | null;
+  created_at: number;
+  calorie_goal: number;
+  /** Null follows the calorie goal. */
+  protein_goal: number | null;
+  carb_goal: number | null;
+  fat_goal: number | null;
+  water_goal_ml: number;
+  weight_unit: WeightUnit;
+  goal_weight_kg: number | null;
+  timezone: string;
+  push_token: string | null;
+  last_reward_date: string | null;
+  total_xp: number;
+  total_reached_at: number;
+  /** The UTC Monday that `week_xp` counts from. */
+  week_start: string | null;
+  week_xp: number;
+  week_reached_at: number;
+  last_active_date: string | null;
+  /** The length of the run of active days that ends on `last_active_date`. */
+  streak_length: number;
+  best_streak: number;
+  /** JSON: how many records of each kind survive. */
+  record_counts: string;
+  /** The `seq` of the player's newest change. */
+  cursor: number;
+}
+
+export interface RecordRow {
+  user_id: string;
+  kind: string;
+  key: string;
+  /** JSON: the record, or only its key fields once deleted. */
+  data: string;
+  deleted: 0 | 1;
+  /** Its place in the player's stream of changes, now and when it first arrived. */
+  seq: number;
+  first_seq: number;
+  created_at: number | null;
+  /** The local day whose XP it counts towards; null if it earns none. */
+  day: string | null;
+  /** The write behind this version; null for records that the server makes. */
+  write_id: string | null;
+  write_at: number | null;
+  write_timezone: string | null;
+}
+
+export interface Tables {
+  users: UserRow;
+  sessions: { token_hash: string; user_id: string; created_at: number };
+  sign_in_codes: {
+    email: string;
+    salt: string;
+    code_hash: string;
+    expires_at: number;
+    tries: number;
+  };
+  send_counts: { key_hash: string; count: number; resets_at: number };
+  records: RecordRow;
+  /** Every write ever answered, with the problem as JSON if it was rejected. */
+  writes: { user_id: string; id: string; problem: string | null };
+  /** The runs of `seq` values that were given out. */
+  cursor_ranges: { user_id: string; first_seq: number; last_seq: number };
+  active_days: { user_id: string; day: string };
+  /** The best set of each exercise in each workout, in whole numbers. */
+  exercise_bests: {
+    user_id: string;
+    exercise_id: string;
+    started_at: number;
+    workout_id: string;
+    weight_grams: number | null;
+    /** Grams × (30 + reps). */
+    strength: number | null;
+    distance_m: number | null;
+  };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,43 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { LARGEST_BODY_BYTES } from '@tracker/core/sync/protocol';
+import { Refusal } from './refusal';
+
+const OUT_OF_SPACE = ['SQLITE_FULL', '53100'];
+
+function refusalFor(error: FastifyError) {
+  if (error instanceof Refusal) return error;
+  const [fault] = error.validation ?? [];
+  if (fault) {
+    // Our own messages name their field; zod's stock ones do not.
+    const isStock = /^(Invalid|Too (big|small))/.test(fault.message ?? '');
+    const field = fault.instancePath.slice(1) || error.validationContext;
+    return new Refusal(400, 'invalid', `${isStock ? `${field}: ` : ''}${fault.message}`);
+  }
+  if (error.statusCode === 413) {
+    return new Refusal(
+      413,
+      'too_large',
+      `A request can be up to ${LARGEST_BODY_BYTES / 2 ** 20} MB`,
+    );
+  }
+  if (error.statusCode === 429) return new Refusal(429, 'too_many_requests', error.message);
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal(error.statusCode, 'bad_request', error.message);
+  }
+  return null;
+}
+
+const faultFor = ({ code }: FastifyError) =>
+  OUT_OF_SPACE.includes(code)
+    ? new Refusal(507, 'server_full', 'The server is out of space. Nothing was saved there.')
+    : new Refusal(500, 'server_fault', 'The server had a fault. Try again in a moment.');
+
+export const answerError =
+  (log: (line: string) => void) =>
+  (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+    const refusal = refusalFor(error);
+    // The route's pattern, not its URL, which can hold search text or coordinates.
+    if (!refusal) log(`${request.method} ${request.routeOptions.url} failed: ${error.stack}`);
+    const { statusCode, code, message } = refusal ?? faultFor(error);
+    void reply.code(statusCode).send({ error: { code, message } });
+  };

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+const list = (fallback: string) =>
+  z
+    .string()
+    .default(fallback)
+    .transform((text) =>
+      text
+        .split(',')
+        .map((item) => item.trim())
+        .filter((item) => item !== '' && item !== 'none'),
+    );
+
+const PORT_HELP = 'must be a number from 0 to 65535';
+
+const environmentSchema = z
+  .object({
+    NODE_ENV: z.string().optional(),
+    PORT: z.coerce
+      .number(PORT_HELP)
+      .int(PORT_HELP)
+      .min(0, PORT_HELP)
+      .max(65_535, PORT_HELP)
+      .default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string(),
+    WEB_DIR: z.string().optional(),
+    DATABASE_URL: z
+      .string()
+      .regex(/^(:memory:$|postgres(ql)?:\/\/)/, 'must be a postgres:// URL or :memory:')
+      .optional(),
+    SMTP_URL: z
+      .string()
+      .regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL')
+      .optional(),
+    MAIL_FROM: z.string().default('Health Tracker <no-reply@localhost>'),
+    FOOD_SOURCES: list('usda'),
+    PLACE_SOURCES: list(''),
+    GOOGLE_CLIENT_IDS: list(''),
+    APPLE_CLIENT_IDS: list(''),
+    TRUST_PROXY: list(''),
+    RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
+  })
+  .refine(({ NODE_ENV, SMTP_URL }) => NODE_ENV !== 'production' || SMTP_URL !== undefined, {
+    path: ['SMTP_URL'],
+    error: 'must be set in production, or sign-in codes would be printed to the log',
+  });
+
+export type Settings = z.infer<typeof environmentSchema>;
+
+/** An empty variable counts as unset. */
+export function readSettings(...environments: Record<string, string | undefined>[]): Settings {
+  const given = environments.flatMap((each) => Object.entries(each)).filter(([, value]) => value);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (data) return data;
+  throw new Error(error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join('\n'));
+}
