@@ -64,7 +64,7 @@ export const syncAnswerSchema = z.object({
   changes: z.array(changeSchema),
   cursor: z.int(),
   more: z.boolean(),
-  remaining: z.int().describe('How many changes are left after this page.'),
+  total: z.int().describe('How many records the player has, to show the progress of a first pull.'),
   me: userSchema,
 });
 export type SyncAnswer = z.infer<typeof syncAnswerSchema>;

@@ -18,7 +18,6 @@ export interface Link {
 /** Pushes the whole queue and pulls every change. Rejects if it has to be tried again later. */
 export async function exchange(replica: Replica, link: Link) {
   let batchSize = MOST_WRITES_PER_SYNC;
-  let pulled = 0;
   let more = false;
   for (;;) {
     const batch: Write[] = more ? [] : replica.nextBatch(batchSize);
@@ -43,8 +42,7 @@ export async function exchange(replica: Replica, link: Link) {
     }
     await link.update(() => replica.absorb(answer));
     more = answer.more;
-    pulled = more ? pulled + answer.changes.length : 0;
-    link.onProgress(more ? pulled / (pulled + answer.remaining) : null);
+    link.onProgress(more ? Math.min(replica.overlay.confirmed.size / answer.total, 1) : null);
     if (!more && replica.nextBatch(1).length === 0) return;
   }
 }

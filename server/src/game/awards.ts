@@ -1,0 +1,59 @@
+import type { LocalDate } from '@tracker/core/dates';
+import { PAID_PER_DAY, type ActivitySource } from '@tracker/core/game/xp';
+import type { Kind } from '@tracker/core/sync/kinds';
+import { waterGoalOn } from '@tracker/core/water/water';
+import type { Player } from '../sync/player';
+
+/** One award that a player is owed. */
+export interface Owed {
+  key: string;
+  createdAt: number;
+}
+
+export interface Award {
+  source: ActivitySource;
+  /** What the surviving records of a day have earned. */
+  owed(player: Player, day: LocalDate): Promise<Owed[]>;
+}
+
+const firstOfDay = (kind: Kind, source: keyof typeof PAID_PER_DAY): Award => ({
+  source,
+  owed: (player, day) => player.on(kind, day, PAID_PER_DAY[source]),
+});
+
+async function waterGoalReached(player: Player, day: LocalDate): Promise<Owed[]> {
+  const pastGoals = (await player.all('pastWaterGoal')).map(({ record }) => record);
+  const drunk = new Map<LocalDate, number>();
+  for (const { record, createdAt } of await player.on('waterEntry', day)) {
+    const total = (drunk.get(record.date) ?? 0) + record.amountMl;
+    drunk.set(record.date, total);
+    if (total >= waterGoalOn(record.date, player.user.water_goal_ml, pastGoals)) {
+      return [{ key: `water:${day}`, createdAt }];
+    }
+  }
+  return [];
+}
+
+export const AWARDS: Partial<Record<Kind, Award>> = {
+  foodEntry: firstOfDay('foodEntry', 'food'),
+  habitCheck: firstOfDay('habitCheck', 'habit'),
+  weightEntry: firstOfDay('weightEntry', 'weight'),
+  waterEntry: { source: 'water', owed: waterGoalReached },
+  checkIn: { source: 'checkIn', owed: (player, day) => player.on('checkIn', day) },
+  workout: {
+    source: 'workout',
+    owed: async (player, day) =>
+      (await player.on('workout', day))
+        .filter(({ record }) => record.sets.length > 0)
+        .slice(0, PAID_PER_DAY.workout),
+  },
+  personalRecord: {
+    source: 'personalRecord',
+    // Records of several types for one exercise in one workout share a key, and pay once.
+    owed: async (player, day) =>
+      (await player.on('personalRecord', day)).map(({ record, createdAt }) => ({
+        key: `${record.workoutId}:${record.exerciseId}`,
+        createdAt,
+      })),
+  },
+};

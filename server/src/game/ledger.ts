@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { mondayOf, type LocalDate } from '@tracker/core/dates';
+import { ACTIVITY_XP, isActivity, type XpEvent } from '@tracker/core/game/xp';
+import type { Player } from '../sync/player';
+import type { Award } from './awards';
+import { setDayActive } from './streak';
+
+/** The UTC Monday from which the weekly leaderboard counts. */
+export const leaderboardWeekOf = (instant: number) =>
+  mondayOf(new Date(instant).toISOString().slice(0, 10));
+
+/** The only way XP moves, so that the total always equals the ledger's sum. */
+async function append(player: Player, entry: Omit<XpEvent, 'id'>) {
+  const { user, now } = player;
+  const event = { id: randomUUID(), ...entry };
+  const at = Date.parse(event.at);
+  await player.store('xpEvent', 'put', event, undefined, { created_at: at, day: event.date });
+  user.total_xp += event.amount;
+  user.total_reached_at = now;
+
+  const week = leaderboardWeekOf(now);
+  if (leaderboardWeekOf(at) !== week) return;
+  user.week_xp = (user.week_start === week ? user.week_xp : 0) + event.amount;
+  user.week_start = week;
+  user.week_reached_at = now;
+}
+
+/** XP that stays once paid and makes no day active: rewards, claims and badges. */
+export const grantXp = (player: Player, grant: Pick<XpEvent, 'source' | 'refId' | 'amount'>) =>
+  append(player, { ...grant, at: new Date(player.now).toISOString(), date: player.today });
+
+/** Appends an event for each difference between what a day's records are owed and were paid. */
+export async function settleDay(player: Player, { source, owed }: Award, date: LocalDate) {
+  const paid = new Map<string, XpEvent>();
+  let activityXp = 0;
+  for (const { record: event } of await player.on('xpEvent', date)) {
+    if (isActivity(event.source)) activityXp += event.amount;
+    if (event.source !== source) continue;
+    if (event.amount > 0) paid.set(event.refId, event);
+    else paid.delete(event.refId);
+  }
+  const due = new Map((await owed(player, date)).map(({ key, createdAt }) => [key, createdAt]));
+
+  const differences = [
+    ...[...paid.values()]
+      .filter(({ refId }) => !due.has(refId))
+      .map(({ refId, amount, at }) => ({ refId, amount: -amount, at })),
+    ...[...due]
+      .filter(([refId]) => !paid.has(refId))
+      .map(([refId, at]) => ({
+        refId,
+        amount: ACTIVITY_XP[source],
+        at: new Date(at).toISOString(),
+      })),
+  ];
+  const wasActive = activityXp > 0;
+  for (const difference of differences) {
+    await append(player, { source, date, ...difference });
+    activityXp += difference.amount;
+  }
+  if (activityXp > 0 !== wasActive) await setDayActive(player, date, !wasActive);
+}

@@ -1,0 +1,116 @@
+import type { z } from 'zod';
+import type { Problem } from '@tracker/core/errors';
+import { OLDEST_PAID_DAYS } from '@tracker/core/game/xp';
+import { idSchema } from '@tracker/core/ids';
+import { isWritable, keyOf, schemaOfWrite } from '@tracker/core/sync/kinds';
+import {
+  writeSchema,
+  type SyncRequest,
+  type Write,
+  type WriteResult,
+} from '@tracker/core/sync/protocol';
+import type { RecordRow } from '../db/tables';
+import { Refusal } from '../http/refusal';
+import { isTimezone, localDayOf } from '../localDay';
+import type { Player } from './player';
+import { ruleFor } from './rules';
+
+const OLDEST_PAID_MS = OLDEST_PAID_DAYS * 86_400_000;
+
+function parse<Value>(schema: z.ZodType<Value>, value: unknown) {
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  throw new Refusal(400, 'invalid', error.issues[0]?.message ?? 'The write is not valid');
+}
+
+function hadSeen(write: Write, row: RecordRow, cursor: number, player: Player) {
+  if (write.replaces !== undefined) return write.replaces === row.write_id;
+  const isFromThisCall = row.seq > player.userBefore.cursor;
+  return row.seq <= cursor || isFromThisCall;
+}
+
+/** Throws a refusal only before it has changed anything. */
+async function applyWrite(player: Player, write: Write, cursor: number) {
+  const { kind, op } = write;
+  const { now, user } = player;
+  if (!isWritable(kind))
+    throw new Refusal(400, 'unknown_kind', 'That kind of record cannot be written');
+  const record = parse(schemaOfWrite(kind, op), write.record);
+  const timezone =
+    write.timezone && isTimezone(write.timezone, now) ? write.timezone : user.timezone;
+  const at = Math.min(Date.parse(write.at), now);
+  const createdAt = Math.min(write.createdAt ? Date.parse(write.createdAt) : at, at);
+  const createdOn = localDayOf(createdAt, timezone);
+
+  const before = await player.row(kind, keyOf(kind, record));
+  const atBefore = before?.write_at ?? -Infinity;
+  const follows = before !== undefined && hadSeen(write, before, cursor, player);
+  if (!follows && at < atBefore) return;
+
+  const rule = ruleFor(kind);
+  const previous = before && !before.deleted ? JSON.parse(before.data) : undefined;
+  if (op === 'put') {
+    const actedOn = [createdOn, localDayOf(at, timezone)];
+    await rule.check?.(player, record, { previous, actedOn });
+  }
+  // A record keeps its first day for good: edits earn nothing, and undoing a delete restores XP.
+  const isFirstPut = op === 'put' && (before?.created_at ?? null) === null;
+  const origin = isFirstPut
+    ? { created_at: createdAt, day: now - createdAt <= OLDEST_PAID_MS ? createdOn : null }
+    : { created_at: before?.created_at ?? null, day: before?.day ?? null };
+  await player.store(kind, op, record, before, {
+    ...origin,
+    write_id: write.id,
+    // An edit counts as later than what it replaces, however wrong the phone's clock.
+    write_at: Math.max(at, atBefore + 1),
+    write_timezone: timezone,
+  });
+  await rule.afterChange?.(player, previous, op === 'put' ? record : undefined);
+}
+
+async function problemWith(work: () => Promise<void>): Promise<Problem | null> {
+  try {
+    await work();
+    return null;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { code: error.code, message: error.message };
+  }
+}
+
+/** Applies writes in order. One that was answered before does nothing and gets the same result. */
+export async function applyWrites(player: Player, { writes, cursor }: SyncRequest) {
+  const { db, user } = player;
+  const storableIds = new Set(
+    writes.map(({ id }) => id).filter((id) => idSchema.safeParse(id).success),
+  );
+  const known =
+    storableIds.size === 0
+      ? []
+      : await db
+          .selectFrom('writes')
+          .select(['id', 'problem'])
+          .where('user_id', '=', user.id)
+          .where('id', 'in', [...storableIds])
+          .execute();
+  const problems = new Map<string, Problem | null>(
+    known.map(({ id, problem }) => [id, problem && JSON.parse(problem)]),
+  );
+
+  const answered = [];
+  for (const write of writes) {
+    if (problems.has(write.id)) continue;
+    const problem = await problemWith(async () =>
+      applyWrite(player, parse(writeSchema, write), cursor),
+    );
+    problems.set(write.id, problem);
+    if (!storableIds.has(write.id)) continue;
+    answered.push({ user_id: user.id, id: write.id, problem: problem && JSON.stringify(problem) });
+  }
+  if (answered.length > 0) await db.insertInto('writes').values(answered).execute();
+
+  return writes.map(({ id }): WriteResult => {
+    const error = problems.get(id);
+    return error ? { id, status: 'rejected', error } : { id, status: 'applied' };
+  });
+}

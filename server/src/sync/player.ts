@@ -1,0 +1,171 @@
+import { randomInt } from 'node:crypto';
+import { sql } from 'kysely';
+import type { LocalDate } from '@tracker/core/dates';
+import { keyFieldsOf, keyOf, type KeyOf, type Kind, type RecordOf } from '@tracker/core/sync/kinds';
+import type { Database, RecordRow, UserRow } from '../db/tables';
+import { localDayOf } from '../localDay';
+
+/** A surviving record. */
+export interface Held<K extends Kind> {
+  key: string;
+  record: RecordOf<K>;
+  createdAt: number;
+  /** The local day whose XP it counts towards; null if it earns none. */
+  day: LocalDate | null;
+}
+
+/** When a record was made, and by which write. */
+export type Origin = Pick<RecordRow, 'created_at' | 'day'> &
+  Partial<Pick<RecordRow, 'write_id' | 'write_at' | 'write_timezone'>>;
+
+// Each transaction numbers its changes from a random gap after the last. A database restored from
+// a backup then never gives out the lost numbers again, and so can tell a cursor from before.
+const WIDEST_SEQ_GAP = 2 ** 24;
+
+const held = <K extends Kind>(row: Pick<RecordRow, 'key' | 'data' | 'created_at' | 'day'>) =>
+  ({
+    key: row.key,
+    record: JSON.parse(row.data),
+    createdAt: row.created_at,
+    day: row.day,
+  }) as Held<K>;
+
+/** One player's account and records, locked for the length of a transaction. */
+export class Player {
+  /** Change it freely: it is stored when the transaction ends. */
+  readonly user: UserRow;
+  /** How many records of each kind survive. */
+  readonly counts: Partial<Record<Kind, number>>;
+  /** The days, by kind, whose XP has to be worked out again. */
+  readonly changedDays = new Map<Kind, Set<LocalDate>>();
+  private firstSeq: number | null = null;
+
+  constructor(
+    readonly db: Database,
+    readonly userBefore: Readonly<UserRow>,
+    readonly now: number,
+  ) {
+    this.user = { ...userBefore };
+    this.counts = JSON.parse(userBefore.record_counts);
+  }
+
+  get today() {
+    return localDayOf(this.now, this.user.timezone);
+  }
+
+  private rows(kind: Kind) {
+    return this.db
+      .selectFrom('records')
+      .where('user_id', '=', this.user.id)
+      .where('kind', '=', kind);
+  }
+
+  private surviving(kind: Kind) {
+    // SQLite uses a partial index only for a literal.
+    return this.rows(kind)
+      .select(['key', 'data', 'created_at', 'day'])
+      .where('deleted', '=', sql.lit(0));
+  }
+
+  /** The stored row, even of a deleted record. */
+  row(kind: Kind, key: string) {
+    return this.rows(kind).selectAll().where('key', '=', key).executeTakeFirst();
+  }
+
+  async get<K extends Kind>(kind: K, key: string) {
+    const row = await this.row(kind, key);
+    return row && !row.deleted ? held<K>(row) : undefined;
+  }
+
+  /** Only for kinds of which a player has few. */
+  async all<K extends Kind>(kind: K) {
+    return (await this.surviving(kind).execute()).map(held<K>);
+  }
+
+  /** The records that count towards a day's XP, in the order they arrived. */
+  async on<K extends Kind>(kind: K, day: LocalDate, most?: number) {
+    const query = this.surviving(kind).where('day', '=', day).orderBy('first_seq');
+    return (await (most ? query.limit(most) : query).execute()).map(held<K>);
+  }
+
+  /** Stores a record that the server makes. It belongs to today unless `origin` says otherwise. */
+  async put<K extends Kind>(kind: K, record: RecordOf<K>, origin?: Origin) {
+    const before = await this.row(kind, keyOf(kind, record));
+    await this.store(
+      kind,
+      'put',
+      record,
+      before,
+      origin ?? { created_at: this.now, day: this.today },
+    );
+  }
+
+  async remove<K extends Kind>(kind: K, key: KeyOf<K>) {
+    const before = await this.row(kind, keyOf(kind, key));
+    if (before && !before.deleted) await this.store(kind, 'delete', key, before, before);
+  }
+
+  /** Replaces the row `before`, as read in this transaction, with a new version. */
+  async store(
+    kind: Kind,
+    op: 'put' | 'delete',
+    record: object,
+    before: RecordRow | undefined,
+    origin: Origin,
+  ) {
+    const seq = this.nextSeq();
+    const key = keyOf(kind, record);
+    const version = {
+      data: JSON.stringify(op === 'put' ? record : keyFieldsOf(kind, record)),
+      deleted: op === 'put' ? (0 as const) : (1 as const),
+      seq,
+      created_at: origin.created_at,
+      day: origin.day,
+      write_id: origin.write_id ?? null,
+      write_at: origin.write_at ?? null,
+      write_timezone: origin.write_timezone ?? null,
+    };
+    const identity = { user_id: this.user.id, kind, key };
+    const statement = before
+      ? this.db
+          .updateTable('records')
+          .set(version)
+          .where((row) => row.and(identity))
+      : this.db.insertInto('records').values({ ...identity, ...version, first_seq: seq });
+    await statement.execute();
+
+    this.counts[kind] = (this.counts[kind] ?? 0) + (before?.deleted ?? 1) - version.deleted;
+    for (const day of [before?.day, origin.day]) if (day) this.markChanged(kind, day);
+  }
+
+  markChanged(kind: Kind, day: LocalDate) {
+    this.changedDays.set(kind, (this.changedDays.get(kind) ?? new Set<LocalDate>()).add(day));
+  }
+
+  private nextSeq() {
+    this.user.cursor += this.firstSeq === null ? randomInt(1, WIDEST_SEQ_GAP) : 1;
+    this.firstSeq ??= this.user.cursor;
+    return this.user.cursor;
+  }
+
+  /** Stores what has changed of the account. */
+  async flush() {
+    const { db, user, userBefore, firstSeq } = this;
+    if (firstSeq !== null) {
+      await db
+        .insertInto('cursor_ranges')
+        .values({ user_id: user.id, first_seq: firstSeq, last_seq: user.cursor })
+        .execute();
+    }
+    user.record_counts = JSON.stringify(this.counts);
+    const changed = Object.entries(user).filter(
+      ([column, value]) => value !== userBefore[column as keyof UserRow],
+    );
+    if (changed.length === 0) return;
+    await db
+      .updateTable('users')
+      .set(Object.fromEntries(changed))
+      .where('id', '=', user.id)
+      .execute();
+  }
+}
