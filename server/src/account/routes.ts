@@ -1,0 +1,57 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { userPatchSchema, userSchema } from '@tracker/core/account/user';
+import { notSignedIn } from '../auth/sessions';
+import type { Context } from '../context';
+import { isUniqueViolation } from '../db/open';
+import { NO_CONTENT } from '../http/answers';
+import { Refusal } from '../http/refusal';
+import { changePlayer } from '../sync/changePlayer';
+import { updateSettings } from './updateSettings';
+import { describeUser } from './users';
+
+export const accountRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
+  const { db, now } = context;
+  const response = { 200: userSchema };
+
+  app.get('/me', { schema: { summary: 'The signed-in player', response } }, async ({ userId }) => {
+    const user = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow(notSignedIn);
+    return describeUser(user, now());
+  });
+
+  app.patch(
+    '/me',
+    { schema: { summary: 'Change the username, goals or units', body: userPatchSchema, response } },
+    async ({ userId, body }) => {
+      try {
+        const user = await changePlayer(context, userId, async (player) => {
+          await updateSettings(player, body);
+          return player.user;
+        });
+        return describeUser(user, now());
+      } catch (error) {
+        if (!isUniqueViolation(error)) throw error;
+        throw new Refusal(409, 'username_taken', 'That username is taken. Try another.');
+      }
+    },
+  );
+
+  app.delete(
+    '/me',
+    { schema: { summary: 'Delete the account and all of its data', response: NO_CONTENT } },
+    async ({ userId }, reply) => {
+      await db.transaction().execute(async (tx) => {
+        const { email } = await tx
+          .deleteFrom('users')
+          .where('id', '=', userId)
+          .returning('email')
+          .executeTakeFirstOrThrow(notSignedIn);
+        await tx.deleteFrom('sign_in_codes').where('email', '=', email).execute();
+      });
+      return reply.code(204).send();
+    },
+  );
+};

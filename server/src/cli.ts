@@ -1,0 +1,54 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath } from 'node:url';
+import { Command } from 'commander';
+import envPaths from 'env-paths';
+import { description, name, version } from '../../package.json';
+import { importFoods } from './foods/catalogue';
+import { catalogueFolder, openServer } from './server';
+import { readSettings } from './settings';
+
+const log = (line: string) => console.log(line);
+
+function settingsFromEnvironment() {
+  const packagedWebApp = fileURLToPath(new URL('web', import.meta.url));
+  const defaults = {
+    DATA_DIR: envPaths(name, { suffix: '' }).data,
+    WEB_DIR: existsSync(packagedWebApp) ? packagedWebApp : undefined,
+  };
+  return readSettings(defaults, process.env);
+}
+
+async function serve() {
+  const settings = settingsFromEnvironment();
+  const { app } = await openServer({ settings, log, now: () => Date.now() });
+  await app.listen({ port: settings.PORT, host: settings.HOST }).catch(async (error: unknown) => {
+    await app.close();
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${settings.PORT} is in use. Set PORT to another.`);
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  const host = settings.HOST.includes(':') ? `[${settings.HOST}]` : settings.HOST;
+  log(`Listening on http://${host}:${(app.server.address() as AddressInfo).port}`);
+}
+
+const program = new Command(name).description(description).version(version);
+
+program
+  .command('serve')
+  .description('serve the API and the web app')
+  .addHelpText('after', '\nSettings are environment variables; see docs/operations.md.')
+  .action(serve);
+
+program
+  .command('foods')
+  .description('manage the food catalogue')
+  .command('import')
+  .description("build the catalogue from USDA's JSON zips or Open Food Facts' JSONL")
+  .argument('<path...>', 'files, folders or URLs')
+  .action(async (sources: string[]) => {
+    await importFoods({ folder: catalogueFolder(settingsFromEnvironment()), sources, report: log });
+  });
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));

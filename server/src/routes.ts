@@ -1,0 +1,37 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { accountRoutes } from './account/routes';
+import { authRoutes } from './auth/routes';
+import { signedInUserId } from './auth/sessions';
+import type { Context } from './context';
+import type { Catalogue } from './foods/catalogue';
+import { foodRoutes } from './foods/routes';
+import { syncRoutes } from './sync/routes';
+
+const healthSchema = z.object({ foods: z.int(), catalogue: z.enum(['ready', 'building']) });
+
+export const apiRoutes: FastifyPluginAsyncZod<{ context: Context; catalogue: Catalogue }> = async (
+  app,
+  { context, catalogue },
+) => {
+  app.decorateRequest('userId', '');
+  app.addHook('onRequest', async (request, reply) => {
+    if (request.routeOptions.config.public) return;
+    reply.header('cache-control', 'no-store');
+    request.userId = await signedInUserId(context, request);
+  });
+
+  app.get(
+    '/health',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Whether the server is up, and its food count',
+        response: { 200: healthSchema },
+      },
+    },
+    async () => catalogue.status(),
+  );
+  await app.register(foodRoutes, { catalogue });
+  for (const routes of [authRoutes, accountRoutes, syncRoutes]) await app.register(routes, context);
+};

@@ -1,0 +1,25 @@
+import { join } from 'node:path';
+import { createApp } from './app';
+import type { Context } from './context';
+import { openDatabase } from './db/open';
+import { openCatalogue } from './foods/catalogue';
+import type { Settings } from './settings';
+
+export const catalogueFolder = ({ DATA_DIR }: Settings) => join(DATA_DIR, 'catalogue');
+
+/** The whole server, not yet listening. Closing the app closes the rest. */
+export async function openServer(parts: Omit<Context, 'db'>) {
+  const { settings, log } = parts;
+  const context: Context = { ...parts, db: await openDatabase(settings, log) };
+  const catalogue = openCatalogue({
+    folder: catalogueFolder(settings),
+    sources: settings.FOOD_SOURCES,
+    report: log,
+  });
+  const app = await createApp(context, catalogue);
+  app.addHook('onClose', async () => {
+    await catalogue.close();
+    await context.db.destroy();
+  });
+  return { app, context };
+}
