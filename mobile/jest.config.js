@@ -1,0 +1,22 @@
+const [untransformed, ...neverTransformed] =
+  require('jest-expo/jest-preset').transformIgnorePatterns;
+
+const on = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/__tests__/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+  transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(victory|'), ...neverTransformed],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // React Native's networking is native code, so calls go through Node's.
+    '^axios$': require.resolve('axios'),
+  },
+});
+
+module.exports = {
+  projects: [on('ios'), on('android')],
+  globalSetup: '<rootDir>/jest/startServer.js',
+  globalTeardown: '<rootDir>/jest/stopServer.js',
+  // The first test of a cold run also transforms the whole app.
+  testTimeout: 180_000,
+};

@@ -1,0 +1,26 @@
+const { spawn } = require('node:child_process');
+const { mkdtempSync, openSync } = require('node:fs');
+const { tmpdir } = require('node:os');
+const { join } = require('node:path');
+const { printedByServer } = require('./serverLog');
+
+/** One real server for the whole run. It prints to a file, where each worker finds its codes. */
+module.exports = async function startServer() {
+  const folder = mkdtempSync(join(tmpdir(), 'tracker-jest-'));
+  process.env.SERVER_LOG = join(folder, 'server.log');
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 'serve'], {
+    cwd: join(__dirname, '../..'),
+    env: {
+      PATH: process.env.PATH,
+      PORT: '0',
+      DATA_DIR: folder,
+      DATABASE_URL: ':memory:',
+      FOOD_SOURCES: 'none',
+      RATE_LIMITS: 'off',
+    },
+    stdio: ['ignore', openSync(process.env.SERVER_LOG, 'a'), 'inherit'],
+  });
+  process.once('exit', () => child.kill());
+  globalThis.testServer = { child, folder };
+  process.env.EXPO_PUBLIC_API_URL = await printedByServer('Listening on ');
+};
