@@ -5,6 +5,8 @@ import axios from 'axios';
 interface Backend {
   url: string;
   codeFor(email: string): Promise<string>;
+  /** How far its clock has been moved, in milliseconds. */
+  clockShift?(): number;
 }
 
 export const freshName = () => `p_${randomUUID().slice(0, 8)}`;
@@ -30,7 +32,10 @@ export async function createAccount(server: Backend, settings: Record<string, un
   const username = freshName();
   const email = `${username}@example.com`;
   await call('POST', '/auth/email/request', { email });
-  ({ token } = await call('POST', '/auth/email/verify', { email, code: await server.codeFor(email) }));
+  ({ token } = await call('POST', '/auth/email/verify', {
+    email,
+    code: await server.codeFor(email),
+  }));
   const me = await call('PATCH', '/me', { username, ...settings });
   const sync = (cursor: number, writes: object[] = []) =>
     call('POST', '/sync', { cursor, timezone: me.timezone, writes });
@@ -44,11 +49,12 @@ export async function createAccount(server: Backend, settings: Record<string, un
     me: () => call('GET', '/me'),
 
     /** Saves records as another device would, acting at `at`. A missing `id` is made up. */
-    async seed(kind: string, records: object | object[], at: Date | string = new Date()) {
+    async seed(kind: string, records: object | object[], at?: Date | string) {
+      const acted = new Date(at ?? Date.now() + (server.clockShift?.() ?? 0));
       const saved: any[] = [records].flat().map((record) => ({ id: randomUUID(), ...record }));
       const { results } = await sync(
         0,
-        saved.map((record) => ({ id: randomUUID(), at: new Date(at), kind, op: 'put', record })),
+        saved.map((record) => ({ id: randomUUID(), at: acted, kind, op: 'put', record })),
       );
       const refused = results.find(({ status }: any) => status !== 'applied');
       if (refused) throw new Error(`A ${kind} was refused: ${refused.error.message}`);
@@ -58,7 +64,7 @@ export async function createAccount(server: Backend, settings: Record<string, un
     /** The records of one kind that the server holds. */
     async records(kind: string) {
       const found: any[] = [];
-      for (let page = { cursor: 0, more: true, changes: [] as any[] }; page.more; ) {
+      for (let page = { cursor: 0, more: true, changes: [] as any[] }; page.more;) {
         page = await sync(page.cursor);
         found.push(...page.changes.filter((change) => change.kind === kind && change.op === 'put'));
       }

@@ -1,0 +1,81 @@
+import { freshName } from './support/account';
+import { enterCode, expect, test } from './support/test';
+
+test('Acceptance check 1: New account', async ({ page, server }) => {
+  await enterCode(page, server, 'ari@example.com');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByLabel('Goal weight (optional)')).toBeVisible();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByLabel('Username').fill('ari_9');
+  await page.getByRole('button', { name: 'Start tracking' }).click();
+
+  await expect(page.getByText('Level 1', { exact: true })).toBeVisible();
+  await expect(page.getByText('0 XP', { exact: true })).toBeVisible();
+  await expect(page.getByLabel('Streak: 0 days')).toBeVisible();
+});
+
+test('sign-up names each mistake at its field and keeps what was typed', async ({
+  page,
+  server,
+  newAccount,
+}) => {
+  const rival = await newAccount();
+  const username = freshName();
+  const next = page.getByRole('button', { name: 'Continue' });
+  await page.goto('/');
+  await page.getByLabel('Email').fill(username);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('Enter an email address');
+  await page.getByLabel('Email').fill(` ${username}@Example.com `);
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Look for the code in the terminal')).toBeVisible();
+  const code = await server.codeFor(`${username}@example.com`);
+  await page.getByLabel('6-digit code').fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toContainText('code');
+  await page.getByLabel('6-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+
+  await page.getByLabel('Calorie goal').fill('20');
+  await next.click();
+  await expect(page.getByRole('alert')).toContainText('between 500 and 10,000 kcal');
+  await page.getByLabel('Calorie goal').fill('2,400');
+  await next.click();
+  await page.getByRole('radio', { name: 'Pounds (lb)' }).click();
+  await page.getByLabel('Goal weight (optional)').fill('30');
+  await next.click();
+  await expect(page.getByRole('alert')).toContainText('44.1 to 881.8 lb');
+  await page.getByLabel('Goal weight (optional)').fill('150,5');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByLabel('Calorie goal')).toHaveValue('2,400');
+  await next.click();
+  await expect(page.getByLabel('Goal weight (optional)')).toHaveValue('150,5');
+  await next.click();
+
+  await page.getByLabel('Username').fill(rival.username.toUpperCase());
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toContainText('taken');
+  await page.getByLabel('Username').fill(username);
+  const saved = page.waitForResponse((answer) => answer.request().method() === 'PATCH');
+  await page.keyboard.press('Enter');
+  expect(await (await saved).json()).toMatchObject({
+    username,
+    calorieGoal: 2400,
+    proteinGoal: 120,
+    weightUnit: 'lb',
+    goalWeightKg: expect.closeTo(68.27, 1),
+  });
+  await expect(page.getByText('Level 1', { exact: true })).toBeVisible();
+});
+
+test('a second tab says why it cannot start, and starts once the first is closed', async ({
+  player,
+  context,
+}) => {
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('Open in another tab')).toBeVisible();
+
+  await player.page.close();
+  await second.getByRole('button', { name: 'Try again' }).click();
+  await expect(second.getByText('Level 1', { exact: true })).toBeVisible();
+});

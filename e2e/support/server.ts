@@ -1,0 +1,25 @@
+import { startServer } from '../../bench/support/server';
+
+/** The real server with the web build, a clock that tests can move, and its sign-in codes. */
+export async function startTestServer(environment: Record<string, string>) {
+  const server = await startServer(environment, { movableClock: true });
+  const readUpTo = new Map<string, number>();
+  let shift = 0;
+  return {
+    ...server,
+    /** The next code printed for this address. */
+    async codeFor(email: string) {
+      const code = await server.printed(`Sign-in code for ${email}: `, readUpTo.get(email));
+      readUpTo.set(email, server.lines.length);
+      return code;
+    },
+    clockShift: () => shift,
+    /** Null puts the clock right. */
+    setClock(now: Date | null) {
+      shift = now ? now.getTime() - Date.now() : 0;
+      return server.setClock(now ?? new Date());
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

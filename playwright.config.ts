@@ -1,0 +1,28 @@
+import { execSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+
+/** Empty when none is on PATH, and Playwright's own is used. */
+const chromium = execSync('command -v chromium || command -v chromium-browser || true')
+  .toString()
+  .trim();
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: true,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: chromium || undefined,
+      args: ['--disable-background-networking', '--no-proxy-server'],
+    },
+  },
+});
