@@ -34,6 +34,7 @@ module.exports = {
   },
   getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
   cancelScheduledNotificationAsync: async (identifier) => void scheduled.delete(identifier),
+  cancelAllScheduledNotificationsAsync: async () => scheduled.clear(),
   dismissAllNotificationsAsync: async () => void presented.splice(0),
   getLastNotificationResponse: () => lastResponse,
   clearLastNotificationResponse: () => void (lastResponse = null),

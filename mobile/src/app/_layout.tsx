@@ -7,14 +7,21 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { StartFailure } from '@/components/sync/StartFailure';
 import { ConfirmHost } from '@/components/ui/Confirm';
+import { hideToast } from '@/components/ui/Toast';
+import { pushGateway } from '@/lib/notifications/gateway';
 import { queryClient } from '@/lib/queryClient';
-import { startSession, useSession } from '@/store/session';
+import { onSignedOut, startSession, useSession } from '@/store/session';
 import { keepInSync } from '@/store/sync';
 import { fontFiles } from '@/theme/fontFiles';
 import { navigationTheme } from '@/theme/navigationTheme';
 import { usePalette } from '@/theme/usePalette';
 
 void SplashScreen.preventAutoHideAsync();
+
+onSignedOut(() => {
+  hideToast();
+  void pushGateway.clear();
+});
 
 export default function RootLayout() {
   const palette = usePalette();

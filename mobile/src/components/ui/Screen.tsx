@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NoticeBanner } from '@/components/notifications/NoticeBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
@@ -33,6 +34,7 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
       <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottom }]}>
         {header ?? <ScreenHeader {...rest} />}
         {focused && <SyncBanner />}
+        {focused && <NoticeBanner />}
         {pinned && <View style={styles.pinned}>{pinned}</View>}
         {scroll ? (
           <ScrollView {...SCROLLING} contentContainerStyle={styles.body}>

@@ -1,4 +1,5 @@
 import { Platform, Switch } from 'react-native';
+import type { Hue } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -7,9 +8,10 @@ interface SwitchRowProps {
   title: string;
   detail?: string;
   icon?: IconName;
+  hue?: Hue;
   value: boolean;
   onChange: (value: boolean) => void;
-  /** What a tap beside the switch does, if not flip it. */
+  /** What a tap beside the switch does. */
   onPress?: () => void;
 }
 

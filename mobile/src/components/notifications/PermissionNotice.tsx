@@ -1,0 +1,31 @@
+import { Linking } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
+import { showFailure } from '@/components/ui/Toast';
+import { askForNotifications, useNotificationPermission } from '@/lib/notifications/permission';
+
+/** Says why notifications would not arrive. With `offer`, it also invites a first yes. */
+export function PermissionNotice({ offer }: { offer?: boolean }) {
+  const permission = useNotificationPermission();
+  if (permission === 'denied') {
+    return (
+      <Notice
+        kind="warning"
+        title="Notifications are off"
+        message="Reminders cannot ring until you allow notifications."
+        action={{ label: 'Open settings', onPress: () => void Linking.openSettings() }}
+      />
+    );
+  }
+  if (permission === 'inApp') {
+    return (
+      <Notice message="In a browser, reminders and nudges show only while this page is open." />
+    );
+  }
+  if (permission !== 'undetermined' || !offer) return null;
+  return (
+    <Notice
+      message="Reminders need your permission to ring on this phone."
+      action={{ label: 'Allow', onPress: () => void askForNotifications().catch(showFailure) }}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import type { Reminder } from '@tracker/core/reminders/reminders';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { PermissionNotice } from '@/components/notifications/PermissionNotice';
+import { Button } from '@/components/ui/Button';
+import { FormChoice, FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { showFailure, showToast } from '@/components/ui/Toast';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { useToday } from '@/hooks/useToday';
+import { goBack } from '@/lib/navigation';
+import { newId } from '@/lib/newId';
+import { askForNotifications } from '@/lib/notifications/permission';
+import { put, recordsOf, saveRecords, useRecordList } from '@/store/records';
+import { deleteReminder } from './deleteReminder';
+import { fieldsOf, REMINDER_TYPES, reminderForm } from './reminderForm';
+import { WhenFields } from './WhenFields';
+
+const TYPES = Object.entries(REMINDER_TYPES).map(([value, { label }]) => ({ value, label }));
+
+const newReminder = (): Reminder => ({
+  id: newId(),
+  type: 'food',
+  time: '08:00',
+  weekdays: [],
+  enabled: true,
+});
+
+export function ReminderEditor() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const [existing] = useState(() => recordsOf('reminder').get(id));
+  const [initial] = useState(() => existing ?? newReminder());
+  const [done, setDone] = useState(false);
+  const form = useZodForm(reminderForm, fieldsOf(initial, useToday()), async (reminder) => {
+    await saveRecords([put('reminder', reminder)]);
+    await askForNotifications();
+    showToast('Reminder saved');
+    setDone(true);
+  });
+  const { control } = form;
+  const type = useWatch({ control, name: 'type' });
+  const habits = useRecordList('habit')
+    .filter((habit) => !habit.archived || habit.id === existing?.habitId)
+    .map((habit) => ({ value: habit.id, label: habit.name }));
+
+  useLeaveGuard(form.dirty && !done);
+  useEffect(() => {
+    if (done) goBack('/reminders');
+  }, [done]);
+
+  return (
+    <Screen
+      title={existing ? 'Edit reminder' : 'New reminder'}
+      backTo="/reminders"
+      action={
+        existing && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete reminder"
+            tone="bad"
+            onPress={() => deleteReminder(existing).then(() => setDone(true), showFailure)}
+          />
+        )
+      }
+      footer={
+        <>
+          <FormError control={control} />
+          <Button label="Save reminder" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <PermissionNotice />
+      <FormChoice control={control} name="type" label="Remind me about" options={TYPES} />
+      {type === 'custom' && (
+        <FormField control={control} name="label" label="Label" placeholder="Take vitamins" />
+      )}
+      {type === 'habit' && (
+        <FormChoice
+          control={control}
+          name="habitId"
+          label="Linked habit"
+          options={[{ value: '', label: 'All habits' }, ...habits]}
+        />
+      )}
+      <WhenFields control={control} />
+    </Screen>
+  );
+}
