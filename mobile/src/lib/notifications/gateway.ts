@@ -32,7 +32,7 @@ function permissionOf(answer: Notifications.NotificationPermissionsStatus): Perm
   return answer.canAskAgain ? 'undetermined' : 'denied';
 }
 
-const contentOf = ({ title, body, payload }: Message, extra?: object) => ({
+const contentOf = ({ title, body, payload }: Message, extra?: { version: string; due?: number }) => ({
   title,
   body,
   sound: true,
@@ -41,7 +41,8 @@ const contentOf = ({ title, body, payload }: Message, extra?: object) => ({
 
 function requestOf({ reminder, message, repeats, next }: PlannedAlarm) {
   const date = parseISO(next);
-  const time = { channelId, hour: date.getHours(), minute: date.getMinutes() };
+  const [hour = 0, minute = 0] = reminder.time.split(':').map(Number);
+  const time = { channelId, hour, minute };
   const triggers = {
     never: { type: DATE, channelId, date: date.getTime() },
     daily: { type: DAILY, ...time },
