@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { StartFailure } from '@/components/sync/StartFailure';
@@ -17,6 +18,8 @@ import { navigationTheme } from '@/theme/navigationTheme';
 import { usePalette } from '@/theme/usePalette';
 
 void SplashScreen.preventAutoHideAsync();
+// In a browser, Google's pop-up ends on this app, which hands the answer to the window behind it.
+maybeCompleteAuthSession();
 
 onSignedOut(() => {
   hideToast();

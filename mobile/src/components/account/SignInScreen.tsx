@@ -12,6 +12,7 @@ import { api } from '@/lib/api';
 import { column, space } from '@/theme/tokens';
 import { CodeStep } from './CodeStep';
 import { Pitch } from './Pitch';
+import { SocialButtons } from './SocialButtons';
 
 export function SignInScreen() {
   const [sentTo, setSentTo] = useState<string>();
@@ -71,6 +72,7 @@ export function SignInScreen() {
         onSubmitEditing={form.submit}
       />
       <FormError control={form.control} />
+      <SocialButtons providers={options?.providers ?? []} />
       <Pitch />
     </Screen>
   );
