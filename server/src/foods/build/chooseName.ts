@@ -1,0 +1,95 @@
+import { searchWords } from '@tracker/core/food/words';
+import { isShouted } from '../clean/casing';
+import { brandName, productName } from '../clean/productNames';
+import type { ProductRow } from '../sources/sourceRow';
+import type { PackWords } from './packWords';
+
+const MOST_BRAND_WORDS = 4;
+
+export interface ChosenName {
+  name: string;
+  brand: string | null;
+  otherNames: string[];
+}
+
+interface Naming {
+  row: ProductRow;
+  name: string;
+  words: string[];
+}
+
+const cleanedBrands = new Map<string, string>();
+
+/** Makers repeat from row to row, and cleaning one is not cheap. */
+function cleanBrand(published: string): string {
+  if (cleanedBrands.size > 50_000) cleanedBrands.clear();
+  const brand = cleanedBrands.get(published) ?? brandName(published);
+  cleanedBrands.set(published, brand);
+  return brand;
+}
+
+/** "Breton" in "Breton, Sesame Crackers", if the maker or another row shows that it is a brand. */
+function leadingBrand({ name }: Naming, namings: Naming[], owner: string): string | undefined {
+  const comma = name.indexOf(', ');
+  if (comma < 0) return undefined;
+  const lead = name.slice(0, comma);
+  const leadWords = searchWords(lead);
+  const restWords = searchWords(name.slice(comma));
+  if (leadWords.length === 0 || leadWords.length > MOST_BRAND_WORDS) return undefined;
+
+  const ownerWords = searchWords(owner);
+  const omitsIt = ({ row, words }: Naming) =>
+    row.source === 'usda-branded' &&
+    !leadWords.some((word) => words.includes(word)) &&
+    restWords.some((word) => words.includes(word));
+  return leadWords.every((word) => ownerWords.includes(word)) || namings.some(omitsIt)
+    ? lead
+    : undefined;
+}
+
+function withoutLead(name: string, brand: string): string {
+  if (!name.toLowerCase().startsWith(`${brand.toLowerCase()}, `)) return name;
+  return productName(name.slice(brand.length + 2)) || name;
+}
+
+/** The name and brand to show for one product's rows, which come most trusted first. */
+export function chooseName(rows: ProductRow[], packWords: PackWords): ChosenName | undefined {
+  const namings = rows
+    .map((row) => ({ row, name: productName(row.name) }))
+    .filter(({ name }) => name)
+    .map(({ row, name }): Naming => ({
+      row,
+      name,
+      words: rows.length > 1 ? searchWords(name) : [],
+    }));
+  const owners = rows.map((row) => cleanBrand(row.owner)).filter(Boolean);
+  const onPack = [
+    ...rows.map((row) => cleanBrand(row.brand)),
+    ...namings.map((naming) => cleanBrand(leadingBrand(naming, namings, owners.join(' ')) ?? '')),
+  ];
+  const brands = [...onPack, ...owners].filter(Boolean);
+  const [brand = ''] = brands;
+
+  const merit = ({ row, words }: Naming) => {
+    const brandWords = searchWords(brand);
+    const namesThePack = words.some((word) => packWords.has(word) && !brandWords.includes(word));
+    const fromMaker = row.source === 'usda-branded';
+    return (
+      (namesThePack ? 3 : 0) +
+      (fromMaker ? 2 : 0) +
+      // USDA's rows in capitals have had the name on the pack taken out; the others keep it.
+      (fromMaker && !isShouted(row.name) ? 1 : 0) +
+      (row.english ? 0 : -2) -
+      words.length * 0.1
+    );
+  };
+  const [best] = namings.toSorted((a, b) => merit(b) - merit(a));
+  if (!best) return undefined;
+  const name = withoutLead(best.name, brand);
+  const known = [...namings.map((naming) => naming.name), ...brands];
+  return {
+    name,
+    brand: brand || null,
+    otherNames: known.filter((other) => other !== name && other !== brand),
+  };
+}

@@ -1,0 +1,47 @@
+import type { CatalogueFood } from '../catalogueFood';
+import { isPossible } from '../clean/figures';
+import { genericName, namesAMake } from '../clean/genericNames';
+import { genericPortions, withFallbackPortion } from '../clean/portions';
+import { STANDING } from '../search/weights';
+import type { GenericRow } from '../sources/sourceRow';
+import type { Tally } from './tally';
+
+/** The survey codes a food this way when someone named it and said no more. */
+const UNSPECIFIED = /\bNFS\b|\bNS as to/;
+const SPECIALIST =
+  /^baby|^infant|^toddler|as ingredient|for use |\((?:alaska|navajo|apache|hopi|northern plains|shoshone)|school|industrial|imported|unprepared|dry mix|mature seeds, raw/i;
+
+function standingOf({ source, name, otherNames }: GenericRow, branded: boolean): number {
+  if (SPECIALIST.test(name)) return STANDING.specialist;
+  if (branded) return STANDING.referenceProduct;
+  if (source === 'usda-sr-legacy') return STANDING.legacy;
+  const unspecified = UNSPECIFIED.test(name) || otherNames.some((other) => /NFS$/.test(other));
+  return unspecified ? STANDING.unspecified : STANDING.survey;
+}
+
+export function genericFood(row: GenericRow, tally: Tally): CatalogueFood | void {
+  const { kcal } = row.figures;
+  const { name, brand } = genericName(row.name);
+  if (!name) return tally.add('noName');
+  if (kcal === null) return tally.add('noCalories');
+  if (!isPossible(row.figures)) return tally.add('impossible');
+
+  const branded = namesAMake(row.name);
+  return {
+    key: `${row.source}-${row.code}`,
+    name,
+    brand,
+    source: row.source,
+    unit: 'g',
+    per100: { ...row.figures, kcal },
+    kcalEstimated: false,
+    portions: withFallbackPortion(genericPortions(row, kcal), 'g'),
+    otherNames: [
+      row.name.replace(/\bNS as to[^,]*|\bNFS\b/g, ''),
+      ...row.otherNames.filter((other) => !/^NS\b/.test(other)),
+    ],
+    generic: !branded,
+    english: true,
+    standing: standingOf(row, branded),
+  };
+}

@@ -1,0 +1,157 @@
+import type { CatalogueFood } from '../catalogueFood';
+import { GENERIC, roleOf, termOf, wordOf, type SearchIndex } from '../search/searchIndex';
+import { COST_UNASKED, FAMILIARITY, ROLE } from '../search/weights';
+import { SILENT_WORDS } from '../search/wordLists';
+import { Column } from './column';
+import { hashOf, listingsOf, type Look } from './lookAlikes';
+import { Vocabulary } from './vocabulary';
+import { wordRoles } from './wordRoles';
+
+/** How many words a listed product may take on from the look-alikes that it hides. */
+const MOST_INHERITED_WORDS = 12;
+
+const numbersBelow = (count: number) => new Uint32Array(count).map((_, at) => at);
+
+/** Gathers foods in compact columns, and turns them into a search index. */
+export class IndexBuilder {
+  private readonly vocabulary = new Vocabulary();
+  private readonly words = new Column(Uint32Array);
+  private readonly wordEnds = new Column(Uint32Array);
+  private readonly rows = new Column(Float64Array);
+  private readonly standings = new Column(Float32Array);
+  private readonly kcals = new Column(Int16Array);
+  private readonly names = new Column(Float64Array);
+  private readonly wordings = new Column(Float64Array);
+  private readonly brands = new Column(Float64Array);
+  private readonly generics = new Set<number>();
+
+  add(food: CatalogueFood, row: number): void {
+    const { vocabulary } = this;
+    const productFamiliarity = food.english ? FAMILIARITY.product : FAMILIARITY.foreign;
+    const roles = wordRoles(food, vocabulary.isEveryday, (plural) => vocabulary.use(plural, 0));
+    let [name, wording, brand] = [0, 0, 0];
+    for (const [word, role] of roles) {
+      const everyday = food.generic && role !== ROLE.otherName;
+      if (everyday) vocabulary.markEveryday(word);
+      const number = vocabulary.use(word, everyday ? FAMILIARITY.generic : productFamiliarity);
+      this.words.push(wordOf(number, role));
+      if (role === ROLE.brand) brand += hashOf(number);
+      else if (role !== ROLE.otherName) {
+        wording += hashOf(number);
+        if (!SILENT_WORDS.has(word)) name += hashOf(number);
+      }
+    }
+    if (food.generic) this.generics.add(this.rows.length);
+    this.wordEnds.push(this.words.length);
+    this.rows.push(row);
+    this.standings.push(food.standing);
+    this.kcals.push(Math.round(food.per100.kcal));
+    // A product that is named only by its brand, such as Coca-Cola.
+    this.names.push(name || brand);
+    this.wordings.push(wording || brand);
+    this.brands.push(brand);
+  }
+
+  private wordsOf(food: number): Uint32Array {
+    return this.words.values().subarray(this.wordEnds.at(food - 1), this.wordEnds.at(food));
+  }
+
+  private lookOf(food: number): Look {
+    return {
+      food,
+      wording: this.wordings.at(food),
+      brand: this.brands.at(food),
+      kcal: this.kcals.at(food),
+      generic: this.generics.has(food),
+      standing: this.standings.at(food),
+    };
+  }
+
+  /** Hides look-alikes, and gives the other foods best first, with the words that they inherit. */
+  private list(): { listed: Uint32Array; inherited: Map<number, number[]> } {
+    const { names } = this;
+    const byName = numbersBelow(names.length).sort((a, b) => names.at(a) - names.at(b));
+    const listed = new Column(Uint32Array);
+    const inherited = new Map<number, number[]>();
+    const merits = new Float32Array(names.length);
+
+    let sameName: Look[] = [];
+    byName.forEach((next, at) => {
+      sameName.push(this.lookOf(next));
+      if (at + 1 < byName.length && names.at(byName[at + 1] ?? 0) === names.at(next)) return;
+      for (const { food, standing, hidden } of listingsOf(sameName)) {
+        listed.push(food);
+        this.standings.set(food, standing);
+        merits[food] = this.wordsOf(food).reduce(
+          (merit, word) => merit - (COST_UNASKED[roleOf(word)] ?? 0),
+          standing,
+        );
+        const extra = hidden.length > 0 ? this.wordsOnlyIn(hidden, food) : [];
+        if (extra.length > 0) inherited.set(food, extra);
+      }
+      sameName = [];
+    });
+    const bestFirst = (a: number, b: number) => (merits[b] ?? 0) - (merits[a] ?? 0) || a - b;
+    return { listed: listed.values().sort(bestFirst), inherited };
+  }
+
+  private wordsOnlyIn(hidden: number[], food: number): number[] {
+    const known = new Set(this.wordsOf(food).map(termOf));
+    const sameKind = hidden.filter((other) => this.generics.has(other) === this.generics.has(food));
+    const theirs = new Set(sameKind.flatMap((other) => [...this.wordsOf(other).map(termOf)]));
+    return [...theirs]
+      .filter((number) => !known.has(number))
+      .slice(0, MOST_INHERITED_WORDS)
+      .map((number) => wordOf(number, ROLE.otherName));
+  }
+
+  finish(): SearchIndex {
+    const { termOfNumber, ...terms } = this.vocabulary.finish();
+    const { listed, inherited } = this.list();
+
+    const words = new Column(Uint32Array);
+    const wordStarts = new Uint32Array(listed.length + 1);
+    const addWord = (word: number) =>
+      words.push(wordOf(termOfNumber[termOf(word)] ?? 0, roleOf(word)));
+    listed.forEach((food, at) => {
+      this.wordsOf(food).forEach(addWord);
+      inherited.get(food)?.forEach(addWord);
+      wordStarts[at + 1] = words.length;
+    });
+
+    const byFood = <Values extends Float64Array | Float32Array | Int16Array>(
+      values: Values,
+      valueOf: (food: number) => number,
+    ) => {
+      listed.forEach((food, at) => (values[at] = valueOf(food)));
+      return values;
+    };
+    return {
+      ...terms,
+      ...inverted(words.values(), wordStarts, termOfNumber.length),
+      wordStarts,
+      words: words.values(),
+      standings: byFood(new Float32Array(listed.length), (food) => this.standings.at(food)),
+      productKcals: byFood(new Int16Array(listed.length), (food) =>
+        this.generics.has(food) ? GENERIC : this.kcals.at(food),
+      ),
+      rows: byFood(new Float64Array(listed.length), (food) => this.rows.at(food)),
+    };
+  }
+}
+
+/** From each food's terms to each term's foods, in ascending order: a counting sort. */
+function inverted(words: Uint32Array, wordStarts: Uint32Array, terms: number) {
+  const postingStarts = new Uint32Array(terms + 1);
+  for (const word of words) postingStarts[termOf(word) + 1]!++;
+  for (let term = 0; term < terms; term++) postingStarts[term + 1]! += postingStarts[term]!;
+
+  const postings = new Uint32Array(words.length);
+  const next = postingStarts.slice();
+  let food = 0;
+  words.forEach((word, at) => {
+    while (at >= wordStarts[food + 1]!) food++;
+    postings[next[termOf(word)]!++] = food;
+  });
+  return { postingStarts, postings };
+}

@@ -1,0 +1,63 @@
+import { agreeOnKcal } from '../clean/figures';
+import { median } from '../search/median';
+import { bonusForPacks, costOfOddCalories } from '../search/weights';
+
+/** What a row of results shows of a food, with its words reduced to hashes. */
+export interface Look {
+  food: number;
+  /** Every word of the name, where the group shares only those that matter. */
+  wording: number;
+  /** 0 for none. */
+  brand: number;
+  kcal: number;
+  generic: boolean;
+  standing: number;
+}
+
+export interface Listing {
+  food: number;
+  standing: number;
+  /** The foods that it stands for. */
+  hidden: number[];
+}
+
+/** A hash of a set of word numbers: add it up over them, in any order. */
+export function hashOf(wordNumber: number): number {
+  const mix = (seed: number) => {
+    const once = Math.imul(seed ^ (seed >>> 16), 0x85ebca6b);
+    const twice = Math.imul(once ^ (once >>> 13), 0xc2b2ae35);
+    return (twice ^ (twice >>> 16)) >>> 0;
+  };
+  // 47 bits, so that the sum for a name stays an exact number.
+  return mix(wordNumber + 1) * 2 ** 15 + (mix(~wordNumber) >>> 17);
+}
+
+/** Of foods with the same name, lists the most typical one of each brand, and hides the rest. */
+export function listingsOf(sameName: Look[]): Listing[] {
+  const typical = median(sameName.map(({ kcal }) => kcal));
+  const standingOf = ({ generic, standing, kcal }: Look) =>
+    generic ? standing : standing - costOfOddCalories(kcal, typical) / 2;
+  const bestFirst = sameName
+    .map((look) => ({ ...look, standing: standingOf(look), hidden: new Array<number>() }))
+    .sort((a, b) => b.standing - a.standing || a.food - b.food);
+
+  const shown: typeof bestFirst = [];
+  const shownOfBrand = new Map<number, typeof bestFirst>();
+  for (const look of bestFirst) {
+    // Without a brand, nothing tells it from any other food of that name.
+    const rivals = look.brand === 0 ? shown : (shownOfBrand.get(look.brand) ?? []);
+    const twin = rivals.find(
+      ({ wording, kcal }) => wording === look.wording || agreeOnKcal(kcal, look.kcal),
+    );
+    if (twin) twin.hidden.push(look.food);
+    else {
+      shown.push(look);
+      if (look.brand !== 0) shownOfBrand.set(look.brand, [...rivals, look]);
+    }
+  }
+  return shown.map(({ food, standing, generic, hidden }) => ({
+    food,
+    hidden,
+    standing: generic ? standing : standing + bonusForPacks(1 + hidden.length),
+  }));
+}

@@ -1,0 +1,111 @@
+import type { CatalogueFood } from '../catalogueFood';
+import { agreeOnKcal, estimatedKcal, holdsOneServing, isPossible, scaled } from '../clean/figures';
+import { labelPortions, withFallbackPortion } from '../clean/portions';
+import { productStanding } from '../search/weights';
+import type { Figures, ProductRow } from '../sources/sourceRow';
+import { chooseName } from './chooseName';
+import type { PackWords } from './packWords';
+import type { Tally } from './tally';
+
+interface Candidate {
+  row: ProductRow;
+  figures: Figures;
+  kcal: number;
+  trust: number;
+}
+
+const kcalOf = (row: ProductRow, key: string) => row.figures.kcal ?? estimatedKcal(row, key);
+
+function trustIn(row: ProductRow, key: string): number {
+  const { kcal } = row.figures;
+  const estimate = estimatedKcal(row, key);
+  const addsUp = kcal !== null && estimate !== null && agreeOnKcal(kcal, estimate);
+  const contradictsItself = kcal !== null && estimate !== null && !addsUp;
+  return (
+    (estimate === null ? 0 : 4) +
+    (addsUp ? 3 : 0) +
+    (contradictsItself ? -1 : 0) +
+    (row.source === 'usda-branded' ? 2 : 0) +
+    (row.owner || row.servingText ? 1 : 0)
+  );
+}
+
+function candidate(
+  row: ProductRow,
+  rows: ProductRow[],
+  key: string,
+  tally: Tally,
+): Candidate | void {
+  const otherKcals = rows.flatMap((other) => (other === row ? [] : (kcalOf(other, key) ?? [])));
+  const perServing = holdsOneServing(row, otherKcals);
+  const figures = perServing ? scaled(row.figures, 100 / (row.servingAmount ?? 100)) : row.figures;
+  const kcal = kcalOf({ ...row, figures }, key);
+  if (kcal === null) return tally.add('noCalories');
+  if (!isPossible(figures)) return tally.add('impossible');
+  if (perServing) tally.add('perServing');
+  return { row, figures, kcal, trust: perServing ? 0 : trustIn(row, key) };
+}
+
+/** Fills what the best row lacks from rows of the same publisher that agree with it. */
+function completed(best: Candidate, agreeing: Candidate[]): Figures {
+  const known = (nutrient: keyof Figures) =>
+    agreeing.find(({ figures }) => figures[nutrient] !== null)?.figures[nutrient] ?? null;
+  const figures = {
+    ...best.figures,
+    fiber: known('fiber'),
+    sugar: known('sugar'),
+    sodium: known('sodium'),
+  };
+  return isPossible(figures) ? figures : best.figures;
+}
+
+/** Makes one food of all the rows for one barcode. */
+export function mergeProduct(
+  key: string,
+  rows: ProductRow[],
+  packWords: PackWords,
+  tally: Tally,
+): CatalogueFood | void {
+  const candidates = rows
+    .flatMap((row) => candidate(row, rows, key, tally) ?? [])
+    .sort((a, b) => b.trust - a.trust || b.row.published - a.row.published);
+  const [best] = candidates;
+  if (!best) return;
+
+  const trusted = candidates.map(({ row }) => row);
+  const naming = chooseName([...new Set([...trusted, ...rows])], packWords);
+  if (!naming) return tally.add('noName', candidates.length);
+  tally.add('merged', candidates.length - 1);
+
+  const agreeing = candidates.filter(
+    ({ row, kcal }) => row.source === best.row.source && agreeOnKcal(kcal, best.kcal),
+  );
+  const { unit, source } = best.row;
+  const servings = agreeing
+    .filter(({ row }) => row.unit === unit)
+    .map(({ row }) => labelPortions(row.servingText, row.servingAmount, unit))
+    .filter((portions) => portions.length > 0);
+  const portions = servings.find(([serving]) => serving?.label.endsWith(')')) ?? servings[0] ?? [];
+  const kcalEstimated = best.figures.kcal === null;
+  const english = rows.some((row) => row.english);
+
+  return {
+    key,
+    ...naming,
+    source,
+    unit,
+    per100: { ...completed(best, agreeing), kcal: best.kcal },
+    kcalEstimated,
+    portions: withFallbackPortion(portions, unit),
+    generic: false,
+    english,
+    standing: productStanding({
+      labelCalories: !kcalEstimated,
+      labelServing: portions.length > 0,
+      complete: best.trust >= 4,
+      english,
+      rows: rows.length,
+      scans: Math.max(...rows.map((row) => row.scans)),
+    }),
+  };
+}

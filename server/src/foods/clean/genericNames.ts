@@ -1,0 +1,111 @@
+import { LONGEST_FOOD_NAME } from '@tracker/core/food/food';
+import { searchWords } from '@tracker/core/food/words';
+import { isShouted, withoutShouting } from './casing';
+import { brandName } from './productNames';
+import { plainText, shortened, tidied } from './text';
+
+const anyOf = (patterns: string[], flags = 'i') => new RegExp(`^(?:${patterns.join('|')})$`, flags);
+
+/** Parts of a USDA description that tell a diarist nothing. */
+const JARGON = anyOf([
+  'NFS',
+  'NS .*',
+  'not further specified',
+  'broilers? or fryers',
+  'variety meats and by-products',
+  'all (?:grades|types|classes|areas|(?:commercial )?varieties)',
+  'mixed species',
+  'year round average',
+  'mature seeds',
+  'trimmed to .* fat',
+  'composite of .*',
+  'dry heat|moist heat',
+  'commercial(?:ly prepared)?',
+  'ready-to-(?:serve|eat)',
+  'regular pack',
+  'solids and liquids?',
+  'drained(?: solids)?',
+  'domestic(?:ated)?',
+  'imported',
+  'fluid',
+  '(?:un)?enriched',
+  'as ingredient.*',
+  'with(?:out)? added (?:vitamin|ascorbic).*',
+]);
+
+const REWORDINGS: [RegExp, string][] = [
+  [/\((?:includes?|may |not previously|formerly)[^)]*\)/gi, ''],
+  [/\bNS as to (?:fresh|regular|white|beef)[^,]*, [^,]* or [^,]*/g, ''],
+  [/,? \bNFS\b/g, ''],
+  [/\bseparable /g, ''],
+  [
+    /\bcooked, (?=boiled|braised|broiled|roasted|grilled|baked|stewed|steamed|simmered|fried|pan-)/g,
+    '',
+  ],
+  [/\bskin \/ coating/g, 'skin and coating'],
+  [/ \/ /g, ' or '],
+  [/^Baby Toddler (\w)/, 'Baby food, $1'],
+  [/^Babyfood/, 'Baby food'],
+  [/^Cereals ready-to-eat/, 'Cereal'],
+  [/^(Pork|Lamb), fresh,/, '$1,'],
+  [/^Squash, (?:summer|winter), (?!all )/, 'Squash, '],
+];
+
+/** Shelves that USDA files foods under: "Fish, cod" is cod. */
+const SHELF = anyOf([
+  'fish|crustaceans|mollusks|game meat|nuts|seeds|spices|snacks|candies|cereals|melons',
+  '(?:alcoholic )?beverages?|fast foods?|restaurant|leavening agents|sweeteners|desserts',
+]);
+
+/** Heads that people say last: "Soup, tomato" is tomato soup. */
+const SAID_LAST = anyOf([
+  'cheese|soup|bread|pie|cake|cookies?|crackers?|muffins?|rolls?|sauce|oil|syrups?|vinegar|tea',
+  'beans|rice|flour|wine|mushrooms?|peppers?|lettuce|cabbage|squash|puddings?|gravy|sausage',
+  'ice creams?|sugars?|salad dressing|bagels?|tortillas?|pickles|olives|doughnuts?|waffles?',
+]);
+
+/** Starts of parts that say how a food is, not which it is. */
+const STATE =
+  /^(?:raw|cooked|fresh|frozen|canned|dry|dried|baked|boiled|with|without|made|from|no|not|or|and|for|in|as|other|prepared|home|ready|regular|plain|reduced|low|fat|light|diet|instant|hot|iced|table|meatless)\b|\d|\(/i;
+
+const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
+
+function inSpokenOrder(parts: string[]): string[] {
+  const [head = '', kind, ...rest] = parts;
+  if (kind === undefined || STATE.test(kind)) return parts;
+  if (SHELF.test(head) && !/^(?:stick|mixed|white|cake|patty)/.test(kind)) {
+    return inSpokenOrder([kind, ...rest]);
+  }
+  if (!SAID_LAST.test(head) || kind.split(' ').length > 3 || / or /.test(kind)) return parts;
+
+  const noun = head.replace(/^salad /i, '');
+  const kindWords = searchWords(kind);
+  const alreadySaid = searchWords(noun).every((word) => kindWords.includes(word));
+  return [alreadySaid ? kind : `${kind} ${lowerFirst(noun)}`, ...rest];
+}
+
+const isMake = (part: string) => part.length > 2 && isShouted(part.replace(/^Mc|'s$/g, ''));
+
+/** A USDA description as a person would write it, and the brand that SR Legacy puts in capitals. */
+export function genericName(description: string): { name: string; brand: string | null } {
+  const reworded = REWORDINGS.reduce(
+    (text, [pattern, wording]) => text.replace(pattern, wording),
+    plainText(description),
+  );
+  const parts = tidied(reworded)
+    .split(/, (?![^(]*\))/)
+    .filter((part, at) => at === 0 || !JARGON.test(part));
+
+  const others = parts.filter((part) => part !== parts.find(isMake));
+  const isNamed = others.some((part) => !SHELF.test(part));
+  const make = isNamed ? parts.find(isMake) : undefined;
+  const name = inSpokenOrder(isNamed ? others : parts).join(', ');
+  return {
+    name: shortened(withoutShouting(name), LONGEST_FOOD_NAME),
+    brand: (make && brandName(make)) || null,
+  };
+}
+
+/** Whether a description names a make anywhere, as in "Candies, SNICKERS Bar". */
+export const namesAMake = (description: string) =>
+  /\b(?!NFS|BBQ|USDA)[A-Z][A-Z'&-]{2,}/.test(description);

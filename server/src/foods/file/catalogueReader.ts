@@ -1,0 +1,83 @@
+import { readBarcode } from '@tracker/core/food/barcode';
+import { SEARCH_PAGE_SIZE, type Food, type FoodSearchAnswer } from '@tracker/core/food/food';
+import Database from 'better-sqlite3';
+import { FoodSearch } from '../search/foodSearch';
+import { loadIndex } from '../search/searchIndex';
+import { starterFoods } from '../starter/starterFoods';
+import { CatalogueWriter } from './catalogueWriter';
+import { FORMAT, loadFood } from './format';
+
+export class OtherFormat extends Error {
+  constructor(readonly newer: boolean) {
+    super(`it was made by ${newer ? 'a newer' : 'an older'} version of this server`);
+  }
+}
+
+/** Answers searches and look-ups from one catalogue file. */
+export class CatalogueReader {
+  readonly foods: number;
+  private readonly foodSearch: FoodSearch;
+  private readonly select: Database.Statement<[number], string>;
+
+  private constructor(private readonly db: Database.Database) {
+    const format = Number(db.pragma('user_version', { simple: true }));
+    if (format !== FORMAT) throw new OtherFormat(format > FORMAT);
+    const part = db
+      .prepare<[string], Buffer>('SELECT bytes FROM search_index WHERE part = ?')
+      .pluck();
+    this.foodSearch = new FoodSearch(loadIndex((name) => part.get(name)));
+    this.foods = Number(db.prepare('SELECT foods FROM summary').pluck().get());
+    this.select = db.prepare<[number], string>('SELECT food FROM foods WHERE row = ?').pluck();
+  }
+
+  static open(path: string): CatalogueReader {
+    const db = new Database(path, { readonly: true });
+    try {
+      // The file never changes, so keep its read lock instead of taking one for every row.
+      db.pragma('locking_mode = EXCLUSIVE');
+      const reader = new CatalogueReader(db);
+      db.pragma('mmap_size = 2000000000');
+      return reader;
+    } catch (error) {
+      db.close();
+      throw error;
+    }
+  }
+
+  static ofStarterFoods(): CatalogueReader {
+    const db = new Database(':memory:');
+    const writer = new CatalogueWriter(db);
+    for (const food of starterFoods()) writer.add(food);
+    writer.finish();
+    return new CatalogueReader(db);
+  }
+
+  private foodsAt(rows: number[]): Food[] {
+    return rows.flatMap((row) => {
+      const stored = this.select.get(row);
+      return stored ? loadFood(stored) : [];
+    });
+  }
+
+  /** The foods for a barcode's keys, in their order. */
+  withBarcode(keys: string[]): Food[] {
+    const [food, other] = this.foodsAt(keys.map(Number));
+    // A product whose eight digits can be read both ways is filed under both.
+    return food ? (other && other.name !== food.name ? [food, other] : [food]) : [];
+  }
+
+  search(query: string, page: number): FoodSearchAnswer {
+    const from = (page - 1) * SEARCH_PAGE_SIZE;
+    const to = from + SEARCH_PAGE_SIZE;
+    const barcode = readBarcode(query);
+    if (barcode.kind === 'product') {
+      return { results: this.withBarcode(barcode.keys).slice(from), more: false };
+    }
+    const rows = this.foodSearch.find(query);
+    return { results: this.foodsAt(rows.slice(from, to)), more: rows.length > to };
+  }
+
+  close(): void {
+    this.db.close();
+  }
+}

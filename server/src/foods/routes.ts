@@ -1,0 +1,76 @@
+import { errorAnswerSchema } from '@tracker/core/errors';
+import { BARCODE_MESSAGES, readBarcode } from '@tracker/core/food/barcode';
+import { foodSchema, foodSearchAnswerSchema, foodSearchQuerySchema } from '@tracker/core/food/food';
+import type { FastifyReply } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { Refusal } from '../http/refusal';
+import type { Catalogue } from './catalogue';
+
+const CACHE_SECONDS = 3600;
+
+// Foods are checked when they are built. Checking twenty more for every keystroke would take
+// longer than the search.
+const serializerCompiler = () => (answer: unknown) => JSON.stringify(answer);
+
+export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async (
+  app,
+  { catalogue },
+) => {
+  const isBuilding = () => catalogue.status().catalogue === 'building';
+  const allowCaching = (reply: FastifyReply, allowed: boolean) =>
+    reply.header('cache-control', allowed ? `public, max-age=${CACHE_SECONDS}` : 'no-store');
+
+  app.get(
+    '/foods/search',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Search the food catalogue by words or by barcode, best first',
+        querystring: foodSearchQuerySchema,
+        response: { 200: foodSearchAnswerSchema, 400: errorAnswerSchema },
+      },
+      serializerCompiler,
+    },
+    ({ query }, reply) => {
+      const answer = catalogue.reader.search(query.q, query.page);
+      allowCaching(reply, answer.results.length > 0 && !isBuilding());
+      return answer;
+    },
+  );
+
+  app.get(
+    '/foods/barcode/:code',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Look a product up by its barcode, in any spelling',
+        params: z.object({ code: z.string() }),
+        querystring: z.object({
+          type: z.string().optional().describe("The scanner's format, such as upc_e or ean8"),
+        }),
+        response: { 200: foodSchema, 400: errorAnswerSchema, 404: errorAnswerSchema },
+      },
+      serializerCompiler,
+    },
+    ({ params, query }, reply) => {
+      const reading = readBarcode(params.code, query.type);
+      const [food] = reading.kind === 'product' ? catalogue.reader.withBarcode(reading.keys) : [];
+      allowCaching(reply, food !== undefined && !isBuilding());
+      if (food) return food;
+
+      switch (reading.kind) {
+        case 'invalid':
+          throw new Refusal(400, 'invalid_barcode', BARCODE_MESSAGES.invalid);
+        case 'wrongCheckDigit':
+          throw new Refusal(400, 'wrong_check_digit', BARCODE_MESSAGES.wrongCheckDigit);
+        case 'shopLabel':
+          throw new Refusal(404, 'shop_label', BARCODE_MESSAGES.shopLabel);
+        case 'product':
+          throw isBuilding()
+            ? new Refusal(404, 'catalogue_building', 'Products are still loading. Try again soon')
+            : new Refusal(404, 'unknown_barcode', 'That product is not in the catalogue');
+      }
+    },
+  );
+};

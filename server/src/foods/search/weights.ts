@@ -1,0 +1,82 @@
+// Every number that ranking rests on, in one unit: a word that was not asked for costs about 1.
+
+/** Where each kind of food starts. */
+export const STANDING = {
+  staple: 0.7,
+  starter: 0.55,
+  unspecified: 0.2,
+  survey: 0,
+  legacy: -0.15,
+  referenceProduct: -0.7,
+  specialist: -1.5,
+};
+
+export function productStanding(product: {
+  labelCalories: boolean;
+  labelServing: boolean;
+  complete: boolean;
+  english: boolean;
+  /** Published rows for its barcode. Well-known products are listed again and again. */
+  rows: number;
+  scans: number;
+}): number {
+  return (
+    -2.7 +
+    (product.labelCalories ? 0.5 : 0) +
+    (product.labelServing ? 0.5 : 0) +
+    (product.complete ? 0.3 : 0) +
+    (product.english ? 0.2 : 0) +
+    0.08 * Math.min(product.rows - 1, 3) +
+    Math.min(0.5, 0.08 * Math.log1p(product.scans))
+  );
+}
+
+/** A product sold in many packs is a well-known one. */
+export const bonusForPacks = (packs: number) => Math.min(0.45, 0.15 * Math.log(packs));
+
+/** The cost of calories unlike those of comparable products: a slip, a powder or a diet version. */
+export const costOfOddCalories = (kcal: number, typical: number) =>
+  Math.min(1, 2.5 * Math.abs(Math.log((kcal + 15) / (typical + 15))));
+
+/** What a word does in a food's name. */
+export const ROLE = {
+  /** What the food is: the juice of "Peach juice". */
+  head: 0,
+  modifier: 1,
+  detail: 2,
+  /** Leaves the food as it is: raw, plain. */
+  plain: 3,
+  brand: 4,
+  otherName: 5,
+  /** What the food is without: the sugar of "no sugar added". */
+  denied: 6,
+} as const;
+export type Role = (typeof ROLE)[keyof typeof ROLE];
+
+/** By role: the cost of a word that the query did not ask for. */
+export const COST_UNASKED = [1.4, 0.9, 0.45, 0.04, 0, 0, 0.12];
+/** By role: the cost of answering a word of the query with this one. */
+export const COST_ASKED = [0, 0, 0, 0, 0, 1.3, 0.6];
+
+/** The cost of reading a query as something other than what was typed. */
+export const COST = {
+  wordOrder: 0.1,
+  synonym: 0.1,
+  respaced: 0.2,
+  fillerLeftOut: 0.5,
+  smallWordLeftOut: 0.4,
+  wordLeftOut: 2,
+};
+
+/** How much one use of a word adds to its familiarity. */
+export const FAMILIARITY = { generic: 20, product: 1, foreign: 0.15 };
+
+/** The cost of taking a word for the start of another, given how familiar each is. */
+export const costOfCompleting = (typed: number, completed: number) =>
+  Math.min(1.6, Math.max(0.1, 1.1 + 0.25 * Math.log((typed + 1) / completed)));
+
+/** The cost of doubting a word that was typed, for one that may have been meant. */
+export const costOfDoubting = (typed: number, meant: number) =>
+  Math.max(0, 1.4 + 0.35 * Math.log((typed + 0.5) / meant)) + 0.25 * Math.log1p(typed / 10);
+
+export const costOfEdits = (edits: number) => 0.1 + 0.7 * edits;

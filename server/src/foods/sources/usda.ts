@@ -1,0 +1,127 @@
+import { JSONParser } from '@streamparser/json';
+import { z } from 'zod';
+import { codeField, optionalNumber, optionalText } from './fields';
+import type { Figures, GenericRow, ProductRow, SourceRow, TakeRow } from './sourceRow';
+
+const OTHER_NAMES_ATTRIBUTE = 1001;
+const USUAL_AMOUNT = 'Quantity not specified';
+
+const foodSchema = z.object({
+  description: z.string(),
+  foodNutrients: z.array(
+    z.object({ nutrient: z.object({ id: z.number() }).optional(), amount: optionalNumber }),
+  ),
+});
+
+const portionsSchema = z
+  .array(
+    z.object({
+      gramWeight: optionalNumber,
+      sequenceNumber: optionalNumber,
+      portionDescription: optionalText,
+      amount: optionalNumber,
+      modifier: optionalText,
+    }),
+  )
+  .catch([])
+  .transform((all) => all.sort((a, b) => (a.sequenceNumber ?? 0) - (b.sequenceNumber ?? 0)));
+
+function figuresOf({ foodNutrients }: z.infer<typeof foodSchema>): Figures {
+  const amount = (id: number) =>
+    foodNutrients.find(({ nutrient }) => nutrient?.id === id)?.amount ?? null;
+  return {
+    kcal: amount(1008) ?? amount(2048) ?? amount(2047),
+    protein: amount(1003),
+    carbs: amount(1005),
+    fat: amount(1004),
+    fiber: amount(1079),
+    sugar: amount(2000) ?? amount(1063),
+    sodium: amount(1093),
+  };
+}
+
+const surveySchema = foodSchema
+  .extend({
+    foodCode: codeField,
+    foodPortions: portionsSchema,
+    foodAttributes: z
+      .array(z.object({ value: optionalText, foodAttributeType: z.object({ id: z.number() }) }))
+      .catch([]),
+  })
+  .transform((food): GenericRow => {
+    const portions = food.foodPortions.map((portion) => ({
+      label: portion.portionDescription,
+      amount: portion.gramWeight ?? 0,
+    }));
+    return {
+      source: 'usda-survey',
+      code: food.foodCode,
+      name: food.description,
+      otherNames: food.foodAttributes
+        .filter(({ foodAttributeType }) => foodAttributeType.id === OTHER_NAMES_ATTRIBUTE)
+        .map(({ value }) => value),
+      figures: figuresOf(food),
+      portions: portions.filter(({ label }) => label !== USUAL_AMOUNT),
+      usualAmount: portions.find(({ label }) => label === USUAL_AMOUNT)?.amount || null,
+    };
+  });
+
+const legacySchema = foodSchema
+  .extend({ ndbNumber: codeField, foodPortions: portionsSchema })
+  .transform((food): GenericRow => ({
+    source: 'usda-sr-legacy',
+    code: food.ndbNumber,
+    name: food.description,
+    otherNames: [],
+    figures: figuresOf(food),
+    portions: food.foodPortions.map((portion) => ({
+      label: `${portion.amount ?? 1} ${portion.modifier}`,
+      amount: portion.gramWeight ?? 0,
+    })),
+    usualAmount: null,
+  }));
+
+const brandedSchema = foodSchema
+  .extend({
+    gtinUpc: codeField,
+    brandName: optionalText,
+    brandOwner: optionalText,
+    servingSize: optionalNumber,
+    servingSizeUnit: optionalText,
+    householdServingFullText: optionalText,
+    publicationDate: optionalText,
+  })
+  .transform((food): ProductRow => ({
+    source: 'usda-branded',
+    code: food.gtinUpc,
+    name: food.description,
+    brand: food.brandName,
+    owner: food.brandOwner,
+    figures: figuresOf(food),
+    alcohol: 0,
+    // MG, IU and MC are slips for grams.
+    unit: /^ml/i.test(food.servingSizeUnit) ? 'ml' : 'g',
+    servingAmount: food.servingSize,
+    servingText: food.householdServingFullText,
+    english: true,
+    published: Date.parse(food.publicationDate) || 0,
+    scans: 0,
+  }));
+
+const SCHEMA_OF_LIST = new Map<unknown, z.ZodType<SourceRow>>([
+  ['SurveyFoods', surveySchema],
+  ['SRLegacyFoods', legacySchema],
+  ['BrandedFoods', brandedSchema],
+]);
+
+/** Reads a FoodData Central JSON file, holding one food in memory at a time. */
+export async function readUsda(bytes: AsyncIterable<Uint8Array>, take: TakeRow): Promise<void> {
+  const parser = new JSONParser({ paths: ['$.*.*'], keepStack: false });
+  parser.onValue = ({ value, stack }) => {
+    const schema = SCHEMA_OF_LIST.get(stack[1]?.key);
+    if (!schema) throw new Error("it is not USDA's survey, SR Legacy or branded foods");
+    if (value !== null) take(schema.safeParse(value).data ?? null);
+  };
+  for await (const chunk of bytes) parser.write(chunk);
+  if (!parser.isEnded) throw new Error('it is cut short');
+}
