@@ -79,7 +79,8 @@ export const foodEntrySchema = mealItemSchema.extend({
 });
 export type FoodEntry = z.infer<typeof foodEntrySchema>;
 
-export const itemOfEntry = ({ id, date, meal, ...item }: FoodEntry): MealItem => item;
+/** Where in the diary something goes. */
+export type MealSlot = Pick<FoodEntry, 'date' | 'meal'>;
 
 export const mealTemplateSchema = z.object({
   id: idSchema,

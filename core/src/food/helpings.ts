@@ -83,17 +83,28 @@ export function helpingOf(item: MealItem): Helping {
 export function usualHelping(food: Loggable, last?: MealItem): Helping {
   if (!last) return defaultHelping(food);
   const { quantity, measure } = helpingOf(last);
-  const known = [...portionsOf(food), ...unitsOf(food)].find((m) => m.label === measure.label);
+  const { text } = readPortionLabel(measure.label);
+  const alike = [...portionsOf(food), ...unitsOf(food)].filter(
+    ({ label }) => readPortionLabel(label).text === text,
+  );
+  const known = alike.find(({ label }) => label === measure.label) ?? alike[0];
   if (known) return { quantity, measure: known };
   const stillFits = food.source !== 'own' && food.servingUnit === last.servingUnit;
   return stillFits && measure.amount ? { quantity, measure } : defaultHelping(food);
 }
 
+const weighingLimits = (unit: WeighingUnit) =>
+  numberBetween('The amount', 0.1, Math.floor(5000 / UNIT_SIZES[unit]), unit);
+
+const LIMITS = {
+  g: weighingLimits('g'),
+  oz: weighingLimits('oz'),
+  ml: weighingLimits('ml'),
+  'fl oz': weighingLimits('fl oz'),
+};
+
 /** 0.1–50 of a portion, or 0.1–5,000 g or ml. */
-export function quantityLimits({ unit }: Measure) {
-  if (!unit) return servingsSchema;
-  return numberBetween('The amount', 0.1, Math.floor(5000 / UNIT_SIZES[unit]), unit);
-}
+export const quantityLimits = ({ unit }: Measure) => (unit ? LIMITS[unit] : servingsSchema);
 
 export const isAllowed = ({ quantity, measure }: Helping) =>
   quantityLimits(measure).safeParse(quantity).success;

@@ -2,7 +2,6 @@ import { daysBetween, type LocalDate } from '../dates';
 import { readBarcode } from './barcode';
 import {
   fromOwnFood,
-  itemOfEntry,
   type FoodEntry,
   type Loggable,
   type Meal,
@@ -70,7 +69,7 @@ export class KnownFoods {
       const { latest, usage = {} } = tallies.get(own.id) ?? {};
       const known = {
         food: fromOwnFood(own),
-        last: latest && itemOfEntry(latest),
+        last: latest,
         lastUsedAt: (latest ?? own).createdAt,
         usage,
       };
@@ -81,8 +80,7 @@ export class KnownFoods {
     for (const [key, { latest, usage }] of tallies) {
       // An own food that was deleted stays in the diary but is no longer offered.
       if (latest.source === 'own' || this.find(latest)) continue;
-      const last = itemOfEntry(latest);
-      this.byKey.set(key, { food: last, last, lastUsedAt: latest.createdAt, usage });
+      this.byKey.set(key, { food: latest, last: latest, lastUsedAt: latest.createdAt, usage });
     }
   }
 

@@ -15,9 +15,9 @@ import {
   type Nutrients,
   type Portion,
 } from './food';
-import { defaultHelping, itemFor } from './helpings';
+import { defaultHelping, itemFor, quantityLimits } from './helpings';
 import { NUTRIENT_KEYS, mapNutrients, scaleNutrients } from './nutrients';
-import { WEIGHT_NOTE } from './portionLabels';
+import { readPortionLabel, WEIGHT_NOTE } from './portionLabels';
 
 const KJ_PER_KCAL = 4.184;
 const SODIUM_MG_PER_SALT_G = 400;
@@ -94,6 +94,27 @@ export const packetLabelSchema = typedLabelSchema.transform((label, context) => 
   } satisfies Omit<OwnFood, 'id'>;
 });
 export type LabelledFood = z.output<typeof packetLabelSchema>;
+
+/** The label, and how much of it was eaten: servings, or grams where it has no serving. */
+export const manualEntrySchema = z
+  .object({ label: packetLabelSchema, eaten: z.string() })
+  .transform(({ label, eaten }, context) => {
+    const { quantity, measure } = defaultHelping(label);
+    const typed = optionalTypedAmount(quantityLimits(measure)).safeParse(eaten);
+    for (const { message } of typed.error?.issues ?? []) {
+      context.addIssue({ code: 'custom', path: ['eaten'], message });
+    }
+    return { food: label, helping: { measure, quantity: typed.data ?? quantity } };
+  });
+
+/** A corrected food keeps the original's other portions, as long as they are in the same unit. */
+export function withPortionsOf(original: Loggable, food: LabelledFood): LabelledFood {
+  if (food.servingUnit !== original.servingUnit) return food;
+  const serving = readPortionLabel(food.servingLabel).text;
+  const others = original.portions?.slice(1) ?? [];
+  const kept = others.filter(({ label }) => readPortionLabel(label).text !== serving);
+  return { ...food, portions: [...food.portions, ...kept] };
+}
 
 export const BLANK_LABEL: TypedLabel = {
   name: '',

@@ -1,0 +1,1 @@
+export { FoodDiary as default } from '@/components/diary/FoodDiary';

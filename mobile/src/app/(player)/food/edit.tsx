@@ -1,0 +1,1 @@
+export { OwnFoodEditor as default } from '@/components/food/OwnFoodEditor';

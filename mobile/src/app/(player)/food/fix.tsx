@@ -1,0 +1,1 @@
+export { FixNumbers as default } from '@/components/food/FixNumbers';

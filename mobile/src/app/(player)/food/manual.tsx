@@ -1,0 +1,1 @@
+export { ManualEntry as default } from '@/components/food/ManualEntry';

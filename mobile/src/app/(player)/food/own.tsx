@@ -1,0 +1,1 @@
+export { OwnFoodList as default } from '@/components/food/OwnFoodList';

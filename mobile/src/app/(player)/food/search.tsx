@@ -1,0 +1,1 @@
+export { FoodSearch as default } from '@/components/food/FoodSearch';

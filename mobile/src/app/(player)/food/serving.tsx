@@ -1,0 +1,1 @@
+export { ServingPicker as default } from '@/components/food/ServingPicker';

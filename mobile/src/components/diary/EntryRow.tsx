@@ -1,0 +1,88 @@
+import { kcalOf } from '@tracker/core/food/nutrients';
+import { formatNumber } from '@tracker/core/format';
+import type { Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { Text } from '@/components/ui/Text';
+import { showFailure } from '@/components/ui/Toast';
+import { Touchable } from '@/components/ui/Touchable';
+import { deleteWithUndo } from '@/lib/foodLog';
+import { itemDetail } from '@/lib/foodWords';
+import type { SavedEntry } from '@/store/diary';
+import { openEntry } from '@/store/pickedFood';
+import { useXpByRef } from '@/store/records';
+import { discardRefused, useSyncStatus } from '@/store/sync';
+import { space } from '@/theme/tokens';
+
+export function EntryRow({ entry, ref }: { entry: SavedEntry; ref?: Ref<View> }) {
+  return (
+    <View ref={ref} role="group" aria-label={entry.name} collapsable={false}>
+      <SwipeToDelete
+        name={entry.name}
+        onDelete={() => deleteWithUndo('foodEntry', entry).catch(showFailure)}
+      >
+        <Touchable onPress={() => openEntry(entry)} style={styles.row}>
+          <View style={styles.words}>
+            <Text variant="row" numberOfLines={2}>
+              {entry.name}
+            </Text>
+            <Text variant="note" tone="muted">
+              {itemDetail(entry)}
+            </Text>
+          </View>
+          <View style={styles.figures}>
+            <Text variant="row">{formatNumber(kcalOf(entry))}</Text>
+            <EntryMark id={entry.id} isUnsent={entry.pending} />
+          </View>
+        </Touchable>
+      </SwipeToDelete>
+      {entry.refusal !== null && <Refusal entry={entry} />}
+    </View>
+  );
+}
+
+/** The XP that the server gave for the entry, or that the server does not have it yet. */
+function EntryMark({ id, isUnsent }: { id: string; isUnsent: boolean }) {
+  const xp = useXpByRef().get(id);
+  const offline = useSyncStatus((status) => status.offline);
+  const isWaiting = isUnsent && offline;
+  if (!xp && !isWaiting) return null;
+  return (
+    <Text variant="label" tone={isWaiting ? 'muted' : 'good'}>
+      {isWaiting ? 'Not synced yet' : `+${xp} XP`}
+    </Text>
+  );
+}
+
+function Refusal({ entry }: { entry: SavedEntry }) {
+  const writeId = useSyncStatus(
+    ({ refused }) => refused.find(({ write }) => write.record.id === entry.id)?.write.id,
+  );
+  return (
+    <View style={styles.refusal}>
+      <Notice
+        kind="error"
+        title={entry.refusal ?? undefined}
+        message="The server did not take this. Tap the food to fix it."
+        action={{
+          label: 'Discard',
+          onPress: () => writeId && discardRefused(writeId).catch(showFailure),
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 58,
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: 10,
+  },
+  words: { flex: 1, gap: 2 },
+  figures: { alignItems: 'flex-end', gap: 3 },
+  refusal: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+});

@@ -1,0 +1,101 @@
+import { shiftDate, type LocalDate } from '@tracker/core/dates';
+import type { Meal } from '@tracker/core/food/entries';
+import { totalNutrients } from '@tracker/core/food/nutrients';
+import { router } from 'expo-router';
+import { useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { NutrientStrip } from '@/components/food/NutrientStrip';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { logItems } from '@/lib/foodLog';
+import { itemsSummary, kcalText, MEAL_NAMES } from '@/lib/foodWords';
+import { useDiaryView, useMealEntries } from '@/store/diary';
+import { space } from '@/theme/tokens';
+import { EntryRow } from './EntryRow';
+import { MealMenu } from './MealMenu';
+
+interface MealSectionProps {
+  date: LocalDate;
+  meal: Meal;
+  /** Given the row of the entry that was just saved. */
+  arrivalRef: Ref<View>;
+}
+
+export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
+  const slot = { date, meal };
+  const entries = useMealEntries(date, meal);
+  const dayBefore = useMealEntries(shiftDate(date, -1), meal);
+  const arrival = useDiaryView((view) => entries.find(({ id }) => id === view.arrival));
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const once = useOneAtATime();
+  const totals = totalNutrients(entries);
+  const copyDayBefore = () => once(() => logItems(dayBefore, slot));
+
+  return (
+    <View role="region" aria-label={MEAL_NAMES[meal]}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="title" style={styles.name}>
+          {MEAL_NAMES[meal]}
+        </Text>
+        <Text variant="strong" tone={entries.length > 0 ? 'accent' : 'faint'}>
+          {kcalText(totals.kcal)}
+        </Text>
+        <IconButton
+          icon="ellipsis-horizontal"
+          tone="muted"
+          label={`More for ${meal}`}
+          onPress={() => setMenuOpen(true)}
+        />
+      </View>
+      <CardList>
+        {entries.map((entry) => (
+          <EntryRow key={entry.id} entry={entry} ref={entry === arrival ? arrivalRef : undefined} />
+        ))}
+        {entries.length > 0 && (
+          <View key="totals" style={styles.totals}>
+            <NutrientStrip figures={totals} />
+          </View>
+        )}
+        {entries.length === 0 && dayBefore.length > 0 && (
+          <ListRow
+            key="copy"
+            title="Copy from the day before"
+            detail={itemsSummary(dayBefore)}
+            icon="copy-outline"
+            hue="second"
+            onPress={copyDayBefore}
+          />
+        )}
+        <Button
+          key="add"
+          label={`Add to ${meal}`}
+          icon="add"
+          look="text"
+          compact
+          style={styles.add}
+          onPress={() => router.navigate({ pathname: '/food/search', params: slot })}
+        />
+      </CardList>
+      {isMenuOpen && (
+        <MealMenu
+          slot={slot}
+          entries={entries}
+          dayBefore={dayBefore}
+          onCopy={copyDayBefore}
+          onClose={() => setMenuOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
+  name: { flex: 1 },
+  totals: { paddingHorizontal: space.lg, paddingVertical: 10 },
+  add: { minHeight: 48, alignItems: 'flex-start' },
+});

@@ -1,0 +1,43 @@
+import { fromOwnFood } from '@tracker/core/food/entries';
+import { itemFor, usualHelping } from '@tracker/core/food/helpings';
+import { typedLabelOf, withPortionsOf } from '@tracker/core/food/packetLabel';
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { readKnownFoods } from '@/hooks/useKnownFoods';
+import { goBack } from '@/lib/navigation';
+import { newId } from '@/lib/newId';
+import { pickFood, usePickedFood } from '@/store/pickedFood';
+import { put, saveRecords, useRecords } from '@/store/records';
+import { LabelForm } from './LabelForm';
+
+/** Corrects the food in the picker: as the player's own copy, or in place if it is theirs. */
+export function FixNumbers() {
+  const [picked] = useState(() => usePickedFood.getState().picked);
+  const [ownId] = useState(() => picked && readKnownFoods().find(picked.food)?.food.sourceId);
+  const own = useRecords('ownFood').get(ownId ?? '');
+  if (!picked) return <Redirect href="/diary" />;
+  const original = own ? fromOwnFood(own) : picked.food;
+
+  return (
+    <LabelForm
+      title="Fix these numbers"
+      initial={typedLabelOf(original, own?.labelStyle)}
+      notice={
+        !own && <Notice message="This makes your own copy, which search and scans will give you." />
+      }
+      onSave={async (label) => {
+        const fixed = {
+          ...withPortionsOf(original, label),
+          id: own?.id ?? newId(),
+          corrects: own ? own.corrects : original.sourceId,
+        };
+        await saveRecords([put('ownFood', fixed)]);
+        const food = fromOwnFood(fixed);
+        const helping = usualHelping(food, itemFor(picked.food, picked.helping));
+        pickFood({ food, helping, entryId: picked.entryId });
+        goBack();
+      }}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { MealItem } from '@tracker/core/food/entries';
+import { kcalOf } from '@tracker/core/food/nutrients';
+import { describeAmount } from '@tracker/core/food/portionLabels';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { kcalText } from '@/lib/foodWords';
+import { space } from '@/theme/tokens';
+
+interface FoodCardProps {
+  /** The food in the amount that + would add. */
+  item: MealItem;
+  /** How often it has been added on this visit. */
+  timesAdded?: number;
+  onOpen: () => void;
+  onAdd: () => void;
+}
+
+export function FoodCard({ item, timesAdded = 0, onOpen, onAdd }: FoodCardProps) {
+  const brand = item.brand ?? (item.source === 'own' && 'Your food');
+  return (
+    <Card flush role="group" aria-label={item.name} style={styles.card}>
+      <Touchable onPress={() => onOpen()} style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {item.name}
+        </Text>
+        <Text variant="note" tone="muted" numberOfLines={2}>
+          <Text variant="chip" tone="accent">
+            {`${item.kcalEstimated ? '≈ ' : ''}${kcalText(kcalOf(item))}`}
+          </Text>
+          {` · ${describeAmount(item)}${brand ? ` · ${brand}` : ''}`}
+        </Text>
+      </Touchable>
+      {timesAdded > 0 && (
+        <Text variant="label" tone="good">
+          {timesAdded > 1 ? `Added ×${timesAdded}` : 'Added'}
+        </Text>
+      )}
+      <IconButton icon="add" look="wash" label={`Add ${item.name}`} onPress={onAdd} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: 10 },
+  words: { flex: 1, minHeight: 62, justifyContent: 'center', gap: 2, padding: 10, paddingLeft: 16 },
+});

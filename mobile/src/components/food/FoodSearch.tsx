@@ -1,0 +1,171 @@
+import { BARCODE_MESSAGES, readBarcode } from '@tracker/core/food/barcode';
+import { itemFor } from '@tracker/core/food/helpings';
+import { foodKey } from '@tracker/core/food/knownFoods';
+import type { Listing } from '@tracker/core/food/offers';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, type FlatList, type TextInput } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen, ScreenList } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { showFailure } from '@/components/ui/Toast';
+import { useFoodSearch } from '@/hooks/useFoodSearch';
+import { useMealSlot } from '@/hooks/useMealSlot';
+import { useToday } from '@/hooks/useToday';
+import { dayLabel } from '@/lib/dayLabel';
+import { logItems } from '@/lib/foodLog';
+import { selectAllText } from '@/lib/selectAllText';
+import { turnDiaryTo, useDayEntries } from '@/store/diary';
+import { pickFood } from '@/store/pickedFood';
+import { space } from '@/theme/tokens';
+import { FoodCard } from './FoodCard';
+import { MealChooser } from './MealChooser';
+import { SearchField } from './SearchField';
+import { SearchStatus } from './SearchStatus';
+
+const GROUP_TITLES = { recent: 'Recent', yours: 'Your foods', catalogue: 'All foods' };
+
+export function FoodSearch() {
+  const { q } = useLocalSearchParams<{ q?: string }>();
+  const [slot, changeSlot] = useMealSlot();
+  const { query, changeQuery, terms, listings, catalogue } = useFoodSearch(slot.meal, q);
+  const today = useToday();
+  const field = useRef<TextInput>(null);
+  const list = useRef<FlatList<Listing>>(null);
+
+  const dayEntries = useDayEntries(slot.date);
+  const [arrivedAt] = useState(Date.now);
+  const added = dayEntries
+    .filter(({ meal, createdAt }) => meal === slot.meal && Date.parse(createdAt) >= arrivedAt)
+    .map(foodKey);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [terms]);
+
+  function open(listing: Listing) {
+    Keyboard.dismiss();
+    pickFood(listing);
+    router.navigate({ pathname: '/food/serving', params: { ...slot, from: 'search' } });
+  }
+
+  function add(listing: Listing) {
+    if (listing.needsAmount) return open(listing);
+    if (query && field.current) selectAllText(field.current, query);
+    turnDiaryTo(slot.date);
+    logItems([itemFor(listing.food, listing.helping)], slot).catch(showFailure);
+  }
+
+  const code = readBarcode(terms);
+  function enterManually() {
+    const typed = 'keys' in code ? { barcode: terms } : { name: /\p{L}/u.test(terms) ? terms : '' };
+    router.navigate({ pathname: '/food/manual', params: { ...slot, ...typed } });
+  }
+
+  const titleOf = ({ group }: Listing) =>
+    group === 'usual' ? `Usual at ${slot.meal}` : GROUP_TITLES[group];
+  const manualEntry = { label: 'Enter it manually', onPress: enterManually };
+
+  return (
+    <Screen
+      title="Add food"
+      subtitle={slot.date === today ? undefined : dayLabel(slot.date, today)}
+      action={<MealChooser slot={slot} onChange={changeSlot} />}
+      scroll={false}
+      pinned={
+        <Row gap="sm">
+          <SearchField
+            ref={field}
+            grow
+            query={query}
+            onChange={changeQuery}
+            onClear={() => field.current?.focus()}
+          />
+          <IconButton
+            icon="barcode-outline"
+            look="card"
+            label="Scan barcode"
+            onPress={() => {
+              Keyboard.dismiss();
+              router.navigate({ pathname: '/food/scan', params: slot });
+            }}
+          />
+        </Row>
+      }
+    >
+      <ScreenList
+        ref={list}
+        data={listings}
+        keyExtractor={({ food }) => foodKey(food)}
+        initialNumToRender={10}
+        windowSize={3}
+        onScrollBeginDrag={Keyboard.dismiss}
+        onEndReached={catalogue.loadMore}
+        onEndReachedThreshold={0.5}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <Column gap="none" style={styles.header}>
+            <SearchStatus search={catalogue} />
+            <Row gap="none">
+              <Text variant="overline" tone="muted" style={styles.grow}>
+                {listings[0] && titleOf(listings[0])}
+              </Text>
+              {!terms && (
+                <Button
+                  label="Templates"
+                  look="text"
+                  compact
+                  onPress={() => router.navigate({ pathname: '/templates', params: slot })}
+                />
+              )}
+              <Button label="Manual entry" look="text" compact onPress={enterManually} />
+            </Row>
+          </Column>
+        }
+        renderItem={({ item: listing, index }) => (
+          <>
+            {index > 0 && listings[index - 1]?.group !== listing.group && (
+              <Text variant="overline" tone="muted" style={styles.group}>
+                {titleOf(listing)}
+              </Text>
+            )}
+            <FoodCard
+              item={itemFor(listing.food, listing.helping)}
+              timesAdded={added.filter((key) => key === foodKey(listing.food)).length}
+              onOpen={() => open(listing)}
+              onAdd={() => add(listing)}
+            />
+          </>
+        )}
+        ListEmptyComponent={
+          !terms ? (
+            <EmptyState
+              icon="restaurant-outline"
+              title="What did you eat?"
+              help="Type a food, with an amount if you like: “banana”, “2 eggs”, “150g rice”. What you log will wait here for next time."
+            />
+          ) : catalogue.results ? (
+            <EmptyState
+              icon="search"
+              title="No food found"
+              help={
+                code.kind === 'product' || code.kind === 'invalid'
+                  ? 'Try other words, or type it in once and it is yours from then on.'
+                  : BARCODE_MESSAGES[code.kind]
+              }
+              action={code.kind === 'wrongCheckDigit' ? undefined : manualEntry}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: 0 },
+  header: { marginBottom: -space.sm },
+  grow: { flex: 1 },
+  group: { paddingTop: space.sm, paddingBottom: space.md },
+});

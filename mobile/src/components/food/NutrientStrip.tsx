@@ -1,0 +1,43 @@
+import type { Nutrients } from '@tracker/core/food/food';
+import { NUTRIENT_KEYS, type NutrientKey } from '@tracker/core/food/nutrients';
+import { formatNumber, UNKNOWN } from '@tracker/core/format';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { NUTRIENT_NAMES, unitOfNutrient } from '@/lib/foodWords';
+import { space } from '@/theme/tokens';
+
+type Figures = Nutrients & { partial?: NutrientKey[] };
+
+/** A total that lacks some foods' figures ends in "+": it is at least that much. */
+export const nutrientFigure = (figures: Figures | undefined, key: NutrientKey) =>
+  formatNumber(figures?.[key]) + (figures?.partial?.includes(key) ? '+' : '');
+
+interface NutrientStripProps {
+  figures: Figures | undefined;
+  only?: readonly NutrientKey[];
+  /** Three to a line in larger type, in place of as many as fit. */
+  roomy?: boolean;
+}
+
+export function NutrientStrip({ figures, only = NUTRIENT_KEYS, roomy }: NutrientStripProps) {
+  return (
+    <View style={styles.strip}>
+      {only.map((key) => {
+        const figure = nutrientFigure(figures, key);
+        return (
+          <Text key={key} variant="label" tone="muted" style={roomy && styles.third}>
+            {`${NUTRIENT_NAMES[key]}\n`}
+            <Text variant={roomy ? 'subheading' : 'label'}>
+              {figure === UNKNOWN ? figure : `${figure} ${unitOfNutrient(key)}`}
+            </Text>
+          </Text>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  third: { flexGrow: 1, flexBasis: '30%' },
+});

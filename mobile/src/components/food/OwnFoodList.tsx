@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen, ScreenList } from '@/components/ui/Screen';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { showFailure } from '@/components/ui/Toast';
+import { deleteWithUndo } from '@/lib/foodLog';
+import { byName, itemDetail, kcalText } from '@/lib/foodWords';
+import { useRecordList } from '@/store/records';
+
+const addFood = () => router.navigate('/food/edit');
+
+export function OwnFoodList() {
+  const foods = [...useRecordList('ownFood')].sort(byName);
+  return (
+    <Screen
+      title="Your own foods"
+      backTo="/diary"
+      action={<IconButton icon="add" label="New food" onPress={addFood} />}
+      scroll={false}
+    >
+      <ScreenList
+        data={foods}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: food }) => (
+          <Card flush>
+            <SwipeToDelete
+              name={food.name}
+              onDelete={() => deleteWithUndo('ownFood', food).catch(showFailure)}
+            >
+              <ListRow
+                title={food.name}
+                detail={itemDetail({ ...food, servings: 1 })}
+                value={kcalText(food.kcal)}
+                onPress={() => router.navigate({ pathname: '/food/edit', params: { id: food.id } })}
+              />
+            </SwipeToDelete>
+          </Card>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="create-outline"
+            title="No foods of your own yet"
+            help="What you enter by hand is kept here, and search and scans find it."
+            action={{ label: 'Add a food', onPress: addFood }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { LocalDate } from '@tracker/core/dates';
+import type { MealItem } from '@tracker/core/food/entries';
+import { scaleNutrients, totalNutrients } from '@tracker/core/food/nutrients';
+import { describeAmount } from '@tracker/core/food/portionLabels';
+import { UNKNOWN } from '@tracker/core/format';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
+import { kcalLeftText, kcalText } from '@/lib/foodWords';
+import { useDayEntries } from '@/store/diary';
+import { useMe } from '@/store/session';
+import { NutrientStrip } from './NutrientStrip';
+
+interface ServingPreviewProps {
+  item: MealItem | undefined;
+  date: LocalDate;
+  /** The entry that `item` would replace. */
+  entryId?: string;
+}
+
+export function ServingPreview({ item, date, entryId }: ServingPreviewProps) {
+  const others = useDayEntries(date).filter(({ id }) => id !== entryId);
+  const figures = item && scaleNutrients(item, item.servings);
+  const left = useMe().calorieGoal - totalNutrients(others).kcal - (figures?.kcal ?? 0);
+  const day = date === useToday() ? 'today' : 'that day';
+  return (
+    <Card role="region" aria-label="Preview">
+      <Column gap="none">
+        <Row spread wrap align="baseline" gap="xs">
+          <Text variant="hero" tone="accent">
+            {figures ? kcalText(figures.kcal) : UNKNOWN}
+          </Text>
+          <Text variant="field" tone={left < 0 ? 'warn' : 'muted'}>
+            {`${kcalLeftText(left)} ${day}`}
+          </Text>
+        </Row>
+        <Text variant="note" tone="muted">
+          {item ? describeAmount(item) : 'Enter an amount'}
+        </Text>
+      </Column>
+      <NutrientStrip figures={figures} roomy />
+    </Card>
+  );
+}

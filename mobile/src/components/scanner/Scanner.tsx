@@ -1,0 +1,107 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Stack';
+import { ToastHost } from '@/components/ui/Toast';
+import { useBarcodeSession } from '@/hooks/useBarcodeSession';
+import { useMealSlot } from '@/hooks/useMealSlot';
+import { useToday } from '@/hooks/useToday';
+import type { ScanOutcome } from '@/lib/barcodeSession';
+import { dayLabel } from '@/lib/dayLabel';
+import { MEAL_NAMES } from '@/lib/foodWords';
+import { haptics } from '@/lib/haptics';
+import { pickFood } from '@/store/pickedFood';
+import { column, space } from '@/theme/tokens';
+import { themedStyles } from '@/theme/usePalette';
+import { TypedCode } from './TypedCode';
+import { Viewfinder } from './Viewfinder';
+
+const HINTS = {
+  scanning: 'Hold the barcode inside the frame',
+  lookingUp: 'Looking it up…',
+  justSaved: 'That one is saved. Show the next product',
+  failed: 'Products you have logged before still scan',
+};
+
+export function Scanner() {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const isInFront = useIsFocused();
+  const { after } = useLocalSearchParams<{ after?: string }>();
+  const [slot] = useMealSlot();
+  const day = dayLabel(slot.date, useToday());
+
+  // The next screen takes the scanner's place. Going back to a camera that still sees the
+  // same code would only open that screen again.
+  function moveOn(outcome: ScanOutcome) {
+    haptics.tick();
+    Keyboard.dismiss();
+    if (outcome.kind === 'found') {
+      pickFood(outcome.offer);
+      router.replace({ pathname: '/food/serving', params: { ...slot, from: 'scan' } });
+    } else if (outcome.kind === 'several') {
+      router.replace({ pathname: '/food/search', params: { ...slot, q: outcome.code } });
+    } else {
+      const params = { ...slot, barcode: outcome.code, unknown: 'yes' };
+      router.replace({ pathname: '/food/manual', params });
+    }
+  }
+  const [status, session] = useBarcodeSession(after, moveOn);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
+      {isInFront && <StatusBar style="light" />}
+      <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
+        <Viewfinder
+          subtitle={`${MEAL_NAMES[slot.meal]} · ${day}`}
+          hint={HINTS[status.kind]}
+          onRead={(data, type) => session.current?.scanned(data, type)}
+        />
+        {isInFront && <ToastHost />}
+        <View style={styles.panel}>
+          {status.kind === 'failed' && (
+            <>
+              <Notice
+                kind="warning"
+                title={status.reason}
+                message={`${status.code} could not be looked up.`}
+              />
+              <Row gap="sm">
+                <Button label="Try again" compact grow onPress={() => session.current?.retry()} />
+                <Button
+                  label="Manual entry"
+                  look="outline"
+                  compact
+                  grow
+                  onPress={() =>
+                    router.replace({
+                      pathname: '/food/manual',
+                      params: { ...slot, barcode: status.code },
+                    })
+                  }
+                />
+              </Row>
+            </>
+          )}
+          {status.kind === 'justSaved' && (
+            <Button
+              label="Add the same again"
+              look="outline"
+              compact
+              onPress={() => session.current?.releaseSaved()}
+            />
+          )}
+          <TypedCode onCode={(reading, text) => session.current?.typed(reading, text)} />
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  panel: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+}));

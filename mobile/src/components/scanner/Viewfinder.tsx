@@ -1,0 +1,120 @@
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from '@/components/ui/Text';
+import { useCameraAccess } from '@/hooks/useCameraAccess';
+import { goBack } from '@/lib/navigation';
+import { darkPalette } from '@/theme/palettes';
+import { column, radius, space } from '@/theme/tokens';
+import { CameraButton } from './CameraButton';
+import { CameraTrouble } from './CameraTrouble';
+import { OVER_CAMERA } from './overCamera';
+
+const FOOD_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
+
+interface ViewfinderProps {
+  /** Under the title: where the food will go. */
+  subtitle: string;
+  hint: string;
+  onRead: (data: string, type: string) => void;
+}
+
+/** The camera with its frame and buttons, or the reason that there is none. */
+export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
+  const { top } = useSafeAreaInsets();
+  const isInFront = useIsFocused();
+  const access = useCameraAccess();
+  const [hasFailed, setFailed] = useState(false);
+  const [isTorchOn, setTorchOn] = useState(false);
+  const state = hasFailed ? 'noCamera' : access.state;
+
+  function retry() {
+    setFailed(false);
+    access.retry();
+  }
+
+  return (
+    <View style={styles.viewfinder}>
+      {state === 'ready' && isInFront && (
+        <CameraView
+          style={StyleSheet.absoluteFill}
+          enableTorch={isTorchOn}
+          barcodeScannerSettings={FOOD_CODES}
+          onBarcodeScanned={({ data, type }) => onRead(data, type)}
+          onMountError={() => setFailed(true)}
+        />
+      )}
+      <View style={[styles.bar, { paddingTop: top + space.sm }]}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading" style={styles.ink}>
+            Scan a barcode
+          </Text>
+          <Text variant="note" style={styles.ink}>
+            {subtitle}
+          </Text>
+        </View>
+        {state === 'ready' && (
+          <CameraButton
+            icon="flashlight-outline"
+            label="Torch"
+            isOn={isTorchOn}
+            onPress={() => setTorchOn(!isTorchOn)}
+          />
+        )}
+        <CameraButton icon="close" label="Close" onPress={() => goBack()} />
+      </View>
+      {state === 'ready' || state === 'waiting' ? (
+        <View style={styles.aim}>
+          <View style={styles.frame} />
+          <Text role="status" aria-live="polite" variant="field" center style={styles.hint}>
+            {state === 'ready' ? hint : 'Starting the camera…'}
+          </Text>
+        </View>
+      ) : (
+        <ScrollView contentContainerStyle={styles.trouble}>
+          <CameraTrouble trouble={state} onRetry={retry} />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: { flex: 1, overflow: 'hidden', backgroundColor: OVER_CAMERA.backdrop },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    backgroundColor: OVER_CAMERA.scrim,
+  },
+  titles: { flex: 1 },
+  ink: { color: OVER_CAMERA.ink },
+  aim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: space.lg,
+  },
+  frame: {
+    width: 264,
+    height: 164,
+    flexShrink: 1,
+    borderWidth: 3,
+    borderColor: darkPalette.solid,
+    borderRadius: radius.card,
+  },
+  hint: {
+    overflow: 'hidden',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    color: OVER_CAMERA.ink,
+    backgroundColor: OVER_CAMERA.scrim,
+  },
+  trouble: { ...column, flexGrow: 1, justifyContent: 'center', padding: space.lg },
+});

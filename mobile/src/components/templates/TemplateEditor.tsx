@@ -1,0 +1,124 @@
+import { mealTemplateSchema, type MealItem } from '@tracker/core/food/entries';
+import { helpingOf } from '@tracker/core/food/helpings';
+import { kcalOf } from '@tracker/core/food/nutrients';
+import type { Offer } from '@tracker/core/food/offers';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { CardList } from '@/components/ui/Card';
+import { FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { FieldError } from '@/components/ui/TextField';
+import { showFailure, showToast } from '@/components/ui/Toast';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { useMealSlot } from '@/hooks/useMealSlot';
+import { deleteWithUndo } from '@/lib/foodLog';
+import { itemDetail, itemsSummary, kcalText } from '@/lib/foodWords';
+import { goBack } from '@/lib/navigation';
+import { newId } from '@/lib/newId';
+import { useMealEntries } from '@/store/diary';
+import { put, recordsOf, saveRecords } from '@/store/records';
+import { ItemAmountSheet } from './ItemAmountSheet';
+import { TemplateFoodSearch } from './TemplateFoodSearch';
+
+const leave = () => goBack('/templates');
+
+/** Edits the template in the address, or starts one from the meal in it. */
+export function TemplateEditor() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const [{ date, meal }] = useMealSlot();
+  const [saved] = useState(() => recordsOf('mealTemplate').get(id));
+  const fresh = { id: newId(), name: `My ${meal}`, items: useMealEntries(date, meal) };
+  const form = useZodForm(mealTemplateSchema, saved ?? fresh, async (template) => {
+    await saveRecords([put('mealTemplate', template)]);
+    showToast(`${template.name} saved`);
+    leave();
+  });
+  useLeaveGuard(form.dirty && !form.busy);
+
+  const { field, fieldState } = useController({ control: form.control, name: 'items' });
+  const items = field.value as MealItem[];
+  const [isSearching, setSearching] = useState(false);
+  const [measuring, setMeasuring] = useState<{ offer: Offer; index: number }>();
+
+  function place(item: MealItem, index: number) {
+    field.onChange([...items.slice(0, index), item, ...items.slice(index + 1)]);
+    setSearching(false);
+    setMeasuring(undefined);
+  }
+
+  if (isSearching) {
+    return (
+      <TemplateFoodSearch
+        meal={meal}
+        onAdd={(item) => place(item, items.length)}
+        onOpen={(offer) => {
+          setSearching(false);
+          setMeasuring({ offer, index: items.length });
+        }}
+        onBack={() => setSearching(false)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={saved ? 'Edit template' : 'New template'}
+      backTo="/templates"
+      action={
+        saved && (
+          <IconButton
+            icon="trash-outline"
+            tone="bad"
+            label="Delete template"
+            onPress={() => deleteWithUndo('mealTemplate', saved).then(leave, showFailure)}
+          />
+        )
+      }
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label="Save template" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <FormField control={form.control} name="name" label="Name" selectTextOnFocus />
+      <SectionHeading title={items.length > 0 ? itemsSummary(items) : 'No foods yet'} />
+      {items.length > 0 && (
+        <CardList>
+          {items.map((item, index) => (
+            <ListRow
+              key={index}
+              title={item.name}
+              detail={`${kcalText(kcalOf(item))} · ${itemDetail(item)}`}
+              onPress={() =>
+                setMeasuring({ offer: { food: item, helping: helpingOf(item) }, index })
+              }
+              trailing={
+                <IconButton
+                  icon="close"
+                  tone="muted"
+                  label={`Remove ${item.name}`}
+                  onPress={() => field.onChange(items.filter((_, other) => other !== index))}
+                />
+              }
+            />
+          ))}
+        </CardList>
+      )}
+      <FieldError message={fieldState.error?.message} />
+      <Button label="Add a food" icon="add" look="wash" onPress={() => setSearching(true)} />
+      {measuring && (
+        <ItemAmountSheet
+          offer={measuring.offer}
+          onDone={(item) => place(item, measuring.index)}
+          onClose={() => setMeasuring(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { MealTemplate } from '@tracker/core/food/entries';
+import { router } from 'expo-router';
+import { MealChooser } from '@/components/food/MealChooser';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen, ScreenList } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useMealSlot } from '@/hooks/useMealSlot';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { useToday } from '@/hooks/useToday';
+import { dayLabel } from '@/lib/dayLabel';
+import { logItems } from '@/lib/foodLog';
+import { byName, itemsSummary } from '@/lib/foodWords';
+import { showInDiary } from '@/store/diary';
+import { useRecordList } from '@/store/records';
+
+export function TemplateList() {
+  const templates = [...useRecordList('mealTemplate')].sort(byName);
+  const [slot, changeSlot] = useMealSlot();
+  const today = useToday();
+  const once = useOneAtATime();
+
+  const apply = ({ items }: MealTemplate) =>
+    once(async () => showInDiary((await logItems(items, slot)).at(-1)));
+  const create = {
+    label: 'New template',
+    onPress: () => router.navigate({ pathname: '/templates/edit', params: slot }),
+  };
+
+  return (
+    <Screen
+      title="Meal templates"
+      subtitle={slot.date === today ? undefined : dayLabel(slot.date, today)}
+      backTo="/diary"
+      action={<MealChooser slot={slot} onChange={changeSlot} />}
+      footer={templates.length > 0 && <Button look="outline" icon="add" {...create} />}
+      scroll={false}
+    >
+      <ScreenList
+        data={templates}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: template }) => (
+          <Card role="group" aria-label={template.name}>
+            <Column gap="xs">
+              <Text variant="strong">{template.name}</Text>
+              <Text variant="chip" tone="accent">
+                {itemsSummary(template.items)}
+              </Text>
+              <Text variant="note" tone="muted" numberOfLines={2}>
+                {template.items.map(({ name }) => name).join(' · ')}
+              </Text>
+            </Column>
+            <Row gap="sm">
+              <Button
+                label={`Add to ${slot.meal}`}
+                icon="add"
+                look="wash"
+                compact
+                grow
+                onPress={() => apply(template)}
+              />
+              <Button
+                label="Edit"
+                aria-label={`Edit ${template.name}`}
+                look="text"
+                compact
+                onPress={() =>
+                  router.navigate({ pathname: '/templates/edit', params: { id: template.id } })
+                }
+              />
+            </Row>
+          </Card>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="albums-outline"
+            title="No templates yet"
+            help="Save a meal that you eat often, and log all of it with one tap."
+            action={create}
+          />
+        }
+      />
+    </Screen>
+  );
+}

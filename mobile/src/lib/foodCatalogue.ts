@@ -1,0 +1,24 @@
+import { foodSchema, type FoodSearchAnswer } from '@tracker/core/food/food';
+import { api } from './api';
+import { refusalOf } from './failures';
+
+export async function searchCatalogue(q: string, page: number, signal: AbortSignal) {
+  const { data } = await api.get<FoodSearchAnswer>('/foods/search', {
+    params: { q, page },
+    signal,
+  });
+  // A hotel's sign-in page also answers 200.
+  if (!Array.isArray(data.results)) throw new Error('The server gave no search results.');
+  return data;
+}
+
+/** Null only when the server says that it has no such product. Any other failure rejects. */
+export async function productWithBarcode(key: string) {
+  try {
+    return foodSchema.parse((await api.get(`/foods/barcode/${key}`)).data);
+  } catch (error) {
+    const refusal = refusalOf(error);
+    if (refusal?.status === 404 && refusal.code !== 'refused') return null;
+    throw error;
+  }
+}

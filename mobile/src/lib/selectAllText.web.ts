@@ -1,0 +1,4 @@
+export function selectAllText(field: HTMLInputElement) {
+  field.focus();
+  field.select();
+}
