@@ -1,6 +1,6 @@
 /* global afterEach, expect */
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
@@ -38,6 +38,12 @@ export const newAccount = (settings) => createAccount(server, { timezone: timeZo
 export const pathname = () => routerStore.getRouteInfo().pathname;
 
 export const waitForPath = (path) => waitFor(() => expect(pathname()).toBe(path));
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Airplane mode: NetInfo says so, and every call fails. */
 export const setOffline = (offline) => act(async () => NetInfo.fake.setConnected(!offline));

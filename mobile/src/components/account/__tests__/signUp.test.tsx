@@ -1,10 +1,36 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import * as Apple from 'expo-apple-authentication';
+import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
 import * as SecureStore from 'expo-secure-store';
-import { closeApp, launchApp, newAccount, server } from '../../../../jest/app';
+import { createHash } from 'node:crypto';
+import { Platform } from 'react-native';
+import { api } from '@/lib/api';
+import {
+  closeApp,
+  launchApp,
+  newAccount,
+  press,
+  server,
+  type,
+  waitForPath,
+} from '../../../../jest/app';
 import { freshName } from '../../../../../e2e/support/account';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+jest.mock('expo-auth-session', () => ({
+  ...jest.requireActual('expo-auth-session'),
+  exchangeCodeAsync: jest.fn(),
+}));
+jest.mock('expo-apple-authentication', () => {
+  const { Button } = require('react-native');
+  return {
+    ...jest.requireActual('expo-apple-authentication'),
+    AppleAuthenticationButton: ({ onPress }) => (
+      <Button title="Continue with Apple" onPress={onPress} />
+    ),
+    signInAsync: jest.fn(),
+  };
+});
+afterEach(() => jest.restoreAllMocks());
 
 test('a new player signs up, is told of a taken name, and stays signed in', async () => {
   const rival = await newAccount();
@@ -30,4 +56,40 @@ test('a new player signs up, is told of a taken name, and stays signed in', asyn
   closeApp();
   await launchApp();
   expect(await screen.findByText('0 XP')).toBeOnTheScreen();
+});
+
+// The provider and the server's two answers are stand-ins; the server tests its own verifier.
+test("the platform's provider gets the nonce's hash, and the server gets the nonce", async () => {
+  process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID = 'android-client';
+  const provider = Platform.OS === 'ios' ? 'Apple' : 'Google';
+  const { token } = await newAccount();
+  const [get, post] = [api.get, api.post];
+  let sent, given;
+  jest
+    .spyOn(api, 'get')
+    .mockImplementation(async (path, ...rest) =>
+      path === '/auth/options' ? { data: { providers: ['google', 'apple'] } } : get(path, ...rest),
+    );
+  jest.spyOn(api, 'post').mockImplementation(async (path, body, ...rest) => {
+    if (path !== '/auth/social') return post(path, body, ...rest);
+    sent = body;
+    return { data: { token } };
+  });
+  Apple.signInAsync.mockImplementation(async ({ nonce }) => {
+    given = nonce;
+    return { identityToken: 'id-token' };
+  });
+  jest.spyOn(AuthRequest.prototype, 'promptAsync').mockImplementation(async function () {
+    given = this.extraParams.nonce;
+    return { type: 'success', params: { code: 'code' } };
+  });
+  exchangeCodeAsync.mockResolvedValue({ idToken: 'id-token' });
+
+  await launchApp();
+  expect(await screen.findAllByRole('button', { name: /Continue with/ })).toHaveLength(1);
+  await press(new RegExp(provider, 'i'));
+
+  await waitForPath('/');
+  expect(sent).toMatchObject({ provider: provider.toLowerCase(), idToken: 'id-token' });
+  expect(createHash('sha256').update(sent.nonce).digest('hex')).toBe(given);
 });
