@@ -1,4 +1,4 @@
-/* global afterEach, expect */
+/* global __dirname, afterEach, expect */
 import NetInfo from '@react-native-community/netinfo';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';

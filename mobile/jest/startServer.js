@@ -1,3 +1,4 @@
+/* global __dirname */
 const { spawn } = require('node:child_process');
 const { mkdtempSync, openSync } = require('node:fs');
 const { tmpdir } = require('node:os');

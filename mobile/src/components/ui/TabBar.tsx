@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const TABS = [
+const TABS = [
   { name: 'index', label: 'Home', icon: 'home' },
   { name: 'diary', label: 'Diary', icon: 'nutrition' },
   { name: 'workouts', label: 'Workouts', icon: 'barbell' },

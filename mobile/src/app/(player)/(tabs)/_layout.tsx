@@ -1,12 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { TabBar, TABS } from '@/components/ui/TabBar';
+import { TabBar } from '@/components/ui/TabBar';
+
+export const unstable_settings = { anchor: 'index' };
 
 export default function TabsLayout() {
-  return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
-  );
+  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
 }
