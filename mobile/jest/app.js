@@ -1,6 +1,6 @@
 /* global __dirname, afterEach, expect */
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
@@ -20,6 +20,7 @@ export const server = {
 
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 const atLaunch = device.store.getInitialState();
+let running;
 
 api.defaults.proxy = false;
 api.interceptors.request.use((request) => {
@@ -61,7 +62,7 @@ export const freezeClock = (now) =>
 
 /** Starts the app with whatever the phone's database and secure store hold. */
 export async function launchApp(path = '/') {
-  render(<ExpoRoot context={getMockContext(join(__dirname, '../src/app'))} location={path} />);
+  running = render(<ExpoRoot context={getMockContext(join(__dirname, '../src/app'))} location={path} />);
   // Answers from the real server arrive when they will, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByText(/\S/);
@@ -69,7 +70,8 @@ export async function launchApp(path = '/') {
 
 /** Ends the app as the system does. What it stored stays. */
 export function closeApp() {
-  cleanup();
+  running?.unmount();
+  running = undefined;
   device.stop();
   hideToast();
   queryClient.clear();
