@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/__tests__/**', '**/__mocks__/**', 'e2e/**', 'simulation/**'];
+const tests = ['**/__tests__/**', '**/__mocks__/**', 'mobile/jest/**', 'e2e/**', 'simulation/**'];
 
 /** Imports run one way: mobile → core ← server. */
 const mayNotImport = (files, group) => ({

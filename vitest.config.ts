@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{core,server}/src/**/*.test.ts', 'simulation/**/*.test.ts'],
+    include: ['{core,server}/src/**/*.test.ts', '{simulation,scripts}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
