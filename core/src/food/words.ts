@@ -15,6 +15,8 @@ const DROPS_ES = /(?:[^hl]o|[^i]cho|chio|ss|sh|x|(?<!qui|brio|gana)ch)es$/;
 
 /** The words of `text` in lower case, without accents, punctuation or a possessive "'s". */
 export function foldedWords(text: string): string[] {
+  // Most text is plain, and a catalogue build reads millions of names.
+  if (!/[^\w ,.%()-]/.test(text)) return text.toLowerCase().match(/\d+|[a-z]+/g) ?? [];
   const folded = text
     .replace(/[™℠]/g, ' ')
     .replace(/['’`´](?:s\b)?/gi, '')

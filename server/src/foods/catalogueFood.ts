@@ -14,6 +14,8 @@ export interface CatalogueFood {
   portions: [Portion, ...Portion[]];
   /** Names that search should know it by, but that are not shown. */
   otherNames: string[];
+  /** Foods and brands that its figures also serve for: a last resort in search. */
+  relatedNames?: string[];
   /** A plain food such as "Banana", as opposed to somebody's product. */
   generic: boolean;
   english: boolean;

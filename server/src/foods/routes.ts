@@ -9,10 +9,6 @@ import type { Catalogue } from './catalogue';
 
 const CACHE_SECONDS = 3600;
 
-// Foods are checked when they are built. Checking twenty more for every keystroke would take
-// longer than the search.
-const serializerCompiler = () => (answer: unknown) => JSON.stringify(answer);
-
 export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async (
   app,
   { catalogue },
@@ -30,7 +26,6 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
         querystring: foodSearchQuerySchema,
         response: { 200: foodSearchAnswerSchema, 400: errorAnswerSchema },
       },
-      serializerCompiler,
     },
     ({ query }, reply) => {
       const answer = catalogue.reader.search(query.q, query.page);
@@ -51,7 +46,6 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
         }),
         response: { 200: foodSchema, 400: errorAnswerSchema, 404: errorAnswerSchema },
       },
-      serializerCompiler,
     },
     ({ params, query }, reply) => {
       const reading = readBarcode(params.code, query.type);

@@ -56,7 +56,7 @@ class Build {
     const starters = starterFoods();
     for (const food of starters) {
       const twin = this.generics.get(food.reference);
-      writer.add({ ...food, otherNames: twin?.otherNames ?? [] });
+      writer.add({ ...food, otherNames: twin?.otherNames ?? [], relatedNames: twin?.relatedNames });
     }
     const standIns = new Set(starters.map(({ reference }) => reference));
     for (const food of this.generics.values()) if (!standIns.has(food.key)) writer.add(food);

@@ -18,20 +18,10 @@ interface Naming {
   words: string[];
 }
 
-const cleanedBrands = new Map<string, string>();
-
-/** Makers repeat from row to row, and cleaning one is not cheap. */
-function cleanBrand(published: string): string {
-  if (cleanedBrands.size > 50_000) cleanedBrands.clear();
-  const brand = cleanedBrands.get(published) ?? brandName(published);
-  cleanedBrands.set(published, brand);
-  return brand;
-}
-
 /** "Breton" in "Breton, Sesame Crackers", if the maker or another row shows that it is a brand. */
 function leadingBrand({ name }: Naming, namings: Naming[], owner: string): string | undefined {
   const comma = name.indexOf(', ');
-  if (comma < 0) return undefined;
+  if (comma < 0 || (!owner && namings.length === 1)) return undefined;
   const lead = name.slice(0, comma);
   const leadWords = searchWords(lead);
   const restWords = searchWords(name.slice(comma));
@@ -52,6 +42,23 @@ function withoutLead(name: string, brand: string): string {
   return productName(name.slice(brand.length + 2)) || name;
 }
 
+function byMerit(namings: Naming[], brand: string, packWords: PackWords): Naming[] {
+  const brandWords = searchWords(brand);
+  const merit = ({ row, words }: Naming) => {
+    const namesThePack = words.some((word) => packWords.has(word) && !brandWords.includes(word));
+    const fromMaker = row.source === 'usda-branded';
+    return (
+      (namesThePack ? 3 : 0) +
+      (fromMaker ? 2 : 0) +
+      // USDA's rows in capitals have mostly had the name on the pack taken out.
+      (fromMaker && !isShouted(row.name) ? 1 : 0) +
+      (row.english ? 0 : -2) -
+      words.length * 0.1
+    );
+  };
+  return namings.toSorted((a, b) => merit(b) - merit(a));
+}
+
 /** The name and brand to show for one product's rows, which come most trusted first. */
 export function chooseName(rows: ProductRow[], packWords: PackWords): ChosenName | undefined {
   const namings = rows
@@ -62,28 +69,15 @@ export function chooseName(rows: ProductRow[], packWords: PackWords): ChosenName
       name,
       words: rows.length > 1 ? searchWords(name) : [],
     }));
-  const owners = rows.map((row) => cleanBrand(row.owner)).filter(Boolean);
+  const owners = rows.map((row) => brandName(row.owner)).filter(Boolean);
   const onPack = [
-    ...rows.map((row) => cleanBrand(row.brand)),
-    ...namings.map((naming) => cleanBrand(leadingBrand(naming, namings, owners.join(' ')) ?? '')),
+    ...rows.map((row) => brandName(row.brand)),
+    ...namings.map((naming) => brandName(leadingBrand(naming, namings, owners.join(' ')) ?? '')),
   ];
   const brands = [...onPack, ...owners].filter(Boolean);
   const [brand = ''] = brands;
 
-  const merit = ({ row, words }: Naming) => {
-    const brandWords = searchWords(brand);
-    const namesThePack = words.some((word) => packWords.has(word) && !brandWords.includes(word));
-    const fromMaker = row.source === 'usda-branded';
-    return (
-      (namesThePack ? 3 : 0) +
-      (fromMaker ? 2 : 0) +
-      // USDA's rows in capitals have had the name on the pack taken out; the others keep it.
-      (fromMaker && !isShouted(row.name) ? 1 : 0) +
-      (row.english ? 0 : -2) -
-      words.length * 0.1
-    );
-  };
-  const [best] = namings.toSorted((a, b) => merit(b) - merit(a));
+  const [best] = namings.length > 1 ? byMerit(namings, brand, packWords) : namings;
   if (!best) return undefined;
   const name = withoutLead(best.name, brand);
   const known = [...namings.map((naming) => naming.name), ...brands];

@@ -24,6 +24,12 @@ export class Column<Values extends Uint32Array | Float64Array | Float32Array | I
     this.store[index] = value;
   }
 
+  pick(indexes: Uint32Array): Values {
+    const picked = new this.Kind(indexes.length);
+    indexes.forEach((index, at) => (picked[at] = this.at(index)));
+    return picked;
+  }
+
   values(): Values {
     return this.store.subarray(0, this.length) as Values;
   }

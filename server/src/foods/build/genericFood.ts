@@ -26,7 +26,7 @@ export function genericFood(row: GenericRow, tally: Tally): CatalogueFood | void
   if (kcal === null) return tally.add('noCalories');
   if (!isPossible(row.figures)) return tally.add('impossible');
 
-  const branded = namesAMake(row.name);
+  const branded = brand !== null || namesAMake(row.name);
   return {
     key: `${row.source}-${row.code}`,
     name,
@@ -36,10 +36,8 @@ export function genericFood(row: GenericRow, tally: Tally): CatalogueFood | void
     per100: { ...row.figures, kcal },
     kcalEstimated: false,
     portions: withFallbackPortion(genericPortions(row, kcal), 'g'),
-    otherNames: [
-      row.name.replace(/\bNS as to[^,]*|\bNFS\b/g, ''),
-      ...row.otherNames.filter((other) => !/^NS\b/.test(other)),
-    ],
+    otherNames: [row.name.replace(/\bNS as to[^,]*|\bNFS\b/g, '')],
+    relatedNames: row.otherNames.filter((other) => !/^NS\b/.test(other)),
     generic: !branded,
     english: true,
     standing: standingOf(row, branded),

@@ -1,5 +1,5 @@
 import type { CatalogueFood } from '../catalogueFood';
-import { GENERIC, roleOf, termOf, wordOf, type SearchIndex } from '../search/searchIndex';
+import { roleOf, termOf, wordOf, type SearchIndex } from '../search/searchIndex';
 import { COST_UNASKED, FAMILIARITY, ROLE } from '../search/weights';
 import { SILENT_WORDS } from '../search/wordLists';
 import { Column } from './column';
@@ -9,6 +9,8 @@ import { wordRoles } from './wordRoles';
 
 /** How many words a listed product may take on from the look-alikes that it hides. */
 const MOST_INHERITED_WORDS = 12;
+
+const AHEAD_OF_ANY_PRODUCT = 100;
 
 const numbersBelow = (count: number) => new Uint32Array(count).map((_, at) => at);
 
@@ -28,15 +30,17 @@ export class IndexBuilder {
   add(food: CatalogueFood, row: number): void {
     const { vocabulary } = this;
     const productFamiliarity = food.english ? FAMILIARITY.product : FAMILIARITY.foreign;
-    const roles = wordRoles(food, vocabulary.isEveryday, (plural) => vocabulary.use(plural, 0));
-    let [name, wording, brand] = [0, 0, 0];
+    const roles = wordRoles(food, vocabulary);
+    let name = 0;
+    let wording = 0;
+    let brand = 0;
     for (const [word, role] of roles) {
-      const everyday = food.generic && role !== ROLE.otherName;
+      const everyday = food.generic && role < ROLE.brand;
       if (everyday) vocabulary.markEveryday(word);
       const number = vocabulary.use(word, everyday ? FAMILIARITY.generic : productFamiliarity);
       this.words.push(wordOf(number, role));
       if (role === ROLE.brand) brand += hashOf(number);
-      else if (role !== ROLE.otherName) {
+      else if (role < ROLE.brand) {
         wording += hashOf(number);
         if (!SILENT_WORDS.has(word)) name += hashOf(number);
       }
@@ -84,7 +88,7 @@ export class IndexBuilder {
         this.standings.set(food, standing);
         merits[food] = this.wordsOf(food).reduce(
           (merit, word) => merit - (COST_UNASKED[roleOf(word)] ?? 0),
-          standing,
+          standing + (this.generics.has(food) ? AHEAD_OF_ANY_PRODUCT : 0),
         );
         const extra = hidden.length > 0 ? this.wordsOnlyIn(hidden, food) : [];
         if (extra.length > 0) inherited.set(food, extra);
@@ -97,12 +101,15 @@ export class IndexBuilder {
 
   private wordsOnlyIn(hidden: number[], food: number): number[] {
     const known = new Set(this.wordsOf(food).map(termOf));
-    const sameKind = hidden.filter((other) => this.generics.has(other) === this.generics.has(food));
-    const theirs = new Set(sameKind.flatMap((other) => [...this.wordsOf(other).map(termOf)]));
-    return [...theirs]
-      .filter((number) => !known.has(number))
-      .slice(0, MOST_INHERITED_WORDS)
-      .map((number) => wordOf(number, ROLE.otherName));
+    const extra: number[] = [];
+    for (const other of hidden) {
+      if (this.generics.has(other) !== this.generics.has(food)) continue;
+      for (const word of this.wordsOf(other)) {
+        if (known.size === known.add(termOf(word)).size) continue;
+        extra.push(wordOf(termOf(word), Math.max(roleOf(word), ROLE.otherName)));
+      }
+    }
+    return extra.slice(0, MOST_INHERITED_WORDS);
   }
 
   finish(): SearchIndex {
@@ -119,23 +126,15 @@ export class IndexBuilder {
       wordStarts[at + 1] = words.length;
     });
 
-    const byFood = <Values extends Float64Array | Float32Array | Int16Array>(
-      values: Values,
-      valueOf: (food: number) => number,
-    ) => {
-      listed.forEach((food, at) => (values[at] = valueOf(food)));
-      return values;
-    };
+    const products = listed.filter((food) => !this.generics.has(food));
     return {
       ...terms,
       ...inverted(words.values(), wordStarts, termOfNumber.length),
       wordStarts,
       words: words.values(),
-      standings: byFood(new Float32Array(listed.length), (food) => this.standings.at(food)),
-      productKcals: byFood(new Int16Array(listed.length), (food) =>
-        this.generics.has(food) ? GENERIC : this.kcals.at(food),
-      ),
-      rows: byFood(new Float64Array(listed.length), (food) => this.rows.at(food)),
+      standings: this.standings.pick(listed),
+      productKcals: this.kcals.pick(products),
+      rows: this.rows.pick(listed),
     };
   }
 }

@@ -21,24 +21,28 @@ export interface Listing {
   hidden: number[];
 }
 
-/** A hash of a set of word numbers: add it up over them, in any order. */
-export function hashOf(wordNumber: number): number {
-  const mix = (seed: number) => {
-    const once = Math.imul(seed ^ (seed >>> 16), 0x85ebca6b);
-    const twice = Math.imul(once ^ (once >>> 13), 0xc2b2ae35);
-    return (twice ^ (twice >>> 16)) >>> 0;
-  };
-  // 47 bits, so that the sum for a name stays an exact number.
-  return mix(wordNumber + 1) * 2 ** 15 + (mix(~wordNumber) >>> 17);
+function mixed(seed: number): number {
+  const once = Math.imul(seed ^ (seed >>> 16), 0x85ebca6b);
+  const twice = Math.imul(once ^ (once >>> 13), 0xc2b2ae35);
+  return (twice ^ (twice >>> 16)) >>> 0;
 }
+
+/** Adds up, in any order, to a hash of a set of words. 47 bits, so that the sum stays exact. */
+export const hashOf = (wordNumber: number) =>
+  mixed(wordNumber + 1) * 2 ** 15 + (mixed(~wordNumber) >>> 17);
+
+const standingAmong = ({ generic, standing, kcal }: Look, typicalKcal: number) =>
+  generic ? standing : standing - costOfOddCalories(kcal, typicalKcal) / 2;
 
 /** Of foods with the same name, lists the most typical one of each brand, and hides the rest. */
 export function listingsOf(sameName: Look[]): Listing[] {
   const typical = median(sameName.map(({ kcal }) => kcal));
-  const standingOf = ({ generic, standing, kcal }: Look) =>
-    generic ? standing : standing - costOfOddCalories(kcal, typical) / 2;
   const bestFirst = sameName
-    .map((look) => ({ ...look, standing: standingOf(look), hidden: new Array<number>() }))
+    .map((look) => ({
+      ...look,
+      standing: standingAmong(look, typical),
+      hidden: new Array<number>(),
+    }))
     .sort((a, b) => b.standing - a.standing || a.food - b.food);
 
   const shown: typeof bestFirst = [];

@@ -48,6 +48,7 @@ function candidate(
 
 /** Fills what the best row lacks from rows of the same publisher that agree with it. */
 function completed(best: Candidate, agreeing: Candidate[]): Figures {
+  if (agreeing.length === 1) return best.figures;
   const known = (nutrient: keyof Figures) =>
     agreeing.find(({ figures }) => figures[nutrient] !== null)?.figures[nutrient] ?? null;
   const figures = {
@@ -91,7 +92,9 @@ export function mergeProduct(
 
   return {
     key,
-    ...naming,
+    name: naming.name,
+    brand: naming.brand,
+    otherNames: naming.otherNames,
     source,
     unit,
     per100: { ...completed(best, agreeing), kcal: best.kcal },

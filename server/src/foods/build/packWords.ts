@@ -1,36 +1,39 @@
 import { searchWords } from '@tracker/core/food/words';
 import type { ProductRow } from '../sources/sourceRow';
 
-const MAKERS_OF_AN_ORDINARY_WORD = 40;
 const FEWEST_USES = 3;
+const LEAST_SHARE_OF_ONE_MAKER = 0.25;
 
 /**
- * Tells names on packs ("Oreo", "Progresso") from ordinary words ("cookie"), by how few makers
- * use them. A word that hardly anyone uses is more likely a typo.
+ * Tells names on packs ("Oreo", "Progresso") from ordinary words ("cookie"), by whether one maker
+ * accounts for much of their use. A word that hardly anyone uses is more likely a typo.
  */
 export class PackWords {
-  private readonly uses = new Map<string, { rows: number; makers: Set<string> }>();
+  private readonly uses = new Map<string, { all: number; most: number; by: Map<number, number> }>();
+  private readonly makers = new Map<string, number>();
   private readonly foodWords = new Set<string>();
 
   addFoodName(name: string): void {
-    for (const word of searchWords(name)) this.foodWords.add(word);
+    // A capital letter past the start marks a name, as in "Ice cream with Oreo pieces".
+    for (const word of searchWords(name.replace(/ [A-Z]\w*/g, ''))) this.foodWords.add(word);
   }
 
   addProduct({ name, owner, source }: ProductRow): void {
     if (source !== 'usda-branded') return;
-    for (const word of searchWords(`${name} ${owner}`)) {
-      const use = this.uses.get(word);
-      if (!use) this.uses.set(word, { rows: 1, makers: new Set([owner]) });
-      else if (use.makers.size < MAKERS_OF_AN_ORDINARY_WORD) {
-        use.rows++;
-        use.makers.add(owner);
-      }
+    const maker = this.makers.get(owner) ?? this.makers.size;
+    this.makers.set(owner, maker);
+    for (const word of new Set(searchWords(name))) {
+      const use = this.uses.get(word) ?? { all: 0, most: 0, by: new Map<number, number>() };
+      if (use.all++ === 0) this.uses.set(word, use);
+      const byMaker = (use.by.get(maker) ?? 0) + 1;
+      use.by.set(maker, byMaker);
+      use.most = Math.max(use.most, byMaker);
     }
   }
 
   has(word: string): boolean {
     const use = this.uses.get(word);
     if (!use || word.length < 3 || this.foodWords.has(word) || /^\d/.test(word)) return false;
-    return use.rows >= FEWEST_USES && use.makers.size < MAKERS_OF_AN_ORDINARY_WORD;
+    return use.all >= FEWEST_USES && use.most >= use.all * LEAST_SHARE_OF_ONE_MAKER;
   }
 }

@@ -4,6 +4,37 @@ import type { ProductRow } from '../sources/sourceRow';
 /** More rows than this for one barcode add nothing but time. */
 const MOST_ROWS_PER_KEY = 50;
 
+// Field names would double the time that a row takes to write and read back.
+const packed = (row: ProductRow, f = row.figures) =>
+  [
+    [row.source, row.code, row.name, row.brand, row.owner, row.english, row.published, row.scans],
+    [row.unit, row.servingAmount, row.servingText, row.alcohol],
+    [f.kcal, f.protein, f.carbs, f.fat, f.fiber, f.sugar, f.sodium],
+  ] as const;
+type PackedRow = ReturnType<typeof packed>;
+
+function unpacked([product, serving, values]: PackedRow): ProductRow {
+  const [source, code, name, brand, owner, english, published, scans] = product;
+  const [unit, servingAmount, servingText, alcohol] = serving;
+  const [kcal, protein, carbs, fat, fiber, sugar, sodium] = values;
+  const figures = { kcal, protein, carbs, fat, fiber, sugar, sodium };
+  return {
+    source,
+    code,
+    name,
+    brand,
+    owner,
+    figures,
+    alcohol,
+    unit,
+    servingAmount,
+    servingText,
+    english,
+    published,
+    scans,
+  };
+}
+
 /** Product rows waiting on disk, so that sources of any size are grouped in bounded memory. */
 export class Staging {
   private readonly db: Database.Database;
@@ -20,7 +51,7 @@ export class Staging {
   }
 
   add(key: string, row: ProductRow): void {
-    this.insert.run(key, JSON.stringify(row));
+    this.insert.run(key, JSON.stringify(packed(row)));
   }
 
   *byKey(): Generator<[key: string, rows: ProductRow[]]> {
@@ -29,8 +60,8 @@ export class Staging {
       `SELECT key, '[' || group_concat(row) || ']' FROM rows GROUP BY key ORDER BY key`,
     );
     for (const [key, json] of groups.raw().iterate()) {
-      const rows: ProductRow[] = JSON.parse(json);
-      yield [key, rows.slice(-MOST_ROWS_PER_KEY)];
+      const rows: PackedRow[] = JSON.parse(json);
+      yield [key, rows.slice(-MOST_ROWS_PER_KEY).map(unpacked)];
     }
   }
 

@@ -22,7 +22,9 @@ export class Vocabulary {
     this.everyday.add(word);
   }
 
-  readonly isEveryday = (word: string) => this.everyday.has(word);
+  isEveryday(word: string): boolean {
+    return this.everyday.has(word);
+  }
 
   finish() {
     const sorted = [...this.numbers.keys()].sort();

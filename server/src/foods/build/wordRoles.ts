@@ -2,56 +2,61 @@ import { foldedWords, singular } from '@tracker/core/food/words';
 import type { CatalogueFood } from '../catalogueFood';
 import { ROLE, type Role } from '../search/weights';
 import { DENYING_WORDS, KIND_WORDS, PLAIN_WORDS, SMALL_WORDS } from '../search/wordLists';
+import type { Vocabulary } from './vocabulary';
 
 /** Where the food itself ends and what comes with it begins. */
 const AFTER_THE_HEAD = /,|\(| (?:with|in|on|from) /;
-const MOST_WORDS = 40;
+const MOST_WORDS = 48;
 
-function genericRole(word: string, inLead: boolean, isLast: boolean): Role {
-  if (!inLead || KIND_WORDS.has(word)) return ROLE.detail;
-  return isLast ? ROLE.head : ROLE.modifier;
+type Roles = Map<string, Role>;
+
+function give(roles: Roles, word: string, role: Role): void {
+  if (!roles.has(word) && roles.size < MOST_WORDS) roles.set(word, role);
 }
 
-/**
- * Each distinct word of a food with its role, in the order of its name. `spelt` is told of every
- * plural, and `isEveryday` keeps "Chocolate" in a name although the maker's has it too.
- */
-export function wordRoles(
-  food: CatalogueFood,
-  isEveryday: (word: string) => boolean,
-  spelt: (plural: string) => void,
-): Map<string, Role> {
-  const wordsOf = (text: string) =>
-    foldedWords(text)
-      .map((spelling) => {
-        const word = singular(spelling);
-        if (word !== spelling) spelt(spelling);
-        return word;
-      })
-      .filter((word) => !SMALL_WORDS.has(word));
+function wordsOf(text: string, vocabulary: Vocabulary): string[] {
+  const words: string[] = [];
+  for (const spelling of foldedWords(text)) {
+    const word = singular(spelling);
+    // Plurals are terms too, so that "berri" can be completed and "berreis" corrected.
+    if (word !== spelling) vocabulary.use(spelling, 0);
+    if (!SMALL_WORDS.has(word)) words.push(word);
+  }
+  return words;
+}
 
-  const roles = new Map<string, Role>();
-  const give = (word: string, role: Role) => {
-    if (!roles.has(word) && roles.size < MOST_WORDS) roles.set(word, role);
-  };
-  const brandWords = food.brand ? wordsOf(food.brand) : [];
-  const parts = food.generic ? food.name.split(AFTER_THE_HEAD) : [food.name];
-
-  parts.forEach((part, partNumber) => {
-    const words = wordsOf(part);
-    let denying = false;
-    words.forEach((word, at) => {
-      const isLast = at === words.length - 1;
-      if (food.generic && DENYING_WORDS.has(word)) {
-        denying = true;
-        give(word, ROLE.plain);
-      } else if (PLAIN_WORDS.has(word)) give(word, ROLE.plain);
-      else if (denying) give(word, ROLE.denied);
-      else if (food.generic) give(word, genericRole(word, partNumber === 0, isLast));
-      else give(word, brandWords.includes(word) && !isEveryday(word) ? ROLE.brand : ROLE.detail);
-    });
+function giveGenericRoles(roles: Roles, words: string[], isLead: boolean): void {
+  let denying = false;
+  words.forEach((word, at) => {
+    denying ||= DENYING_WORDS.has(word);
+    if (DENYING_WORDS.has(word) || PLAIN_WORDS.has(word)) give(roles, word, ROLE.plain);
+    else if (denying) give(roles, word, ROLE.denied);
+    else if (!isLead || KIND_WORDS.has(word)) give(roles, word, ROLE.detail);
+    else give(roles, word, at === words.length - 1 ? ROLE.head : ROLE.modifier);
   });
-  for (const word of brandWords) give(word, ROLE.brand);
-  for (const word of food.otherNames.flatMap(wordsOf)) give(word, ROLE.otherName);
+}
+
+/** Each distinct word of a food with its role, in the order of its name. */
+export function wordRoles(food: CatalogueFood, vocabulary: Vocabulary): Roles {
+  const roles: Roles = new Map();
+  const brandWords = food.brand ? wordsOf(food.brand, vocabulary) : [];
+  if (food.generic) {
+    food.name
+      .split(AFTER_THE_HEAD)
+      .forEach((part, at) => giveGenericRoles(roles, wordsOf(part, vocabulary), at === 0));
+  } else {
+    for (const word of wordsOf(food.name, vocabulary)) {
+      // "Chocolate" is part of the name even if the maker's has it too.
+      if (brandWords.includes(word) && !vocabulary.isEveryday(word)) give(roles, word, ROLE.brand);
+      else give(roles, word, PLAIN_WORDS.has(word) ? ROLE.plain : ROLE.product);
+    }
+  }
+  for (const word of brandWords) give(roles, word, ROLE.brand);
+  for (const name of food.otherNames) {
+    for (const word of wordsOf(name, vocabulary)) give(roles, word, ROLE.otherName);
+  }
+  for (const name of food.relatedNames ?? []) {
+    for (const word of wordsOf(name, vocabulary)) give(roles, word, ROLE.related);
+  }
   return roles;
 }

@@ -6,10 +6,11 @@ const MOST_SODIUM_MG = 100_000;
 /** Labels round sugar and carbs apart, so sugar may come out a little above. */
 const ROUNDING_GRAMS = 1;
 
+const within = (value: number | null, most: number) =>
+  value === null || (value >= 0 && value <= most);
+
 /** Whether 100 g or ml of anything could hold these. */
 export function isPossible({ kcal, protein, carbs, fat, fiber, sugar, sodium }: Figures): boolean {
-  const within = (value: number | null, most: number) =>
-    value === null || (value >= 0 && value <= most);
   return (
     within(kcal, MOST_KCAL) &&
     [protein, carbs, fat, fiber, sugar].every((grams) => within(grams, 100)) &&

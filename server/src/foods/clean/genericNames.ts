@@ -46,6 +46,8 @@ const REWORDINGS: [RegExp, string][] = [
   [/ \/ /g, ' or '],
   [/^Baby Toddler (\w)/, 'Baby food, $1'],
   [/^Babyfood/, 'Baby food'],
+  [/^Soft drink, (?=cola|root beer|ginger ale|cream soda)/, ''],
+  [/^Coffee, (?=(?:Iced )?(?:Latte|Cappuccino|Cafe|macchiato|espresso))/i, ''],
   [/^Cereals ready-to-eat/, 'Cereal'],
   [/^(Pork|Lamb), fresh,/, '$1,'],
   [/^Squash, (?:summer|winter), (?!all )/, 'Squash, '],
@@ -84,6 +86,10 @@ function inSpokenOrder(parts: string[]): string[] {
   return [alreadySaid ? kind : `${kind} ${lowerFirst(noun)}`, ...rest];
 }
 
+/** "Big Mac (McDonalds)", but not the people whose food it is, as in "Frybread (Navajo)". */
+const BRACKETED_MAKE =
+  / \((?!Alaska|Navajo|Apache|Hopi|Northern|Shoshone|Southwest)([A-Z][^),]*)\)$/;
+
 const isMake = (part: string) => part.length > 2 && isShouted(part.replace(/^Mc|'s$/g, ''));
 
 /** A USDA description as a person would write it, and the brand that SR Legacy puts in capitals. */
@@ -92,13 +98,14 @@ export function genericName(description: string): { name: string; brand: string 
     (text, [pattern, wording]) => text.replace(pattern, wording),
     plainText(description),
   );
-  const parts = tidied(reworded)
+  const [inBrackets = '', bracketedMake] = BRACKETED_MAKE.exec(reworded) ?? [];
+  const parts = tidied(reworded.replace(inBrackets, ''))
     .split(/, (?![^(]*\))/)
     .filter((part, at) => at === 0 || !JARGON.test(part));
 
   const others = parts.filter((part) => part !== parts.find(isMake));
   const isNamed = others.some((part) => !SHELF.test(part));
-  const make = isNamed ? parts.find(isMake) : undefined;
+  const make = bracketedMake ?? (isNamed ? parts.find(isMake) : undefined);
   const name = inSpokenOrder(isNamed ? others : parts).join(', ');
   return {
     name: shortened(withoutShouting(name), LONGEST_FOOD_NAME),

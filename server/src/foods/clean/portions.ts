@@ -7,6 +7,7 @@ import {
 import { singular } from '@tracker/core/food/words';
 import type { CatalogueFood } from '../catalogueFood';
 import type { GenericRow } from '../sources/sourceRow';
+import { remembered } from './remembered';
 import { plainText, tidied } from './text';
 
 const LONGEST_MEASURE = 40;
@@ -43,7 +44,7 @@ function asFraction(count: number): string {
 }
 
 /** A published measure such as "0.5 CUP (120g) | ABOUT" as "1/2 cup"; null if it is none. */
-function householdMeasure(published: string): string | null {
+const householdMeasure = remembered((published): string | null => {
   const bare = plainText(published)
     .toLowerCase()
     .replace(/^[\d.,]+ ?(?:g|ml) \((.*)\)$/, '$1')
@@ -61,7 +62,7 @@ function householdMeasure(published: string): string | null {
   if (measure.length <= LONGEST_MEASURE) return measure;
   const [first = ''] = measure.split(',');
   return first.length <= LONGEST_MEASURE ? first : null;
-}
+});
 
 /** "1 cup (240 g)", or just "240 g" without a measure. */
 export function portionOf(measure: string | null, exactAmount: number, unit: ServingUnit): Portion {

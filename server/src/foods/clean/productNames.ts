@@ -1,6 +1,7 @@
 import { LONGEST_BRAND } from '@tracker/core/food/food';
 import { searchWords } from '@tracker/core/food/words';
 import { withoutShouting } from './casing';
+import { remembered } from './remembered';
 import { plainText, shortened, tidied } from './text';
 
 const LONGEST_SHOWN_NAME = 120;
@@ -45,7 +46,7 @@ const TRADE_WORDS =
 const NO_BRAND = /^(?:n\/?a|none|null|unknown|not a branded item|gs1 .*)$/i;
 
 /** The name that people know a company by: "The Kroger Co." is Kroger. */
-export function brandName(published: string): string {
+export const brandName = remembered((published) => {
   let brand = tidied(plainText(published).replace(/\(.*|\s\/.*/, ''));
   if (NO_BRAND.test(brand)) return '';
   brand = tidied(brand.replace(LEGAL_FORM, '').replace(/^the /i, ''));
@@ -56,4 +57,4 @@ export function brandName(published: string): string {
     '',
   );
   return shortened(withoutShouting(brand), LONGEST_BRAND);
-}
+});

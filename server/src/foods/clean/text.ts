@@ -7,7 +7,7 @@ export const plainText = (text: string): string =>
     decodeHTML(text.slice(0, 500))
       .replace(/[®™©*[\]{}]|\p{Surrogate}/gu, '')
       .replace(/[’`´]/g, "'")
-      .replace(/[\s\p{Cc}\uFFFD]+/gu, ' '),
+      .replace(/[^\S ]|[\p{Cc}\uFFFD]/gu, ' '),
   );
 
 /** Closes the gaps that taking words out of a text leaves. */

@@ -1,5 +1,5 @@
 import { readBarcode } from '@tracker/core/food/barcode';
-import { SEARCH_PAGE_SIZE, type Food, type FoodSearchAnswer } from '@tracker/core/food/food';
+import type { Food, FoodSearchAnswer } from '@tracker/core/food/food';
 import Database from 'better-sqlite3';
 import { FoodSearch } from '../search/foodSearch';
 import { loadIndex } from '../search/searchIndex';
@@ -53,10 +53,10 @@ export class CatalogueReader {
   }
 
   private foodsAt(rows: number[]): Food[] {
-    return rows.flatMap((row) => {
-      const stored = this.select.get(row);
-      return stored ? loadFood(stored) : [];
-    });
+    return rows
+      .map((row) => this.select.get(row))
+      .filter((stored) => stored !== undefined)
+      .map(loadFood);
   }
 
   /** The foods for a barcode's keys, in their order. */
@@ -67,14 +67,12 @@ export class CatalogueReader {
   }
 
   search(query: string, page: number): FoodSearchAnswer {
-    const from = (page - 1) * SEARCH_PAGE_SIZE;
-    const to = from + SEARCH_PAGE_SIZE;
     const barcode = readBarcode(query);
     if (barcode.kind === 'product') {
-      return { results: this.withBarcode(barcode.keys).slice(from), more: false };
+      return { results: page === 1 ? this.withBarcode(barcode.keys) : [], more: false };
     }
-    const rows = this.foodSearch.find(query);
-    return { results: this.foodsAt(rows.slice(from, to)), more: rows.length > to };
+    const { rows, more } = this.foodSearch.find(query, page);
+    return { results: this.foodsAt(rows), more };
   }
 
   close(): void {

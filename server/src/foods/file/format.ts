@@ -5,7 +5,7 @@ import type { CatalogueFood } from '../catalogueFood';
 export const CATALOGUE_FILE = 'foods.sqlite';
 
 /** Raise it when the layout, the cleaning or the index changes: servers then build afresh. */
-export const FORMAT = 1;
+export const FORMAT = 2;
 
 // A food's row is its barcode as a number, or a negative number if it has none.
 export const TABLES = `
@@ -29,13 +29,18 @@ type StoredFood = [
   portions: [StoredPortion, ...StoredPortion[]],
 ];
 
+function served(per100: number, amount: number): number {
+  // Small servings keep more decimals, since they are scaled up the most.
+  const steps = amount < 10 ? 1000 : 100;
+  return Math.round((per100 * amount * steps) / 100) / steps;
+}
+
+const known = (per100: Amount, amount: number) => (per100 === null ? null : served(per100, amount));
+
 /** A food without its field names, which would otherwise be half of the file. */
 export function storeFood(food: CatalogueFood): string {
   const [serving, ...others] = food.portions;
-  // Small servings keep more decimals, since they are scaled up the most.
-  const steps = serving.amount < 10 ? 1000 : 100;
-  const served = (per100: number) => Math.round((per100 * serving.amount * steps) / 100) / steps;
-  const known = (per100: Amount) => (per100 === null ? null : served(per100));
+  const { amount } = serving;
   const { kcal, protein, carbs, fat, fiber, sugar, sodium } = food.per100;
   const stored: StoredFood = [
     food.key,
@@ -45,13 +50,13 @@ export function storeFood(food: CatalogueFood): string {
     food.unit,
     food.kcalEstimated ? 1 : 0,
     [
-      served(kcal),
-      known(protein),
-      known(carbs),
-      known(fat),
-      known(fiber),
-      known(sugar),
-      known(sodium),
+      served(kcal, amount),
+      known(protein, amount),
+      known(carbs, amount),
+      known(fat, amount),
+      known(fiber, amount),
+      known(sugar, amount),
+      known(sodium, amount),
     ],
     [
       [serving.label, serving.amount],

@@ -1,15 +1,19 @@
+import { SEARCH_PAGE_SIZE } from '@tracker/core/food/food';
 import { foldedWords } from '@tracker/core/food/words';
 import { Lexicon } from './lexicon';
 import { Matcher } from './matcher';
 import { median } from './median';
-import { Readings, type Reading } from './readings';
-import { GENERIC, type SearchIndex } from './searchIndex';
+import { Readings } from './readings';
+import { Scorer } from './scorer';
+import type { SearchIndex } from './searchIndex';
 import { costOfOddCalories } from './weights';
 
 const MOST_WORDS = 12;
 const MOST_RESULTS = 200;
+/** Every keystroke asks for the first page, so that looks no deeper than it needs to. */
+const FIRST_PAGE_DEPTH = 36;
 /** With fewer results than this, a word that looks right may still be a slip. */
-const FEW_RESULTS = 5;
+const FEW_RESULTS = 3;
 /** How many of the best products say what calories are typical. */
 const WITNESSES = 25;
 
@@ -18,44 +22,66 @@ interface Hit {
   score: number;
 }
 
-const bestFirst = (a: Hit, b: Hit) => b.score - a.score || a.food - b.food;
+/** The `count` best, in order. Inserting is quicker than sorting, since most come in order. */
+function bestOf(scores: Map<number, number>, count: number): Hit[] {
+  const best: Hit[] = [];
+  scores.forEach((score, food) => {
+    let place = best.length;
+    if (place === count && best[--place]!.score >= score) return;
+    for (; place > 0 && best[place - 1]!.score < score; place--) best[place] = best[place - 1]!;
+    best[place] = { food, score };
+  });
+  return best;
+}
 
 export class FoodSearch {
   private readonly lexicon: Lexicon;
+  private readonly scorer: Scorer;
 
   constructor(private readonly index: SearchIndex) {
     this.lexicon = new Lexicon(index);
+    this.scorer = new Scorer(index);
   }
 
-  /** The catalogue rows that answer `query`, best first. */
-  find(query: string): number[] {
+  /** One page of the catalogue rows that answer `query`, best first. */
+  find(query: string, page: number): { rows: number[]; more: boolean } {
     const words = [...new Set(foldedWords(query))].slice(0, MOST_WORDS);
-    if (words.length === 0) return [];
+    if (words.length === 0) return { rows: [], more: false };
+
     const readings = new Readings(this.lexicon, words);
-    const matcher = new Matcher(this.index);
-    const matchAll = (some: Reading[]) => some.forEach((reading) => matcher.match(reading));
-
-    matchAll(readings.likely());
-    if (matcher.scores.size < FEW_RESULTS) matchAll(readings.loose());
-    if (matcher.scores.size === 0) {
-      for (const some of readings.partial()) {
-        matchAll(some);
-        if (matcher.scores.size > 0) break;
-      }
+    let foods = this.ranked(readings, FIRST_PAGE_DEPTH);
+    if (page > 1) {
+      // The first page stays as it was shown, so that no food comes twice or is skipped.
+      const firstPage = foods.slice(0, SEARCH_PAGE_SIZE);
+      foods = [...new Set([...firstPage, ...this.ranked(readings, MOST_RESULTS)])];
     }
-
-    const hits: Hit[] = [];
-    matcher.scores.forEach((score, food) => hits.push({ food, score }));
-    const best = hits.sort(bestFirst).slice(0, MOST_RESULTS);
-    return this.typicalFirst(best).map(({ food }) => this.index.rows[food]!);
+    const end = page * SEARCH_PAGE_SIZE;
+    return {
+      rows: foods.slice(end - SEARCH_PAGE_SIZE, end).map((food) => this.index.rows[food]!),
+      more: Math.min(foods.length, MOST_RESULTS) > end,
+    };
   }
 
-  /** Whoever asks for a product by name most likely means the usual one, not its powder or a slip. */
+  private ranked(readings: Readings, depth: number): number[] {
+    const matcher = new Matcher(this.index, this.scorer, depth);
+    const { scores } = matcher;
+    matcher.match(readings.likely());
+    if (scores.size < FEW_RESULTS) matcher.match(readings.loose());
+    for (const partial of scores.size === 0 ? readings.partial() : []) {
+      matcher.match(partial);
+      if (scores.size > 0) break;
+    }
+    return this.typicalFirst(bestOf(scores, depth)).map(({ food }) => food);
+  }
+
+  /** Whoever names a product most likely means the usual one, not its powder or a slip. */
   private typicalFirst(hits: Hit[]): Hit[] {
-    const kcalOf = ({ food }: Hit) => this.index.productKcals[food]!;
-    const products = hits.filter((hit) => kcalOf(hit) !== GENERIC);
-    const typical = median(products.slice(0, WITNESSES).map(kcalOf));
-    for (const hit of products) hit.score -= costOfOddCalories(kcalOf(hit), typical);
-    return hits.sort(bestFirst);
+    const { productKcals, rows } = this.index;
+    const firstProduct = rows.length - productKcals.length;
+    const products = hits.filter(({ food }) => food >= firstProduct);
+    const kcals = products.map(({ food }) => productKcals[food - firstProduct]!);
+    const typical = median(kcals.slice(0, WITNESSES));
+    products.forEach((hit, at) => (hit.score -= costOfOddCalories(kcals[at]!, typical)));
+    return hits.sort((a, b) => b.score - a.score);
   }
 }

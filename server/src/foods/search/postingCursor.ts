@@ -1,3 +1,4 @@
+import type { Meaning } from './lexicon';
 import type { SearchIndex } from './searchIndex';
 
 export const NO_MORE = 2 ** 30 - 1;
@@ -9,9 +10,9 @@ export class PostingCursor {
   private readonly places: number[] = [];
   private readonly ends: number[] = [];
 
-  constructor({ postings, postingStarts }: SearchIndex, terms: number[]) {
+  constructor({ postings, postingStarts }: SearchIndex, meanings: Meaning[]) {
     this.postings = postings;
-    for (const term of terms) {
+    for (const { term } of meanings) {
       this.places.push(postingStarts[term]!);
       this.ends.push(postingStarts[term + 1]!);
       this.size += postingStarts[term + 1]! - postingStarts[term]!;

@@ -1,17 +1,21 @@
 import { singular } from '@tracker/core/food/words';
 import type { Lexicon, Meaning, TermRange } from './lexicon';
+import { respacings, synonymsOf, withoutFillers, type Wording } from './rewordings';
 import { SYNONYMS } from './synonyms';
-import { COST, costOfDoubting } from './weights';
-import { FILLER_WORDS, SMALL_WORDS } from './wordLists';
+import { COST } from './weights';
+import { SMALL_WORDS } from './wordLists';
 
 const MOST_REWORDINGS = 4;
-const SHORTEST_PART = 2;
+/** Bounds the work on a query that is nothing but odd words. */
+const MOST_CORRECTED_WORDS = 4;
+const COMPLETIONS_BESIDE_CORRECTIONS = 3;
+const MOST_WORDS_TO_LEAVE_ANY_OUT = 5;
 
 /** One word of a query. A food must have one of its meanings. */
 export interface Slot {
   meanings: Meaning[];
   /** For an unfinished word: all the terms that start with it, where `meanings` has the best. */
-  completions?: { range: TermRange; cost: number; isBroad: boolean };
+  endings?: { range: TermRange; cost: number; areMany: boolean };
 }
 
 /** One way to understand a query. */
@@ -20,65 +24,83 @@ export interface Reading {
   cost: number;
 }
 
-interface Wording {
-  words: string[];
-  cost: number;
-}
-
-const isSmall = (word: string) => SMALL_WORDS.has(singular(word));
+const isSmall = (word: string) => SMALL_WORDS.has(word);
 
 /** The ways to understand one query, from what was typed to ever looser guesses. */
 export class Readings {
   private readonly corrected = new Map<string, Meaning[]>();
+  private readonly completed = new Map<string, Meaning[]>();
+  private readonly last: string;
 
   constructor(
     private readonly lexicon: Lexicon,
     private readonly words: string[],
-  ) {}
+  ) {
+    this.last = words.at(-1) ?? '';
+  }
 
   /** As typed, unfinished, by other names, spaced otherwise, and with odd words corrected. */
   likely(): Reading[] {
-    const { words, lexicon } = this;
-    const fillerless = words.filter((word) => !FILLER_WORDS.has(singular(word)));
-    const wordings: Wording[] = [
+    const { words, last } = this;
+    const rewordings = [...synonymsOf(words, COST.synonym), ...respacings(words, this.lexicon)];
+    const wordings = [
       { words, cost: 0 },
-      ...[...this.synonymous(words), ...this.respaced()].slice(0, MOST_REWORDINGS),
-      ...(fillerless.length < words.length
-        ? [{ words: fillerless, cost: COST.fillerLeftOut }]
-        : []),
+      ...rewordings.slice(0, MOST_REWORDINGS),
+      ...withoutFillers(words),
     ];
-    const last = words.at(-1);
-    const isOdd = (word: string) => !isSmall(word) && !lexicon.isEveryday(word);
-    return [
-      ...wordings.map((wording) => this.exact(wording)),
-      ...wordings
-        .filter((wording) => wording.words.length > 0 && last?.endsWith(wording.words.at(-1)!))
-        .map((wording) => this.unfinished(wording)),
-      ...(words.some(isOdd) ? [this.doubting(words, isOdd), ...this.misspeltSynonyms(isOdd)] : []),
-    ];
+    const readings = wordings.map((wording) => this.exact(wording));
+    for (const wording of wordings) {
+      const end = wording.words.at(-1) ?? '';
+      if (last.endsWith(end) || end.endsWith(last)) readings.push(this.unfinished(wording));
+    }
+    const odd = words.filter((word) => this.isOdd(word));
+    if (odd.length > 0) readings.push(this.doubting(odd));
+    return [...readings, ...this.guessedSynonyms(odd[0] ?? last)];
   }
 
   /** With any word misspelt or cut short, as in "flower tortilla". */
   loose(): Reading[] {
-    return [this.doubting(this.words, () => true)];
+    return [this.doubting(this.words)];
   }
 
   /** With words left out: first those that no food has, then any one, then more from the end. */
   *partial(): Generator<Reading[]> {
-    const all = this.doubting(this.words, (word) => !this.lexicon.isEveryday(word)).slots;
+    const all = this.words
+      .filter((word) => !isSmall(word))
+      .map((word) => (this.isOdd(word) ? this.doubted(word) : this.asTyped(word)));
     const slots = all.filter(({ meanings }) => meanings.length > 0);
     if (slots.length < all.length) yield [{ slots, cost: 0 }];
-    if (slots.length <= 5) {
+    if (slots.length <= MOST_WORDS_TO_LEAVE_ANY_OUT) {
       // Of equal matches, those that keep the end win: an English name ends in what the food is.
       yield slots.map((_, out) => ({ slots: slots.toSpliced(out, 1), cost: out * COST.wordOrder }));
     }
-    for (let kept = Math.min(slots.length - 2, 4); kept > 0; kept--) {
+    for (let kept = Math.min(slots.length - 2, 3); kept > 0; kept--) {
       yield [{ slots: slots.slice(0, kept), cost: 0 }];
     }
   }
 
+  private isOdd(word: string): boolean {
+    const { lexicon } = this;
+    if (isSmall(word) || lexicon.isBeyondDoubt(word)) return false;
+    const [likeliest] = word === this.last ? this.completionsOf(word) : [];
+    return !likeliest || !lexicon.isBeyondDoubt(lexicon.spellingOf(likeliest.term));
+  }
+
+  private completionsOf(word: string): Meaning[] {
+    const completions = this.completed.get(word) ?? this.lexicon.completions(word);
+    this.completed.set(word, completions);
+    return completions;
+  }
+
+  private correctionsOf(word: string): Meaning[] {
+    if (!this.corrected.has(word) && this.corrected.size < MOST_CORRECTED_WORDS) {
+      this.corrected.set(word, this.lexicon.corrections(word, word === this.last));
+    }
+    return this.corrected.get(word) ?? [];
+  }
+
   private asTyped(word: string): Slot {
-    const term = this.lexicon.termFor(singular(word));
+    const term = this.lexicon.termFor(word);
     return { meanings: term === undefined ? [] : [{ term, cost: 0 }] };
   }
 
@@ -93,97 +115,41 @@ export class Readings {
 
   private unfinished({ words, cost }: Wording): Reading {
     const start = words.at(-1) ?? '';
-    // A number is whole as typed: 1 is not the start of 100.
-    const meanings = /^\d/.test(start) ? [] : this.lexicon.completions(start);
-    const completions = {
+    const meanings = this.completionsOf(start);
+    const endings = {
       range: this.lexicon.startingWith(start),
       cost: meanings.at(-1)?.cost ?? 0,
-      isBroad: start.length < 3,
+      areMany: start.length < 3,
     };
-    return { slots: [...this.slotsFor(words.slice(0, -1)), { meanings, completions }], cost };
+    return { slots: [...this.slotsFor(words.slice(0, -1)), { meanings, endings }], cost };
   }
 
-  private correctionsOf(word: string): Meaning[] {
-    const known = this.corrected.get(word);
-    const corrections = known ?? this.lexicon.corrections(word, word === this.words.at(-1));
-    this.corrected.set(word, corrections);
-    return corrections;
+  private doubted(word: string, corrections = this.correctionsOf(word)): Slot {
+    const completions = this.completionsOf(word).slice(0, COMPLETIONS_BESIDE_CORRECTIONS);
+    return { meanings: [...this.asTyped(word).meanings, ...corrections, ...completions] };
   }
 
-  private doubting(words: string[], doubts: (word: string) => boolean): Reading {
-    const asked = words.filter((word) => !isSmall(word));
-    const slots = asked.map((word, at): Slot => {
-      const isLast = at === asked.length - 1;
-      if (!doubts(word) && !isLast) return this.asTyped(word);
-      const corrections = doubts(word) ? this.correctionsOf(word) : [];
+  private doubting(odd: string[]): Reading {
+    const asked = this.words.filter((word) => !isSmall(word));
+    const slots = asked.map((word): Slot => {
       // Alone, a word as typed or completed has had a reading of its own.
-      if (asked.length === 1) return { meanings: corrections };
-      const completions = /^\d/.test(word) ? [] : this.lexicon.completions(word).slice(0, 4);
-      return { meanings: [...this.asTyped(word).meanings, ...corrections, ...completions] };
+      if (asked.length === 1) return { meanings: this.correctionsOf(word) };
+      if (odd.includes(word)) return this.doubted(word);
+      return word === this.last ? this.doubted(word, []) : this.asTyped(word);
     });
     return { slots, cost: 0 };
   }
 
-  private synonymous(words: string[], cost = COST.synonym): Wording[] {
-    const singulars = words.map(singular);
-    return singulars.flatMap((word, at) =>
-      (SYNONYMS.get(word) ?? [])
-        .filter(({ typed }) => typed.every((part, offset) => singulars[at + offset] === part))
-        .map(({ typed, meant }) => ({
-          words: [...new Set(words.toSpliced(at, typed.length, ...meant))],
-          cost,
-        })),
-    );
-  }
-
-  /** "aubergene" is aubergine, and so eggplant. */
-  private misspeltSynonyms(isOdd: (word: string) => boolean): Reading[] {
-    const at = this.words.findIndex(isOdd);
-    const word = this.words[at] ?? '';
-    const [completion] = at === this.words.length - 1 ? this.lexicon.completions(word) : [];
-    return [this.correctionsOf(word)[0], completion].flatMap((guess) => {
+  /** "aubergene" and "auberg" are aubergine, and so eggplant. */
+  private guessedSynonyms(word: string): Reading[] {
+    const [correction] = this.corrected.get(word) ?? [];
+    const [completion] = word.length > 3 ? this.completionsOf(word) : [];
+    return [correction, completion].flatMap((guess) => {
       const meant = guess ? this.lexicon.spellingOf(guess.term) : '';
-      if (!guess || !SYNONYMS.has(meant)) return [];
-      return this.synonymous(this.words.with(at, meant), guess.cost + COST.synonym)
-        .slice(0, 1)
-        .map((wording) => this.exact(wording));
+      if (!guess || meant === singular(word) || !SYNONYMS.has(meant)) return [];
+      const words = this.words.map((other) => (other === word ? meant : other));
+      const [wording] = synonymsOf(words, guess.cost + COST.synonym);
+      return wording ? this.exact(wording) : [];
     });
-  }
-
-  /** "water melon" joined, and "icecream" split. */
-  private respaced(): Wording[] {
-    const { words, lexicon } = this;
-    return words.flatMap((word, at) => {
-      const wordings: Wording[] = [];
-      const joined = word + (words[at + 1] ?? '');
-      if (joined !== word && lexicon.familiarityOf(joined) >= 3) {
-        wordings.push({ words: words.toSpliced(at, 2, joined), cost: COST.respaced });
-      }
-      const split = this.bestSplit(word, at === words.length - 1);
-      if (split) wordings.push({ words: words.toSpliced(at, 1, ...split.words), cost: split.cost });
-      return wordings;
-    });
-  }
-
-  private bestSplit(word: string, mayBeUnfinished: boolean): Wording | undefined {
-    const { lexicon } = this;
-    const typed = lexicon.familiarityOf(word);
-    let best: Wording | undefined;
-    let bestFamiliarity = Math.max(typed, 20);
-    for (let cut = SHORTEST_PART + 1; cut <= word.length - SHORTEST_PART; cut++) {
-      const [first, second] = [word.slice(0, cut), word.slice(cut)];
-      const ofFirst = lexicon.familiarityOf(first);
-      if (ofFirst <= bestFamiliarity) continue;
-      const isStart = mayBeUnfinished && typed === 0 && cut > 3 && lexicon.isEveryday(first);
-      const ofSecond = second.length > SHORTEST_PART ? lexicon.familiarityOf(second) : 0;
-      const familiarity = Math.min(ofFirst, Math.max(ofSecond, isStart ? 21 : 0));
-      if (familiarity <= bestFamiliarity) continue;
-      bestFamiliarity = familiarity;
-      best = {
-        words: [first, second],
-        cost: COST.respaced + costOfDoubting(typed, familiarity) / 2,
-      };
-    }
-    return best;
   }
 }

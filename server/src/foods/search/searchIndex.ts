@@ -1,8 +1,7 @@
-import type { Role } from './weights';
-
 /**
  * An inverted index in flat arrays. Terms are numbered alphabetically, so a prefix is a range of
- * them. Foods are numbered best first, so the first matches of any query are its best ones.
+ * them. Generic foods and then products are numbered best first, so that the first matches of any
+ * query are its best ones.
  */
 export type SearchIndex = ReturnType<typeof loadIndex>;
 
@@ -33,16 +32,14 @@ export function loadIndex(bytesOf: (part: string) => Bytes | undefined) {
     wordStarts: part<Uint32Array>('wordStarts', Uint32Array),
     words: part<Uint32Array>('words', Uint32Array),
     standings: part<Float32Array>('standings', Float32Array),
-    /** By food: a product's kcal per 100, or `GENERIC`. */
+    /** Kcal per 100 of the products, which follow the generic foods. */
     productKcals: part<Int16Array>('productKcals', Int16Array),
     /** By food: its row in the catalogue file. */
     rows: part<Float64Array>('rows', Float64Array),
   };
 }
 
-export const GENERIC = -1;
-
 // An entry of `words` is a term and its role in that food's name.
-export const wordOf = (term: number, role: Role | number) => term * 8 + role;
-export const termOf = (word: number) => word >>> 3;
-export const roleOf = (word: number) => word & 7;
+export const wordOf = (term: number, role: number) => term * 16 + role;
+export const termOf = (word: number) => word >>> 4;
+export const roleOf = (word: number) => word & 15;

@@ -9,7 +9,7 @@ red pepper > bell pepper; green pepper > bell pepper; sweetcorn > corn; sweet co
 maize > corn; mangetout > snow pea; string bean > green bean; french bean > green bean
 runner bean > green bean; haricot vert > green bean; broad bean > fava bean
 butter bean > lima bean; haricot bean > navy bean; garbanzo = chickpea; garbanzo bean > chickpea
-chick pea > chickpea; chana > chickpea; pak choi > bok choy; cos > romaine; silverbeet > chard
+chick pea > chickpea; chana > chickpea; pak choi = bok choy; cos > romaine; silverbeet > chard
 lady finger > okra; spud > potato; tater > potato; yam > sweet potato; kumara > sweet potato
 jacket potato > baked potato; mash > mashed potato; veggie = vegetable; veg > vegetable
 sprout > brussels sprout; gherkin > pickle; shroom > mushroom; avo > avocado; cuke > cucumber
@@ -28,7 +28,7 @@ skimmed > skim; nonfat milk > skim milk; fat free milk > skim milk; nonfat = fat
 semi skimmed milk > 2% milk; full fat milk > whole milk; full cream milk > whole milk
 lowfat = low fat; double cream > heavy cream; whipping cream > heavy cream
 single cream > light cream; soured cream > sour cream; parm > parmesan; parmigiano > parmesan
-mozz > mozzarella; chevre > goat cheese; clarified butter > ghee; marg > margarine
+bleu > blue; mozz > mozzarella; chevre > goat cheese; clarified butter > ghee; marg > margarine
 porridge > oatmeal; rolled oat > oat; porridge oat > oat; wholemeal > whole wheat
 wholegrain > whole grain; brown bread > whole wheat bread; pitta > pita; roti = chapati
 cornflour > cornstarch; icing sugar > powdered sugar; caster sugar > sugar; treacle > molasses
@@ -58,7 +58,7 @@ export interface Synonym {
   meant: string[];
 }
 
-function synonymsOf(rule: string): Synonym[] {
+function readRule(rule: string): Synonym[] {
   const [typed = [], meant = []] = rule.split(/[=>]/).map(searchWords);
   const oneWay = { typed, meant };
   return rule.includes('=') ? [oneWay, { typed: meant, meant: typed }] : [oneWay];
@@ -66,7 +66,7 @@ function synonymsOf(rule: string): Synonym[] {
 
 /** Keyed by the first word that is typed. */
 export const SYNONYMS = new Map<string, Synonym[]>();
-for (const synonym of TABLE.trim().split(/[;\n]/).flatMap(synonymsOf)) {
+for (const synonym of TABLE.trim().split(/[;\n]/).flatMap(readRule)) {
   const [first = ''] = synonym.typed;
   SYNONYMS.set(first, [...(SYNONYMS.get(first) ?? []), synonym]);
 }

@@ -7,7 +7,7 @@ export const STANDING = {
   unspecified: 0.2,
   survey: 0,
   legacy: -0.15,
-  referenceProduct: -0.7,
+  referenceProduct: -0.9,
   specialist: -1.5,
 };
 
@@ -21,42 +21,57 @@ export function productStanding(product: {
   scans: number;
 }): number {
   return (
-    -2.7 +
-    (product.labelCalories ? 0.5 : 0) +
-    (product.labelServing ? 0.5 : 0) +
+    -2.45 +
+    (product.labelCalories ? 0.3 : 0) +
+    (product.labelServing ? 0.4 : 0) +
     (product.complete ? 0.3 : 0) +
-    (product.english ? 0.2 : 0) +
+    (product.english ? 0.15 : 0) +
     0.08 * Math.min(product.rows - 1, 3) +
     Math.min(0.5, 0.08 * Math.log1p(product.scans))
   );
 }
 
 /** A product sold in many packs is a well-known one. */
-export const bonusForPacks = (packs: number) => Math.min(0.45, 0.15 * Math.log(packs));
+export const bonusForPacks = (packs: number) => Math.min(0.65, 0.15 * Math.log(packs));
 
 /** The cost of calories unlike those of comparable products: a slip, a powder or a diet version. */
 export const costOfOddCalories = (kcal: number, typical: number) =>
   Math.min(1, 2.5 * Math.abs(Math.log((kcal + 15) / (typical + 15))));
 
-/** What a word does in a food's name. */
+/** What a word does in a food's name. Those from `brand` on are not part of the name itself. */
 export const ROLE = {
-  /** What the food is: the juice of "Peach juice". */
+  /** What a generic food is: the juice of "Peach juice". */
   head: 0,
   modifier: 1,
   detail: 2,
+  /** Any word of a product's name, since those have no set order. */
+  product: 3,
   /** Leaves the food as it is: raw, plain. */
-  plain: 3,
-  brand: 4,
-  otherName: 5,
+  plain: 4,
   /** What the food is without: the sugar of "no sugar added". */
-  denied: 6,
+  denied: 5,
+  brand: 6,
+  otherName: 7,
+  related: 8,
 } as const;
 export type Role = (typeof ROLE)[keyof typeof ROLE];
 
-/** By role: the cost of a word that the query did not ask for. */
-export const COST_UNASKED = [1.4, 0.9, 0.45, 0.04, 0, 0, 0.12];
-/** By role: the cost of answering a word of the query with this one. */
-export const COST_ASKED = [0, 0, 0, 0, 0, 1.3, 0.6];
+function byRole(costs: Partial<Record<keyof typeof ROLE, number>>): Float64Array {
+  const byName = new Map(Object.entries(costs));
+  return Float64Array.from(Object.keys(ROLE), (name) => byName.get(name) ?? 0);
+}
+
+/** The cost of a word that the query did not ask for. */
+export const COST_UNASKED = byRole({
+  head: 1.4,
+  modifier: 0.9,
+  detail: 0.45,
+  product: 0.55,
+  plain: 0.04,
+  denied: 0.12,
+});
+/** The cost of answering a word of the query with this one. */
+export const COST_ASKED = byRole({ denied: 0.6, otherName: 0.9, related: 2.6 });
 
 /** The cost of reading a query as something other than what was typed. */
 export const COST = {
@@ -65,7 +80,8 @@ export const COST = {
   respaced: 0.2,
   fillerLeftOut: 0.5,
   smallWordLeftOut: 0.4,
-  wordLeftOut: 2,
+  /** Taking an everyday word for the start of a longer one: ham for hamburger. */
+  wordExtended: 0.4,
 };
 
 /** How much one use of a word adds to its familiarity. */
@@ -79,4 +95,9 @@ export const costOfCompleting = (typed: number, completed: number) =>
 export const costOfDoubting = (typed: number, meant: number) =>
   Math.max(0, 1.4 + 0.35 * Math.log((typed + 0.5) / meant)) + 0.25 * Math.log1p(typed / 10);
 
-export const costOfEdits = (edits: number) => 0.1 + 0.7 * edits;
+/** Between two slips alike, the more familiar word is the likelier. */
+export const costOfEdits = (edits: number, meant: number) =>
+  0.1 + 0.7 * edits + 0.5 / Math.log(meant);
+
+export const costOfRarity = (familiarity: number, likeliest: number) =>
+  0.08 * Math.log(likeliest / familiarity);

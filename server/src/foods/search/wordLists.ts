@@ -10,20 +10,20 @@ export const SMALL_WORDS = wordSet(`
 /** Words that leave a food as people mean it when they name it and say no more. */
 export const PLAIN_WORDS = wordSet(`
   raw fresh plain regular cooked original classic natural whole ripe prepared unflavored
-  flavor flavored made eaten includes`);
+  made eaten includes`);
 
 /** Two names that differ only in these look like the same food. */
 export const SILENT_WORDS = wordSet('raw fresh plain regular cooked');
 
 /** Nouns that people leave off: gouda is gouda cheese. */
 export const KIND_WORDS = wordSet(`
-  cheese fish nut seed bean squash melon pepper mushroom lettuce candy bread root fruit meat`);
+  cheese fish nut bean squash melon pepper mushroom lettuce candy bulb root`);
 
 export const DENYING_WORDS = wordSet('no not without excluding');
 
 /** Words of a query that the right food's name may well lack. */
 export const FILLER_WORDS = wordSet(`
-  fresh raw plain regular ripe organic homemade home made whole
-  large medium small big little half some my
+  fresh raw plain regular ripe organic homemade home made
+  large medium small some my
   slice sliced chopped diced piece cup glass bowl plate bottle can serving handful scoop
   boneless skinless`);

@@ -1,0 +1,14 @@
+const MOST_REMEMBERED = 100_000;
+
+/** Makers, words and measures repeat from row to row, and cleaning one is not cheap. */
+export function remembered<Result>(clean: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    const known = results.get(text);
+    if (known !== undefined) return known;
+    if (results.size === MOST_REMEMBERED) results.clear();
+    const result = clean(text);
+    results.set(text, result);
+    return result;
+  };
+}

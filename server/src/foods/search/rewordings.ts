@@ -1,0 +1,70 @@
+import { singular } from '@tracker/core/food/words';
+import type { Lexicon } from './lexicon';
+import { SYNONYMS } from './synonyms';
+import { COST, costOfDoubting } from './weights';
+import { FILLER_WORDS, SMALL_WORDS } from './wordLists';
+
+/** How familiar a joined word, and both halves of a split one, must be. */
+const LEAST_FAMILIAR = { joined: 3, half: 20 };
+
+/** A query in other words, and the cost of putting it so. */
+export interface Wording {
+  words: string[];
+  cost: number;
+}
+
+export function synonymsOf(words: string[], cost: number): Wording[] {
+  const singulars = words.map(singular);
+  return singulars.flatMap((word, at) =>
+    (SYNONYMS.get(word) ?? [])
+      .filter(({ typed }) => typed.every((part, offset) => singulars[at + offset] === part))
+      .map(({ typed, meant }) => [...new Set(singulars.toSpliced(at, typed.length, ...meant))])
+      .filter((reworded) => reworded.length > 0)
+      .map((reworded) => ({ words: reworded, cost })),
+  );
+}
+
+export function withoutFillers(words: string[]): Wording[] {
+  const kept = words.filter((word) => !FILLER_WORDS.has(singular(word)));
+  const applies = kept.length > 0 && kept.length < words.length;
+  return applies ? [{ words: kept, cost: COST.fillerLeftOut }] : [];
+}
+
+/** The two most familiar words that `word` could be, if both are more familiar than it is. */
+function bestSplit(word: string, mayBeUnfinished: boolean, lexicon: Lexicon): Wording | undefined {
+  const typed = lexicon.familiarityOf(word);
+  const whole = singular(word);
+  let best: Wording | undefined;
+  let toBeat = Math.max(typed, LEAST_FAMILIAR.half);
+  for (let cut = 3; cut <= whole.length - 2; cut++) {
+    const first = whole.slice(0, cut);
+    const second = whole.slice(cut);
+    const ofFirst = lexicon.familiarityOf(first);
+    if (ofFirst <= toBeat || SMALL_WORDS.has(first) || SMALL_WORDS.has(second)) continue;
+    const isShort = second.length < 3 && (cut < 5 || typed >= LEAST_FAMILIAR.half);
+    const mayGoOn = mayBeUnfinished && typed === 0 && cut > 3 && lexicon.isBeyondDoubt(first);
+    const ofSecond = Math.max(
+      isShort ? 0 : lexicon.familiarityOf(second),
+      mayGoOn ? LEAST_FAMILIAR.half + 1 : 0,
+    );
+    if (ofSecond <= toBeat) continue;
+    toBeat = Math.min(ofFirst, ofSecond);
+    best = { words: [first, second], cost: COST.respaced + costOfDoubting(typed, toBeat) / 2 };
+  }
+  return best;
+}
+
+/** "water melon" joined, and "icecream" split. */
+export function respacings(words: string[], lexicon: Lexicon): Wording[] {
+  const wordings: Wording[] = [];
+  words.forEach((word, at) => {
+    const isLast = at === words.length - 1;
+    const joined = word + words[at + 1];
+    if (!isLast && lexicon.familiarityOf(joined) >= LEAST_FAMILIAR.joined) {
+      wordings.push({ words: words.toSpliced(at, 2, joined), cost: COST.respaced });
+    }
+    const split = bestSplit(word, isLast, lexicon);
+    if (split) wordings.push({ words: words.toSpliced(at, 1, ...split.words), cost: split.cost });
+  });
+  return wordings;
+}
