@@ -1,4 +1,4 @@
-import { JSONParser } from '@streamparser/json';
+import { parseChunked } from '@discoveryjs/json-ext';
 import { z } from 'zod';
 import { codeField, optionalNumber, optionalText } from './fields';
 import type { Figures, GenericRow, ProductRow, SourceRow, TakeRow } from './sourceRow';
@@ -108,20 +108,31 @@ const brandedSchema = foodSchema
     scans: 0,
   }));
 
-const SCHEMA_OF_LIST = new Map<unknown, z.ZodType<SourceRow>>([
+const SCHEMA_OF_LIST = new Map<string, z.ZodType<SourceRow>>([
   ['SurveyFoods', surveySchema],
   ['SRLegacyFoods', legacySchema],
   ['BrandedFoods', brandedSchema],
 ]);
 
-/** Reads a FoodData Central JSON file, holding one food in memory at a time. */
+/** Takes the foods parsed so far out of `file`, all but the last `unfinished` ones. */
+function takeFoods(file: unknown, unfinished: number, take: TakeRow): void {
+  for (const [listName, foods] of Object.entries(file ?? {})) {
+    const schema = SCHEMA_OF_LIST.get(listName);
+    if (!schema || !Array.isArray(foods)) {
+      throw new Error("it is not USDA's survey, SR Legacy or branded foods");
+    }
+    for (const food of foods.splice(0, foods.length - unfinished)) {
+      if (food !== null) take(schema.safeParse(food).data ?? null);
+    }
+  }
+}
+
+/** Reads a FoodData Central JSON file, holding only one chunk's foods in memory at a time. */
 export async function readUsda(bytes: AsyncIterable<Uint8Array>, take: TakeRow): Promise<void> {
-  const parser = new JSONParser({ paths: ['$.*.*'], keepStack: false });
-  parser.onValue = ({ value, stack }) => {
-    const schema = SCHEMA_OF_LIST.get(stack[1]?.key);
-    if (!schema) throw new Error("it is not USDA's survey, SR Legacy or branded foods");
-    if (value !== null) take(schema.safeParse(value).data ?? null);
-  };
-  for await (const chunk of bytes) parser.write(chunk);
-  if (!parser.isEnded) throw new Error('it is cut short');
+  const file = await parseChunked(bytes, {
+    onChunk: (_parsed, _chunk, _pending, state) => takeFoods(state.currentRootValue, 1, take),
+  }).catch((error) => {
+    throw error instanceof SyntaxError ? new Error('it is cut short, or is not JSON') : error;
+  });
+  takeFoods(file, 0, take);
 }
