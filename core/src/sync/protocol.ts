@@ -72,5 +72,8 @@ export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
 /** The 409 for a cursor that the server never gave out: it was restored from a backup. */
 export const UNKNOWN_CURSOR = 'unknown_cursor';
 
+/** The 401 for a sign-in that nobody ended: the server was restored from a backup made before it. */
+export const SESSION_LOST = 'session_lost';
+
 /** The 400 for a zone name that the server does not know. An offset such as +05:30 always passes. */
 export const UNKNOWN_TIMEZONE = 'unknown_timezone';

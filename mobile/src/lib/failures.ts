@@ -21,7 +21,7 @@ export function isUnreachable(error: unknown) {
   return status === undefined || status === 408 || status >= 500;
 }
 
-function problemOf(error: unknown): (Problem & { status: number }) | null {
+export function problemOf(error: unknown): (Problem & { status: number }) | null {
   if (!isAxiosError(error) || !error.response) return null;
   const { status, data } = error.response;
   const problem = errorAnswerSchema.safeParse(data).data?.error;

@@ -32,8 +32,10 @@ export async function migrate(sql: Sql) {
   const [row] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
-  // Signing out and deleting an account must leave no readable trace in the file.
-  await sql.execAsync('PRAGMA secure_delete = ON');
+  // With SQLite's defaults, a power cut can undo the last commit, and deleted rows stay readable.
+  await sql.execAsync(
+    'PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA secure_delete = ON',
+  );
   if (version === MIGRATIONS.length) return;
   await inTransaction(sql, async () => {
     for (const step of MIGRATIONS.slice(version)) await sql.execAsync(step);

@@ -32,12 +32,19 @@ const faultFor = ({ code }: FastifyError) =>
     ? new Refusal(507, 'server_full', 'The server is out of space. Nothing was saved there.')
     : new Refusal(500, 'server_fault', 'The server had a fault. Try again in a moment.');
 
+/** Neither the URL nor the error's message: both can quote what a player sent. */
+export function describeFault(error: Error & { code?: string }, request: FastifyRequest) {
+  const { name, code = '', message, stack = '' } = error;
+  const frames = stack.slice(stack.indexOf(message) + message.length).match(/^ +at .*/gm) ?? [];
+  const what = `${request.method} ${request.routeOptions.url} failed: ${name} ${code}`;
+  return [what.trim(), ...frames].join('\n');
+}
+
 export const answerError =
   (log: (line: string) => void) =>
   (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const refusal = refusalFor(error);
-    // The route's pattern, not its URL, which can hold search text or coordinates.
-    if (!refusal) log(`${request.method} ${request.routeOptions.url} failed: ${error.stack}`);
+    if (!refusal) log(describeFault(error, request));
     const { statusCode, code, message } = refusal ?? faultFor(error);
     void reply.code(statusCode).send({ error: { code, message } });
   };

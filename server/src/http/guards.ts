@@ -29,5 +29,8 @@ export async function addGuards(app: FastifyInstance, settings: Settings) {
   app.addHook('onRequest', (request, reply, done) =>
     setSecurityHeaders(request.raw, reply.raw, () => done()),
   );
-  if (settings.RATE_LIMITS === 'on') await app.register(rateLimit, { max: REQUESTS_PER_MINUTE });
+  if (settings.RATE_LIMITS === 'off') return;
+  await app.register(rateLimit, { max: REQUESTS_PER_MINUTE, global: false });
+  // As a hook of the app it also counts bad tokens and unknown addresses.
+  app.addHook('onRequest', app.rateLimit());
 }

@@ -2,6 +2,9 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { syncAnswerSchema, syncRequestSchema } from '@tracker/core/sync/protocol';
 import { describeUser } from '../account/users';
 import type { Context } from '../context';
+import { isCausedByData } from '../db/faults';
+import { describeFault } from '../http/errors';
+import { Refusal } from '../http/refusal';
 import { checkTimezone } from '../localDay';
 import { applyWrites } from './applyWrites';
 import { changePlayer } from './changePlayer';
@@ -17,7 +20,8 @@ export const syncRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
         response: { 200: syncAnswerSchema },
       },
     },
-    async ({ userId, body }) => {
+    async (request) => {
+      const { userId, body } = request;
       checkTimezone(body.timezone, context.now());
       const { results, user, counts } = await changePlayer(context, userId, async (player) => {
         await checkCursor(player, body.cursor);
@@ -27,6 +31,11 @@ export const syncRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
           user: player.user,
           counts: player.counts,
         };
+      }).catch((error: unknown) => {
+        if (body.writes.length === 0 || !isCausedByData(error)) throw error;
+        // The app would retry a 500 for ever. On a refusal it finds the write and sets it aside.
+        context.log(describeFault(error, request));
+        throw new Refusal(422, 'cannot_store', 'The server had a fault in storing this change.');
       });
       return {
         results,

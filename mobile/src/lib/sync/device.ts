@@ -1,10 +1,11 @@
-import { userSchema, type User, type UserPatch } from '@tracker/core/account/user';
+import { userSchema, type UserPatch } from '@tracker/core/account/user';
+import { SESSION_LOST } from '@tracker/core/sync/protocol';
 import { isAxiosError } from 'axios';
 import { createStore } from 'zustand/vanilla';
 import { inTransaction, migrate, type Sql } from '../../storage/database';
 import * as tables from '../../storage/tables';
-import { describeFailure, isUnreachable, StorageError } from '../failures';
-import { asPlayer, bearer } from '../httpClient';
+import { describeFailure, isUnreachable, problemOf, StorageError } from '../failures';
+import { asPlayer, bearer, readAnswer } from '../httpClient';
 import type { Edit } from './edits';
 import { exchange } from './exchange';
 import type { Ports } from './ports';
@@ -58,17 +59,21 @@ export function createDevice(ports: Ports) {
     });
   }
 
-  const update = (owner: Player | null, work: (owner: Player) => Promise<void>) =>
-    inTurn(async () => {
-      if (!owner || owner !== player) throw new Error('You are signed out. Sign in to go on.');
-      await work(owner);
-    });
+  function signedIn(owner = player) {
+    if (!owner || owner !== player) throw new Error('You are signed out. Sign in to go on.');
+    return owner;
+  }
+
+  /** Changes the player's database, unless they have left by the time its turn comes. */
+  const update = (owner: Player, work: (replica: Replica) => Promise<void>) =>
+    inTurn(() => work(signedIn(owner).replica).catch(StorageError.rethrow));
 
   async function edit(work: (replica: Replica) => Promise<void>) {
-    await update(player, async (owner) => {
-      await work(owner.replica).catch(StorageError.rethrow);
+    const owner = signedIn();
+    await update(owner, async (replica) => {
+      await work(replica);
       publish(owner);
-      if (owner.replica.nextBatch(1).length > 0) void owner.scheduler.request();
+      if (replica.nextBatch(1).length > 0) void owner.scheduler.request();
     });
   }
 
@@ -78,12 +83,13 @@ export function createDevice(ports: Ports) {
     try {
       await exchange(replica, {
         async send(cursor, writes) {
+          signedIn(owner);
           const meBefore = replica.me;
           const answer = await postSync(ports, token, cursor, writes);
           // Settings saved while this call was under way are newer than its answer.
           return replica.me === meBefore ? answer : { ...answer, me: replica.me };
         },
-        update: (work) => update(owner, () => work().catch(StorageError.rethrow)),
+        update: (work) => update(owner, work),
         onProgress(pullProgress) {
           if (pullProgress === null && owner === player) publish(owner);
           report({ pullProgress, offline: false });
@@ -118,25 +124,31 @@ export function createDevice(ports: Ports) {
     void owner.scheduler.request();
   }
 
-  const leave = (owner: Player | null, alsoUnsent = false) =>
+  const leave = (owner: Player, { requeue = false } = {}) =>
     inTurn(async () => {
-      if (owner === player) {
-        release();
-        store.setState({ ...NO_PLAYER, status: 'signedOut' });
-        await ports.vault.clear();
-        await inTransaction(sql, () => tables.clearCopy(sql));
-      }
-      if (owner && alsoUnsent) await tables.clearUnsent(sql, owner.replica.me.id);
+      if (owner !== player) return;
+      if (requeue) await owner.replica.startOver().catch(StorageError.rethrow);
+      await ports.vault.clear();
+      release();
+      store.setState({ ...NO_PLAYER, status: 'signedOut' });
+      // If this fails, the next start or sign-in clears the copy.
+      await tables.clearCopy(sql).catch(() => undefined);
     });
 
   ports.http.interceptors.request.use((request) => {
-    if (player) request.headers.set('Authorization', bearer(player.token), false);
+    // The catalogue is public, and need not know who searches it.
+    if (player && !request.url?.startsWith('/foods/')) {
+      request.headers.set('Authorization', bearer(player.token), false);
+    }
     return request;
   });
   ports.http.interceptors.response.use(null, async (error: unknown) => {
     if (player && isAxiosError(error) && error.response?.status === 401) {
       // A late 401 for an earlier sign-in must not end this one.
-      if (error.config?.headers.Authorization === bearer(player.token)) await leave(player);
+      if (error.config?.headers.Authorization === bearer(player.token)) {
+        // A restored server may lack what this phone holds, so that waits in the queue.
+        await leave(player, { requeue: problemOf(error)?.code === SESSION_LOST });
+      }
     }
     throw error;
   });
@@ -165,14 +177,14 @@ export function createDevice(ports: Ports) {
     stop: release,
 
     async signInWith(token: string) {
-      const me = userSchema.parse((await ports.http.get('/me', asPlayer(token))).data);
+      const me = readAnswer(userSchema, (await ports.http.get('/me', asPlayer(token))).data);
       const credentials = { token, userId: me.id };
       await inTurn(async () => {
         release();
         await inTransaction(sql, async () => {
           await tables.clearCopy(sql);
           await tables.storeAccount(sql, me, 0);
-        });
+        }).catch(StorageError.rethrow);
         await ports.vault.write(JSON.stringify(credentials));
         await resume(credentials);
       });
@@ -181,24 +193,30 @@ export function createDevice(ports: Ports) {
     /** Works offline too. Unsent writes wait for this player's next sign-in. */
     async signOut() {
       const owner = player;
+      if (!owner) return;
       await leave(owner);
-      if (owner) ports.http.post('/auth/signout', {}, asPlayer(owner.token)).catch(() => undefined);
+      ports.http.post('/auth/signout', {}, asPlayer(owner.token)).catch(() => undefined);
     },
 
     async updateMe(patch: UserPatch) {
-      const owner = player;
-      const { data } = await ports.http.patch<User>('/me', patch);
-      await update(owner, async (current) => {
-        await current.replica.setMe(data);
-        publish(current);
-        void current.scheduler.request();
+      const owner = signedIn();
+      const { data } = await ports.http.patch('/me', patch, asPlayer(owner.token));
+      const me = readAnswer(userSchema, data);
+      await update(owner, async (replica) => {
+        await replica.setMe(me);
+        publish(owner);
+        void owner.scheduler.request();
       });
     },
 
     async deleteAccount() {
-      const owner = player;
-      await ports.http.delete('/me');
-      await leave(owner, true);
+      const owner = signedIn();
+      await ports.http.delete('/me', {
+        ...asPlayer(owner.token),
+        validateStatus: (status) => status === 204,
+      });
+      await leave(owner);
+      await inTurn(() => tables.clearUnsent(sql, owner.replica.me.id));
     },
 
     /** Resolves once the edits are on disk and on screen; the server gets them afterwards. */

@@ -39,6 +39,7 @@ export async function exchange(replica: Replica, link: Link) {
       // If the same call passes without this write, the write is at fault and steps aside.
       answer = await link.send(replica.cursor, []);
       answer.results = [{ id: first.id, status: 'rejected', error: refusal }];
+      batchSize = MOST_WRITES_PER_SYNC;
     }
     await link.update(() => replica.absorb(answer));
     more = answer.more;

@@ -1,6 +1,6 @@
 import { UNKNOWN_TIMEZONE, syncAnswerSchema, type Write } from '@tracker/core/sync/protocol';
 import { format } from 'date-fns/format';
-import { asPlayer } from '../httpClient';
+import { asPlayer, readAnswer } from '../httpClient';
 import { refusalOf } from '../failures';
 import type { Ports } from './ports';
 
@@ -12,8 +12,5 @@ export async function postSync(ports: Ports, token: string, cursor: number, writ
     // A phone can know a zone that the server does not; its offset gives the same dates.
     return post(format(ports.now(), 'xxx'));
   });
-  // A Wi-Fi sign-in page answers 200 too.
-  const answer = syncAnswerSchema.safeParse(data);
-  if (!answer.success) throw new Error('The server sent an answer that the app cannot read.');
-  return answer.data;
+  return readAnswer(syncAnswerSchema, data);
 }
