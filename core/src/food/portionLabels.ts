@@ -38,7 +38,10 @@ function inflect(noun: string, change: (word: string) => string) {
   const [, word, rest = ''] = /^([a-z]+)(.*)$/i.exec(noun.slice(sizes.length)) ?? [];
   if (!word) return sizes ? noun : null;
   const isCounted = /^(?:$|,| \(| of )/.test(rest) || CONTAINER_WORDS.includes(singular(word));
-  return isCounted ? sizes + change(word) + rest : null;
+  if (isCounted) return sizes + change(word) + rest;
+  // Of two plain words, as in "egg white", the second is the one counted.
+  const second = /^ ([a-z]+)$/.exec(rest)?.[1];
+  return second && !second.endsWith('ed') ? `${sizes}${word} ${change(second)}` : null;
 }
 
 /** "1 cookie" for "cookies". */

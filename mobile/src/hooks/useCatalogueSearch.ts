@@ -42,6 +42,8 @@ export function useCatalogueSearch(terms: string) {
   const isOutdated = isPlaceholderData && (isSlow || wasCancelled || failure !== null);
   return {
     results: isOutdated ? undefined : data?.pages.flatMap((page) => page.results),
+    /** The terms, once `results` are theirs and no longer the last search's. */
+    answered: isUnanswered ? '' : terms,
     isSlow: isSlow && isFetching,
     wasCancelled,
     failure: failure && describeFailure(failure),

@@ -17,8 +17,7 @@ export async function productWithBarcode(key: string) {
   try {
     return foodSchema.parse((await api.get(`/foods/barcode/${key}`)).data);
   } catch (error) {
-    const refusal = refusalOf(error);
-    if (refusal?.status === 404 && refusal.code !== 'refused') return null;
+    if (refusalOf(error)?.code === 'unknown_barcode') return null;
     throw error;
   }
 }

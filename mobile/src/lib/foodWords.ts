@@ -35,6 +35,11 @@ export const SOURCE_CREDITS: Record<NonNullable<Loggable['source']>, string> = {
 
 export const kcalText = (kcal: number) => formatQuantity(kcal, 'kcal');
 
+/** "42 kcal per 100 ml", for a food whose weight is known. */
+export const kcalPerHundredText = ({ kcal, servingAmount, servingUnit }: Loggable) =>
+  servingAmount &&
+  `${formatQuantity((100 * kcal) / servingAmount, 'kcal', 0)} per 100 ${servingUnit ?? 'g'}`;
+
 /** "1,238 kcal left", or "40 kcal over". */
 export const kcalLeftText = (left: number) =>
   `${kcalText(Math.abs(left))} ${left < 0 ? 'over' : 'left'}`;

@@ -3,6 +3,7 @@ import { helpingOf } from '@tracker/core/food/helpings';
 import type { Offer } from '@tracker/core/food/offers';
 import { router } from 'expo-router';
 import { create } from 'zustand';
+import { hideToast } from '@/components/ui/Toast';
 import { onSignedOut } from './session';
 
 export interface PickedFood extends Offer {
@@ -14,8 +15,11 @@ export interface PickedFood extends Offer {
 export const usePickedFood = create<{ picked?: PickedFood; turn: number }>(() => ({ turn: 0 }));
 onSignedOut(() => usePickedFood.setState({ picked: undefined }));
 
-export const pickFood = (picked: PickedFood) =>
+export function pickFood(picked: PickedFood) {
+  // The last food's Undo would sit just above this one's Save.
+  hideToast();
   usePickedFood.setState(({ turn }) => ({ picked, turn: turn + 1 }));
+}
 
 export function openEntry(entry: FoodEntry) {
   pickFood({ food: entry, helping: helpingOf(entry), entryId: entry.id });

@@ -124,6 +124,7 @@ it.each([
   ['1 medium', 118, 2, '2 medium (236 g)'],
   ['1 cup, chopped', 90, 1.5, '1.5 cups, chopped (135 g)'],
   ['1 tbsp (14 g)', 14, 2, '2 tbsp (28 g)'],
+  ['1 egg white', 33, 2, '2 egg whites (66 g)'],
   ['1 patty', 85, 2, '2 patties (170 g)'],
   ['3 cookies (34 g)', 34, 2, '2 × 3 cookies (68 g)'],
   ['30 g', 30, 1, '30 g'],

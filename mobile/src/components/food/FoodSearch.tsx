@@ -96,6 +96,7 @@ export function FoodSearch() {
     >
       <ScreenList
         ref={list}
+        testID={`results for ${catalogue.answered}`}
         data={listings}
         keyExtractor={({ food }) => foodKey(food)}
         initialNumToRender={10}

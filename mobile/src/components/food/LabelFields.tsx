@@ -2,7 +2,7 @@ import type { manualEntrySchema } from '@tracker/core/food/packetLabel';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import type { z } from 'zod';
-import { FormChoice, FormField } from '@/components/ui/Form';
+import { FormField } from '@/components/ui/Form';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { Row } from '@/components/ui/Stack';
@@ -15,9 +15,9 @@ export type LabelControl = Control<
 >;
 
 const FIGURE = { inputMode: 'decimal', autoComplete: 'off', grow: true } as const;
-const NUTRIENT_PAIRS = [
-  ['protein', 'carbs'],
-  ['fat', 'fiber'],
+const NUTRIENT_ROWS = [
+  ['protein', 'carbs', 'fat'],
+  ['fiber', 'sugar'],
 ] as const;
 const UNIT_CHOICES = {
   energyUnit: { label: 'Energy unit', units: ['kcal', 'kJ'] },
@@ -37,25 +37,35 @@ function UnitSwitch({ control, name }: { control: LabelControl; name: keyof type
   );
 }
 
+const BASES = [
+  { value: 'serving', label: 'Per serving' },
+  { value: 'g', label: 'Per 100 g' },
+  { value: 'ml', label: 'Per 100 ml' },
+] as const;
+
+function BasisChoice({ control }: { control: LabelControl }) {
+  const basis = useController({ control, name: 'label.basis' }).field;
+  const unit = useController({ control, name: 'label.servingUnit' }).field;
+  return (
+    <Segmented
+      label="The numbers are"
+      options={BASES}
+      value={basis.value === 'serving' ? 'serving' : unit.value}
+      onChange={(chosen) => {
+        basis.onChange(chosen === 'serving' ? 'serving' : 'hundred');
+        if (chosen !== 'serving') unit.onChange(chosen);
+      }}
+    />
+  );
+}
+
 /** All that a food needs: what it is, and its calories. */
 export function EssentialFields({ control }: { control: LabelControl }) {
-  const [energyUnit, servingUnit] = useWatch({
-    control,
-    name: ['label.energyUnit', 'label.servingUnit'],
-  });
+  const energyUnit = useWatch({ control, name: 'label.energyUnit' });
   return (
     <>
       <FormField control={control} name="label.name" label="Name" autoComplete="off" />
-      <FormChoice
-        control={control}
-        name="label.basis"
-        label="The numbers are"
-        look="segment"
-        options={[
-          { value: 'serving', label: 'Per serving' },
-          { value: 'hundred', label: `Per 100 ${servingUnit === 'g' ? 'g or ml' : 'ml'}` },
-        ]}
-      />
+      <BasisChoice control={control} />
       <Row align="flex-start">
         <FormField
           control={control}
@@ -89,9 +99,9 @@ export function OptionalFields({ control }: { control: LabelControl }) {
         />
         <UnitSwitch control={control} name="servingUnit" />
       </Row>
-      {NUTRIENT_PAIRS.map((pair) => (
-        <Row key={pair[0]} align="flex-start">
-          {pair.map((key) => (
+      {NUTRIENT_ROWS.map((keys) => (
+        <Row key={keys[0]} align="flex-start">
+          {keys.map((key) => (
             <FormField
               key={key}
               control={control}
@@ -103,10 +113,6 @@ export function OptionalFields({ control }: { control: LabelControl }) {
           ))}
         </Row>
       ))}
-      <Row align="flex-start">
-        <FormField control={control} name="label.sugar" label="Sugar" suffix="g" {...FIGURE} />
-        <View style={{ flex: 1 }} />
-      </Row>
       <Row align="flex-start">
         <FormField
           control={control}

@@ -6,12 +6,13 @@ import {
   type LabelledFood,
   type TypedLabel,
 } from '@tracker/core/food/packetLabel';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { FormError, FormField, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
+import { hideToast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { kcalText } from '@/lib/foodWords';
 import { FRACTION_KEYPAD } from '@/lib/fractionKeypad';
@@ -44,6 +45,7 @@ export function LabelForm({ title, initial, notice, action, destination, onSave 
   });
   const { control } = form;
   useLeaveGuard(form.dirty && !form.busy);
+  useEffect(hideToast, []);
 
   return (
     <Screen

@@ -13,7 +13,7 @@ import { useHelping } from '@/hooks/useHelping';
 import { useMealSlot } from '@/hooks/useMealSlot';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { deleteWithUndo, logItems } from '@/lib/foodLog';
-import { kcalText, SOURCE_CREDITS } from '@/lib/foodWords';
+import { kcalPerHundredText, kcalText, SOURCE_CREDITS } from '@/lib/foodWords';
 import { haptics } from '@/lib/haptics';
 import { goBack } from '@/lib/navigation';
 import { showInDiary, turnDiaryTo } from '@/store/diary';
@@ -37,6 +37,7 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
   const amount = useHelping(food, picked.helping);
   const { item } = amount;
   const once = useOneAtATime();
+  const facts = [food.brand, kcalPerHundredText(food)].filter(Boolean).join(' · ');
 
   async function store(chosen: MealItem) {
     if (!entryId) return (await logItems([chosen], slot))[0];
@@ -99,9 +100,9 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
           <Text role="heading" variant="stat">
             {food.name}
           </Text>
-          {!!food.brand && (
+          {!!facts && (
             <Text variant="field" tone="accent">
-              {food.brand}
+              {facts}
             </Text>
           )}
           {!!food.kcalEstimated && (

@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+import {
+  button,
+  expect,
+  field,
+  heading,
+  radio,
+  region,
+  row,
+  shown,
+  test,
+  typeCode,
+} from './support/food';
+
+const scan = (page: Page) => button(page, 'Scan barcode').click();
+const back = (page: Page) => button(page, 'Back').click();
+
+test('Acceptance check 3: Unknown barcode', async ({ player, holdUp }) => {
+  const { page } = player;
+  holdUp('ean13', '4006381333931');
+  await scan(page);
+  await expect(heading(page, 'Manual entry')).toBeVisible();
+  await expect(field(page, 'Barcode')).toHaveValue('4006381333931');
+  await expect(field(page, 'Barcode')).toBeInViewport();
+
+  await field(page, 'Name').fill('Rice cakes');
+  await field(page, 'Calories').fill('35');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Rice cakes')).toContainText('+5 XP');
+
+  // From now on the phone knows it by itself.
+  await page.context().setOffline(true);
+  await scan(page);
+  await expect(heading(page, 'Rice cakes')).toBeVisible();
+});
+
+test('the camera reads all four formats, and is off once the scanner is left', async ({
+  player,
+  holdUp,
+}) => {
+  const { page } = player;
+  const products = [
+    ['ean13', '5901234123457', 'Vanilla skyr yogurt'],
+    ['ean8', '96385074', 'Mint pastilles'],
+    ['upca', '036000291452', 'Maple crunch bar'],
+    ['upce', '01234565', 'Ginger chews'],
+    ['ean8', '01234565', 'Rye crispbread'],
+    ['upce', '04963406', 'Classic cola'],
+  ] as const;
+  for (const [format, code, name] of products) {
+    holdUp(format, code);
+    await scan(page);
+    await expect(heading(page, name)).toBeVisible();
+    await expect(page.locator('video')).toHaveCount(0);
+    await back(page);
+  }
+
+  await scan(page);
+  await expect(region(page, 'Preview')).toContainText('138.5 kcal');
+  await expect(radio(page, 'ml')).toBeVisible();
+  await expect(radio(page, 'g')).toHaveCount(0);
+});
+
+test('"Save and scan next" passes over the product just saved', async ({ player, holdUp }) => {
+  const { page } = player;
+  holdUp('upce', '04963406');
+  await scan(page);
+  await button(page, 'Save and scan next').click();
+  await expect(shown(page, 'That one is saved')).toBeVisible();
+  await button(page, 'Add the same again').click();
+  await expect(heading(page, 'Classic cola')).toBeVisible();
+
+  holdUp('upca', '036000291452');
+  await button(page, 'Save and scan next').click();
+  await expect(heading(page, 'Maple crunch bar')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(region(page, 'Day total')).toContainText('426.9 / 2,000 kcal');
+});
+
+test('typed codes work in every spelling, and say what is wrong', async ({ player }) => {
+  const { page } = player;
+  await scan(page);
+  await typeCode(page, '4311501062448');
+  await expect(shown(page, 'check the digits')).toBeVisible();
+
+  for (const code of ['049000006346', '00049000006346', '04963406', '0 49000 00634 6']) {
+    await typeCode(page, code);
+    await expect(heading(page, 'Classic cola')).toBeVisible();
+    await back(page);
+    await scan(page);
+  }
+
+  await typeCode(page, '3017620422003');
+  await expect(shown(page, 'Calories are estimated')).toBeVisible();
+  await expect(field(page, 'Quantity')).toHaveValue('100');
+  await back(page);
+  await scan(page);
+  await typeCode(page, '01234565');
+  await expect(row(page, 'Ginger chews')).toBeVisible();
+  await expect(row(page, 'Rye crispbread')).toBeVisible();
+  await scan(page);
+  await typeCode(page, '2406024003177');
+  await expect(shown(page, 'A shop label')).toBeVisible();
+  await expect(field(page, 'Barcode')).toHaveValue('2406024003177');
+});
+
+test('a failed look-up is never "not found": it offers retry and manual entry', async ({
+  player,
+  holdUp,
+}) => {
+  const { page } = player;
+  await page.route('**/foods/barcode/*', (route) => route.abort());
+  holdUp('ean8', '96385074');
+  await scan(page);
+  await expect(shown(page, 'Needs connection')).toBeVisible();
+  await button(page, 'Manual entry').click();
+  await expect(field(page, 'Barcode')).toHaveValue('96385074');
+  await expect(shown(page, 'not in the catalogue')).toHaveCount(0);
+
+  await back(page);
+  await scan(page);
+  await expect(shown(page, 'Needs connection')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(heading(page, 'Mint pastilles')).toBeVisible();
+});
+
+test('a decoder that fails to load is reported, and loads on a second try', async ({
+  player,
+  holdUp,
+  faults,
+}) => {
+  const { page } = player;
+  await page.route('**/zxing_reader*.wasm', (route) => route.abort());
+  await page.reload();
+  holdUp('ean8', '96385074');
+  await scan(page);
+  await expect(shown(page, 'The barcode reader did not load')).toBeVisible();
+  faults.length = 0;
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(heading(page, 'Mint pastilles')).toBeVisible();
+});
+
+test('with the camera denied, the code can still be typed', async ({ player }) => {
+  const { page } = player;
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
+  await scan(page);
+  await expect(shown(page, 'Camera access is off')).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+  await typeCode(page, '96385074');
+  await expect(heading(page, 'Mint pastilles')).toBeVisible();
+});
