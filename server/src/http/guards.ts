@@ -4,7 +4,7 @@ import helmet from 'helmet';
 import type { Settings } from '../settings';
 
 // Search sends a request per keystroke, and a whole office can share one address.
-const REQUESTS_PER_MINUTE = 3000;
+export const REQUESTS_PER_MINUTE = 3000;
 
 // Built once: Fastify's helmet plugin would build it again for every keystroke of a search.
 const setSecurityHeaders = helmet({
@@ -20,8 +20,8 @@ const setSecurityHeaders = helmet({
       frameAncestors: ["'none'"],
     },
   },
-  // Social sign-in on the web answers through a pop-up.
-  crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+  // Social sign-in on the web answers through a pop-up, which needs its opener.
+  crossOriginOpenerPolicy: false,
   strictTransportSecurity: { includeSubDomains: false },
 });
 

@@ -1,0 +1,105 @@
+import { sql } from 'kysely';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import { Overlay } from '../mobile/src/lib/sync/overlay';
+import { Replica } from '../mobile/src/lib/sync/replica';
+import * as database from '../mobile/src/storage/database';
+import * as tables from '../mobile/src/storage/tables';
+import { Player } from '../server/src/sync/player';
+import { EVENTS } from './support/events';
+import { simulate } from './support/run';
+import { startSimulatedServer } from './support/server';
+
+const RUNS = 300;
+
+let server;
+beforeAll(async () => void (server = await startSimulatedServer()));
+afterAll(() => server.close());
+
+async function runSeeds(tally = {}) {
+  for (let seed = 1; seed <= RUNS; seed++) await simulate(server, seed, tally);
+  return tally;
+}
+
+it(`loses, doubles and misdirects no write in ${RUNS} runs`, { timeout: 300_000 }, async () => {
+  expect(Object.keys(await runSeeds())).toEqual(
+    expect.arrayContaining([
+      ...Object.keys(EVENTS),
+      'lost request',
+      'lost answer',
+      'repeated request',
+      'timeout, arriving late',
+      "a proxy's answer",
+      'answer 401 not_signed_in',
+      'answer 401 session_lost',
+      'answer 409 unknown_cursor',
+      'answer 422 cannot_store',
+    ]),
+  );
+});
+
+/** Replaces a method with `broken`, which is given the original, bound, before its arguments. */
+function spoil(owner, name, broken) {
+  const original = owner[name];
+  vi.spyOn(owner, name).mockImplementation(function (...given) {
+    return broken.call(this, original.bind(this), ...given);
+  });
+}
+
+const BREAKAGES = {
+  'keeps the queue in memory only': () => spoil(tables, 'appendToQueue', async () => {}),
+  'says "saved" on a full disk': () =>
+    spoil(database, 'inTransaction', (run, ...given) => run(...given).catch(() => {})),
+  'forgets a write once it is sent': () =>
+    spoil(Replica.prototype, 'nextBatch', function (nextBatch, most) {
+      const batch = nextBatch(most);
+      if (most > 1) for (const { id } of batch) this.overlay.dequeue(id);
+      return batch;
+    }),
+  'drops the queue on signing out': () =>
+    spoil(tables, 'clearCopy', (clear, disk) =>
+      clear(disk).then(() => disk.execAsync('DELETE FROM queue')),
+    ),
+  'hands the queue to the next player': () =>
+    spoil(tables, 'readPlayer', async (read, disk, userId) => {
+      await disk.runAsync('UPDATE queue SET user_id = ?', [userId]);
+      return read(disk, userId);
+    }),
+  'ignores deletes from other devices': () =>
+    spoil(
+      Overlay.prototype,
+      'confirm',
+      (confirm, change) => change.op === 'put' && confirm(change),
+    ),
+  'trusts clocks over what an edit saw': () =>
+    spoil(Replica.prototype, 'nextBatch', (nextBatch, most) =>
+      nextBatch(most).map((write) => ({ ...write, replaces: null })),
+    ),
+  'sends nothing again after a restore': () =>
+    spoil(Replica.prototype, 'startOver', function (startOver) {
+      this.overlay.confirmed.clear();
+      return startOver();
+    }),
+  'hides a refusal': () =>
+    spoil(Replica.prototype, 'absorb', (absorb, answer) =>
+      absorb({ ...answer, results: answer.results.map(({ id }) => ({ id, status: 'applied' })) }),
+    ),
+  'applies a repeated write again': () =>
+    spoil(Player.prototype, 'flush', async function (flush) {
+      await flush();
+      await sql`DELETE FROM writes`.execute(this.db);
+    }),
+  'keeps XP that was taken back': () =>
+    spoil(Player.prototype, 'flush', function (flush) {
+      this.user.total_xp = Math.max(this.user.total_xp, this.userBefore.total_xp);
+      return flush();
+    }),
+};
+
+describe('the simulation catches an engine that', () => {
+  afterEach(() => void vi.restoreAllMocks());
+
+  it.each(Object.keys(BREAKAGES))('%s', async (name) => {
+    BREAKAGES[name]();
+    await expect(runSeeds()).rejects.toMatchObject({ cause: { name: 'AssertionError' } });
+  });
+});
