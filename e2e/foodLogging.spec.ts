@@ -121,7 +121,7 @@ test('search puts a logged food first, treats any text as text, and undoes a qui
   const first = page.getByRole('group').first();
   await searchFor(page, 'skyr');
   await button(page, 'Add Vanilla skyr yogurt').click();
-  await expect(row(page, 'Vanilla skyr yogurt')).toContainText('Added');
+  await expect(row(page, 'Vanilla skyr yogurt').getByLabel('Added')).toBeVisible();
   // The words are left selected, so the next food is typed straight over them.
   await page.keyboard.type('yog');
   await expect(search).toHaveValue('yog');
@@ -129,7 +129,7 @@ test('search puts a logged food first, treats any text as text, and undoes a qui
   await expect(first).toContainText('Vanilla skyr yogurt');
   await expect(row(page, 'Vanilla skyr yogurt')).toHaveCount(1);
   await button(page, 'Undo').click();
-  await expect(row(page, 'Vanilla skyr yogurt')).not.toContainText('Added');
+  await expect(row(page, 'Vanilla skyr yogurt').getByLabel('Added')).toHaveCount(0);
 
   for (const text of ['"', '*', 'AND', 'NEAR(', '%', '🍑', '7up', '2% milk', '5 hour energy']) {
     const answered = page.waitForResponse((to) => new URL(to.url()).searchParams.get('q') === text);
@@ -397,7 +397,7 @@ test('a refused entry stays on its row with the reason until fixed or discarded'
   await button(page, 'Add Banana').click();
   await field(page, 'Search foods').fill('apple');
   await button(page, 'Add Apple').click();
-  await expect(row(page, 'Apple')).toContainText('Added');
+  await expect(row(page, 'Apple').getByLabel('Added')).toBeVisible();
   await page.goto('/diary');
   await expect(row(page, 'Banana')).toContainText('Servings must be between 0.1 and 50');
 

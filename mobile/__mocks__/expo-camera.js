@@ -7,7 +7,7 @@ const permission = fakePermission();
 module.exports = {
   /** Scan with `fireEvent(getByTestId('camera'), 'barcodeScanned', { type, data })`. */
   CameraView: (props) => createElement(View, { testID: 'camera', ...props }),
-  useCameraPermissions: permission.usePermission,
+  PermissionStatus: { UNDETERMINED: 'undetermined' },
   Camera: {
     getCameraPermissionsAsync: permission.get,
     requestCameraPermissionsAsync: permission.request,

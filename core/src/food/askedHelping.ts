@@ -2,7 +2,7 @@ import { formatQuantity, roundTo } from '../format';
 import type { Loggable } from './entries';
 import { servingAmountSchema } from './food';
 import { isAllowed, portionsOf, unitMeasure, type Helping, type Measure } from './helpings';
-import { readPortionLabel } from './portionLabels';
+import { PORTION_SIZES, readPortionLabel } from './portionLabels';
 import { MEASURE_WORDS, measureWordOf, type AskedAmount } from './queryAmounts';
 import { foldedWords, searchWords, singular } from './words';
 
@@ -55,25 +55,49 @@ function gramsPerMl({ measure, count, word }: ReadMeasure) {
 }
 
 /** Words that say no more than "this many" when the food has no portion of that name. */
-const PLAIN_COUNTS = [null, 'small', 'medium', 'large', 'piece'];
+const PLAIN_COUNTS = [null, 'piece', ...PORTION_SIZES];
+/** What a portion may be called instead. */
+const OTHER_NAMES: Record<string, string> = {
+  rasher: 'slice',
+  strip: 'slice',
+  glass: 'cup',
+  mug: 'cup',
+};
+const PACKS = ['bag', 'pouch', 'package', 'packet', 'container', 'box', 'serving', 'order', 'bowl'];
 
-function counted({ quantity, word }: AskedAmount, terms: string, portions: ReadMeasure[]) {
-  const pieces = portions.filter((portion) => !portion.word);
-  const named = (stem?: string | null) =>
-    singlesFirst(pieces.filter(({ stems }) => stem && stems.includes(stem)));
-  if (named(word)) return countOf(quantity, named(word));
-  if (!PLAIN_COUNTS.includes(word)) return undefined;
+const isPack = ({ stems }: ReadMeasure) => stems.some((stem) => PACKS.includes(stem));
+const named = (portions: ReadMeasure[], stem?: string | null) =>
+  singlesFirst(portions.filter(({ stems }) => stem && stems.includes(stem)));
 
+/** The portion that a bare number counts: "10 almonds" are pieces, "2 milk" usual servings. */
+function countedPortion(quantity: number, terms: string, portions: ReadMeasure[]) {
   const [usual] = portions;
-  if (usual && !usual.word) {
-    return countOf(quantity, usual.count === 1 ? usual : named(usual.stems.at(-1)));
+  const pieces = portions.filter((portion) => !portion.word && !isPack(portion));
+  if (usual && usual === pieces[0]) {
+    return usual.count === 1 ? usual : named(pieces, usual.stems.at(-1));
   }
-  // "10 almonds" are ten pieces; "2 milk" are two usual servings.
   const lastWord = foldedWords(terms).at(-1) ?? '';
   const isPlural = singular(lastWord) !== lastWord;
-  const piece = named(singular(lastWord)) ?? (isPlural ? singlesFirst(pieces) : undefined);
-  if (piece) return countOf(quantity, piece);
-  return usual && quantity <= 2 ? { quantity, measure: usual.measure } : undefined;
+  const piece = named(pieces, singular(lastWord)) ?? (isPlural ? singlesFirst(pieces) : undefined);
+  // "15 chips" are not 15 bags.
+  return piece ?? (usual && quantity <= 3 ? { ...usual, count: 1 } : undefined);
+}
+
+function counted({ quantity, word }: AskedAmount, terms: string, portions: ReadMeasure[]) {
+  const asked = named(portions, word) ?? named(portions, word && OTHER_NAMES[word]);
+  if (asked || !PLAIN_COUNTS.includes(word)) return countOf(quantity, asked);
+  const portion = countedPortion(quantity, terms, portions);
+  const isOtherSize =
+    PORTION_SIZES.includes(word ?? '') &&
+    portion?.stems.some((stem) => PORTION_SIZES.includes(stem));
+  return isOtherSize ? undefined : countOf(quantity, portion);
+}
+
+/** One portion of the size that a search such as "large latte" starts with, if the food has it. */
+export function sizedHelping(food: Loggable, terms: string) {
+  const [size = ''] = foldedWords(terms);
+  if (!PORTION_SIZES.includes(size)) return undefined;
+  return countOf(1, named(portionsOf(food).map(readMeasure), size));
 }
 
 /**

@@ -1,4 +1,4 @@
-import { askedHelping } from './askedHelping';
+import { askedHelping, sizedHelping } from './askedHelping';
 import { fromCatalogue, type Loggable, type Meal } from './entries';
 import type { Food } from './food';
 import { usualHelping, type Helping } from './helpings';
@@ -42,8 +42,8 @@ function offersFor(query: string) {
   const opening = ` ${searchWords(query).slice(0, 2).join(' ')} `;
   return (found: Found): Offer => {
     const offer = usualOffer(found);
-    if (!amount) return offer;
-    // In "8 o'clock coffee" the number turns out to be part of this food's name.
+    if (!amount) return { ...offer, helping: sizedHelping(found.food, terms) ?? offer.helping };
+    // In "3 wishes cereal" the number turns out to be part of this food's name.
     const { name, brand } = found.food;
     const named = ` ${searchWords(`${brand ?? ''} ${name}`).join(' ')} `;
     if (!amount.word && named.includes(opening)) return offer;

@@ -3,15 +3,15 @@ import { formatNumber, formatQuantity } from '../format';
 import type { MealItem } from './entries';
 import { singular } from './words';
 
-const SIZE_WORDS = ['small', 'medium', 'large', 'big', 'mini', 'jumbo', 'regular', 'whole'];
+export const PORTION_SIZES = ['small', 'medium', 'large'];
 
 /** Words that measure a food out, and so take the plural: "2 cups chopped". */
 export const CONTAINER_WORDS = (
   'serving portion piece slice can bottle glass mug bowl plate scoop handful pinch clove ' +
-  'packet bag pot tub jar carton container square wedge shot pint cup'
+  'packet bag pot tub jar carton container square wedge shot pint cup strip rasher'
 ).split(' ');
 
-const UNCOUNTED = [...SIZE_WORDS, 'oz', 'tbsp', 'tsp', 'g', 'ml', 'lb', 'each', 'thin', 'thick'];
+const UNCOUNTED = [...PORTION_SIZES, ...'big mini jumbo regular whole each thin thick'.split(' ')];
 const LEADING_SIZES = new RegExp(`^(?:(?:extra[ -])?(?:${UNCOUNTED.join('|')})(?: |$))*`, 'i');
 export const WEIGHT_NOTE = / ?\([\d.,]+ ?(?:g|ml)\)$/;
 const COUNTED = /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+) ?([a-z].*)$/i;
@@ -25,7 +25,7 @@ export function readPortionLabel(label: string) {
 }
 
 function pluralOf(word: string) {
-  if (singular(word) !== word) return word;
+  if (singular(word) !== word || /(?:shrimp|fish)$/.test(word)) return word;
   if (/(?:s|ch|sh|x|[at]to|go)$/.test(word)) return `${word}es`;
   if (/(?:lea|hal|loa)f$/.test(word)) return `${word.slice(0, -1)}ves`;
   return /[^aeiou]y$/.test(word) ? `${word.slice(0, -1)}ies` : `${word}s`;
@@ -34,6 +34,7 @@ function pluralOf(word: string) {
 /** Changes the number of the counted word, or gives null when it is unclear which word that is. */
 function inflect(noun: string, change: (word: string) => string) {
   if (/^(?:fl oz|oz|tbsp|tsp|lb|g|ml)\b/.test(noun)) return noun;
+  if (noun.includes(' or ')) return null;
   const sizes = LEADING_SIZES.exec(noun)?.[0] ?? '';
   const [, word, rest = ''] = /^([a-z]+)(.*)$/i.exec(noun.slice(sizes.length)) ?? [];
   if (!word) return sizes ? noun : null;

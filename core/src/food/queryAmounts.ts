@@ -1,7 +1,7 @@
 import { parseAmount, plainDigits } from '../amounts';
 import { UNIT_SIZES } from './helpings';
-import { CONTAINER_WORDS } from './portionLabels';
-import { singular } from './words';
+import { CONTAINER_WORDS, PORTION_SIZES } from './portionLabels';
+import { searchWords, singular } from './words';
 
 /** An amount written in a search. */
 export interface AskedAmount {
@@ -44,7 +44,7 @@ const TRAILING = new RegExp(`^(.*[^\\d ,])[ ,]+(${NUMBER}) ?([a-z]+)$`, 'i');
 const NAMING = new Set(
   (
     'hour minute min day year percent calorie cal kcal inch in up eleven layer way star alarm ' +
-    'count ct pack grain spice guy musketeer grand island alive'
+    'count ct pack grain spice guy musketeer grand island alive oclock'
   ).split(' '),
 );
 /** After these it does when it counts the ingredients of one dish: "4 cheese pizza". */
@@ -53,18 +53,25 @@ const INGREDIENTS = new Set('cheese bean seed berry meat pepper nut fruit herb v
 function namesTheFood(quantity: number, words: string[]) {
   const [first = '', ...others] = words;
   const last = others.at(-1);
-  if (NAMING.has(singular(first))) return true;
+  if (NAMING.has(searchWords(first).join(''))) return true;
   return quantity >= 3 && INGREDIENTS.has(first) && !!last && singular(last) === last;
 }
+
+const PORTION_WORDS = [...CONTAINER_WORDS, ...PORTION_SIZES];
+/** "Pint of beer" is one pint. */
+const ONE_OF = new RegExp(
+  `^(?=(?:${PORTION_WORDS.join('|')}|tbsp|tsp|tablespoon|teaspoon) of \\S)`,
+  'i',
+);
 
 const spellInDigits = (text: string) =>
   text
     .replace(/^(?:a )?half (?:of )?(?:an? )?(?!(?:and|n|&) )(?=\S)/i, '1/2 ')
+    .replace(/^(?:a )?quarter (?:of )?(?:an? )?(?!pound)(?=\S)/i, '1/4 ')
     .replace(/^an? (?=\S{3})(?!and )/i, '1 ')
-    .replace(
-      /^[a-z]+(?= \S)/i,
-      (word) => `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 1 || word}`,
-    );
+    .replace(/^[a-z]+(?= \S)/i, (word) => `${NUMBER_WORDS.indexOf(word.toLowerCase()) + 1 || word}`)
+    .replace(/^(\d+) and a half /i, '$1 1/2 ')
+    .replace(ONE_OF, '1 ');
 
 function readLeading(text: string) {
   const [, number = '', gap, rest = ''] = LEADING.exec(spellInDigits(text)) ?? [];
@@ -83,9 +90,10 @@ function readLeading(text: string) {
 
   if (!gap || quantity > 50 || !/^\d*[\p{L}]/u.test(rest)) return null;
   if (namesTheFood(quantity, words)) return null;
-  // "Big", "whole" and "mini" start too many names to be taken out of the search.
-  const portionWords = [...CONTAINER_WORDS, 'small', 'medium', 'large'];
-  const isPortion = portionWords.includes(first) && afterFirst && !/^pot (?:pie|roast)/i.test(rest);
+  const isPortion =
+    PORTION_WORDS.includes(first) &&
+    afterFirst &&
+    !/^(?:pot (?:pie|roast)|strip steak)/i.test(rest);
   return {
     terms: isPortion ? afterFirst : rest,
     amount: { quantity, word: isPortion ? first : null },

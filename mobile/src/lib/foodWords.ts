@@ -1,7 +1,15 @@
-import { MEALS, type Loggable, type Meal, type MealItem } from '@tracker/core/food/entries';
+import type { LocalDate } from '@tracker/core/dates';
+import {
+  MEALS,
+  type Loggable,
+  type Meal,
+  type MealItem,
+  type MealSlot,
+} from '@tracker/core/food/entries';
 import { kcalOf, type NutrientKey } from '@tracker/core/food/nutrients';
 import { describeAmount } from '@tracker/core/food/portionLabels';
 import { formatCount, formatQuantity } from '@tracker/core/format';
+import { dayLabel } from './dayLabel';
 
 export const MEAL_NAMES: Record<Meal, string> = {
   breakfast: 'Breakfast',
@@ -53,3 +61,7 @@ export const itemsSummary = (items: readonly MealItem[]) =>
   `${formatCount(items.length, 'food')} · ${kcalText(items.reduce((sum, item) => sum + kcalOf(item), 0))}`;
 
 export const byName = (a: { name: string }, b: { name: string }) => a.name.localeCompare(b.name);
+
+/** "Lunch · Today". */
+export const slotLabel = ({ meal, date }: MealSlot, today: LocalDate) =>
+  `${MEAL_NAMES[meal]} · ${dayLabel(date, today)}`;

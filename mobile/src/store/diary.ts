@@ -50,3 +50,6 @@ export const useDayEntries = (date: LocalDate) => useDevice(useShallow(() => ent
 
 export const useMealEntries = (date: LocalDate, meal: Meal) =>
   useDevice(useShallow(() => entriesOn(date).filter((entry) => entry.meal === meal)));
+
+export const useEntryCount = (date: LocalDate, counts: (entry: SavedEntry) => boolean) =>
+  useDevice(() => entriesOn(date).filter(counts).length);

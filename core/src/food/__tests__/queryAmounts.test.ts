@@ -24,6 +24,10 @@ it.each([
   ['3 cheese sticks', 'cheese sticks', 3, null],
   ['1 big mac', 'big mac', 1, null],
   ['2 grapes', 'grapes', 2, null],
+  ['pint of beer', 'beer', 1, 'pint'],
+  ['quarter cup walnuts', 'walnuts', 0.25, 'cup'],
+  ['one and a half cups milk', 'milk', 1.5, 'cup'],
+  ['3 strips bacon', 'bacon', 3, 'strip'],
   ['150 g', '', 150, 'g'],
 ])('finds the amount in %j', (query, terms, quantity, word) => {
   expect(splitQuery(query)).toEqual({ terms, amount: { quantity, word } });
@@ -46,6 +50,8 @@ it.each([
   '80/20 beef',
   '00 flour',
   'v8',
+  'quarter pounder',
+  "8 o'clock coffee",
   '7',
   '0 49000 00634 6',
   '041196133066',
@@ -72,6 +78,7 @@ it.each([
   ['2 servings oreos', cookies, '2 × 3 cookies (68 g)'],
   ['10 almonds', almonds, '10 almonds (12 g)'],
   ['2 milk', milk, '2 cups (488 g)'],
+  ['glass of milk', milk, '1 cup (244 g)'],
   ['200ml milk', milk, '200 ml (203 g)'],
   ['12 oz cola', cola, '12 fl oz'],
   ['0.5l cola', cola, '500 ml'],
@@ -86,6 +93,8 @@ it.each([
   ['2 slices spread', spread],
   ['9 kg egg', egg],
   ['20 milk', milk],
+  ['15 chips', sampleFood('Chips', 530, { '1 small bag': 43 })],
+  ['1 large latte', sampleFood('Latte', 44, { '1 small': 355 })],
 ])('does not guess what %j weighs', (query, food) => expect(amountFor(query, food)).toBeNull());
 
 it('gives an amount that can be saved, or none, for any query', () => {

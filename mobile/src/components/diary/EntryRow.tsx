@@ -1,6 +1,6 @@
 import { kcalOf } from '@tracker/core/food/nutrients';
 import { formatNumber } from '@tracker/core/format';
-import type { Ref } from 'react';
+import { memo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
@@ -15,7 +15,13 @@ import { useXpByRef } from '@/store/records';
 import { discardRefused, useSyncStatus } from '@/store/sync';
 import { space } from '@/theme/tokens';
 
-export function EntryRow({ entry, ref }: { entry: SavedEntry; ref?: Ref<View> }) {
+interface EntryRowProps {
+  entry: SavedEntry;
+  ref?: Ref<View>;
+}
+
+// Memoised, so that a save renders its own row and not the rest of the meal.
+export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
   return (
     <View ref={ref} role="group" aria-label={entry.name} collapsable={false}>
       <SwipeToDelete
@@ -40,7 +46,7 @@ export function EntryRow({ entry, ref }: { entry: SavedEntry; ref?: Ref<View> })
       {entry.refusal !== null && <Refusal entry={entry} />}
     </View>
   );
-}
+});
 
 /** The XP that the server gave for the entry, or that the server does not have it yet. */
 function EntryMark({ id, isUnsent }: { id: string; isUnsent: boolean }) {

@@ -1,7 +1,8 @@
 import type { MealItem } from '@tracker/core/food/entries';
 import { kcalOf } from '@tracker/core/food/nutrients';
 import { describeAmount } from '@tracker/core/food/portionLabels';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -12,13 +13,13 @@ import { space } from '@/theme/tokens';
 interface FoodCardProps {
   /** The food in the amount that + would add. */
   item: MealItem;
-  /** How often it has been added on this visit. */
-  timesAdded?: number;
+  /** A badge on the + button. */
+  mark?: ReactNode;
   onOpen: () => void;
   onAdd: () => void;
 }
 
-export function FoodCard({ item, timesAdded = 0, onOpen, onAdd }: FoodCardProps) {
+export function FoodCard({ item, mark, onOpen, onAdd }: FoodCardProps) {
   const brand = item.brand ?? (item.source === 'own' && 'Your food');
   return (
     <Card flush role="group" aria-label={item.name} style={styles.card}>
@@ -33,12 +34,10 @@ export function FoodCard({ item, timesAdded = 0, onOpen, onAdd }: FoodCardProps)
           {` · ${describeAmount(item)}${brand ? ` · ${brand}` : ''}`}
         </Text>
       </Touchable>
-      {timesAdded > 0 && (
-        <Text variant="label" tone="good">
-          {timesAdded > 1 ? `Added ×${timesAdded}` : 'Added'}
-        </Text>
-      )}
-      <IconButton icon="add" look="wash" label={`Add ${item.name}`} onPress={onAdd} />
+      <View>
+        <IconButton icon="add" look="wash" label={`Add ${item.name}`} onPress={onAdd} />
+        {mark}
+      </View>
     </Card>
   );
 }

@@ -18,9 +18,10 @@ import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { logItems } from '@/lib/foodLog';
 import { selectAllText } from '@/lib/selectAllText';
-import { turnDiaryTo, useDayEntries } from '@/store/diary';
+import { turnDiaryTo } from '@/store/diary';
 import { pickFood } from '@/store/pickedFood';
 import { space } from '@/theme/tokens';
+import { AddedMark } from './AddedMark';
 import { FoodCard } from './FoodCard';
 import { MealChooser } from './MealChooser';
 import { SearchField } from './SearchField';
@@ -35,12 +36,7 @@ export function FoodSearch() {
   const today = useToday();
   const field = useRef<TextInput>(null);
   const list = useRef<FlatList<Listing>>(null);
-
-  const dayEntries = useDayEntries(slot.date);
   const [arrivedAt] = useState(Date.now);
-  const added = dayEntries
-    .filter(({ meal, createdAt }) => meal === slot.meal && Date.parse(createdAt) >= arrivedAt)
-    .map(foodKey);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [terms]);
 
@@ -133,7 +129,7 @@ export function FoodSearch() {
             )}
             <FoodCard
               item={itemFor(listing.food, listing.helping)}
-              timesAdded={added.filter((key) => key === foodKey(listing.food)).length}
+              mark={<AddedMark food={foodKey(listing.food)} since={arrivedAt} {...slot} />}
               onOpen={() => open(listing)}
               onAdd={() => add(listing)}
             />

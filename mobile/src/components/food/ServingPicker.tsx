@@ -12,8 +12,9 @@ import { showFailure } from '@/components/ui/Toast';
 import { useHelping } from '@/hooks/useHelping';
 import { useMealSlot } from '@/hooks/useMealSlot';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { useToday } from '@/hooks/useToday';
 import { deleteWithUndo, logItems } from '@/lib/foodLog';
-import { kcalPerHundredText, kcalText, SOURCE_CREDITS } from '@/lib/foodWords';
+import { kcalPerHundredText, kcalText, slotLabel, SOURCE_CREDITS } from '@/lib/foodWords';
 import { haptics } from '@/lib/haptics';
 import { goBack } from '@/lib/navigation';
 import { showInDiary, turnDiaryTo } from '@/store/diary';
@@ -36,6 +37,7 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
   const { from } = useLocalSearchParams<{ from?: 'search' | 'scan' }>();
   const amount = useHelping(food, picked.helping);
   const { item } = amount;
+  const today = useToday();
   const once = useOneAtATime();
   const facts = [food.brand, kcalPerHundredText(food)].filter(Boolean).join(' · ');
 
@@ -70,6 +72,7 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
   return (
     <Screen
       title={entryId ? 'Edit entry' : 'Choose a serving'}
+      subtitle={slotLabel(slot, today)}
       action={
         entryId && (
           <IconButton icon="trash-outline" tone="bad" label="Delete entry" onPress={deleteEntry} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDiaryPreload } from '@/hooks/useDiaryPreload';
 import { useToday } from '@/hooks/useToday';
 import { turnDiaryTo, useDayEntries } from '@/store/diary';
 import { space } from '@/theme/tokens';
@@ -10,6 +11,7 @@ import { CalorieBudget } from './CalorieBudget';
 import { LogFoodButtons } from './LogFoodButtons';
 
 export function TodayCalories() {
+  useDiaryPreload();
   const today = useToday();
   const totals = totalNutrients(useDayEntries(today));
 

@@ -1,3 +1,4 @@
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { showFailure } from '@/components/ui/Toast';
@@ -22,17 +23,21 @@ const TROUBLES = {
 
 interface CameraTroubleProps {
   trouble: keyof typeof TROUBLES;
+  canAskAgain: boolean;
   onRetry: () => void;
 }
 
-export function CameraTrouble({ trouble, onRetry }: CameraTroubleProps) {
+export function CameraTrouble({ trouble, canAskAgain, onRetry }: CameraTroubleProps) {
   const openSettings = trouble === 'denied' && openCameraSettings;
-  const action = openSettings
-    ? { label: 'Open Settings', onPress: () => openSettings().catch(showFailure) }
-    : { label: 'Try again', onPress: onRetry };
   return (
-    <Card flush role="alert">
-      <EmptyState icon="videocam-off-outline" hue="warn" {...TROUBLES[trouble]} action={action} />
+    <Card role="alert">
+      <EmptyState icon="videocam-off-outline" hue="warn" {...TROUBLES[trouble]} />
+      {openSettings && (
+        <Button label="Open Settings" onPress={() => openSettings().catch(showFailure)} />
+      )}
+      {(trouble !== 'denied' || canAskAgain) && (
+        <Button label="Try again" look="wash" onPress={onRetry} />
+      )}
     </Card>
   );
 }

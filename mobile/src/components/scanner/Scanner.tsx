@@ -10,8 +10,7 @@ import { useBarcodeSession } from '@/hooks/useBarcodeSession';
 import { useMealSlot } from '@/hooks/useMealSlot';
 import { useToday } from '@/hooks/useToday';
 import type { ScanOutcome } from '@/lib/barcodeSession';
-import { dayLabel } from '@/lib/dayLabel';
-import { MEAL_NAMES } from '@/lib/foodWords';
+import { slotLabel } from '@/lib/foodWords';
 import { haptics } from '@/lib/haptics';
 import { pickFood } from '@/store/pickedFood';
 import { column, space } from '@/theme/tokens';
@@ -32,7 +31,7 @@ export function Scanner() {
   const isInFront = useIsFocused();
   const { after } = useLocalSearchParams<{ after?: string }>();
   const [slot] = useMealSlot();
-  const day = dayLabel(slot.date, useToday());
+  const today = useToday();
 
   // The next screen takes the scanner's place. Going back to a camera that still sees the
   // same code would only open that screen again.
@@ -56,7 +55,7 @@ export function Scanner() {
       {isInFront && <StatusBar style="light" />}
       <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
         <Viewfinder
-          subtitle={`${MEAL_NAMES[slot.meal]} · ${day}`}
+          subtitle={slotLabel(slot, today)}
           hint={HINTS[status.kind]}
           onRead={(data, type) => session.current?.scanned(data, type)}
         />

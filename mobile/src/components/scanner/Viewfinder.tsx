@@ -1,7 +1,7 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
@@ -66,7 +66,8 @@ export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
         <CameraButton icon="close" label="Close" onPress={() => goBack()} />
       </View>
       {state === 'ready' || state === 'waiting' ? (
-        <View style={styles.aim}>
+        // The number pad on iOS has no key that puts it away.
+        <View style={styles.aim} onTouchStart={Keyboard.dismiss}>
           <View style={styles.frame} />
           <Text role="status" aria-live="polite" variant="field" center style={styles.hint}>
             {state === 'ready' ? hint : 'Starting the camera…'}
@@ -74,7 +75,7 @@ export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
         </View>
       ) : (
         <ScrollView contentContainerStyle={styles.trouble}>
-          <CameraTrouble trouble={state} onRetry={retry} />
+          <CameraTrouble trouble={state} canAskAgain={access.canAskAgain} onRetry={retry} />
         </ScrollView>
       )}
     </View>
