@@ -6,6 +6,7 @@ import { signedInUserId } from './auth/sessions';
 import type { Context } from './context';
 import type { Catalogue } from './foods/catalogue';
 import { foodRoutes } from './foods/routes';
+import { placeRoutes } from './places/routes';
 import { syncRoutes } from './sync/routes';
 
 const healthSchema = z.object({ foods: z.int(), catalogue: z.enum(['ready', 'building']) });
@@ -33,5 +34,6 @@ export const apiRoutes: FastifyPluginAsyncZod<{ context: Context; catalogue: Cat
     async () => catalogue.status(),
   );
   await app.register(foodRoutes, { catalogue });
-  for (const routes of [authRoutes, accountRoutes, syncRoutes]) await app.register(routes, context);
+  for (const routes of [authRoutes, accountRoutes, syncRoutes, placeRoutes])
+    await app.register(routes, context);
 };

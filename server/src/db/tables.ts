@@ -1,4 +1,6 @@
 import type { Kysely } from 'kysely';
+import type { SocialProvider } from '@tracker/core/account/signIn';
+import type { PlaceCategory } from '@tracker/core/places/places';
 import type { WeightUnit } from '@tracker/core/weight/weight';
 
 // Instants are milliseconds since 1970, dates are YYYY-MM-DD, and flags are 0 or 1, so that
@@ -66,6 +68,18 @@ export interface Tables {
     tries: number;
   };
   send_counts: { key_hash: string; count: number; resets_at: number };
+  /** Who a player is to Google or Apple. */
+  identities: { provider: SocialProvider; subject: string; user_id: string };
+  places: {
+    id: string;
+    name: string;
+    category: PlaceCategory;
+    lat: number;
+    lon: number;
+    band: number;
+  };
+  /** The place files that were imported whole. */
+  place_imports: { version: string };
   records: RecordRow;
   /** Every write ever answered, with the problem as JSON if it was rejected. */
   writes: { user_id: string; id: string; problem: string | null };

@@ -1,9 +1,13 @@
 import type { Migration } from 'kysely';
 import * as accounts from './001_accounts';
 import * as records from './002_records';
+import * as places from './003_places';
+import * as identities from './004_identities';
 
 /** They run in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': accounts,
   '002_records': records,
+  '003_places': places,
+  '004_identities': identities,
 };

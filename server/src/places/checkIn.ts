@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import type { CheckIn } from '@tracker/core/game/progress';
+import { formatDistance, metresBetween } from '@tracker/core/places/distance';
+import { CHECK_IN_RANGE_M, type CheckInRequest } from '@tracker/core/places/places';
+import { Refusal } from '../http/refusal';
+import type { Player } from '../sync/player';
+
+export async function checkIn(player: Player, request: CheckInRequest) {
+  const place = await player.db
+    .selectFrom('places')
+    .selectAll()
+    .where('id', '=', request.placeId)
+    .executeTakeFirstOrThrow(() => new Refusal(404, 'no_such_place', 'That place is not listed'));
+
+  const metres = metresBetween(request, place);
+  if (metres > CHECK_IN_RANGE_M) {
+    const reason = `You are ${formatDistance(metres)} away. Get within ${CHECK_IN_RANGE_M} m to check in.`;
+    throw new Refusal(422, 'too_far', reason);
+  }
+  const earlier = await player.on('checkIn', player.today);
+  if (earlier.some(({ record }) => record.placeId === place.id)) {
+    throw new Refusal(409, 'already_checked_in', 'You have already checked in here today');
+  }
+
+  const record: CheckIn = {
+    ...request,
+    id: randomUUID(),
+    placeName: place.name,
+    at: new Date(player.now).toISOString(),
+    date: player.today,
+  };
+  await player.put('checkIn', record);
+  return record;
+}
