@@ -1,5 +1,5 @@
 import {
-  MOST_ACTIVE_HABITS,
+  hasRoomFor,
   TOO_MANY_HABITS,
   type Habit,
   type HabitCheck,
@@ -15,12 +15,9 @@ async function requireHabit(player: Player, habitId: string) {
 }
 
 export const habitRule: Rule<Habit> = {
-  async check(player, habit, { previous }) {
-    const becomesActive = !habit.archived && (previous?.archived ?? true);
-    if (!becomesActive) return;
-    const active = (await player.all('habit')).filter(({ record }) => !record.archived);
-    if (active.length >= MOST_ACTIVE_HABITS)
-      throw new Refusal(409, 'too_many_habits', TOO_MANY_HABITS);
+  async check(player, habit) {
+    const habits = (await player.all('habit')).map(({ record }) => record);
+    if (!hasRoomFor(habit, habits)) throw new Refusal(409, 'too_many_habits', TOO_MANY_HABITS);
   },
 };
 

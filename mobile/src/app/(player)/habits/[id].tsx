@@ -1,0 +1,1 @@
+export { HabitDetail as default } from '@/components/habits/HabitDetail';

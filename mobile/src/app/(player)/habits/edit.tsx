@@ -1,0 +1,1 @@
+export { HabitEditor as default } from '@/components/habits/HabitEditor';

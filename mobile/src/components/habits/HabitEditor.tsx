@@ -1,0 +1,55 @@
+import { habitSchema } from '@tracker/core/habits/habits';
+import { useLocalSearchParams } from 'expo-router';
+import { Button } from '@/components/ui/Button';
+import { FormChoice, FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { Screen } from '@/components/ui/Screen';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { goBack } from '@/lib/navigation';
+import { newId } from '@/lib/newId';
+import { HABIT_ICONS, habitIcon } from '@/store/habits';
+import { useRecords } from '@/store/records';
+import { saveHabit } from './saveHabit';
+
+const habitForm = habitSchema.pick({ name: true, icon: true });
+
+const ICONS = Object.entries(HABIT_ICONS).map(([value, label]) => ({
+  value,
+  label,
+  icon: habitIcon(value),
+}));
+
+export function HabitEditor() {
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const saved = useRecords('habit').get(id);
+  const form = useZodForm(
+    habitForm,
+    { name: saved?.name ?? '', icon: habitIcon(saved?.icon ?? '') },
+    async (typed) => {
+      await saveHabit({ id: saved?.id ?? newId(), archived: saved?.archived ?? false, ...typed });
+      goBack('/habits');
+    },
+  );
+  useLeaveGuard(form.dirty && !form.busy);
+  return (
+    <Screen
+      title={saved ? 'Edit habit' : 'New habit'}
+      backTo="/habits"
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label="Save habit" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Walk for 20 minutes"
+        autoFocus={!saved}
+        onSubmitEditing={form.submit}
+      />
+      <FormChoice control={form.control} name="icon" label="Icon" options={ICONS} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { formatCount } from '@tracker/core/format';
+import { streaksOf } from '@tracker/core/game/streaks';
+import { router } from 'expo-router';
+import { Card, CardList } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { useToday } from '@/hooks/useToday';
+import { habitIcon, type TrackedHabit } from '@/store/habits';
+import { HabitToggle } from './HabitToggle';
+
+export function HabitList({ habits }: { habits: TrackedHabit[] }) {
+  if (habits.length === 0) {
+    return (
+      <Card flush>
+        <EmptyState
+          icon="checkmark-done"
+          hue="good"
+          title="No habits yet"
+          help="Pick one small thing to do each day."
+          action={{ label: 'Add a habit', onPress: () => router.push('/habits/edit') }}
+        />
+      </Card>
+    );
+  }
+  return (
+    <CardList>
+      {habits.map((habit) => (
+        <HabitRow key={habit.id} habit={habit} />
+      ))}
+    </CardList>
+  );
+}
+
+function HabitRow({ habit }: { habit: TrackedHabit }) {
+  const { current } = streaksOf(habit.checked, useToday());
+  const streak = current > 0 ? `Streak: ${formatCount(current, 'day')}` : 'No streak yet';
+  return (
+    <ListRow
+      icon={habitIcon(habit.icon)}
+      hue="good"
+      title={habit.name}
+      detail={habit.refusal ?? (habit.archived ? 'Archived' : streak)}
+      onPress={() => router.push({ pathname: '/habits/[id]', params: { id: habit.id } })}
+      trailing={!habit.archived && <HabitToggle habit={habit} />}
+    />
+  );
+}

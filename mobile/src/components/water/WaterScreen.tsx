@@ -1,0 +1,96 @@
+import { typedAmount } from '@tracker/core/amounts';
+import { waterGoalDates } from '@tracker/core/analytics/daily';
+import { formatCount, formatQuantity } from '@tracker/core/format';
+import { streaksOf } from '@tracker/core/game/streaks';
+import { waterEntrySchema } from '@tracker/core/water/water';
+import { z } from 'zod';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
+import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { showFailure } from '@/components/ui/Toast';
+import { useToday } from '@/hooks/useToday';
+import { useRecordList, useXpByRef } from '@/store/records';
+import { useMe } from '@/store/session';
+import { logWater, useWaterByDate } from '@/store/water';
+import { WaterLog } from './WaterLog';
+import { WaterRing } from './WaterRing';
+
+const customAmountForm = z.object({
+  amountMl: typedAmount(waterEntrySchema.shape.amountMl, { whole: true }),
+});
+
+export function WaterScreen() {
+  const form = useZodForm(customAmountForm, { amountMl: '' }, async ({ amountMl }) => {
+    await logWater(amountMl);
+    form.reset();
+  });
+  return (
+    <Screen title="Water">
+      <WaterToday />
+      <Row>
+        {[250, 500].map((ml) => (
+          <Button
+            key={ml}
+            grow
+            label={`+${ml} ml`}
+            aria-label={`Add ${ml} ml`}
+            onPress={() => logWater(ml).catch(showFailure)}
+          />
+        ))}
+      </Row>
+      <FormField
+        control={form.control}
+        name="amountMl"
+        label="Custom amount"
+        suffix="ml"
+        inputMode="numeric"
+        onSubmitEditing={form.submit}
+        trailing={
+          <Button
+            look="wash"
+            label="Add"
+            aria-label="Add the custom amount"
+            onPress={form.submit}
+          />
+        }
+      />
+      <FormError control={form.control} />
+      <WaterLog />
+    </Screen>
+  );
+}
+
+function WaterToday() {
+  const today = useToday();
+  const byDate = useWaterByDate();
+  const goal = useMe().waterGoalMl;
+  const drunk = byDate.get(today) ?? 0;
+  const streak = streaksOf(waterGoalDates(byDate, goal, useRecordList('pastWaterGoal')), today);
+  const xp = useXpByRef().get(`water:${today}`);
+  return (
+    <Card>
+      <Row gap="lg">
+        <WaterRing drunk={drunk} goal={goal} size={104} />
+        <Column gap="xs" grow>
+          <Text variant="figure" tone="accent">
+            {formatQuantity(drunk, 'ml')}
+          </Text>
+          <Text tone="muted">of {formatQuantity(goal, 'ml')}</Text>
+          <Text aria-live="polite" variant="field" tone={drunk >= goal ? 'good' : 'text'}>
+            {drunk >= goal
+              ? `Goal reached${xp ? ` · +${xp} XP` : ''}`
+              : `${formatQuantity(goal - drunk, 'ml')} to go`}
+          </Text>
+        </Column>
+      </Row>
+      <Row>
+        <StatTile label="Streak" value={formatCount(streak.current, 'day')} />
+        <StatTile label="Best streak" value={formatCount(streak.best, 'day')} />
+      </Row>
+    </Card>
+  );
+}
