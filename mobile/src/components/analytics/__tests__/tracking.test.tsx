@@ -1,0 +1,38 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { openApp, waitForPath } from '../../../../jest/app';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const go = (path) => act(() => router.navigate(path));
+
+it('saves water, a habit and a weight, and charts them', async () => {
+  const player = await openApp('/water');
+  await type('Custom amount', '3001');
+  await press('Add the custom amount');
+  await screen.findByText('Water must be between 1 and 3,000 ml');
+  await type('Custom amount', '1,500');
+  await press('Add the custom amount');
+  await screen.findByText('500 ml to go');
+
+  go('/habits');
+  await press('New habit');
+  await type('Name', 'Stretch');
+  await press('Save habit');
+  await waitForPath('/habits');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Stretch done today' }));
+  fireEvent.press(await screen.findByText('Streak: 1 day'));
+  await screen.findByLabelText('Last 30 days: 100%');
+  await press('Archive habit');
+  await screen.findByRole('button', { name: 'Restore habit' });
+
+  go('/weight');
+  await type('Weight', '72,5');
+  await press('Save weight');
+  await screen.findByLabelText('Trend chart. Latest 72.5 kg');
+
+  go('/progress');
+  await screen.findByLabelText(/^Water chart. Average 1,500 ml on 1 logged day/);
+  await waitFor(async () => expect((await player.me()).totalXp).toBe(15));
+  expect(await player.records('habit')).toMatchObject([{ name: 'Stretch', archived: true }]);
+});
