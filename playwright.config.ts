@@ -1,10 +1,5 @@
-import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
-
-/** Empty when none is on PATH, and Playwright's own is used. */
-const chromium = execSync('command -v chromium || command -v chromium-browser || true')
-  .toString()
-  .trim();
+import { chromiumOnPath } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -21,7 +16,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: chromium || undefined,
+      executablePath: chromiumOnPath(),
       args: ['--disable-background-networking', '--no-proxy-server'],
     },
   },

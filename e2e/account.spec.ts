@@ -12,6 +12,16 @@ test('Acceptance check 1: New account', async ({ page, server }) => {
   await expect(page.getByText('Level 1', { exact: true })).toBeVisible();
   await expect(page.getByText('0 XP', { exact: true })).toBeVisible();
   await expect(page.getByLabel('Streak: 0 days')).toBeVisible();
+
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const name of ['Search food', 'Scan barcode']) {
+    await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
+  }
+
+  await page.getByRole('tab', { name: 'Diary' }).click();
+  for (const name of ['Breakfast', 'Lunch', 'Dinner', 'Snack']) {
+    await expect(page.getByRole('region', { name })).toContainText('Nothing');
+  }
 });
 
 test('sign-up names each mistake at its field and keeps what was typed', async ({

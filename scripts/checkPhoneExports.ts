@@ -1,10 +1,11 @@
 // Exports the iOS and Android bundles, which fail on imports that only the web accepts, and checks
 // what they ship.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { inCheckout } from '../bench/support/paths';
+import { EXPO_QUIET, succeeds } from './run';
 
 const LARGEST_MB = 12;
 /** Five faces of Barlow, and Ionicons. */
@@ -17,17 +18,10 @@ interface Shipped {
 
 const folder = mkdtempSync(join(tmpdir(), 'phone-exports-'));
 // Hermes' compiler comes for x64 only on Linux.
-const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
 try {
-  execFileSync(
-    'npx',
-    ['expo', 'export', '-p', 'ios', '-p', 'android', '--output-dir', folder, ...bytecode],
-    {
-      cwd: new URL('../mobile', import.meta.url),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  const command = `npx expo export -p ios -p android --output-dir "${folder}" ${bytecode}`;
+  assert(succeeds(command, { cwd: inCheckout('mobile'), env: EXPO_QUIET }), 'The export failed.');
   const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));
   for (const platform of ['ios', 'android']) {
     const { bundle, assets }: Shipped = fileMetadata[platform];

@@ -62,7 +62,9 @@ export const freezeClock = (now) =>
 
 /** Starts the app with whatever the phone's database and secure store hold. */
 export async function launchApp(path = '/') {
-  running = render(<ExpoRoot context={getMockContext(join(__dirname, '../src/app'))} location={path} />);
+  running = render(
+    <ExpoRoot context={getMockContext(join(__dirname, '../src/app'))} location={path} />,
+  );
   // Answers from the real server arrive when they will, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByText(/\S/);

@@ -1,5 +1,6 @@
 /* global __dirname */
 const { spawn } = require('node:child_process');
+const { once } = require('node:events');
 const { mkdtempSync, openSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
@@ -23,5 +24,6 @@ module.exports = async function startServer() {
   });
   process.once('exit', () => child.kill());
   globalThis.testServer = { child, folder };
-  process.env.EXPO_PUBLIC_API_URL = await printedByServer('Listening on ');
+  const ended = once(child, 'exit').then(() => Promise.reject(new Error('The server ended.')));
+  process.env.EXPO_PUBLIC_API_URL = await Promise.race([printedByServer('Listening on '), ended]);
 };

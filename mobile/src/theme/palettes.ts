@@ -24,7 +24,7 @@ export const lightPalette = {
   // Brighter fills for bars, rings and stripes, which carry no text.
   secondFill: '#06B6D4',
   goodFill: '#16A34A',
-  warnFill: '#F59E0B',
+  warnFill: '#D97706',
   badFill: '#DC2626',
 };
 

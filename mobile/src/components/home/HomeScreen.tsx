@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { TodayCalories } from '@/components/food/TodayCalories';
 import { Brand } from '@/components/ui/Brand';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -28,21 +28,7 @@ export function HomeScreen() {
       }
     >
       <LevelHero />
-      <Row>
-        <Button
-          grow
-          icon="search"
-          label="Search food"
-          onPress={() => router.push('/food/search')}
-        />
-        <Button
-          look="wash"
-          icon="barcode-outline"
-          label="Scan"
-          aria-label="Scan a barcode"
-          onPress={() => router.push('/food/scan')}
-        />
-      </Row>
+      <TodayCalories />
       <SectionHeading overline="All in one place" title="More to track" />
       <Tiles />
     </Screen>

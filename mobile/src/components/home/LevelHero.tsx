@@ -38,7 +38,7 @@ export function LevelHero() {
             gap="xs"
             style={styles.streak}
           >
-            <Icon name="flame" size={16} tone={streak ? 'warn' : 'faint'} />
+            <Icon name="flame" size={16} color={streak ? palette.warnFill : palette.faint} />
             <Text variant="chip">{streak} day streak</Text>
           </Row>
         </Row>

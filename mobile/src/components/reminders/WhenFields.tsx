@@ -54,10 +54,11 @@ function WeekdaysField({ control }: Bound) {
   const days = field.value;
   return (
     <Column gap="sm">
-      <Row role="group" aria-label="Days" gap="sm" wrap>
+      <Row role="group" aria-label="Days" gap="xs" wrap>
         {WEEKDAYS.map(({ day, name }) => (
           <Chip
             key={day}
+            look="segment"
             label={name.slice(0, 3)}
             aria-label={name}
             selected={days.includes(day)}

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import { washOf, type Hue, type Tone } from '@/theme/palettes';
+import { fillOf, washOf, type Hue, type Tone } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -38,7 +38,7 @@ export function IconSquare({ name, hue = 'accent', size = 40 }: IconSquareProps)
         backgroundColor: washOf(palette, hue),
       }}
     >
-      <Icon name={name} size={size / 2} tone={hue} />
+      <Icon name={name} size={size / 2} color={fillOf(palette, hue)} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
@@ -19,8 +19,12 @@ interface SwipeToDeleteProps {
 /** A swipe to the left uncovers Delete, which screen readers reach without the swipe. */
 export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDeleteProps) {
   const styles = useStyles();
+  // The end of a swipe, or the tap that closes the row, must not also open it.
+  const [swiped, setSwiped] = useState(false);
   return (
     <Swipeable
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableWillClose={() => setSwiped(false)}
       overshootRight={false}
       containerStyle={rounded && styles.rounded}
       renderRightActions={(_progress, _offset, row) => (
@@ -39,7 +43,10 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
         </Touchable>
       )}
     >
-      <View style={styles.front}>{children}</View>
+      <View style={styles.front}>
+        {children}
+        {swiped && <View style={StyleSheet.absoluteFill} />}
+      </View>
     </Swipeable>
   );
 }
