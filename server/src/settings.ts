@@ -11,6 +11,8 @@ const list = (fallback: string) =>
         .filter((item) => item !== '' && item !== 'none'),
     );
 
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an https:// URL' });
+
 const PORT_HELP = 'must be a number from 0 to 65535';
 
 const environmentSchema = z
@@ -38,6 +40,8 @@ const environmentSchema = z
     PLACE_SOURCES: list(''),
     GOOGLE_CLIENT_IDS: list(''),
     APPLE_CLIENT_IDS: list(''),
+    GOOGLE_KEYS_URL: webAddress.default('https://www.googleapis.com/oauth2/v3/certs'),
+    APPLE_KEYS_URL: webAddress.default('https://appleid.apple.com/auth/keys'),
     TRUST_PROXY: list(''),
     RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
   })

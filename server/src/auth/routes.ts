@@ -4,17 +4,21 @@ import {
   codeRequestSchema,
   sessionSchema,
   signInOptionsSchema,
+  socialSignInSchema,
 } from '@tracker/core/account/signIn';
 import { userIdForEmail } from '../account/users';
 import type { Context } from '../context';
 import { NO_CONTENT } from '../http/answers';
 import { issueCode, redeemCode } from './codes';
+import { userIdForIdentity } from './identities';
+import { createIdTokenChecker } from './idTokens';
 import { createCodeSender } from './mail';
 import { countCodeSend } from './sendLimits';
 import { closeSession, openSession } from './sessions';
 
 export const authRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
   const sendCode = createCodeSender(context);
+  const idTokens = createIdTokenChecker(context);
 
   app.get(
     '/auth/options',
@@ -24,7 +28,7 @@ export const authRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
     },
     async () => ({
       codeDelivery: context.settings.SMTP_URL ? ('mail' as const) : ('terminal' as const),
-      providers: [],
+      providers: idTokens.configured,
     }),
   );
 
@@ -54,6 +58,22 @@ export const authRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
     async ({ body: { email, code } }) => {
       await redeemCode(context, email, code);
       return openSession(context, await userIdForEmail(context, email));
+    },
+  );
+
+  app.post(
+    '/auth/social',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Trade a Google or Apple ID token for a token, making the account if it is new',
+        body: socialSignInSchema,
+        response: { 200: sessionSchema },
+      },
+    },
+    async ({ body: { provider, idToken, nonce } }) => {
+      const identity = await idTokens.check(provider, idToken, nonce);
+      return openSession(context, await userIdForIdentity(context, identity));
     },
   );
 
