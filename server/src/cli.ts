@@ -5,7 +5,9 @@ import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import envPaths from 'env-paths';
 import { description, name, version } from '../../package.json';
+import { openDatabase } from './db/open';
 import { importFoods } from './foods/catalogue';
+import { importPlaces } from './places/importPlaces';
 import { catalogueFolder, openServer } from './server';
 import { readSettings } from './settings';
 
@@ -49,6 +51,17 @@ program
   .argument('<path...>', 'files, folders or URLs')
   .action(async (sources: string[]) => {
     await importFoods({ folder: catalogueFolder(settingsFromEnvironment()), sources, report: log });
+  });
+
+program
+  .command('places')
+  .description('manage the places in Explore')
+  .command('import')
+  .description('add gyms, parks and wellness spots from OpenStreetMap GeoJSON')
+  .argument('<path...>', 'files or folders')
+  .action(async (sources: string[]) => {
+    const db = await openDatabase(settingsFromEnvironment(), log);
+    await importPlaces({ db, sources, log }).finally(() => db.destroy());
   });
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -3,6 +3,7 @@ import { createApp } from './app';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { openCatalogue } from './foods/catalogue';
+import { addBuiltInPlaces, startPlaceImport } from './places/importPlaces';
 import type { Settings } from './settings';
 
 export const catalogueFolder = ({ DATA_DIR }: Settings) => join(DATA_DIR, 'catalogue');
@@ -11,13 +12,16 @@ export const catalogueFolder = ({ DATA_DIR }: Settings) => join(DATA_DIR, 'catal
 export async function openServer(parts: Omit<Context, 'db'>) {
   const { settings, log } = parts;
   const context: Context = { ...parts, db: await openDatabase(settings, log) };
+  await addBuiltInPlaces(context.db);
   const catalogue = openCatalogue({
     folder: catalogueFolder(settings),
     sources: settings.FOOD_SOURCES,
     report: log,
   });
   const app = await createApp(context, catalogue);
+  const stopPlaceImport = startPlaceImport({ ...context, sources: settings.PLACE_SOURCES });
   app.addHook('onClose', async () => {
+    await stopPlaceImport();
     await catalogue.close();
     await context.db.destroy();
   });

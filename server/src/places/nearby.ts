@@ -26,7 +26,7 @@ function longitudesOf({ lat, lon }: Position, degrees: number): [number, number]
 }
 
 /** Queries that together cover the box around a circle, each a few runs of the index. */
-function placesAround(db: Database, centre: Position, radius: number) {
+export function placesAround(db: Database, centre: Position, radius: number) {
   // The extra metre keeps places whose distance rounds down to the radius.
   const degrees = (radius + 1) / EARTH_RADIUS_M / toRadians(1);
   const [south, north] = [centre.lat - degrees, centre.lat + degrees];
