@@ -20,7 +20,7 @@ test('Acceptance check 1: New account', async ({ page, server }) => {
 
   await page.getByRole('tab', { name: 'Diary' }).click();
   for (const name of ['Breakfast', 'Lunch', 'Dinner', 'Snack']) {
-    await expect(page.getByRole('region', { name })).toContainText('Nothing');
+    await expect(page.getByRole('region', { name })).toContainText(`${name}0 kcal`);
   }
 });
 

@@ -48,6 +48,8 @@ test('goals and units are saved, and a failed save keeps what was typed', async 
   await page.goto('/settings/goals');
   await expect(page.getByLabel('Goal weight (optional)')).toHaveValue('165.5');
   await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/settings');
+  await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 

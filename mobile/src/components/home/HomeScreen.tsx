@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { TodayCalories } from '@/components/food/TodayCalories';
+import { TodayHabits } from '@/components/habits/TodayHabits';
 import { Brand } from '@/components/ui/Brand';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { Row } from '@/components/ui/Stack';
+import { Column, Row } from '@/components/ui/Stack';
+import { WaterSummary } from '@/components/water/WaterSummary';
 import { column, space } from '@/theme/tokens';
 import { LevelHero } from './LevelHero';
+import { QuickAdd } from './QuickAdd';
 import { Tiles } from './Tiles';
 
 export function HomeScreen() {
@@ -29,6 +32,12 @@ export function HomeScreen() {
     >
       <LevelHero />
       <TodayCalories />
+      <WaterSummary />
+      <QuickAdd />
+      <Column gap="sm">
+        <SectionHeading title="Today's habits" />
+        <TodayHabits />
+      </Column>
       <SectionHeading overline="All in one place" title="More to track" />
       <Tiles />
     </Screen>

@@ -13,8 +13,8 @@ import { useToday } from '@/hooks/useToday';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
 import { askForNotifications } from '@/lib/notifications/permission';
+import { deleteWithUndo } from '@/lib/undo';
 import { put, recordsOf, saveRecords, useRecordList } from '@/store/records';
-import { deleteReminder } from './deleteReminder';
 import { fieldsOf, REMINDER_TYPES, reminderForm } from './reminderForm';
 import { WhenFields } from './WhenFields';
 
@@ -60,7 +60,12 @@ export function ReminderEditor() {
             icon="trash-outline"
             label="Delete reminder"
             tone="bad"
-            onPress={() => deleteReminder(existing).then(() => setDone(true), showFailure)}
+            onPress={() =>
+              deleteWithUndo('reminder', existing, 'Reminder').then(
+                () => setDone(true),
+                showFailure,
+              )
+            }
           />
         )
       }

@@ -19,8 +19,8 @@ import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showFailure } from '@/components/ui/Toast';
 import { useLocalMinute } from '@/hooks/useLocalMinute';
+import { deleteWithUndo } from '@/lib/undo';
 import { put, saveRecords, useRecordList, useRecords } from '@/store/records';
-import { deleteReminder } from './deleteReminder';
 import { REMINDER_TYPES } from './reminderForm';
 
 const ADD = { label: 'Add reminder', onPress: () => router.push('/reminders/edit') };
@@ -67,7 +67,10 @@ function ReminderRow({ reminder, passed }: { reminder: Reminder; passed: boolean
   const setEnabled = (on: boolean) =>
     saveRecords([put('reminder', { ...reminder, enabled: on })]).catch(showFailure);
   return (
-    <SwipeToDelete name={title} onDelete={() => deleteReminder(reminder).catch(showFailure)}>
+    <SwipeToDelete
+      name={title}
+      onDelete={() => deleteWithUndo('reminder', reminder, 'Reminder').catch(showFailure)}
+    >
       <SwitchRow
         icon={REMINDER_TYPES[type].icon}
         hue={REMINDER_TYPES[type].hue}

@@ -1,7 +1,7 @@
 import { defaultMacroGoals, type User } from '@tracker/core/account/user';
 import { editableNumber } from '@tracker/core/format';
 import { fromKg } from '@tracker/core/weight/weight';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { allDailyGoalsForm, weightGoalForm } from '@/components/account/goalForms';
 import { Button } from '@/components/ui/Button';
 import { FormError, FormField, useZodForm } from '@/components/ui/Form';
@@ -35,18 +35,14 @@ export function GoalsScreen() {
   const me = useMe();
   const [initial] = useState(() => fieldsOf(me));
   const [basis, setBasis] = useState(me.calorieGoal);
-  const [saved, setSaved] = useState(false);
   const form = useZodForm(goalsForm, initial, async (goals) => {
     await updateMe(goals);
     showToast('Goals saved');
-    setSaved(true);
+    goBack('/settings');
   });
   const number = { control: form.control, inputMode: 'numeric', selectTextOnFocus: true } as const;
 
-  useLeaveGuard(form.dirty && !saved);
-  useEffect(() => {
-    if (saved) goBack('/settings');
-  }, [saved]);
+  useLeaveGuard(form.dirty && !form.busy);
 
   /** Macros follow the calorie goal until the player sets their own. */
   function followCalories(typed: string) {
