@@ -6,7 +6,9 @@ import { signedInUserId } from './auth/sessions';
 import type { Context } from './context';
 import type { Catalogue } from './foods/catalogue';
 import { foodRoutes } from './foods/routes';
+import { gameRoutes } from './game/routes';
 import { placeRoutes } from './places/routes';
+import { socialRoutes } from './social/routes';
 import { syncRoutes } from './sync/routes';
 
 const healthSchema = z.object({ foods: z.int(), catalogue: z.enum(['ready', 'building']) });
@@ -34,6 +36,6 @@ export const apiRoutes: FastifyPluginAsyncZod<{ context: Context; catalogue: Cat
     async () => catalogue.status(),
   );
   await app.register(foodRoutes, { catalogue });
-  for (const routes of [authRoutes, accountRoutes, syncRoutes, placeRoutes])
-    await app.register(routes, context);
+  const subjects = [authRoutes, accountRoutes, syncRoutes, gameRoutes, socialRoutes, placeRoutes];
+  for (const routes of subjects) await app.register(routes, context);
 };

@@ -30,6 +30,7 @@ export const newUserRow = (email: string | null, now: number): UserRow => ({
   streak_length: 0,
   best_streak: 0,
   record_counts: '{}',
+  award_counts: '{}',
   cursor: 0,
 });
 

@@ -34,6 +34,8 @@ export interface UserRow {
   best_streak: number;
   /** JSON: how many records of each kind survive. */
   record_counts: string;
+  /** JSON: how many awards of each source stand. */
+  award_counts: string;
   /** The `seq` of the player's newest change. */
   cursor: number;
 }
@@ -97,6 +99,16 @@ export interface Tables {
     strength: number | null;
     distance_m: number | null;
   };
+  /** One row per pair, with the lesser id first. `declined` also stands for a removed friend. */
+  friendships: {
+    low_id: string;
+    high_id: string;
+    requester_id: string;
+    status: 'pending' | 'accepted' | 'declined';
+    nudged_at: number;
+  };
+  feed_items: { user_id: string; subject: string; id: string; at: number; event: string };
+  inbox_items: { user_id: string; from_id: string; id: string; at: number; message: string };
 }
 
 export type Database = Kysely<Tables>;

@@ -1,5 +1,8 @@
+import { tallyAwards } from '@tracker/core/game/tally';
 import type { Player } from '../sync/player';
+import { announce } from './announce';
 import { AWARDS } from './awards';
+import { awardBadges } from './badges';
 import { settleDay } from './ledger';
 
 /** Brings the game in line with whatever has changed in this transaction. */
@@ -9,4 +12,10 @@ export async function settleGame(player: Player) {
     if (!award) continue;
     for (const day of [...days].sort()) await settleDay(player, award, day);
   }
+  const { user } = player;
+  const events = player.added('xpEvent');
+  if (events.length === 0) return;
+  user.award_counts = JSON.stringify(tallyAwards(events, JSON.parse(user.award_counts)));
+  await awardBadges(player);
+  await announce(player);
 }

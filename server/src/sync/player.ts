@@ -38,6 +38,7 @@ export class Player {
   readonly counts: Partial<Record<Kind, number>>;
   /** The days, by kind, whose XP has to be worked out again. */
   readonly changedDays = new Map<Kind, Set<LocalDate>>();
+  private readonly newRecords: { kind: Kind; record: object }[] = [];
   private firstSeq: number | null = null;
 
   constructor(
@@ -134,8 +135,16 @@ export class Player {
       : this.db.insertInto('records').values({ ...identity, ...version, first_seq: seq });
     await statement.execute();
 
+    if (op === 'put' && !before) this.newRecords.push({ kind, record });
     this.counts[kind] = (this.counts[kind] ?? 0) + (before?.deleted ?? 1) - version.deleted;
     for (const day of [before?.day, origin.day]) if (day) this.markChanged(kind, day);
+  }
+
+  /** The records of a kind that this transaction has created. */
+  added<K extends Kind>(kind: K) {
+    return this.newRecords
+      .filter((each) => each.kind === kind)
+      .map(({ record }) => record as RecordOf<K>);
   }
 
   markChanged(kind: Kind, day: LocalDate) {

@@ -3,6 +3,7 @@ import * as accounts from './001_accounts';
 import * as records from './002_records';
 import * as places from './003_places';
 import * as identities from './004_identities';
+import * as social from './005_social';
 
 /** They run in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002_records': records,
   '003_places': places,
   '004_identities': identities,
+  '005_social': social,
 };

@@ -1,0 +1,45 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { expect, test } from '@playwright/test';
+import { startServer } from '../bench/support/server';
+
+const output = (program, ...args) => execFileSync(program, args, { encoding: 'utf8' }).trim();
+
+test('the packed command serves the app outside the checkout, and a food can be logged', async ({
+  page,
+}) => {
+  const folder = mkdtempSync(join(tmpdir(), 'health-tracker-package-'));
+  const tarball = output('npm', 'pack', '--silent', '--pack-destination', folder);
+  output('tar', '-xzf', join(folder, tarball), '-C', folder);
+  const manifest = JSON.parse(readFileSync(join(folder, 'package/package.json'), 'utf8'));
+  // Linked rather than installed, which would compile it again.
+  expect(Object.keys(manifest.dependencies)).toEqual(['better-sqlite3']);
+  mkdirSync(join(folder, 'node_modules'));
+  symlinkSync(resolve('node_modules/better-sqlite3'), join(folder, 'node_modules/better-sqlite3'));
+
+  const command = join(folder, 'package', manifest.bin['health-tracker']);
+  expect(output(command, '--version')).toBe(manifest.version);
+  expect(output(command, '--help')).toMatch(/serve[^]*foods[^]*places/);
+
+  const server = await startServer({ WEB_DIR: '' }, { program: [command] });
+  const { email, token } = await server.newPlayer();
+  const linesBefore = server.lines.length;
+  await page.goto(server.url);
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page
+    .getByLabel('6-digit code')
+    .fill(await server.printed(`Sign-in code for ${email}: `, linesBefore));
+  await page.getByRole('button', { name: /^Search/ }).click();
+  await page.keyboard.type('banana');
+  await page
+    .getByRole('button', { name: /^Add .*Banana/ })
+    .first()
+    .click();
+  await expect.poll(async () => (await server.call('GET', '/me', token)).totalXp).toBe(5);
+
+  await server.stop();
+  rmSync(folder, { recursive: true });
+});
