@@ -1,0 +1,1 @@
+export { PlacePlot as PlaceMap } from './PlacePlot';
