@@ -7,6 +7,7 @@ import type { Catalogue } from './foods/catalogue';
 import { answerError } from './http/errors';
 import { addGuards } from './http/guards';
 import { Refusal } from './http/refusal';
+import { endConnectionsOnClose } from './http/shutdown';
 import { screensToIndex, webApp } from './http/webApp';
 import { apiRoutes } from './routes';
 
@@ -26,6 +27,7 @@ export async function createApp(context: Context, catalogue: Catalogue) {
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'not_found', 'There is nothing at this address');
   });
+  endConnectionsOnClose(app);
   await addGuards(app, settings);
   await app.register(apiRoutes, { context, catalogue });
   if (settings.WEB_DIR) await app.register(webApp, { folder: resolve(settings.WEB_DIR) });

@@ -2,7 +2,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { userPatchSchema, userSchema } from '@tracker/core/account/user';
 import { notSignedIn } from '../auth/sessions';
 import type { Context } from '../context';
-import { isUniqueViolation } from '../db/open';
+import { eraseDeletedRows, isUniqueViolation } from '../db/open';
 import { NO_CONTENT } from '../http/answers';
 import { Refusal } from '../http/refusal';
 import { changePlayer } from '../sync/changePlayer';
@@ -51,6 +51,7 @@ export const accountRoutes: FastifyPluginAsyncZod<Context> = async (app, context
           .executeTakeFirstOrThrow(notSignedIn);
         await tx.deleteFrom('sign_in_codes').where('email', '=', email).execute();
       });
+      await eraseDeletedRows(db);
       return reply.code(204).send();
     },
   );

@@ -1,6 +1,6 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, PostgresAdapter } from 'kysely';
+import { Kysely, PostgresAdapter, sql } from 'kysely';
 import type { Settings } from '../settings';
 import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
@@ -25,6 +25,11 @@ export async function openDatabase(settings: Settings, log: (line: string) => vo
 
 /** SQLite has one writer at a time, so it has no row locks and needs none. */
 export const hasRowLocks = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Deleted rows stay readable in SQLite's write-ahead log until it is emptied. */
+export async function eraseDeletedRows(db: Database) {
+  if (!hasRowLocks(db)) await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+}
 
 export const isUniqueViolation = (error: unknown) =>
   error instanceof Error &&

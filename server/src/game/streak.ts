@@ -1,4 +1,4 @@
-import type { LocalDate } from '@tracker/core/dates';
+import { daysBetween, type LocalDate } from '@tracker/core/dates';
 import { runsOf } from '@tracker/core/game/streaks';
 import type { Player } from '../sync/player';
 
@@ -10,6 +10,15 @@ export async function setDayActive({ db, user }: Player, day: LocalDate, isActiv
       .deleteFrom('active_days')
       .where((each) => each.and(row))
       .execute();
+
+  // Nearly always the day is the newest, and years of history need not be read.
+  const gap = user.last_active_date === null ? 0 : daysBetween(user.last_active_date, day);
+  if (isActive && gap > 0) {
+    user.last_active_date = day;
+    user.streak_length = gap === 1 ? user.streak_length + 1 : 1;
+    user.best_streak = Math.max(user.best_streak, user.streak_length);
+    return;
+  }
 
   const days = await db
     .selectFrom('active_days')

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
-async function administer(url, statement) {
+async function administer(url: string, statement: string) {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -19,3 +19,6 @@ export const foodEntry = (fields = {}) => ({
   kcal: 150,
   ...fields,
 });
+
+export const putAll = (records) =>
+  Object.entries(records).map(([kind, record]) => put(kind, record));
