@@ -14,6 +14,8 @@ export const exerciseSchema = z.object({
 });
 export type Exercise = z.infer<typeof exerciseSchema>;
 
+export const MOST_TARGET_SETS = 20;
+
 export const routineSchema = z.object({
   id: idSchema,
   name: textLine('Name', 60),
@@ -21,7 +23,7 @@ export const routineSchema = z.object({
     .array(
       z.object({
         exerciseId: exerciseIdSchema,
-        targetSets: wholeNumberBetween('Target sets', 1, 20),
+        targetSets: wholeNumberBetween('Target sets', 1, MOST_TARGET_SETS),
       }),
     )
     .min(1, 'A routine needs at least one exercise')
@@ -29,22 +31,54 @@ export const routineSchema = z.object({
 });
 export type Routine = z.infer<typeof routineSchema>;
 
-export const workoutSetSchema = z.object({
+export const SET_LIMITS = {
+  weightKg: numberBetween('Weight', 0, 1000, 'kg (2,204.6 lb)'),
+  reps: wholeNumberBetween('Reps', 1, 100),
+  durationSec: wholeNumberBetween('Duration', 1, 172_800, 'seconds (48 hours)'),
+  distanceM: wholeNumberBetween('Distance', 1, 1_000_000, 'm (1,000 km)'),
+};
+
+const workoutSetSchema = z.object({
   exerciseId: exerciseIdSchema,
-  weightKg: numberBetween('Weight', 0, 1000, 'kg').nullish(),
-  reps: wholeNumberBetween('Reps', 1, 100).nullish(),
-  durationSec: wholeNumberBetween('Duration', 1, 172_800, 'seconds').nullish(),
-  distanceM: wholeNumberBetween('Distance', 1, 1_000_000, 'm').nullish(),
+  weightKg: SET_LIMITS.weightKg.nullish(),
+  reps: SET_LIMITS.reps.nullish(),
+  durationSec: SET_LIMITS.durationSec.nullish(),
+  distanceM: SET_LIMITS.distanceM.nullish(),
 });
 export type WorkoutSet = z.infer<typeof workoutSetSchema>;
 
-export const workoutSchema = z.object({
-  id: idSchema,
-  startedAt: instantSchema,
-  endedAt: instantSchema,
-  routineId: idSchema.nullish(),
-  sets: z.array(workoutSetSchema).max(300, 'A workout can hold up to 300 sets'),
-});
+/** Why a set does not fit its exercise, or null if it does. */
+export function problemWithSet(set: WorkoutSet, { name, kind }: Exercise) {
+  const isTimed = set.durationSec != null || set.distanceM != null;
+  if (kind === 'strength') {
+    return set.reps && !isTimed ? null : `${name} needs reps, and takes no duration or distance`;
+  }
+  const isLifted = set.reps != null || set.weightKg != null;
+  return isTimed && !isLifted
+    ? null
+    : `${name} needs a duration or a distance, and takes no weight or reps`;
+}
+
+/** Kilograms lifted in all. */
+export const volumeOf = (sets: readonly WorkoutSet[]) =>
+  sets.reduce((sum, { weightKg, reps }) => sum + (weightKg ?? 0) * (reps ?? 0), 0);
+
+export const workoutSetsSchema = z
+  .array(workoutSetSchema)
+  .max(300, 'A workout can hold up to 300 sets');
+
+export const workoutSchema = z
+  .object({
+    id: idSchema,
+    startedAt: instantSchema,
+    endedAt: instantSchema,
+    routineId: idSchema.nullish(),
+    sets: workoutSetsSchema,
+  })
+  .refine(
+    ({ startedAt, endedAt }) => Date.parse(startedAt) <= Date.parse(endedAt),
+    'A workout cannot end before it starts',
+  );
 export type Workout = z.infer<typeof workoutSchema>;
 
 export interface PersonalRecord {

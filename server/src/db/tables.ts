@@ -88,7 +88,7 @@ export interface Tables {
   /** The runs of `seq` values that were given out. */
   cursor_ranges: { user_id: string; first_seq: number; last_seq: number };
   active_days: { user_id: string; day: string };
-  /** The best set of each exercise in each workout, in whole numbers. */
+  /** The player's bests in an exercise up to and including each workout, in whole numbers. */
   exercise_bests: {
     user_id: string;
     exercise_id: string;

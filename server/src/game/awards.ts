@@ -2,6 +2,7 @@ import type { LocalDate } from '@tracker/core/dates';
 import { PAID_PER_DAY, type ActivitySource } from '@tracker/core/game/xp';
 import type { Kind } from '@tracker/core/sync/kinds';
 import { waterGoalOn } from '@tracker/core/water/water';
+import { recordAwardKey } from '@tracker/core/workouts/records';
 import type { Player } from '../sync/player';
 
 /** One award that a player is owed. */
@@ -49,10 +50,9 @@ export const AWARDS: Partial<Record<Kind, Award>> = {
   },
   personalRecord: {
     source: 'personalRecord',
-    // Records of several types for one exercise in one workout share a key, and pay once.
     owed: async (player, day) =>
       (await player.on('personalRecord', day)).map(({ record, createdAt }) => ({
-        key: `${record.workoutId}:${record.exerciseId}`,
+        key: recordAwardKey(record),
         createdAt,
       })),
   },

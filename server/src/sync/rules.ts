@@ -1,6 +1,7 @@
 import type { LocalDate } from '@tracker/core/dates';
 import type { RecordOf, WritableKind } from '@tracker/core/sync/kinds';
 import { habitCheckRule, habitRule, reminderRule } from '../habits/rules';
+import { exerciseRule, routineRule, workoutRule } from '../workouts/rules';
 import type { Player } from './player';
 
 /** What a kind of record needs beyond its schema and its award. Most need nothing. */
@@ -18,6 +19,9 @@ export interface Rule<Value> {
 const RULES: { [K in WritableKind]?: Rule<RecordOf<K>> } = {
   habit: habitRule,
   habitCheck: habitCheckRule,
+  exercise: exerciseRule,
+  routine: routineRule,
+  workout: workoutRule,
   reminder: reminderRule,
 };
 

@@ -1,0 +1,81 @@
+import type { Exercise } from './workouts';
+
+// Saved workouts refer to these ids, so an id never changes.
+const STRENGTH = {
+  'ab-wheel': 'Ab wheel',
+  'back-extension': 'Back extension',
+  'barbell-curl': 'Barbell curl',
+  'barbell-row': 'Barbell row',
+  'bench-press': 'Bench press',
+  'bicep-curl': 'Bicep curl',
+  'bulgarian-split-squat': 'Bulgarian split squat',
+  burpee: 'Burpee',
+  'cable-crossover': 'Cable crossover',
+  'calf-raise': 'Calf raise',
+  'chest-fly': 'Chest fly',
+  'chest-press': 'Chest press machine',
+  'chin-up': 'Chin-up',
+  crunch: 'Crunch',
+  deadlift: 'Deadlift',
+  dip: 'Dip',
+  'dumbbell-bench-press': 'Dumbbell bench press',
+  'dumbbell-row': 'Dumbbell row',
+  'face-pull': 'Face pull',
+  'front-raise': 'Front raise',
+  'front-squat': 'Front squat',
+  'glute-bridge': 'Glute bridge',
+  'goblet-squat': 'Goblet squat',
+  'hammer-curl': 'Hammer curl',
+  'hip-thrust': 'Hip thrust',
+  'incline-bench-press': 'Incline bench press',
+  'kettlebell-swing': 'Kettlebell swing',
+  'lat-pulldown': 'Lat pulldown',
+  'lateral-raise': 'Lateral raise',
+  'leg-curl': 'Leg curl',
+  'leg-extension': 'Leg extension',
+  'leg-press': 'Leg press',
+  'leg-raise': 'Leg raise',
+  lunge: 'Lunge',
+  'overhead-press': 'Overhead press',
+  'power-clean': 'Power clean',
+  'pull-up': 'Pull-up',
+  'push-up': 'Push-up',
+  'reverse-fly': 'Reverse fly',
+  'romanian-deadlift': 'Romanian deadlift',
+  'russian-twist': 'Russian twist',
+  'seated-row': 'Seated row',
+  'shoulder-press': 'Shoulder press',
+  shrug: 'Shrug',
+  'sit-up': 'Sit-up',
+  squat: 'Squat',
+  'step-up': 'Step-up',
+  'tricep-extension': 'Tricep extension',
+  'tricep-pushdown': 'Tricep pushdown',
+};
+
+/** Whatever is measured in time or distance. */
+const CARDIO = {
+  boxing: 'Boxing',
+  cycling: 'Cycling',
+  dancing: 'Dancing',
+  elliptical: 'Elliptical',
+  'exercise-bike': 'Exercise bike',
+  hiking: 'Hiking',
+  'jump-rope': 'Jump rope',
+  plank: 'Plank',
+  rowing: 'Rowing',
+  running: 'Running',
+  'stair-climber': 'Stair climber',
+  swimming: 'Swimming',
+  treadmill: 'Treadmill',
+  walking: 'Walking',
+  yoga: 'Yoga',
+};
+
+const ofKind = (kind: Exercise['kind'], names: Record<string, string>) =>
+  Object.entries(names).map(([id, name]) => [id, { id, name, kind }] as const);
+
+export const BUILT_IN_EXERCISES: ReadonlyMap<string, Exercise> = new Map([
+  ...ofKind('strength', STRENGTH),
+  ...ofKind('cardio', CARDIO),
+]);
