@@ -227,7 +227,7 @@ test('the picker reads amounts as people type them, and can fix a food', async (
 
   await searchFor(page, 'vanilla skir');
   await expect(row(page, 'Vanilla skyr yogurt')).toContainText('55 kcal');
-  expect(await player.records('foodEntry')).toHaveLength(1);
+  await expect.poll(() => player.records('foodEntry')).toHaveLength(1);
 });
 
 test('manual entry takes a label as printed, and keeps an own food', async ({ player }) => {
@@ -283,10 +283,12 @@ test.describe('in Los Angeles', () => {
     await expect(row(region(page, 'Dinner'), 'Apple')).toContainText('0.5');
 
     await button(page, 'Previous day').click();
-    await button(page, 'Add to lunch').click();
+    await button(page, 'Add to snack').click();
     await field(page, 'Search foods').fill('banana');
     await openRow(page, 'Banana');
+    await radio(page, 'Lunch').click();
     await button(page, 'Save and add more').click();
+    await expect(field(page, 'Search foods')).toBeFocused();
     await button(page, 'Manual entry').click();
     await field(page, 'Name').fill('Flapjack');
     await field(page, 'Calories').fill('300');

@@ -25,7 +25,7 @@ export function showBarcode(
   format: 'ean13' | 'ean8' | 'upca' | 'upce',
   code: string,
 ) {
-  const [{ sbs: widths }] = bwip.raw(format, code, {}) as [{ sbs: number[] }];
+  const widths = bwip.raw(format, code, {}).flatMap((part) => ('sbs' in part ? part.sbs : []));
   const picture = Buffer.alloc(WIDTH * HEIGHT, 235);
   let left = Math.round((WIDTH - MODULE_PIXELS * widths.reduce((a, b) => a + b)) / 2);
   widths.forEach((modules, index) => {

@@ -62,10 +62,12 @@ const OTHER_NAMES: Record<string, string> = {
   strip: 'slice',
   glass: 'cup',
   mug: 'cup',
+  handful: 'oz',
 };
 const PACKS = ['bag', 'pouch', 'package', 'packet', 'container', 'box', 'serving', 'order', 'bowl'];
 
 const isPack = ({ stems }: ReadMeasure) => stems.some((stem) => PACKS.includes(stem));
+const hasSize = ({ stems }: ReadMeasure) => stems.some((stem) => PORTION_SIZES.includes(stem));
 const named = (portions: ReadMeasure[], stem?: string | null) =>
   singlesFirst(portions.filter(({ stems }) => stem && stems.includes(stem)));
 
@@ -87,17 +89,17 @@ function counted({ quantity, word }: AskedAmount, terms: string, portions: ReadM
   const asked = named(portions, word) ?? named(portions, word && OTHER_NAMES[word]);
   if (asked || !PLAIN_COUNTS.includes(word)) return countOf(quantity, asked);
   const portion = countedPortion(quantity, terms, portions);
-  const isOtherSize =
-    PORTION_SIZES.includes(word ?? '') &&
-    portion?.stems.some((stem) => PORTION_SIZES.includes(stem));
-  return isOtherSize ? undefined : countOf(quantity, portion);
+  return PORTION_SIZES.includes(word ?? '') && portion && hasSize(portion)
+    ? undefined
+    : countOf(quantity, portion);
 }
 
-/** One portion of the size that a search such as "large latte" starts with, if the food has it. */
-export function sizedHelping(food: Loggable, terms: string) {
-  const [size = ''] = foldedWords(terms);
-  if (!PORTION_SIZES.includes(size)) return undefined;
-  return countOf(1, named(portionsOf(food).map(readMeasure), size));
+/** For a search such as "large latte": that size, or null if the food only comes in others. */
+export function sizedHelping(food: Loggable, terms: string, usual: Helping) {
+  const [size = '', ...others] = foldedWords(terms);
+  if (!PORTION_SIZES.includes(size) || others.length === 0) return usual;
+  const sized = countOf(1, named(portionsOf(food).map(readMeasure), size));
+  return sized ?? (hasSize(readMeasure(usual.measure)) ? null : usual);
 }
 
 /**

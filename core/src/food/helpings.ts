@@ -1,9 +1,9 @@
 import { formatQuantity, roundTo } from '../format';
 import { numberBetween } from '../range';
 import { servingsSchema, type Loggable, type MealItem, type WeighingUnit } from './entries';
-import type { Portion } from './food';
+import { servingAmountSchema, type Portion, type ServingUnit } from './food';
 import { scaleNutrients } from './nutrients';
-import { labelForOne, readPortionLabel } from './portionLabels';
+import { labelForOne, readPortionLabel, weightText } from './portionLabels';
 
 /** Grams or millilitres in one of each. */
 export const UNIT_SIZES = { g: 1, oz: 28.349523125, ml: 1, 'fl oz': 29.5735295625 };
@@ -43,21 +43,23 @@ function listedPortions(food: Loggable): Portion[] {
 const isReferenceWeight = ({ label }: Portion) => /^100 ?(?:g|ml)$/.test(label);
 
 /** A label's "3 cookies" or "2/3 cup" also gives "1 cookie" or "1 cup". */
-function withSingles(portions: Portion[]) {
+function withSingles(portions: Portion[], unit: ServingUnit) {
   const listed = new Set(portions.map(({ label }) => readPortionLabel(label).text));
   return portions.flatMap((portion) => {
     const { count, noun } = readPortionLabel(portion.label);
-    const single = { label: labelForOne(noun), amount: portion.amount / count };
-    const isUseful =
-      count !== 1 && single.amount >= 0.1 && !listed.has(single.label) && !(noun in UNIT_SIZES);
-    if (isUseful) listed.add(single.label);
-    return isUseful && !/[(\d]/.test(noun) ? [portion, single] : [portion];
+    if (count === 1 || noun in UNIT_SIZES || /[(\d]/.test(noun)) return [portion];
+    const one = labelForOne(noun);
+    const amount = portion.amount / count;
+    if (listed.has(one) || !servingAmountSchema.safeParse(amount).success) return [portion];
+    listed.add(one);
+    return [portion, { label: `${one} (${weightText(amount, unit)})`, amount }];
   });
 }
 
 export function portionsOf(food: Loggable): Measure[] {
   if (!food.servingAmount) return [ownServing(food)];
-  return withSingles(listedPortions(food).filter((portion) => !isReferenceWeight(portion)));
+  const household = listedPortions(food).filter((portion) => !isReferenceWeight(portion));
+  return withSingles(household, food.servingUnit ?? 'g');
 }
 
 export const unitsOf = (food: Loggable): Measure[] =>

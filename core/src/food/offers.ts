@@ -42,13 +42,14 @@ function offersFor(query: string) {
   const opening = ` ${searchWords(query).slice(0, 2).join(' ')} `;
   return (found: Found): Offer => {
     const offer = usualOffer(found);
-    if (!amount) return { ...offer, helping: sizedHelping(found.food, terms) ?? offer.helping };
+    const asking = (helping: Helping | null) =>
+      helping ? { ...offer, helping } : { ...offer, needsAmount: true };
+    if (!amount) return asking(sizedHelping(found.food, terms, offer.helping));
     // In "3 wishes cereal" the number turns out to be part of this food's name.
     const { name, brand } = found.food;
     const named = ` ${searchWords(`${brand ?? ''} ${name}`).join(' ')} `;
     if (!amount.word && named.includes(opening)) return offer;
-    const helping = askedHelping(found.food, amount, terms, offer.helping);
-    return helping ? { ...offer, helping } : { ...offer, needsAmount: true };
+    return asking(askedHelping(found.food, amount, terms, offer.helping));
   };
 }
 

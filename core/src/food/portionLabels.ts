@@ -56,11 +56,13 @@ function countPortions(label: string, servings: number) {
   return `${formatNumber(servings, 2)} ${counted || `× ${text}`}`;
 }
 
+export const weightText = (amount: number, unit: string) =>
+  formatQuantity(amount, unit, amount < 10 ? 1 : 0);
+
 /** What was eaten, as a person would say it: "2 large eggs (100 g)", "0.5 cup (122 g)", "150 g". */
 export function describeAmount(item: MealItem) {
   const amount = countPortions(item.servingLabel ?? '1 serving', item.servings);
   if (item.weighedIn || !item.servingAmount || !item.servingUnit) return amount;
-  const total = item.servingAmount * item.servings;
-  const weight = formatQuantity(total, item.servingUnit, total < 10 ? 1 : 0);
+  const weight = weightText(item.servingAmount * item.servings, item.servingUnit);
   return amount === weight ? amount : `${amount} (${weight})`;
 }

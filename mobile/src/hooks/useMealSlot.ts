@@ -8,11 +8,19 @@ import { useToday } from './useToday';
 export function useMealSlot() {
   const params = useLocalSearchParams();
   const today = useToday();
-  const [chosen, setChosen] = useState(() => ({
-    date: localDateSchema.safeParse(params.date).data,
-    meal: mealSchema.safeParse(params.meal).data ?? mealAt(new Date()),
-  }));
-  const slot: MealSlot = { date: chosen.date ?? today, meal: chosen.meal };
-  const changeSlot = (change: Partial<MealSlot>) => setChosen((was) => ({ ...was, ...change }));
+  const [mealNow] = useState(() => mealAt(new Date()));
+  const given: MealSlot = {
+    date: localDateSchema.safeParse(params.date).data ?? today,
+    meal: mealSchema.safeParse(params.meal).data ?? mealNow,
+  };
+
+  // A change made here holds until another screen hands back a slot of its own.
+  const handed = `${params.date} ${params.meal} ${params.after}`;
+  const [changed, setChanged] = useState<{ handed: string; to: Partial<MealSlot> }>();
+  const changes = changed?.handed === handed ? changed.to : {};
+  const changeSlot = (change: Partial<MealSlot>) =>
+    setChanged({ handed, to: { ...changes, ...change } });
+
+  const slot: MealSlot = { ...given, ...changes };
   return [slot, changeSlot] as const;
 }

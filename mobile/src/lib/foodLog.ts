@@ -1,4 +1,4 @@
-import type { MealItem, MealSlot } from '@tracker/core/food/entries';
+import type { FoodEntry, MealItem, MealSlot } from '@tracker/core/food/entries';
 import { formatCount } from '@tracker/core/format';
 import type { RecordInput } from '@tracker/core/sync/kinds';
 import { showFailure, showToast } from '@/components/ui/Toast';
@@ -15,19 +15,25 @@ const offerUndo = (message: string, undoing: Edit[]) =>
     action: { label: 'Undo', onPress: () => void saveRecords(undoing).catch(showFailure) },
   });
 
-/** Logs the items, and saves `alongside` with them or not at all. One Undo removes the entries. */
-export async function logItems(items: readonly MealItem[], slot: MealSlot, alongside: Edit[] = []) {
-  const entries = items.map((item) => ({ ...item, ...slot, id: newId() }));
+/** Saves new entries, and `alongside` with them or not at all. One Undo removes the entries. */
+export async function logEntries(entries: FoodEntry[], alongside: Edit[] = []) {
+  const [first] = entries;
+  if (!first) return;
   await saveRecords([...alongside, ...entries.map((entry) => put('foodEntry', entry))]);
   haptics.success();
 
   const today = localDateOf(Date.now());
-  const what = items.length === 1 ? items[0]?.name : formatCount(items.length, 'food');
-  const day = slot.date === today ? '' : ` (${dayLabel(slot.date, today)})`;
+  const what = entries.length === 1 ? first.name : formatCount(entries.length, 'food');
+  const day = first.date === today ? '' : ` · ${dayLabel(first.date, today)}`;
   offerUndo(
-    `${what} added to ${slot.meal}${day}`,
+    `${what} added to ${first.meal}${day}`,
     entries.map(({ id }) => remove('foodEntry', { id })),
   );
+}
+
+export async function logItems(items: readonly MealItem[], slot: MealSlot, alongside?: Edit[]) {
+  const entries = items.map((item) => ({ ...item, ...slot, id: newId() }));
+  await logEntries(entries, alongside);
   return entries;
 }
 

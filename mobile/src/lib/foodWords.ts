@@ -52,9 +52,15 @@ export const kcalPerHundredText = ({ kcal, servingAmount, servingUnit }: Loggabl
 export const kcalLeftText = (left: number) =>
   `${kcalText(Math.abs(left))} ${left < 0 ? 'over' : 'left'}`;
 
-/** "Coca-Cola · 1 can (355 ml)". */
+/** The brand, unless the name says it already. */
+export const brandToShow = ({ name, brand }: Loggable) =>
+  brand && !name.toLowerCase().includes(brand.toLowerCase()) ? brand : null;
+
+/** "Larkfield · 1 can (355 ml)". */
 export const itemDetail = (item: MealItem) =>
-  [item.brand, describeAmount(item)].filter(Boolean).join(' · ');
+  [brandToShow(item), describeAmount(item)].filter(Boolean).join(' · ');
+
+export const itemNames = (items: readonly MealItem[]) => items.map(({ name }) => name).join(' · ');
 
 /** "3 foods · 420 kcal". */
 export const itemsSummary = (items: readonly MealItem[]) =>

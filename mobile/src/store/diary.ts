@@ -45,11 +45,9 @@ function entriesOn(date: LocalDate) {
   return day;
 }
 
-/** A day's entries, in the order they were logged. */
-export const useDayEntries = (date: LocalDate) => useDevice(useShallow(() => entriesOn(date)));
+/** A day's entries, or those of them that are `wanted`, in the order they were logged. */
+export const useEntries = (date: LocalDate, wanted: (entry: SavedEntry) => boolean = () => true) =>
+  useDevice(useShallow(() => entriesOn(date).filter(wanted)));
 
 export const useMealEntries = (date: LocalDate, meal: Meal) =>
-  useDevice(useShallow(() => entriesOn(date).filter((entry) => entry.meal === meal)));
-
-export const useEntryCount = (date: LocalDate, counts: (entry: SavedEntry) => boolean) =>
-  useDevice(() => entriesOn(date).filter(counts).length);
+  useEntries(date, (entry) => entry.meal === meal);

@@ -46,4 +46,5 @@ it("takes no amount from a number that is in the food's name", () => {
 it('picks the size that the query starts with', () => {
   const latte = sampleFood('Latte', 44, { '1 small': 355, '1 large': 590 });
   expect(listed('large latte', [latte])).toEqual(['Latte: 1 large (590 g)']);
+  expect(listed('medium latte', [latte])).toEqual(['Latte: ask']);
 });

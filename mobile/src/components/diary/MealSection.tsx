@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { logItems } from '@/lib/foodLog';
-import { itemsSummary, kcalText, MEAL_NAMES } from '@/lib/foodWords';
+import { itemNames, kcalText, MEAL_NAMES } from '@/lib/foodWords';
 import { useDiaryView, useMealEntries } from '@/store/diary';
 import { space } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
@@ -64,7 +64,7 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
           <ListRow
             key="copy"
             title="Copy from the day before"
-            detail={itemsSummary(dayBefore)}
+            detail={itemNames(dayBefore)}
             icon="copy-outline"
             hue="second"
             onPress={copyDayBefore}

@@ -4,7 +4,7 @@ import { formatCount } from '@tracker/core/format';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useEntryCount } from '@/store/diary';
+import { useEntries } from '@/store/diary';
 import { radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 
@@ -17,11 +17,11 @@ interface AddedMarkProps extends MealSlot {
 /** Says that a food went into this meal during this visit to the search. */
 export function AddedMark({ food, date, meal, since }: AddedMarkProps) {
   const styles = useStyles();
-  const times = useEntryCount(
+  const times = useEntries(
     date,
     (entry) =>
       entry.meal === meal && foodKey(entry) === food && Date.parse(entry.createdAt) >= since,
-  );
+  ).length;
   if (times === 0) return null;
   return (
     <View

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { kcalText } from '@/lib/foodWords';
+import { brandToShow, kcalText } from '@/lib/foodWords';
 import { space } from '@/theme/tokens';
 
 interface FoodCardProps {
@@ -20,7 +20,7 @@ interface FoodCardProps {
 }
 
 export function FoodCard({ item, mark, onOpen, onAdd }: FoodCardProps) {
-  const brand = item.brand ?? (item.source === 'own' && 'Your food');
+  const brand = brandToShow(item) ?? (item.source === 'own' && 'Your food');
   return (
     <Card flush role="group" aria-label={item.name} style={styles.card}>
       <Touchable onPress={() => onOpen()} style={styles.words}>

@@ -3,7 +3,7 @@ import { itemFor } from '@tracker/core/food/helpings';
 import { foodKey } from '@tracker/core/food/knownFoods';
 import type { Listing } from '@tracker/core/food/offers';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type FlatList, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -30,7 +30,7 @@ import { SearchStatus } from './SearchStatus';
 const GROUP_TITLES = { recent: 'Recent', yours: 'Your foods', catalogue: 'All foods' };
 
 export function FoodSearch() {
-  const { q } = useLocalSearchParams<{ q?: string }>();
+  const { q, after } = useLocalSearchParams<{ q?: string; after?: string }>();
   const [slot, changeSlot] = useMealSlot();
   const { query, changeQuery, terms, listings, catalogue } = useFoodSearch(slot.meal, q);
   const today = useToday();
@@ -39,6 +39,12 @@ export function FoodSearch() {
   const [arrivedAt] = useState(Date.now);
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [terms]);
+
+  // "Save and add more" comes back with the entry that it saved.
+  const readyForNext = useEffectEvent(() => field.current && selectAllText(field.current, query));
+  useEffect(() => {
+    if (after) readyForNext();
+  }, [after]);
 
   function open(listing: Listing) {
     Keyboard.dismiss();

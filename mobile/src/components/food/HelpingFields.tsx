@@ -59,6 +59,9 @@ export function HelpingFields({ food, amount, onSubmit }: HelpingFieldsProps) {
           value={amount.text}
           onChangeText={amount.type}
           error={amount.error}
+          hint={
+            portions.length === 0 ? 'No serving size is known. How much did you have?' : undefined
+          }
           suffix={measure.unit ?? (amount.helping.quantity > 1 ? 'servings' : 'serving')}
           keyboardType={measure.unit ? 'decimal-pad' : FRACTION_KEYPAD}
           autoComplete="off"

@@ -29,7 +29,7 @@ export function ManualEntry() {
             message={
               isShopLabel
                 ? `${BARCODE_MESSAGES.shopLabel}. Type in what it is.`
-                : 'This barcode is not in the catalogue. Type it in once and the next scan will know it.'
+                : 'This code is not in the catalogue. If it matches the pack, type the food in once and the next scan will know it.'
             }
           />
         )

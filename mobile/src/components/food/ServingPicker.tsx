@@ -1,6 +1,6 @@
-import type { MealItem } from '@tracker/core/food/entries';
 import { kcalOf } from '@tracker/core/food/nutrients';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,10 +13,17 @@ import { useHelping } from '@/hooks/useHelping';
 import { useMealSlot } from '@/hooks/useMealSlot';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useToday } from '@/hooks/useToday';
-import { deleteWithUndo, logItems } from '@/lib/foodLog';
-import { kcalPerHundredText, kcalText, slotLabel, SOURCE_CREDITS } from '@/lib/foodWords';
+import { deleteWithUndo, logEntries } from '@/lib/foodLog';
+import {
+  brandToShow,
+  kcalPerHundredText,
+  kcalText,
+  slotLabel,
+  SOURCE_CREDITS,
+} from '@/lib/foodWords';
 import { haptics } from '@/lib/haptics';
 import { goBack } from '@/lib/navigation';
+import { newId } from '@/lib/newId';
 import { showInDiary, turnDiaryTo } from '@/store/diary';
 import { pickFood, usePickedFood, type PickedFood } from '@/store/pickedFood';
 import { put, recordsOf, saveRecords } from '@/store/records';
@@ -39,23 +46,27 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
   const { item } = amount;
   const today = useToday();
   const once = useOneAtATime();
-  const facts = [food.brand, kcalPerHundredText(food)].filter(Boolean).join(' · ');
+  const facts = [brandToShow(food), kcalPerHundredText(food)].filter(Boolean).join(' · ');
 
-  async function store(chosen: MealItem) {
-    if (!entryId) return (await logItems([chosen], slot))[0];
-    const entry = { ...chosen, ...slot, id: entryId };
-    await saveRecords([put('foodEntry', entry)]);
-    return entry;
+  // One id for this visit: however often Save is pressed, there is one entry.
+  const [id] = useState(() => entryId ?? newId());
+
+  function saveThen(leave: () => void) {
+    if (!item) return haptics.error();
+    const entry = { ...item, ...slot, id };
+    turnDiaryTo(slot.date, id);
+    once(() =>
+      (entryId ? saveRecords([put('foodEntry', entry)]) : logEntries([entry])).then(leave),
+    );
   }
-
-  const saveThen = (leave: typeof showInDiary) =>
-    item ? once(() => store(item).then(leave)) : haptics.error();
-  const save = () => saveThen(showInDiary);
+  const save = () => saveThen(() => showInDiary());
 
   function logAnother() {
-    turnDiaryTo(slot.date);
-    if (from === 'search') return router.dismissTo({ pathname: '/food/search', params: slot });
-    router.replace({ pathname: '/food/scan', params: { ...slot, after: food.barcode ?? '' } });
+    if (from === 'search') {
+      router.dismissTo({ pathname: '/food/search', params: { ...slot, after: id } });
+    } else {
+      router.replace({ pathname: '/food/scan', params: { ...slot, after: food.barcode ?? '' } });
+    }
   }
 
   function deleteEntry() {
@@ -119,7 +130,7 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
         <Notice message="This food cannot be measured the way you typed. Choose its amount here." />
       )}
       <HelpingFields food={food} amount={amount} onSubmit={save} />
-      <ServingPreview item={item} date={slot.date} entryId={entryId} />
+      <ServingPreview item={item} date={slot.date} entryId={id} />
       <SlotFields slot={slot} onChange={onChange} />
       <Row gap="sm">
         <Text variant="note" tone="muted" style={{ flex: 1 }}>

@@ -8,19 +8,19 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { kcalLeftText, kcalText } from '@/lib/foodWords';
-import { useDayEntries } from '@/store/diary';
+import { useEntries } from '@/store/diary';
 import { useMe } from '@/store/session';
 import { NutrientStrip } from './NutrientStrip';
 
 interface ServingPreviewProps {
   item: MealItem | undefined;
   date: LocalDate;
-  /** The entry that `item` would replace. */
-  entryId?: string;
+  /** The id that `item` is saved under, so that it is not counted twice. */
+  entryId: string;
 }
 
 export function ServingPreview({ item, date, entryId }: ServingPreviewProps) {
-  const others = useDayEntries(date).filter(({ id }) => id !== entryId);
+  const others = useEntries(date, ({ id }) => id !== entryId);
   const figures = item && scaleNutrients(item, item.servings);
   const left = useMe().calorieGoal - totalNutrients(others).kcal - (figures?.kcal ?? 0);
   const day = date === useToday() ? 'today' : 'that day';

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDiaryPreload } from '@/hooks/useDiaryPreload';
 import { useToday } from '@/hooks/useToday';
-import { turnDiaryTo, useDayEntries } from '@/store/diary';
+import { turnDiaryTo, useEntries } from '@/store/diary';
 import { space } from '@/theme/tokens';
 import { CalorieBudget } from './CalorieBudget';
 import { LogFoodButtons } from './LogFoodButtons';
@@ -13,7 +13,7 @@ import { LogFoodButtons } from './LogFoodButtons';
 export function TodayCalories() {
   useDiaryPreload();
   const today = useToday();
-  const totals = totalNutrients(useDayEntries(today));
+  const totals = totalNutrients(useEntries(today));
 
   function openDiary() {
     turnDiaryTo(today);

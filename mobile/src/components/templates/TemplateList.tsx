@@ -12,7 +12,7 @@ import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { logItems } from '@/lib/foodLog';
-import { byName, itemsSummary } from '@/lib/foodWords';
+import { byName, itemNames, itemsSummary } from '@/lib/foodWords';
 import { showInDiary } from '@/store/diary';
 import { useRecordList } from '@/store/records';
 
@@ -49,7 +49,7 @@ export function TemplateList() {
                 {itemsSummary(template.items)}
               </Text>
               <Text variant="note" tone="muted" numberOfLines={2}>
-                {template.items.map(({ name }) => name).join(' · ')}
+                {itemNames(template.items)}
               </Text>
             </Column>
             <Row gap="sm">
