@@ -103,6 +103,7 @@ test('a thirty-first habit is refused, and what was typed stays', async ({
     Array.from({ length: 30 }, (_, i) => ({ name: `Habit ${i}`, icon: 'leaf' })),
   );
   const page = await signIn(account);
+  await expect(shown(page, 'Habit 29')).toBeVisible();
   await page.goto('/habits/edit');
   await page.getByLabel('Name').fill('One more');
   await press(page, 'Save habit');

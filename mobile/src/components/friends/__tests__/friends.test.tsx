@@ -1,0 +1,32 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { newAccount, openApp, waitForPath } from '../../../../jest/app';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const go = (path) => act(() => router.navigate(path));
+
+it('claims the reward, accepts and nudges a friend, and shows boards and badges', async () => {
+  const [player, friend] = [await newAccount(), await newAccount()];
+  await friend.call('POST', '/friends/requests', { username: player.username });
+  await openApp('/', player);
+  await press('Claim the daily reward');
+  await screen.findByText('Claimed. Come back tomorrow.');
+
+  go('/friends');
+  await press(`Accept ${friend.username}`);
+  await screen.findByText('Your friends');
+  fireEvent.press(screen.getByText(friend.username));
+  await waitForPath(`/player/${friend.id}`);
+  await press('Nudge');
+  await screen.findByText(`You nudged ${friend.username}`);
+  await press('Nudge');
+  await screen.findByText(/^Already nudged/);
+
+  go('/leaderboard');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Friends' }));
+  await screen.findByLabelText(`Rank 2, ${friend.username}, 0 XP`);
+  go('/feed');
+  await screen.findByText('Nothing here yet');
+  go('/challenges');
+  await screen.findByLabelText('Bronze Steady, 7 days in a row, locked');
+});

@@ -1,0 +1,25 @@
+import { BADGE_TIERS } from '@tracker/core/game/badges';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useRecordList } from '@/store/records';
+import { BadgeGrid } from './BadgeGrid';
+import { ChallengeList } from './ChallengeList';
+import { useChallenges } from './useChallenges';
+
+export function ChallengesScreen() {
+  const challenges = useChallenges();
+  const earned = useRecordList('userAchievement');
+  return (
+    <Screen title="Challenges and badges">
+      <SectionHeading overline="New at midnight" title="Daily" />
+      <ChallengeList challenges={challenges.filter(({ period }) => period === 'daily')} />
+      <SectionHeading overline="New on Monday" title="Weekly" />
+      <ChallengeList challenges={challenges.filter(({ period }) => period === 'weekly')} />
+      <SectionHeading
+        overline={`${earned.length} of ${BADGE_TIERS.length} earned`}
+        title="Badges"
+      />
+      <BadgeGrid earned={earned} withLocked />
+    </Screen>
+  );
+}
