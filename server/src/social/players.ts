@@ -51,7 +51,7 @@ export async function searchPlayers({ db, now }: Context, viewerId: string, star
 /** Friends, and players with an open request either way. */
 export async function listFriends({ db, now }: Context, viewerId: string) {
   const rows = await seenBy(db, viewerId)
-    .where('other_id', 'is not', null)
+    .where('id', 'in', db.selectFrom(tiesOf(db, viewerId)).select('other_id'))
     .orderBy('username')
     .execute();
   return rows.map((row) => describePlayer(row, viewerId, now()));

@@ -36,7 +36,8 @@ export async function up({ schema }: Kysely<unknown>) {
     .addColumn('id', 'text', required)
     .addColumn('at', 'bigint', required)
     .addColumn('event', 'text', required)
-    .addPrimaryKeyConstraint('feed_items_key', ['user_id', 'subject'])
+    // With the player first, SQLite would read the feed through this key instead of by time.
+    .addPrimaryKeyConstraint('feed_items_key', ['subject', 'user_id'])
     .execute();
   await schema
     .createIndex('feed_by_time')
