@@ -82,8 +82,8 @@ export class Catalogue {
       return 'opened';
     } catch (error) {
       const newer = error instanceof OtherFormat && error.newer;
-      const advice = newer ? '. Upgrade the server, or delete the file to build another' : '';
-      this.options.report(`Cannot use ${path}: ${messageOf(error)}${advice}`);
+      const advice = newer ? 'Upgrade the server, or delete the file' : 'It has to be built again';
+      this.options.report(`Cannot use ${path}: ${messageOf(error)}. ${advice}.`);
       return newer ? 'newer' : 'none';
     }
   }

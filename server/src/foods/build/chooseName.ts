@@ -18,11 +18,17 @@ interface Naming {
   words: string[];
 }
 
-/** "Breton" in "Breton, Sesame Crackers", if the maker or another row shows that it is a brand. */
-function leadingBrand({ name }: Naming, namings: Naming[], owner: string): string | undefined {
+/** "Breton" in "Breton, Sesame Crackers", if a maker's name or another row shows it to be a brand. */
+function leadingBrand(
+  { name }: Naming,
+  namings: Naming[],
+  owner: string,
+  packWords: PackWords,
+): string | undefined {
   const comma = name.indexOf(', ');
-  if (comma < 0 || (!owner && namings.length === 1)) return undefined;
+  if (comma < 0) return undefined;
   const lead = name.slice(0, comma);
+  if (packWords.isMaker(lead)) return lead;
   const leadWords = searchWords(lead);
   const restWords = searchWords(name.slice(comma));
   if (leadWords.length === 0 || leadWords.length > MOST_BRAND_WORDS) return undefined;
@@ -72,7 +78,9 @@ export function chooseName(rows: ProductRow[], packWords: PackWords): ChosenName
   const owners = rows.map((row) => brandName(row.owner)).filter(Boolean);
   const onPack = [
     ...rows.map((row) => brandName(row.brand)),
-    ...namings.map((naming) => brandName(leadingBrand(naming, namings, owners.join(' ')) ?? '')),
+    ...namings.map((naming) =>
+      brandName(leadingBrand(naming, namings, owners.join(' '), packWords) ?? ''),
+    ),
   ];
   const brands = [...onPack, ...owners].filter(Boolean);
   const [brand = ''] = brands;

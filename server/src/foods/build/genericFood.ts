@@ -1,13 +1,14 @@
 import type { CatalogueFood } from '../catalogueFood';
-import { isPossible } from '../clean/figures';
+import { isPossible, scaled } from '../clean/figures';
 import { genericName, namesAMake } from '../clean/genericNames';
-import { genericPortions, withFallbackPortion } from '../clean/portions';
+import { densityOf, genericPortions } from '../clean/genericPortions';
+import { withFallbackPortion } from '../clean/portions';
 import { STANDING } from '../search/weights';
 import type { GenericRow } from '../sources/sourceRow';
 import type { Tally } from './tally';
 
 /** The survey codes a food this way when someone named it and said no more. */
-const UNSPECIFIED = /\bNFS\b|\bNS as to/;
+const UNSPECIFIED = /\bNFS\b|\bNS as to (?!form)/;
 const SPECIALIST =
   /^baby|^infant|^toddler|as ingredient|for use |\((?:alaska|navajo|apache|hopi|northern plains|shoshone)|school|industrial|imported|unprepared|dry mix|mature seeds, raw/i;
 
@@ -26,16 +27,18 @@ export function genericFood(row: GenericRow, tally: Tally): CatalogueFood | void
   if (kcal === null) return tally.add('noCalories');
   if (!isPossible(row.figures)) return tally.add('impossible');
 
+  const density = densityOf(row);
+  const unit = density ? 'ml' : 'g';
   const branded = brand !== null || namesAMake(row.name);
   return {
     key: `${row.source}-${row.code}`,
     name,
     brand,
     source: row.source,
-    unit: 'g',
-    per100: { ...row.figures, kcal },
+    unit,
+    per100: { ...scaled(row.figures, density ?? 1), kcal: kcal * (density ?? 1) },
     kcalEstimated: false,
-    portions: withFallbackPortion(genericPortions(row, kcal), 'g'),
+    portions: withFallbackPortion(genericPortions(row, kcal, density), unit),
     otherNames: [row.name.replace(/\bNS as to[^,]*|\bNFS\b/g, '')],
     relatedNames: row.otherNames.filter((other) => !/^NS\b/.test(other)),
     generic: !branded,

@@ -1,6 +1,8 @@
-import { agreeOnKcal } from '../clean/figures';
 import { median } from '../search/median';
 import { bonusForPacks, costOfOddCalories } from '../search/weights';
+
+/** "Rice" and "Rice, cooked" are one food if their calories are this close. */
+const SAME_KCAL = 0.12;
 
 /** What a row of results shows of a food, with its words reduced to hashes. */
 export interface Look {
@@ -51,7 +53,8 @@ export function listingsOf(sameName: Look[]): Listing[] {
     // Without a brand, nothing tells it from any other food of that name.
     const rivals = look.brand === 0 ? shown : (shownOfBrand.get(look.brand) ?? []);
     const twin = rivals.find(
-      ({ wording, kcal }) => wording === look.wording || agreeOnKcal(kcal, look.kcal),
+      ({ wording, kcal }) =>
+        wording === look.wording || Math.abs(kcal - look.kcal) <= kcal * SAME_KCAL,
     );
     if (twin) twin.hidden.push(look.food);
     else {

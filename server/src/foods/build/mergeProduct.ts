@@ -1,6 +1,7 @@
 import type { CatalogueFood } from '../catalogueFood';
 import { agreeOnKcal, estimatedKcal, holdsOneServing, isPossible, scaled } from '../clean/figures';
 import { labelPortions, withFallbackPortion } from '../clean/portions';
+import { productName } from '../clean/productNames';
 import { productStanding } from '../search/weights';
 import type { Figures, ProductRow } from '../sources/sourceRow';
 import { chooseName } from './chooseName';
@@ -73,8 +74,16 @@ export function mergeProduct(
   const [best] = candidates;
   if (!best) return;
 
-  const trusted = candidates.map(({ row }) => row);
-  const naming = chooseName([...new Set([...trusted, ...rows])], packWords);
+  // A row with other calories may be another product on a reused code, so it does not name this one.
+  const others = candidates
+    .filter(({ kcal }) => !agreeOnKcal(kcal, best.kcal))
+    .map(({ row }) => row);
+  const trustedFirst = [...new Set([...candidates.map(({ row }) => row), ...rows])];
+  const naming =
+    chooseName(
+      trustedFirst.filter((row) => !others.includes(row)),
+      packWords,
+    ) ?? chooseName(others, packWords);
   if (!naming) return tally.add('noName', candidates.length);
   tally.add('merged', candidates.length - 1);
 
@@ -94,7 +103,7 @@ export function mergeProduct(
     key,
     name: naming.name,
     brand: naming.brand,
-    otherNames: naming.otherNames,
+    otherNames: [...naming.otherNames, ...others.map(({ name }) => productName(name))],
     source,
     unit,
     per100: { ...completed(best, agreeing), kcal: best.kcal },

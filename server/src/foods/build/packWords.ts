@@ -1,4 +1,5 @@
 import { searchWords } from '@tracker/core/food/words';
+import { brandName } from '../clean/productNames';
 import type { ProductRow } from '../sources/sourceRow';
 
 const FEWEST_USES = 3;
@@ -20,8 +21,9 @@ export class PackWords {
 
   addProduct({ name, owner, source }: ProductRow): void {
     if (source !== 'usda-branded') return;
-    const maker = this.makers.get(owner) ?? this.makers.size;
-    this.makers.set(owner, maker);
+    const brand = brandName(owner).toLowerCase();
+    const maker = this.makers.get(brand) ?? this.makers.size;
+    this.makers.set(brand, maker);
     for (const word of new Set(searchWords(name))) {
       const use = this.uses.get(word) ?? { all: 0, most: 0, by: new Map<number, number>() };
       if (use.all++ === 0) this.uses.set(word, use);
@@ -29,6 +31,14 @@ export class PackWords {
       use.by.set(maker, byMaker);
       use.most = Math.max(use.most, byMaker);
     }
+  }
+
+  /** Whether `name` is some maker's, and not also a food's. */
+  isMaker(name: string): boolean {
+    return (
+      this.makers.has(name.toLowerCase()) &&
+      searchWords(name).some((word) => !this.foodWords.has(word))
+    );
   }
 
   has(word: string): boolean {

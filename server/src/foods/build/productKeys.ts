@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { checkDigit, readBarcode } from '@tracker/core/food/barcode';
 import type { ProductRow } from '../sources/sourceRow';
 import type { Tally } from './tally';
@@ -21,7 +22,9 @@ export function productKeys(row: ProductRow, tally: Tally): string[] {
   // Makers send USDA real products under wrong codes. Elsewhere a wrong code marks a careless row.
   if (row.source === 'usda-branded') {
     tally.add('searchOnly');
-    return [`usda-branded-${row.code.replace(/\W/g, '').slice(0, 20)}`];
+    // Many products share one wrong code, such as all zeros.
+    const hash = createHash('sha1').update(`${row.code} ${row.name}`).digest('hex');
+    return [`usda-branded-${hash.slice(0, 12)}`];
   }
   tally.add(reading.kind === 'shopLabel' ? 'shopLabel' : 'badCode');
   return [];

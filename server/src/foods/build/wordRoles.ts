@@ -45,10 +45,15 @@ export function wordRoles(food: CatalogueFood, vocabulary: Vocabulary): Roles {
       .split(AFTER_THE_HEAD)
       .forEach((part, at) => giveGenericRoles(roles, wordsOf(part, vocabulary), at === 0));
   } else {
-    for (const word of wordsOf(food.name, vocabulary)) {
+    const [lead = '', ...extras] = food.name.split(/ with /i);
+    for (const word of wordsOf(lead, vocabulary)) {
       // "Chocolate" is part of the name even if the maker's has it too.
       if (brandWords.includes(word) && !vocabulary.isEveryday(word)) give(roles, word, ROLE.brand);
       else give(roles, word, PLAIN_WORDS.has(word) ? ROLE.plain : ROLE.product);
+    }
+    // What comes with a product makes it another one: a spread "with Breadsticks".
+    for (const word of wordsOf(extras.join(' '), vocabulary)) {
+      give(roles, word, brandWords.includes(word) ? ROLE.brand : ROLE.modifier);
     }
   }
   for (const word of brandWords) give(roles, word, ROLE.brand);

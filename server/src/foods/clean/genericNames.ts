@@ -28,6 +28,7 @@ const JARGON = anyOf([
   'domestic(?:ated)?',
   'imported',
   'fluid',
+  'choice|select|retail parts|with ca prop.*',
   '(?:un)?enriched',
   'as ingredient.*',
   'with(?:out)? added (?:vitamin|ascorbic).*',
@@ -43,7 +44,12 @@ const REWORDINGS: [RegExp, string][] = [
     '',
   ],
   [/\bskin \/ coating/g, 'skin and coating'],
-  [/ \/ /g, ' or '],
+  [/(?<!lean) \/ /g, ' or '],
+  [/ \(?(?:in|ex)cluding carrots, broccoli, and(?:\/or)? dark[- ]green leafy\)?/g, ''],
+  [/;/g, ','],
+  [/^Cake or cupcake/, 'Cake'],
+  [/^Crab, cake/, 'Crab cake'],
+  [/^Beverages, carbonated,/, 'Soft drink,'],
   [/^Baby Toddler (\w)/, 'Baby food, $1'],
   [/^Babyfood/, 'Baby food'],
   [/^Soft drink, (?=cola|root beer|ginger ale|cream soda)/, ''],
@@ -64,21 +70,28 @@ const SAID_LAST = anyOf([
   'cheese|soup|bread|pie|cake|cookies?|crackers?|muffins?|rolls?|sauce|oil|syrups?|vinegar|tea',
   'beans|rice|flour|wine|mushrooms?|peppers?|lettuce|cabbage|squash|puddings?|gravy|sausage',
   'ice creams?|sugars?|salad dressing|bagels?|tortillas?|pickles|olives|doughnuts?|waffles?',
+  'crisp|cobbler|strudel|chips|biscuits?|noodles|pancakes|souffle|dip|icing|frostings?',
 ]);
 
 /** Starts of parts that say how a food is, not which it is. */
 const STATE =
-  /^(?:raw|cooked|fresh|frozen|canned|dry|dried|baked|boiled|with|without|made|from|no|not|or|and|for|in|as|other|prepared|home|ready|regular|plain|reduced|low|fat|light|diet|instant|hot|iced|table|meatless)\b|\d|\(/i;
+  /^(?:raw|cooked|fresh|frozen|canned|dry|dried|baked|boiled|with|without|made|from|no|not|or|and|for|in|as|other|prepared|home|ready|regular|plain|reduced|low|fat|light|diet|instant|hot|iced|table|meatless)\b/i;
 
 const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
 
 function inSpokenOrder(parts: string[]): string[] {
   const [head = '', kind, ...rest] = parts;
-  if (kind === undefined || STATE.test(kind)) return parts;
-  if (SHELF.test(head) && !/^(?:stick|mixed|white|cake|patty)/.test(kind)) {
+  if (kind === undefined) return parts;
+  if (SHELF.test(head) && !STATE.test(kind) && !/^(?:stick|white|cake|patty)/.test(kind)) {
     return inSpokenOrder([kind, ...rest]);
   }
-  if (!SAID_LAST.test(head) || kind.split(' ').length > 3 || / or /.test(kind)) return parts;
+  if (
+    !SAID_LAST.test(head) ||
+    STATE.test(kind) ||
+    kind.split(' ').length > 3 ||
+    / or |[\d(]/.test(kind)
+  )
+    return parts;
 
   const noun = head.replace(/^salad /i, '');
   const kindWords = searchWords(kind);

@@ -6,7 +6,6 @@ import {
 } from '@tracker/core/food/food';
 import { singular } from '@tracker/core/food/words';
 import type { CatalogueFood } from '../catalogueFood';
-import type { GenericRow } from '../sources/sourceRow';
 import { remembered } from './remembered';
 import { plainText, tidied } from './text';
 
@@ -20,8 +19,13 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bpcs\b\.?/g, 'pieces'],
   [/\bpc\b\.?/g, 'piece'],
   [/\bpkg\b\.?/g, 'package'],
-  [/\b(?:about|approx(?:imately)?|abt|per serving|amount|nlea|nfs|any size|ns as to.*)\b\.?/g, ''],
+  [
+    /\b(?:about|approx(?:imately)?|abt|per serving|amount|nlea|nfs|any size|excluding refuse|ns as to.*)\b\.?/g,
+    '',
+  ],
   [/([a-z])\/[a-z/]+/g, '$1'],
+  // A maker's name, as in "1 McDonald's Big Mac".
+  [/ [a-z]+'s (?=[a-z])/g, ' '],
   [/ (?:of|with|per)\s*$/g, ''],
 ];
 
@@ -43,12 +47,17 @@ function asFraction(count: number): string {
   return `${whole || ''} ${Math.round(part * below)}/${below}`.trim();
 }
 
+function writtenCount(count: string, thing: string): string {
+  if (count.includes('/')) return count;
+  return /^(?:fl )?oz/.test(thing) ? String(Number(count)) : asFraction(Number(count));
+}
+
 /** A published measure such as "0.5 CUP (120g) | ABOUT" as "1/2 cup"; null if it is none. */
-const householdMeasure = remembered((published): string | null => {
+export const householdMeasure = remembered((published): string | null => {
   const bare = plainText(published)
     .toLowerCase()
     .replace(/^[\d.,]+ ?(?:g|ml) \((.*)\)$/, '$1')
-    .replace(/\([^)]*\)?|[|;].*/g, '')
+    .replace(/\([^)]*\)?|[|;)].*/g, '')
     .replace(METRIC, '')
     .replace(/(\d)(?=[a-z]{2})/g, '$1 ');
   const spelt = SPELLINGS.reduce((text, [from, to]) => text.replace(from, to), bare);
@@ -56,9 +65,7 @@ const householdMeasure = remembered((published): string | null => {
     COUNT_AND_THING.exec(tidied(spelt).replace(/^1 serving,? (?=\d)/, '')) ?? [];
   if (!count || !thing || Number(count) === 0 || thing.length < 2 || thing === 'of') return null;
 
-  const counted =
-    count.includes('/') || /^(?:fl )?oz/.test(thing) ? count : asFraction(Number(count));
-  const measure = `${counted.replace(/^\./, '0.')} ${thing}`;
+  const measure = `${writtenCount(count, thing)} ${thing}`;
   if (measure.length <= LONGEST_MEASURE) return measure;
   const [first = ''] = measure.split(',');
   return first.length <= LONGEST_MEASURE ? first : null;
@@ -70,7 +77,7 @@ export function portionOf(measure: string | null, exactAmount: number, unit: Ser
   return { label: measure ? `${measure} (${amount} ${unit})` : `${amount} ${unit}`, amount };
 }
 
-const canBeServed = ({ amount }: { amount: number }) =>
+export const canBeServed = ({ amount }: { amount: number }) =>
   servingAmountSchema.safeParse(amount).success;
 
 export function withFallbackPortion(
@@ -90,42 +97,4 @@ export function labelPortions(text: string, amount: number | null, unit: Serving
   if (!things || Number(count) < 2) return [serving];
   const one = portionOf(`1 ${things.replace(/\w+$/, singular)}`, amount / Number(count), unit);
   return [serving, one].filter(canBeServed);
-}
-
-/** Measures for recipes and surveys, which nobody eats by. */
-const NOT_A_PORTION =
-  /guideline|surface inch|cubic inch|linear inch|yield(?! from)|^1 unit \(yield/i;
-const SMALL_MEASURE = /^1 (?:fl )?oz$/;
-const TYPICAL_MEAL = { kcal: 220, grams: 240 };
-
-const distance = (amount: number, wanted: number) => Math.abs(Math.log(amount / wanted));
-
-/** A generic food's portions, the one nearest to what people eat first. */
-export function genericPortions({ portions, usualAmount }: GenericRow, kcal: number): Portion[] {
-  const measures = portions
-    .filter((portion) => canBeServed(portion) && !NOT_A_PORTION.test(portion.label))
-    .flatMap(({ label, amount }) => {
-      const measure = householdMeasure(label);
-      return measure ? [{ measure, amount, onLabels: /NLEA|medium/.test(label) }] : [];
-    })
-    .filter(({ measure }, at, all) => all.findIndex((other) => other.measure === measure) === at);
-
-  const cup = measures.find(({ measure }) => /^1 cup\b/.test(measure));
-  if (cup && usualAmount && distance(cup.amount / 2, usualAmount) < 0.1) {
-    measures.push({ ...cup, measure: cup.measure.replace('1', '1/2'), amount: cup.amount / 2 });
-  }
-  const wanted = usualAmount ?? Math.min(TYPICAL_MEAL.grams, (TYPICAL_MEAL.kcal / kcal) * 100);
-  const misfit = ({ measure, amount, onLabels }: (typeof measures)[number]) =>
-    distance(amount, wanted) +
-    (SMALL_MEASURE.test(measure) ? 0.05 : 0) -
-    (onLabels && !usualAmount ? 0.7 : 0);
-  const [usual] = measures.toSorted((a, b) => misfit(a) - misfit(b));
-
-  const listed = measures
-    .toSorted((a, b) => Number(b === usual) - Number(a === usual))
-    .map(({ measure, amount }) => portionOf(measure, amount, 'g'));
-  // A whole roast or a single berry is no default.
-  const fits = usual && (usualAmount ? misfit(usual) < 0.7 : usual.amount < wanted * 3);
-  const byWeight = portionOf(usualAmount ? '1 serving' : null, usualAmount ?? 100, 'g');
-  return fits || !canBeServed(byWeight) ? listed : [byWeight, ...listed];
 }

@@ -47,12 +47,15 @@ export async function install(
     await sleep(LOCK_RETRY_MS);
     lock = tryLock(folder);
   }
+  const tidyUp = () => removeScratch(folder);
+  process.once('exit', tidyUp);
   try {
-    removeScratch(folder);
+    tidyUp();
     mkdirSync(scratchIn(folder));
     renameSync(await build(scratchIn(folder)), join(folder, CATALOGUE_FILE));
   } finally {
-    removeScratch(folder);
+    process.off('exit', tidyUp);
+    tidyUp();
     lock.close();
   }
 }

@@ -2,11 +2,11 @@ import { SEARCH_PAGE_SIZE } from '@tracker/core/food/food';
 import { foldedWords } from '@tracker/core/food/words';
 import { Lexicon } from './lexicon';
 import { Matcher } from './matcher';
-import { median } from './median';
+
 import { Readings } from './readings';
 import { Scorer } from './scorer';
 import type { SearchIndex } from './searchIndex';
-import { costOfOddCalories } from './weights';
+import { typicalFirst, type Hit } from './typicalFirst';
 
 const MOST_WORDS = 12;
 const MOST_RESULTS = 200;
@@ -14,13 +14,7 @@ const MOST_RESULTS = 200;
 const FIRST_PAGE_DEPTH = 36;
 /** With fewer results than this, a word that looks right may still be a slip. */
 const FEW_RESULTS = 3;
-/** How many of the best products say what calories are typical. */
-const WITNESSES = 25;
-
-interface Hit {
-  food: number;
-  score: number;
-}
+const POOR_SCORE = -1;
 
 /** The `count` best, in order. Inserting is quicker than sorting, since most come in order. */
 function bestOf(scores: Map<number, number>, count: number): Hit[] {
@@ -67,21 +61,11 @@ export class FoodSearch {
     const { scores } = matcher;
     matcher.match(readings.likely());
     if (scores.size < FEW_RESULTS) matcher.match(readings.loose());
+    else if (matcher.bestScore < POOR_SCORE) matcher.match(readings.lastDoubted());
     for (const partial of scores.size === 0 ? readings.partial() : []) {
       matcher.match(partial);
       if (scores.size > 0) break;
     }
-    return this.typicalFirst(bestOf(scores, depth)).map(({ food }) => food);
-  }
-
-  /** Whoever names a product most likely means the usual one, not its powder or a slip. */
-  private typicalFirst(hits: Hit[]): Hit[] {
-    const { productKcals, rows } = this.index;
-    const firstProduct = rows.length - productKcals.length;
-    const products = hits.filter(({ food }) => food >= firstProduct);
-    const kcals = products.map(({ food }) => productKcals[food - firstProduct]!);
-    const typical = median(kcals.slice(0, WITNESSES));
-    products.forEach((hit, at) => (hit.score -= costOfOddCalories(kcals[at]!, typical)));
-    return hits.sort((a, b) => b.score - a.score);
+    return typicalFirst(bestOf(scores, depth), this.index, matcher.asked).map(({ food }) => food);
   }
 }

@@ -1,7 +1,7 @@
 import { NO_MORE, PostingCursor } from './postingCursor';
 import type { Reading, Slot } from './readings';
 import type { Scorer } from './scorer';
-import type { SearchIndex } from './searchIndex';
+import { firstProductIn, type SearchIndex } from './searchIndex';
 
 /** Bounds the work of one query, whatever it asks and however large the catalogue. */
 const STEPS_PER_QUERY = 24_000;
@@ -15,6 +15,9 @@ const MOST_SLOTS = 16;
 /** Finds the foods for one query, keeping each food's best score over its readings. */
 export class Matcher {
   readonly scores = new Map<number, number>();
+  /** The terms that the query was taken to ask for. */
+  readonly asked = new Set<number>();
+  bestScore = -Infinity;
   private steps = STEPS_PER_QUERY;
 
   /** Foods come best first, so a reading stops at `depth` generic foods and as many products. */
@@ -30,7 +33,8 @@ export class Matcher {
       if (slots.length === 0 || slots.length > MOST_SLOTS) continue;
       if (slots.some(({ meanings }) => meanings.length === 0)) continue;
       const cursors = this.cursorsFor(slots);
-      const firstProduct = this.index.rows.length - this.index.productKcals.length;
+      const firstProduct = firstProductIn(this.index);
+      for (const { meanings } of slots) for (const { term } of meanings) this.asked.add(term);
       this.scorer.read(reading);
       this.walk(cursors, 0, firstProduct);
       this.walk(cursors, firstProduct, NO_MORE);
@@ -56,6 +60,7 @@ export class Matcher {
       const score = this.scorer.score(food);
       if (score > -Infinity) {
         matches++;
+        this.bestScore = Math.max(this.bestScore, score);
         if (score > (this.scores.get(food) ?? -Infinity)) this.scores.set(food, score);
       }
       food++;

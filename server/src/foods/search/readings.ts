@@ -58,6 +58,13 @@ export class Readings {
     return [...readings, ...this.guessedSynonyms(odd[0] ?? last)];
   }
 
+  /** With the last word misspelt, although it could also be the start of a common word. */
+  lastDoubted(): Reading[] {
+    const { last } = this;
+    if (this.corrected.has(last) || isSmall(last) || this.lexicon.isBeyondDoubt(last)) return [];
+    return [this.doubting(this.words.filter((word) => word === last || this.isOdd(word)))];
+  }
+
   /** With any word misspelt or cut short, as in "flower tortilla". */
   loose(): Reading[] {
     return [this.doubting(this.words)];
@@ -65,9 +72,10 @@ export class Readings {
 
   /** With words left out: first those that no food has, then any one, then more from the end. */
   *partial(): Generator<Reading[]> {
-    const all = this.words
-      .filter((word) => !isSmall(word))
-      .map((word) => (this.isOdd(word) ? this.doubted(word) : this.asTyped(word)));
+    const asked = this.words.filter((word) => !isSmall(word));
+    // Guessing at some words and leaving out the others would find something for any nonsense.
+    if (asked.every((word) => this.isOdd(word) && this.lexicon.familiarityOf(word) < 1)) return;
+    const all = asked.map((word) => (this.isOdd(word) ? this.doubted(word) : this.asTyped(word)));
     const slots = all.filter(({ meanings }) => meanings.length > 0);
     if (slots.length < all.length) yield [{ slots, cost: 0 }];
     if (slots.length <= MOST_WORDS_TO_LEAVE_ANY_OUT) {

@@ -39,6 +39,9 @@ export function loadIndex(bytesOf: (part: string) => Bytes | undefined) {
   };
 }
 
+export const firstProductIn = ({ rows, productKcals }: SearchIndex) =>
+  rows.length - productKcals.length;
+
 // An entry of `words` is a term and its role in that food's name.
 export const wordOf = (term: number, role: number) => term * 16 + role;
 export const termOf = (word: number) => word >>> 4;

@@ -30,7 +30,7 @@ lowfat = low fat; double cream > heavy cream; whipping cream > heavy cream
 single cream > light cream; soured cream > sour cream; parm > parmesan; parmigiano > parmesan
 bleu > blue; mozz > mozzarella; chevre > goat cheese; clarified butter > ghee; marg > margarine
 porridge > oatmeal; rolled oat > oat; porridge oat > oat; wholemeal > whole wheat
-wholegrain > whole grain; brown bread > whole wheat bread; pitta > pita; roti = chapati
+wholegrain > whole grain; brown bread > whole wheat bread; toast > toasted bread; pitta > pita; roti = chapati
 cornflour > cornstarch; icing sugar > powdered sugar; caster sugar > sugar; treacle > molasses
 confectioner sugar > powdered sugar; flapjack > pancake; hotcake > pancake; doughnut = donut
 biscuit > cookie; crisp > potato chip; potato crisp > potato chip; fry > french fry
@@ -44,7 +44,7 @@ blt > bacon lettuce tomato sandwich; mac = macaroni; lasagne > lasagna; spag > s
 spag bol > spaghetti meat sauce; bolognese > meat sauce; sarnie > sandwich; hoagie > sub
 toastie > grilled sandwich; slaw > coleslaw; potsticker > dumpling; gyoza > dumpling
 kebab > kabob; dhal > dal; daal > dal; oj > orange juice; soda > cola; soda > soft drink
-pop > cola; soda pop > cola; fizzy drink > soft drink; coke = coca cola; coke > cola
+pop > cola; soda pop > cola; fizzy drink > soft drink; coke = coca cola
 mtn = mountain; dr = doctor; seltzer > sparkling water; fizzy water > sparkling water
 club soda > sparkling water; h 2 o > water; black coffee > coffee; americano > coffee
 java > coffee; cuppa > tea; black tea > tea; cocoa > hot chocolate; hot cocoa > hot chocolate

@@ -21,9 +21,9 @@ export function productStanding(product: {
   scans: number;
 }): number {
   return (
-    -2.45 +
+    -2.9 +
     (product.labelCalories ? 0.3 : 0) +
-    (product.labelServing ? 0.4 : 0) +
+    (product.labelServing ? 0.85 : 0) +
     (product.complete ? 0.3 : 0) +
     (product.english ? 0.15 : 0) +
     0.08 * Math.min(product.rows - 1, 3) +
@@ -71,7 +71,7 @@ export const COST_UNASKED = byRole({
   denied: 0.12,
 });
 /** The cost of answering a word of the query with this one. */
-export const COST_ASKED = byRole({ denied: 0.6, otherName: 0.9, related: 2.6 });
+export const COST_ASKED = byRole({ denied: 0.6, otherName: 1.1, related: 2.6 });
 
 /** The cost of reading a query as something other than what was typed. */
 export const COST = {
@@ -93,11 +93,12 @@ export const costOfCompleting = (typed: number, completed: number) =>
 
 /** The cost of doubting a word that was typed, for one that may have been meant. */
 export const costOfDoubting = (typed: number, meant: number) =>
-  Math.max(0, 1.4 + 0.35 * Math.log((typed + 0.5) / meant)) + 0.25 * Math.log1p(typed / 10);
+  Math.max(0, 1.4 + 0.35 * Math.log((typed + 0.5) / meant)) +
+  0.45 * Math.log1p(Math.max(0, typed - 15) / 10);
 
 /** Between two slips alike, the more familiar word is the likelier. */
 export const costOfEdits = (edits: number, meant: number) =>
   0.1 + 0.7 * edits + 0.5 / Math.log(meant);
 
 export const costOfRarity = (familiarity: number, likeliest: number) =>
-  0.08 * Math.log(likeliest / familiarity);
+  0.12 * Math.log(likeliest / familiarity);

@@ -6,6 +6,9 @@ import type { Figures, GenericRow, ProductRow, SourceRow, TakeRow } from './sour
 const OTHER_NAMES_ATTRIBUTE = 1001;
 const USUAL_AMOUNT = 'Quantity not specified';
 
+// It becomes part of the food's id.
+const foodCodeField = codeField.pipe(z.string().regex(/^\w{1,20}$/));
+
 const foodSchema = z.object({
   description: z.string(),
   foodNutrients: z.array(
@@ -42,7 +45,7 @@ function figuresOf({ foodNutrients }: z.infer<typeof foodSchema>): Figures {
 
 const surveySchema = foodSchema
   .extend({
-    foodCode: codeField,
+    foodCode: foodCodeField,
     foodPortions: portionsSchema,
     foodAttributes: z
       .array(z.object({ value: optionalText, foodAttributeType: z.object({ id: z.number() }) }))
@@ -67,7 +70,7 @@ const surveySchema = foodSchema
   });
 
 const legacySchema = foodSchema
-  .extend({ ndbNumber: codeField, foodPortions: portionsSchema })
+  .extend({ ndbNumber: foodCodeField, foodPortions: portionsSchema })
   .transform((food): GenericRow => ({
     source: 'usda-sr-legacy',
     code: food.ndbNumber,

@@ -72,6 +72,7 @@ Radish | 11429 | g | 16 0.7 3.4 0.1 1.6 1.9 39 | 1 radish=4.5; 1 cup, sliced=116
 Butternut squash | 11486 | g | 40 0.9 10.5 0.1 3.2 2 4 | 1 cup=205
 Artichoke | 11008 | g | 53 2.9 12 0.3 5.7 1 60 | 1 artichoke=120
 Leek | 11246 | g | 61 1.5 14.2 0.3 1.8 3.9 20 | 1 leek=89
+Bok choy | 11116 | g | 13 1.5 2.2 0.2 1 1.2 65 | 1 cup, shredded=70
 Pumpkin | 11422 | g | 26 1 6.5 0.1 0.5 2.8 1 | 1 cup=116
 *Potato | 11365 | g | 87 1.9 20.1 0.1 1.8 0.9 4 | 1 medium=170; 1 small=130; 1 large=300; 1 cup=156
 Baked potato | 11674 | g | 93 2.5 21.2 0.1 2.2 1.2 10 | 1 medium=173; 1 large=299
@@ -105,10 +106,11 @@ Couscous, cooked | 56207160 | g | 111 3.8 23.1 0.2 1.4 0.1 189 | 1 cup=157
 *Oats | 57602100 | g | 379 13.2 67.7 6.5 10.1 1 6 | 1/2 cup=40; 1 cup=81; 1 tbsp=5
 Granola | 57227000 | g | 420 9.8 67.4 13 7.4 22.2 161 | 1/2 cup=55; 1/4 cup=28
 Corn flakes | 57134000 | g | 365 6.4 79.5 1.6 3.5 9.4 703 | 1 cup=28
-Breakfast cereal | 57100100 | g | 379 7.7 77.7 4 6.6 25.4 527 | 1 cup=40
+Cereal | 57100100 | g | 379 7.7 77.7 4 6.6 25.4 527 | 1 cup=40
 Grits | 56200990 | g | 71 1.2 12.2 1.8 0.7 0.1 81 | 1 cup=240
 *White bread | 51101000 | g | 267 9.4 49.2 3.6 2.3 5.3 450 | 1 slice=28; 1 thick slice=43
 *Whole wheat bread | 51300110 | g | 254 12.3 43.1 3.6 6 4.4 430 | 1 slice=36; 1 thin slice=24
+Whole wheat toast | 51300120 | g | 279 13.5 47.4 3.9 6.6 4.9 473 | 1 slice=33
 Multigrain bread | 51601020 | g | 265 13.4 43.3 4.2 7.4 6.4 360 | 1 slice=36
 Sourdough bread | 51133010 | g | 272 10.8 51.9 2.4 2.2 4.6 602 | 1 slice=50; 1 small slice=31
 Rye bread | 51401010 | g | 259 8.5 48.3 3.3 5.8 3.9 570 | 1 slice=32
@@ -136,6 +138,7 @@ Flour | 20081 | g | 364 10.3 76.3 1 2.7 0.3 2 | 1/4 cup=31; 1 cup=125; 1 tbsp=8
 
 export const PROTEIN = `
 *Egg | 31101010 | g | 143 12.4 1 10 0 0.2 129 | 1 large egg=50; 1 medium egg=44; 1 extra large egg=56
+Egg yolk | 31110010 | g | 328 16.2 1 28.8 0 0.6 48 | 1 yolk=17
 Boiled egg | 31103010 | g | 143 12.4 1 10 0 0.2 129 | 1 egg=50
 Fried egg | 1128 | g | 196 13.6 0.8 14.8 0 0.4 207 | 1 egg=46
 Scrambled eggs | 1132 | g | 149 10 1.6 11 0 1.4 145 | 2 eggs=122; 1 egg=61; 1 cup=220
@@ -191,7 +194,7 @@ Chia seeds | 43108010 | g | 486 16.5 42.1 30.7 34.4 1.6 16 | 1 tbsp=12; 1 oz=28
 Flaxseed | 43104000 | g | 545 18 34.4 37.3 23.1 1.6 37 | 1 tbsp=10
 Sunflower seeds | 43102400 | g | 582 19.3 24.1 49.8 11.1 2.7 3 | 1 oz=28; 1/4 cup=35
 Pumpkin seeds | 43101050 | g | 574 29.8 14.7 49.1 6.5 1.3 18 | 1 oz=28; 1/4 cup=32
-Whey protein powder | 95230000 | g | 352 78.1 6.3 1.6 3.1 0 156 | 1 scoop=30
+Protein powder | 95230000 | g | 352 78.1 6.3 1.6 3.1 0 156 | 1 scoop=30
 `;
 
 export const DAIRY = `

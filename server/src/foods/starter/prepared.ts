@@ -20,22 +20,21 @@ Lasagna | 58130011 | g | 139 7.5 16.2 5 1.6 3.3 390 | 1 piece=206; 1 cup=250
 Spaghetti with meat sauce | 58146322 | g | 125 5.9 19.2 2.6 1.6 2.4 199 | 1 cup=250
 Fried rice | 58150310 | g | 174 3.8 32.5 3.2 1.1 0.6 361 | 1 cup=166
 Sushi | 58151100 | g | 94 2.9 18.4 0.7 1 2.1 428 | 6 pieces=180; 1 piece=30
-Pad thai | 58137210 | g | 154 8.1 14.4 7.5 1.2 4.1 384 | 1 cup=200
+Pad thai | 58137210 | g | 154 8.1 14.4 7.5 1.2 4.1 384 | 1 plate=400; 1 cup=200
 Chicken curry | 27146150 | g | 107 6.5 6.5 6.5 1.4 2.6 376 | 1 cup=240
 Ramen | 58407030 | g | 66 1.5 9 2.6 0.4 0.3 282 | 1 bowl=490; 1 cup=245
 Chili | 27111400 | g | 118 9.8 10.3 4.3 3 1.5 340 | 1 cup=255
 Chicken noodle soup | 58403040 | g | 53 3.8 6.2 1.4 0.7 0.8 248 | 1 cup=245; 1 can=525
 Tomato soup | 6559 | g | 32 0.7 7.5 0.2 0.5 4 186 | 1 cup=245
 Vegetable soup | 75649110 | g | 27 0.8 5.1 0.5 1 1.3 243 | 1 cup=245
-Caesar salad, no dressing | 72116150 | g | 77 4 7.5 3.4 1.8 1.2 238 | 1 bowl=120; 1 cup=47
 Coleslaw | 75141000 | g | 117 0.9 10.5 8 1.9 7.4 280 | 1/2 cup=110
 Potato salad | 71603010 | g | 168 1.5 15.8 11.1 1.5 1.3 179 | 1/2 cup=138
 Falafel | 16138 | g | 333 13.3 31.8 17.8 ? ? 294 | 3 pieces=51; 1 piece=17
 `;
 
 export const SNACKS = `
-*Potato chips | 71200100 | g | 532 6.4 53.8 34 3.1 0.3 527 | 1 oz=28; 1 small bag=43
-Tortilla chips | 54401075 | g | 472 7.1 67.8 20.7 5.4 0.8 328 | 1 oz=28
+*Potato chips | 71200100 | g | 532 6.4 53.8 34 3.1 0.3 527 | 1 oz=28; 1 small bag=43; 1 chip=2
+Tortilla chips | 54401075 | g | 472 7.1 67.8 20.7 5.4 0.8 328 | 1 oz=28; 1 chip=3
 Popcorn | 54403001 | g | 518 9.1 55 30.6 10.2 0.6 764 | 3 cups=33; 1 cup=11
 Pretzels | 54408000 | g | 384 10 80.4 2.9 3.4 2.2 1120 | 1 oz=28
 Trail mix | 42500000 | g | 454 10.9 51.1 26.8 6.4 36.5 134 | 1/4 cup=36
@@ -78,7 +77,8 @@ export const DRINKS = `
 *Water | 94000100 | ml | 0 0 0 0 0 0 4 | 1 glass=250; 1 bottle=500
 *Coffee | 92101000 | ml | 1 0.1 0 0 0 0 2 | 1 cup=240; 1 mug=355
 Espresso | 92101610 | ml | 9 0.1 1.7 0.2 0 0 14 | 1 shot=30; 1 double shot=60
-Latte | 92101900 | ml | 44 2.9 4.5 1.7 0 4.2 36 | 1 small=355; 1 medium=473; 1 cup=240
+Latte | 92101900 | ml | 44 2.9 4.5 1.7 0 4.2 36 | 1 medium=473; 1 small=355; 1 cup=240
+Coffee with milk | 92101850 | ml | 41 1.7 5.8 1.2 0 5 27 | 1 cup, half milk=240
 Cappuccino | 92161000 | ml | 28 1.8 2.8 1 0 2.5 24 | 1 cup=240; 1 small=355; 1 medium=473
 *Tea | 92302000 | ml | 1 0 0.3 0 0 0 3 | 1 cup=240; 1 mug=355
 Green tea | 92303010 | ml | 1 0.2 0 0 0 0 1 | 1 cup=240; 1 mug=355

@@ -1,0 +1,64 @@
+import { createReadStream } from 'node:fs';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { createGunzip } from 'node:zlib';
+import { readBarcode } from '@tracker/core/food/barcode';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { openPromise } from 'yauzl';
+import { importFoods, openCatalogue } from '../catalogue';
+import { realData, temporaryFolders, written } from './support/sourceFiles';
+
+const data = realData('food-data');
+const newFolder = temporaryFolders();
+
+// The whole of the data takes over a minute to build, so only these products' rows are taken.
+const WANTED = /"0*(?:49000006346|4963406|41196133066|3017620422003|34500151290|44000032029)"/;
+
+async function wantedLines(input) {
+  const lines = [];
+  const reader = createInterface({ input }).on(
+    'line',
+    (line) => WANTED.test(line) && lines.push(line),
+  );
+  await new Promise((resolve) => reader.once('close', resolve));
+  return lines;
+}
+
+describe.skipIf(!data)("the publishers' own rows", () => {
+  let catalogue;
+  const lookUp = (code) => catalogue.reader.withBarcode(readBarcode(code).keys)[0];
+
+  beforeAll(async () => {
+    const [source, folder] = [newFolder(), newFolder()];
+    const zip = await openPromise(join(data, 'usda-branded-2026-04.zip'));
+    for await (const entry of zip.eachEntry()) {
+      const lines = await wantedLines(await zip.openReadStreamPromise(entry));
+      written(source, 'branded.json', `{"BrandedFoods":[${lines.join('')}null]}`);
+    }
+    const open = createReadStream(join(data, 'openfoodfacts-2019-06.jsonl.gz')).pipe(
+      createGunzip(),
+    );
+    written(source, 'open.jsonl', (await wantedLines(open)).join('\n'));
+    await importFoods({ folder, sources: [source], report: () => {} });
+    catalogue = openCatalogue({ folder, sources: [], report: () => {} });
+  });
+  afterAll(() => catalogue.close());
+
+  it.each([
+    ['04963406', /^Coca-Cola$/, '1 can (355 ml)', 138, false],
+    ['041196133066', /Lentil Soup$/, '1 cup (245 g)', 130, false],
+    ['3017620422003', /^Nutella$/, '100 g', 539, true],
+    ['034500151290', /Butter/, '1 tbsp (14 g)', 100, false],
+  ])('make the right food of %s', (code, name, servingLabel, kcal, kcalEstimated) => {
+    expect(lookUp(code)).toMatchObject({
+      name: expect.stringMatching(name),
+      servingLabel,
+      kcalEstimated,
+    });
+    expect(lookUp(code).kcal).toBeCloseTo(kcal, 0);
+  });
+
+  it('make one food of a product, which any of its names finds', () => {
+    expect(catalogue.reader.search('oreo', 1).results).toEqual([lookUp('044000032029')]);
+  });
+});

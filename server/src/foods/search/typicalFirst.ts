@@ -1,0 +1,43 @@
+import { median } from './median';
+import { firstProductIn, roleOf, termOf, type SearchIndex } from './searchIndex';
+import { COST_UNASKED, costOfOddCalories, ROLE } from './weights';
+
+/** How many of the best products show what is typical. */
+const WITNESSES = 30;
+const FEWEST_WITNESSES = 6;
+/** A word that this share of them have goes without saying: the "chips" of Doritos. */
+const IMPLIED_SHARE = 0.3;
+
+export interface Hit {
+  food: number;
+  score: number;
+}
+
+/** Whoever names a product most likely means the usual one, not its powder, a spin-off or a slip. */
+export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>): Hit[] {
+  const { productKcals, words, wordStarts } = index;
+  const firstProduct = firstProductIn(index);
+  const products = hits.filter(({ food }) => food >= firstProduct);
+  const witnesses = products.slice(0, WITNESSES);
+  const typicalKcal = median(witnesses.map(({ food }) => productKcals[food - firstProduct]!));
+
+  const uses = new Map<number, number>();
+  for (const { food } of witnesses.length < FEWEST_WITNESSES ? [] : witnesses) {
+    for (let at = wordStarts[food]!; at < wordStarts[food + 1]!; at++) {
+      const term = termOf(words[at]!);
+      if (roleOf(words[at]!) !== ROLE.brand) uses.set(term, (uses.get(term) ?? 0) + 1);
+    }
+  }
+
+  for (const hit of products) {
+    hit.score -= costOfOddCalories(productKcals[hit.food - firstProduct]!, typicalKcal);
+    for (let at = wordStarts[hit.food]!; at < wordStarts[hit.food + 1]!; at++) {
+      const term = termOf(words[at]!);
+      const share = (uses.get(term) ?? 0) / witnesses.length;
+      if (share === 0 || asked.has(term)) continue;
+      hit.score +=
+        0.9 * Math.min(1, (share / IMPLIED_SHARE) ** 2) * COST_UNASKED[roleOf(words[at]!)]!;
+    }
+  }
+  return hits.sort((a, b) => b.score - a.score);
+}
