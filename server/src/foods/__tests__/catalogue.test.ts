@@ -6,9 +6,9 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { startTestServer } from '../../__tests__/support/testServer';
 import { importFoods, openCatalogue } from '../catalogue';
 import { CATALOGUE_FILE, FORMAT } from '../file/format';
+import { startFoodServer } from './support/foodServer';
 import { jsonLines, openFood, temporaryFolders, written } from './support/sourceFiles';
 
 const CODE = '4006381333931';
@@ -54,20 +54,20 @@ async function stalledDownload() {
 
 it('serves the starter foods while it builds, and does not call a miss final', async () => {
   const download = await stalledDownload();
-  const server = await startTestServer({ FOOD_SOURCES: download.url });
+  const server = await startFoodServer(newFolder(), download.url);
   onTestFinished(() => server.close());
-  const lookUp = () => server.call('GET', `/foods/barcode/${CODE}`);
+  const lookUp = () => server.get(`/foods/barcode/${CODE}`);
 
-  const early = await server.call('GET', '/foods/search?q=banana');
+  const early = await server.get('/foods/search?q=banana');
   expect(early.body.results[0].name).toBe('Banana');
   expect(early.headers['cache-control']).toBe('no-store');
   expect((await lookUp()).body.error.code).toBe('catalogue_building');
-  const { body: before } = await server.call('GET', '/health');
+  const { body: before } = await server.get('/health');
   expect(before.catalogue).toBe('building');
 
   (await download.started).end(jsonLines([openFood(CODE, 'Rusks', [1, 2, 3])]));
   await eventually(async () => expect((await lookUp()).body.name).toBe('Rusks'));
-  expect((await server.call('GET', '/health')).body).toMatchObject({
+  expect((await server.get('/health')).body).toMatchObject({
     foods: before.foods + 1,
     catalogue: 'ready',
   });

@@ -2,8 +2,8 @@ import { join } from 'node:path';
 import { foodSchema } from '@tracker/core/food/food';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { startTestServer } from '../../__tests__/support/testServer';
 import { importFoods } from '../catalogue';
+import { startFoodServer } from './support/foodServer';
 import { writeSmallSources } from './support/smallCatalogue';
 import { temporaryFolders } from './support/sourceFiles';
 
@@ -14,14 +14,14 @@ beforeAll(async () => {
   const DATA_DIR = newFolder();
   const sources = [writeSmallSources(newFolder())];
   await importFoods({ folder: join(DATA_DIR, 'catalogue'), sources, report: () => {} });
-  server = await startTestServer({ DATA_DIR });
+  server = await startFoodServer(DATA_DIR);
 });
 afterAll(() => server.close());
 
 const lookUp = (code, query = '') =>
-  server.call('GET', `/foods/barcode/${encodeURIComponent(code)}${query}`);
+  server.get(`/foods/barcode/${encodeURIComponent(code)}${query}`);
 const ask = (text, page = 1) =>
-  server.call('GET', `/foods/search?q=${encodeURIComponent(text)}&page=${page}`);
+  server.get(`/foods/search?q=${encodeURIComponent(text)}&page=${page}`);
 const search = async (text) => (await ask(text)).body.results;
 const names = async (text) => (await search(text)).map(({ name }) => name);
 
@@ -179,7 +179,7 @@ describe('search', () => {
   it('refuses a query over 200 characters, or none', async () => {
     expect((await ask('a'.repeat(200))).status).toBe(200);
     expect((await ask('a'.repeat(201))).body.error.message).toContain('200 characters');
-    expect((await server.call('GET', '/foods/search')).status).toBe(400);
+    expect((await server.get('/foods/search')).status).toBe(400);
   });
 
   it('answers any text with distinct foods that the phone can save', async () => {

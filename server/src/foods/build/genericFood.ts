@@ -10,14 +10,18 @@ import type { Tally } from './tally';
 /** The survey codes a food this way when someone named it and said no more. */
 const UNSPECIFIED = /\bNFS\b|\bNS as to (?!form)/;
 const SPECIALIST =
-  /^baby|^infant|^toddler|as ingredient|for use |\((?:alaska|navajo|apache|hopi|northern plains|shoshone)|school|industrial|imported|unprepared|dry mix|mature seeds, raw/i;
+  /^baby|^infant|^toddler|as ingredient|for use |\((?:alaska|navajo|apache|hopi|northern plains|shoshone)|school|industrial|imported|unprepared|dry mix|no dressing|mature seeds, raw/i;
 
-function standingOf({ source, name, otherNames }: GenericRow, branded: boolean): number {
+function standingOf(
+  { source, name, otherNames, portions }: GenericRow,
+  shownName: string,
+  branded: boolean,
+): number {
   if (SPECIALIST.test(name)) return STANDING.specialist;
-  if (branded) return STANDING.referenceProduct;
+  if (branded) return portions.length > 0 ? STANDING.referenceProduct : STANDING.specialist;
   if (source === 'usda-sr-legacy') return STANDING.legacy;
   const unspecified = UNSPECIFIED.test(name) || otherNames.some((other) => /NFS$/.test(other));
-  return unspecified ? STANDING.unspecified : STANDING.survey;
+  return unspecified && !shownName.includes(',') ? STANDING.unspecified : STANDING.survey;
 }
 
 export function genericFood(row: GenericRow, tally: Tally): CatalogueFood | void {
@@ -43,6 +47,6 @@ export function genericFood(row: GenericRow, tally: Tally): CatalogueFood | void
     relatedNames: row.otherNames.filter((other) => !/^NS\b/.test(other)),
     generic: !branded,
     english: true,
-    standing: standingOf(row, branded),
+    standing: standingOf(row, name, branded),
   };
 }

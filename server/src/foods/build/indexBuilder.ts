@@ -41,7 +41,8 @@ export class IndexBuilder {
       this.words.push(wordOf(number, role));
       if (role === ROLE.brand) brand += hashOf(number);
       else if (role < ROLE.brand) {
-        wording += hashOf(number);
+        // Order counts here: chocolate milk is not milk chocolate.
+        wording = hashOf(number ^ wording);
         if (!SILENT_WORDS.has(word)) name += hashOf(number);
       }
     }

@@ -7,7 +7,7 @@ const SAME_KCAL = 0.12;
 /** What a row of results shows of a food, with its words reduced to hashes. */
 export interface Look {
   food: number;
-  /** Every word of the name, where the group shares only those that matter. */
+  /** Every word of the name in order, where a group shares only those that matter. */
   wording: number;
   /** 0 for none. */
   brand: number;

@@ -44,6 +44,7 @@ export class Staging {
     this.db = new Database(path);
     this.db.exec(`
       PRAGMA synchronous = OFF;
+      PRAGMA cache_size = -64000;
       CREATE TABLE rows (key TEXT NOT NULL, row TEXT NOT NULL);
       BEGIN;
     `);

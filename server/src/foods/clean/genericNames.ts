@@ -70,7 +70,7 @@ const SAID_LAST = anyOf([
   'cheese|soup|bread|pie|cake|cookies?|crackers?|muffins?|rolls?|sauce|oil|syrups?|vinegar|tea',
   'beans|rice|flour|wine|mushrooms?|peppers?|lettuce|cabbage|squash|puddings?|gravy|sausage',
   'ice creams?|sugars?|salad dressing|bagels?|tortillas?|pickles|olives|doughnuts?|waffles?',
-  'crisp|cobbler|strudel|chips|biscuits?|noodles|pancakes|souffle|dip|icing|frostings?',
+  'cereal|crisp|cobbler|strudel|chips|biscuits?|noodles|pancakes|souffle|dip|icing|frostings?',
 ]);
 
 /** Starts of parts that say how a food is, not which it is. */

@@ -42,7 +42,7 @@ export class Scorer {
 
   /** -Infinity if the food lacks a word. */
   score(food: number): number {
-    const { words, wordStarts, standings } = this.index;
+    const { words, wordStarts, standings, everyday } = this.index;
     let score = standings[food]! - this.readingCost;
     let open = this.everySlot;
     let latest = 0;
@@ -59,6 +59,7 @@ export class Scorer {
       const slot = fits & -fits;
       open ^= slot;
       score -= (isEnding ? this.endingCost : this.costOf[term]!) + COST_ASKED[role]!;
+      if (role === ROLE.brand && everyday[term] === 1) score -= COST.foodWordInBrand;
       if (slot < latest && role < ROLE.brand) score -= COST.wordOrder;
       latest = slot;
     }

@@ -8,7 +8,7 @@ export const STANDING = {
   survey: 0,
   legacy: -0.15,
   referenceProduct: -0.9,
-  specialist: -1.5,
+  specialist: -1.8,
 };
 
 export function productStanding(product: {
@@ -76,6 +76,8 @@ export const COST_ASKED = byRole({ denied: 0.6, otherName: 1.1, related: 2.6 });
 /** The cost of reading a query as something other than what was typed. */
 export const COST = {
   wordOrder: 0.1,
+  /** Finding a food word only in the brand: the oats of a Quaker Oats syrup. */
+  foodWordInBrand: 0.7,
   synonym: 0.1,
   respaced: 0.2,
   fillerLeftOut: 0.5,
@@ -94,7 +96,7 @@ export const costOfCompleting = (typed: number, completed: number) =>
 /** The cost of doubting a word that was typed, for one that may have been meant. */
 export const costOfDoubting = (typed: number, meant: number) =>
   Math.max(0, 1.4 + 0.35 * Math.log((typed + 0.5) / meant)) +
-  0.45 * Math.log1p(Math.max(0, typed - 15) / 10);
+  0.6 * Math.log1p(Math.max(0, typed - 30) / 10);
 
 /** Between two slips alike, the more familiar word is the likelier. */
 export const costOfEdits = (edits: number, meant: number) =>

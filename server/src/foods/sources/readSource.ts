@@ -15,7 +15,7 @@ async function openBytes(location: string | URL): Promise<Readable> {
   if (typeof location === 'string') return createReadStream(location);
   const response = await fetch(location);
   if (!response.ok || !response.body) throw new Error(`the server answered ${response.status}`);
-  return Readable.fromWeb(response.body);
+  return Readable.from(response.body, { objectMode: false });
 }
 
 const readRecords = (name: string, bytes: Readable, take: TakeRow) =>

@@ -77,7 +77,7 @@ export const DRINKS = `
 *Water | 94000100 | ml | 0 0 0 0 0 0 4 | 1 glass=250; 1 bottle=500
 *Coffee | 92101000 | ml | 1 0.1 0 0 0 0 2 | 1 cup=240; 1 mug=355
 Espresso | 92101610 | ml | 9 0.1 1.7 0.2 0 0 14 | 1 shot=30; 1 double shot=60
-Latte | 92101900 | ml | 44 2.9 4.5 1.7 0 4.2 36 | 1 medium=473; 1 small=355; 1 cup=240
+Latte | 92101900 | ml | 44 2.9 4.5 1.7 0 4.2 36 | 1 medium=473; 1 small=355; 1 large=591; 1 cup=240
 Coffee with milk | 92101850 | ml | 41 1.7 5.8 1.2 0 5 27 | 1 cup, half milk=240
 Cappuccino | 92161000 | ml | 28 1.8 2.8 1 0 2.5 24 | 1 cup=240; 1 small=355; 1 medium=473
 *Tea | 92302000 | ml | 1 0 0.3 0 0 0 3 | 1 cup=240; 1 mug=355
