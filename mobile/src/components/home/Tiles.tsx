@@ -17,9 +17,9 @@ interface Tile {
 }
 
 const TILES: Tile[] = [
-  { title: 'Water', detail: "Today's log", icon: 'water', hue: 'second', href: '/water' },
+  { title: 'Water', detail: "Today's log", icon: 'water', hue: 'accent', href: '/water' },
   { title: 'Habits', detail: 'Your streaks', icon: 'checkbox', hue: 'good', href: '/habits' },
-  { title: 'Weight', detail: 'Trend and goal', icon: 'scale', hue: 'accent', href: '/weight' },
+  { title: 'Weight', detail: 'Trend and goal', icon: 'scale', hue: 'second', href: '/weight' },
   { title: 'Explore', detail: 'Check in nearby', icon: 'compass', hue: 'bad', href: '/explore' },
   { title: 'Challenges', detail: 'And badges', icon: 'ribbon', hue: 'warn', href: '/challenges' },
   {

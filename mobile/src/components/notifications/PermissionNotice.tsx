@@ -3,8 +3,8 @@ import { Notice } from '@/components/ui/Notice';
 import { showFailure } from '@/components/ui/Toast';
 import { askForNotifications, useNotificationPermission } from '@/lib/notifications/permission';
 
-/** Says why notifications would not arrive. With `offer`, it also invites a first yes. */
-export function PermissionNotice({ offer }: { offer?: boolean }) {
+/** Says why notifications would not arrive. */
+export function PermissionNotice() {
   const permission = useNotificationPermission();
   if (permission === 'denied') {
     return (
@@ -21,7 +21,7 @@ export function PermissionNotice({ offer }: { offer?: boolean }) {
       <Notice message="In a browser, reminders and nudges show only while this page is open." />
     );
   }
-  if (permission !== 'undetermined' || !offer) return null;
+  if (permission !== 'undetermined') return null;
   return (
     <Notice
       message="Reminders need your permission to ring on this phone."

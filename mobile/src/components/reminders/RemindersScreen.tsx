@@ -42,7 +42,7 @@ export function RemindersScreen() {
   }
   return (
     <Screen title="Reminders" footer={<Button icon="add" {...ADD} />}>
-      <PermissionNotice offer />
+      <PermissionNotice />
       {planAlarms(reminders, now).length > MOST_ALARMS && (
         <Notice
           kind="warning"

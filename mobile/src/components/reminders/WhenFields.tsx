@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { FieldError } from '@/components/ui/TextField';
 import { useToday } from '@/hooks/useToday';
+import { MIN_TARGET, space } from '@/theme/tokens';
 import type { reminderForm } from './reminderForm';
 import { TimePicker } from './TimePicker';
 
@@ -20,6 +21,9 @@ const REPEATS = [
   { value: 'weekly', label: 'On set days' },
   { value: 'once', label: 'Once' },
 ];
+
+// Where seven do not fit, the weekend wraps as one.
+const PARTS_OF_WEEK = [WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)];
 
 interface Bound {
   control: Control<z.input<typeof reminderForm>, unknown, Reminder>;
@@ -55,19 +59,27 @@ function WeekdaysField({ control }: Bound) {
   return (
     <Column gap="sm">
       <Row role="group" aria-label="Days" gap="xs" wrap>
-        {WEEKDAYS.map(({ day, name }) => (
-          <Chip
-            key={day}
-            look="segment"
-            label={name.slice(0, 3)}
-            aria-label={name}
-            selected={days.includes(day)}
-            onPress={() =>
-              field.onChange(
-                days.includes(day) ? days.filter((each) => each !== day) : [...days, day],
-              )
-            }
-          />
+        {PARTS_OF_WEEK.map((part) => (
+          <Row
+            key={part.length}
+            gap="xs"
+            style={{ flexGrow: part.length, minWidth: part.length * (MIN_TARGET + space.xs) }}
+          >
+            {part.map(({ day, name }) => (
+              <Chip
+                key={day}
+                look="segment"
+                label={name.slice(0, 3)}
+                aria-label={name}
+                selected={days.includes(day)}
+                onPress={() =>
+                  field.onChange(
+                    days.includes(day) ? days.filter((each) => each !== day) : [...days, day],
+                  )
+                }
+              />
+            ))}
+          </Row>
         ))}
       </Row>
       <FieldError message={fieldState.error?.message} />

@@ -5,8 +5,8 @@ import { localMinuteNow } from '@/hooks/useLocalMinute';
 
 export const REMINDER_TYPES = {
   food: { label: 'Food', icon: 'nutrition', hue: 'good' },
-  water: { label: 'Water', icon: 'water', hue: 'second' },
-  habit: { label: 'Habit', icon: 'checkbox', hue: 'accent' },
+  water: { label: 'Water', icon: 'water', hue: 'accent' },
+  habit: { label: 'Habit', icon: 'checkbox', hue: 'second' },
   custom: { label: 'Custom', icon: 'alarm', hue: 'warn' },
 } as const;
 

@@ -49,7 +49,7 @@ export function SettingsScreen() {
 
       <Column gap="sm">
         <SectionHeading title="Notifications" />
-        <PermissionNotice offer />
+        <PermissionNotice />
         <CardList>
           <SwitchRow
             icon="people"

@@ -1,11 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
-import { FlatList, KeyboardAvoidingView, ScrollView, View, type FlatListProps } from 'react-native';
+import { FlatList, KeyboardAvoidingView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoticeBanner } from '@/components/notifications/NoticeBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
+import { FormScroll } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ToastHost } from './Toast';
 
@@ -21,8 +22,6 @@ interface ScreenProps extends ScreenHeaderProps {
   children?: ReactNode;
 }
 
-const SCROLLING = { keyboardShouldPersistTaps: 'handled' } as const;
-
 export function Screen({ header, pinned, footer, scroll = true, children, ...rest }: ScreenProps) {
   const styles = useStyles();
   const focused = useIsFocused();
@@ -37,9 +36,7 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
         {focused && <NoticeBanner />}
         {pinned && <View style={styles.pinned}>{pinned}</View>}
         {scroll ? (
-          <ScrollView {...SCROLLING} contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
@@ -62,7 +59,7 @@ export function ScreenList<Item>({
   const styles = useStyles();
   return (
     <FlatList
-      {...SCROLLING}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, styles.list, contentContainerStyle]}
       {...list}
     />

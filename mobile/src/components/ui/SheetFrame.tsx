@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Hue } from '@/theme/palettes';
 import { column, radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
+import { FormScroll } from './FormScroll';
 import { IconSquare, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -45,9 +46,7 @@ export function SheetFrame({ title, icon, hue, onClose, children }: SheetFramePr
             </Text>
             <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useScreenReader } from '@/hooks/useScreenReader';
 import { radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,11 +19,20 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-/** A swipe to the left uncovers Delete, which screen readers reach without the swipe. */
+/** A swipe to the left uncovers Delete. Keyboards and screen readers need no swipe. */
 export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   // The end of a swipe, or the tap that closes the row, must not also open it.
   const [swiped, setSwiped] = useState(false);
+  // Phones do not read out the covered button.
+  if (useScreenReader()) {
+    return (
+      <Row gap="none" style={[styles.front, rounded && styles.rounded]}>
+        <Column grow>{children}</Column>
+        <IconButton icon="trash-outline" tone="bad" label={`Delete ${name}`} onPress={onDelete} />
+      </Row>
+    );
+  }
   return (
     <Swipeable
       onSwipeableOpenStartDrag={() => setSwiped(true)}
@@ -30,6 +42,7 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
       renderRightActions={(_progress, _offset, row) => (
         <Touchable
           aria-label={`Delete ${name}`}
+          onFocus={() => row.openRight()}
           onPress={() => {
             row.close();
             onDelete();

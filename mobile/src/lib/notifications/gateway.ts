@@ -27,12 +27,15 @@ const openChannel = () =>
   });
 
 function permissionOf(answer: Notifications.NotificationPermissionsStatus): Permission {
-  if (answer.granted) return 'granted';
-  // Android reports "denied" before it has ever asked.
-  return answer.canAskAgain ? 'undetermined' : 'denied';
+  if (answer.status === 'granted') return 'granted';
+  // Android says "denied" before it has asked, and `granted` with notifications switched off.
+  return answer.canAskAgain && !answer.granted ? 'undetermined' : 'denied';
 }
 
-const contentOf = ({ title, body, payload }: Message, extra?: { version: string; due?: number }) => ({
+const contentOf = (
+  { title, body, payload }: Message,
+  extra?: { version: string; due?: number },
+) => ({
   title,
   body,
   sound: true,
@@ -95,7 +98,8 @@ export const pushGateway: PushGateway = {
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
   async askPermission() {
     await openChannel();
-    return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+    const { status } = await Notifications.requestPermissionsAsync();
+    return status === 'granted' ? 'granted' : 'denied';
   },
   present: (identifier, message) =>
     inTurn(async () => {
