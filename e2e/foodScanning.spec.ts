@@ -77,6 +77,21 @@ test('"Save and scan next" passes over the product just saved', async ({ player,
   await expect(region(page, 'Day total')).toContainText('426.9 / 2,000 kcal');
 });
 
+test('a product whose numbers were fixed scans as the own copy', async ({ player, holdUp }) => {
+  const { page } = player;
+  holdUp('upce', '04963406');
+  await scan(page);
+  await button(page, 'Fix these numbers').click();
+  await field(page, 'Calories').fill('150');
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Your own food$/)).toBeVisible();
+  await back(page);
+
+  holdUp('upca', '049000006346');
+  await scan(page);
+  await expect(region(page, 'Preview')).toContainText(/^150 kcal.*1 can/);
+});
+
 test('typed codes work in every spelling, and say what is wrong', async ({ player }) => {
   const { page } = player;
   await scan(page);

@@ -66,7 +66,6 @@ export const test = base.extend<{ holdUp: (...code: Shown) => void }, { stocked:
     },
     { scope: 'worker', auto: true, timeout: 120_000 },
   ],
-  // eslint-disable-next-line no-empty-pattern
   async holdUp({}, use) {
     await use((format, code) => showBarcode(film, format, code));
     showNothing(film);

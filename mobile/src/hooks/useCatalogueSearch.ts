@@ -13,7 +13,10 @@ export function useCatalogueSearch(terms: string) {
   const queryKey = ['foodSearch', terms];
   const search = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam, signal }) => searchCatalogue(terms, pageParam, signal),
+    queryFn: async ({ pageParam, signal }) => ({
+      ...(await searchCatalogue(terms, pageParam, signal)),
+      terms,
+    }),
     initialPageParam: 1,
     getNextPageParam: ({ more }, pages) => (more ? pages.length + 1 : undefined),
     enabled: terms !== '',
@@ -21,30 +24,31 @@ export function useCatalogueSearch(terms: string) {
     staleTime: FRESH_MS,
     refetchOnWindowFocus: false,
   });
-  const { data, error, isFetching, isPending, isPlaceholderData, hasNextPage } = search;
+  const { data, error, isFetching, hasNextPage } = search;
 
   // A failure stays on screen through the next try, so that typing offline does not blink.
   const [failure, setFailure] = useState(error);
   if (!isFetching && failure !== error) setFailure(error);
 
   const [isSlow, setSlow] = useState(false);
+  if (isSlow && !isFetching) setSlow(false);
   useEffect(() => {
     if (!isFetching) return;
     const timer = setTimeout(() => setSlow(true), SLOW_MS);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [isFetching]);
+    return () => clearTimeout(timer);
+  }, [isFetching, terms]);
 
-  const isUnanswered = terms !== '' && (isPending || isPlaceholderData);
-  const wasCancelled = isUnanswered && !isFetching;
-  const isOutdated = isPlaceholderData && (isSlow || wasCancelled || failure !== null);
+  const answered = data?.pages[0]?.terms ?? '';
+  const isUnanswered = terms !== '' && answered !== terms;
+  const wasCancelled = isUnanswered && !isFetching && !error;
+  // On a slow line the answer to "chick" can stand in for "chicken", but not for "rice".
+  const isUnrelated = !terms.startsWith(answered) && !answered.startsWith(terms);
+  const isOutdated = isUnanswered && ((isSlow && isUnrelated) || wasCancelled || failure !== null);
   return {
     results: isOutdated ? undefined : data?.pages.flatMap((page) => page.results),
-    /** The terms, once `results` are theirs and no longer the last search's. */
-    answered: isUnanswered ? '' : terms,
-    isSlow: isSlow && isFetching,
+    /** The terms that `results` are for. */
+    answered,
+    isSlow,
     wasCancelled,
     failure: failure && describeFailure(failure),
     cancel: () => void client.cancelQueries({ queryKey }),

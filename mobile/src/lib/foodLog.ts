@@ -1,19 +1,15 @@
 import type { FoodEntry, MealItem, MealSlot } from '@tracker/core/food/entries';
 import { formatCount } from '@tracker/core/format';
-import type { RecordInput } from '@tracker/core/sync/kinds';
-import { showFailure, showToast } from '@/components/ui/Toast';
 import { put, remove, saveRecords } from '@/store/records';
 import { dayLabel } from './dayLabel';
 import { haptics } from './haptics';
 import { localDateOf } from './localDate';
 import { newId } from './newId';
 import type { Edit } from './sync/edits';
+import { offerUndo } from './undo';
 
-/** Says what was done, and offers the edits that take it back. */
-const offerUndo = (message: string, undoing: Edit[]) =>
-  showToast(message, {
-    action: { label: 'Undo', onPress: () => void saveRecords(undoing).catch(showFailure) },
-  });
+/** A toast has room for about forty characters of a name. */
+const LONG_NAME = /^(.{36}).{5,}$/u;
 
 /** Saves new entries, and `alongside` with them or not at all. One Undo removes the entries. */
 export async function logEntries(entries: FoodEntry[], alongside: Edit[] = []) {
@@ -23,7 +19,10 @@ export async function logEntries(entries: FoodEntry[], alongside: Edit[] = []) {
   haptics.success();
 
   const today = localDateOf(Date.now());
-  const what = entries.length === 1 ? first.name : formatCount(entries.length, 'food');
+  const what =
+    entries.length === 1
+      ? first.name.replace(LONG_NAME, '$1…')
+      : formatCount(entries.length, 'food');
   const day = first.date === today ? '' : ` · ${dayLabel(first.date, today)}`;
   offerUndo(
     `${what} added to ${first.meal}${day}`,
@@ -35,12 +34,4 @@ export async function logItems(items: readonly MealItem[], slot: MealSlot, along
   const entries = items.map((item) => ({ ...item, ...slot, id: newId() }));
   await logEntries(entries, alongside);
   return entries;
-}
-
-export async function deleteWithUndo<K extends 'foodEntry' | 'ownFood' | 'mealTemplate'>(
-  kind: K,
-  record: RecordInput<K> & { id: string; name: string },
-) {
-  await saveRecords([remove<'foodEntry' | 'ownFood' | 'mealTemplate'>(kind, { id: record.id })]);
-  offerUndo(`${record.name} deleted`, [put(kind, record)]);
 }

@@ -7,8 +7,8 @@ import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
 import { showFailure } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
-import { deleteWithUndo } from '@/lib/foodLog';
 import { itemDetail } from '@/lib/foodWords';
+import { deleteWithUndo } from '@/lib/undo';
 import type { SavedEntry } from '@/store/diary';
 import { openEntry } from '@/store/pickedFood';
 import { useXpByRef } from '@/store/records';
@@ -26,7 +26,7 @@ export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
     <View ref={ref} role="group" aria-label={entry.name} collapsable={false}>
       <SwipeToDelete
         name={entry.name}
-        onDelete={() => deleteWithUndo('foodEntry', entry).catch(showFailure)}
+        onDelete={() => deleteWithUndo('foodEntry', entry, entry.name).catch(showFailure)}
       >
         <Touchable onPress={() => openEntry(entry)} style={styles.row}>
           <View style={styles.words}>

@@ -25,7 +25,7 @@ import { AddedMark } from './AddedMark';
 import { FoodCard } from './FoodCard';
 import { MealChooser } from './MealChooser';
 import { SearchField } from './SearchField';
-import { SearchStatus } from './SearchStatus';
+import { SearchStatus, SlowSearch } from './SearchStatus';
 
 const GROUP_TITLES = { recent: 'Recent', yours: 'Your foods', catalogue: 'All foods' };
 
@@ -111,9 +111,14 @@ export function FoodSearch() {
           <Column gap="none" style={styles.header}>
             <SearchStatus search={catalogue} />
             <Row gap="none">
-              <Text variant="overline" tone="muted" style={styles.grow}>
-                {listings[0] && titleOf(listings[0])}
-              </Text>
+              {/* The spinner takes the heading's place, so that the rows below stay put. */}
+              {catalogue.isSlow ? (
+                <SlowSearch search={catalogue} />
+              ) : (
+                <Text variant="overline" tone="muted" style={styles.grow}>
+                  {listings[0] && titleOf(listings[0])}
+                </Text>
+              )}
               {!terms && (
                 <Button
                   label="Templates"
@@ -148,7 +153,7 @@ export function FoodSearch() {
               title="What did you eat?"
               help="Type a food, with an amount if you like: “banana”, “2 eggs”, “150g rice”. What you log will wait here for next time."
             />
-          ) : catalogue.results ? (
+          ) : catalogue.results && !catalogue.isSlow ? (
             <EmptyState
               icon="search"
               title="No food found"

@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { showFailure } from '@/components/ui/Toast';
-import { deleteWithUndo } from '@/lib/foodLog';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
+import { deleteWithUndo } from '@/lib/undo';
 import { put, recordsOf, saveRecords } from '@/store/records';
 import { LabelForm } from './LabelForm';
 
@@ -27,7 +27,7 @@ export function OwnFoodEditor() {
             icon="trash-outline"
             tone="bad"
             label="Delete food"
-            onPress={() => deleteWithUndo('ownFood', own).then(leave, showFailure)}
+            onPress={() => deleteWithUndo('ownFood', own, own.name).then(leave, showFailure)}
           />
         )
       }

@@ -6,8 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { showFailure } from '@/components/ui/Toast';
-import { deleteWithUndo } from '@/lib/foodLog';
 import { byName, itemDetail, kcalText } from '@/lib/foodWords';
+import { deleteWithUndo } from '@/lib/undo';
 import { useRecordList } from '@/store/records';
 
 const addFood = () => router.navigate('/food/edit');
@@ -28,7 +28,7 @@ export function OwnFoodList() {
           <Card flush>
             <SwipeToDelete
               name={food.name}
-              onDelete={() => deleteWithUndo('ownFood', food).catch(showFailure)}
+              onDelete={() => deleteWithUndo('ownFood', food, food.name).catch(showFailure)}
             >
               <ListRow
                 title={food.name}

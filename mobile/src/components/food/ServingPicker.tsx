@@ -8,12 +8,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showFailure } from '@/components/ui/Toast';
+import { showFailure, showToast } from '@/components/ui/Toast';
 import { useHelping } from '@/hooks/useHelping';
 import { useMealSlot } from '@/hooks/useMealSlot';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useToday } from '@/hooks/useToday';
-import { deleteWithUndo, logEntries } from '@/lib/foodLog';
+import { logEntries } from '@/lib/foodLog';
 import {
   brandToShow,
   kcalPerHundredText,
@@ -21,9 +21,9 @@ import {
   slotLabel,
   SOURCE_CREDITS,
 } from '@/lib/foodWords';
-import { haptics } from '@/lib/haptics';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
+import { deleteWithUndo } from '@/lib/undo';
 import { showInDiary, turnDiaryTo } from '@/store/diary';
 import { pickFood, usePickedFood, type PickedFood } from '@/store/pickedFood';
 import { put, recordsOf, saveRecords } from '@/store/records';
@@ -52,7 +52,8 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
   const [id] = useState(() => entryId ?? newId());
 
   function saveThen(leave: () => void) {
-    if (!item) return haptics.error();
+    // On a small phone the keyboard can hide the field's own message.
+    if (!item) return showToast(`Not saved. ${amount.error}`, { kind: 'error' });
     const entry = { ...item, ...slot, id };
     turnDiaryTo(slot.date, id);
     once(() =>
@@ -71,7 +72,7 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
 
   function deleteEntry() {
     const entry = entryId && recordsOf('foodEntry').get(entryId);
-    if (entry) deleteWithUndo('foodEntry', entry).catch(showFailure);
+    if (entry) deleteWithUndo('foodEntry', entry, entry.name).catch(showFailure);
     goBack('/diary');
   }
 

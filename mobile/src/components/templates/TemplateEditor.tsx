@@ -16,10 +16,10 @@ import { FieldError } from '@/components/ui/TextField';
 import { showFailure, showToast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useMealSlot } from '@/hooks/useMealSlot';
-import { deleteWithUndo } from '@/lib/foodLog';
 import { itemDetail, itemsSummary, kcalText } from '@/lib/foodWords';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
+import { deleteWithUndo } from '@/lib/undo';
 import { useMealEntries } from '@/store/diary';
 import { put, recordsOf, saveRecords } from '@/store/records';
 import { ItemAmountSheet } from './ItemAmountSheet';
@@ -75,7 +75,9 @@ export function TemplateEditor() {
             icon="trash-outline"
             tone="bad"
             label="Delete template"
-            onPress={() => deleteWithUndo('mealTemplate', saved).then(leave, showFailure)}
+            onPress={() =>
+              deleteWithUndo('mealTemplate', saved, saved.name).then(leave, showFailure)
+            }
           />
         )
       }

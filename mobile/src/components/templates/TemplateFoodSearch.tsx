@@ -4,7 +4,7 @@ import { foodKey } from '@tracker/core/food/knownFoods';
 import type { Offer } from '@tracker/core/food/offers';
 import { FoodCard } from '@/components/food/FoodCard';
 import { SearchField } from '@/components/food/SearchField';
-import { SearchStatus } from '@/components/food/SearchStatus';
+import { SearchStatus, SlowSearch } from '@/components/food/SearchStatus';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFoodSearch } from '@/hooks/useFoodSearch';
@@ -30,7 +30,9 @@ export function TemplateFoodSearch({ meal, onAdd, onOpen, onBack }: TemplateFood
         data={listings}
         keyExtractor={({ food }) => foodKey(food)}
         onEndReached={catalogue.loadMore}
-        ListHeaderComponent={<SearchStatus search={catalogue} />}
+        ListHeaderComponent={
+          catalogue.isSlow ? <SlowSearch search={catalogue} /> : <SearchStatus search={catalogue} />
+        }
         renderItem={({ item: offer }) => {
           const item = itemFor(offer.food, offer.helping);
           return (

@@ -1,0 +1,79 @@
+import { button, expect, field, row, searchFor, shown, test } from './support/food';
+
+test('search puts a logged food first, treats any text as text, and undoes a quick add', async ({
+  player,
+}) => {
+  const { page } = player;
+  const search = field(page, 'Search foods');
+  const first = page.getByRole('group').first();
+  await searchFor(page, 'skyr');
+  await button(page, 'Add Vanilla skyr yogurt').click();
+  await expect(row(page, 'Vanilla skyr yogurt').getByLabel('Added')).toBeVisible();
+  // The words are left selected, so the next food is typed straight over them.
+  await page.keyboard.type('yog');
+  await expect(search).toHaveValue('yog');
+  await expect(row(page, 'Yogurt, plain')).toBeVisible();
+  await expect(first).toContainText('Vanilla skyr yogurt');
+  await expect(row(page, 'Vanilla skyr yogurt')).toHaveCount(1);
+  await button(page, 'Undo').click();
+  await expect(row(page, 'Vanilla skyr yogurt').getByLabel('Added')).toHaveCount(0);
+
+  for (const text of ['"', '*', 'AND', 'NEAR(', '%', '🍑', '7up', '2% milk', '5 hour energy']) {
+    const answered = page.waitForResponse((to) => new URL(to.url()).searchParams.get('q') === text);
+    await search.fill(text);
+    expect((await answered).status()).toBe(200);
+  }
+  await search.fill('   ');
+  await expect(shown(page, 'What did you eat?')).toBeVisible();
+
+  await search.fill('150g rice');
+  await expect(first).toContainText('· 150 g');
+  await search.fill('0 49000 00634 6');
+  await expect(first).toContainText('Classic cola');
+  await search.fill('zzqxv');
+  await button(page, 'Enter it manually').click();
+  await expect(field(page, 'Name')).toHaveValue('Zzqxv');
+});
+
+test('a slow search can be cancelled, a late answer is dropped, and the list pages', async ({
+  player,
+}) => {
+  const { page } = player;
+  const { promise: released, resolve: release } = held();
+  await page.route(/q=chi&/, async (route) => {
+    await released;
+    await route.continue();
+  });
+  await searchFor(page, 'chi');
+  await expect(page.getByRole('progressbar', { name: 'Searching' })).toBeVisible();
+  await button(page, 'Cancel search').click();
+  await expect(shown(page, 'Search cancelled')).toBeVisible();
+
+  await button(page, 'Try again').click();
+  await field(page, 'Search foods').fill('chicken');
+  await expect(page.getByRole('group').first()).toContainText(/chicken/i);
+  const forChicken = await page.getByRole('group').first().innerText();
+  release();
+  await page.unrouteAll({ behavior: 'wait' });
+  await expect(page.getByRole('group', { name: /chips|chili/i })).toHaveCount(0);
+  expect(await page.getByRole('group').first().innerText()).toBe(forChicken);
+
+  const secondPage = page.waitForResponse(/q=c&page=2/);
+  await field(page, 'Search foods').fill('c');
+  const scrolling = setInterval(
+    () =>
+      page
+        .getByRole('group')
+        .last()
+        .hover()
+        .catch(() => {}),
+    200,
+  );
+  await secondPage.finally(() => clearInterval(scrolling));
+});
+
+function held() {
+  let resolve = () => {};
+  const promise = new Promise<void>((done) => (resolve = done));
+  return { promise, resolve };
+}
