@@ -6,11 +6,22 @@ import { Refusal } from './http/refusal';
 const MINUTE_MS = 60_000;
 const WIDEST_OFFSET_MINUTES = 14 * 60;
 
+let last = { timezone: 'UTC', minute: NaN, offset: 0 };
+
+/** Intl is slow, and one sync asks several times about one zone and minute. */
+function offsetMinutes(timezone: string, instant: number) {
+  const minute = Math.floor(instant / MINUTE_MS);
+  if (timezone !== last.timezone || minute !== last.minute) {
+    last = { timezone, minute, offset: tzOffset(timezone, new Date(instant)) };
+  }
+  return last.offset;
+}
+
 export const localDayOf = (instant: number, timezone: string): LocalDate =>
-  new Date(instant + tzOffset(timezone, new Date(instant)) * MINUTE_MS).toISOString().slice(0, 10);
+  new Date(instant + offsetMinutes(timezone, instant) * MINUTE_MS).toISOString().slice(0, 10);
 
 export const isTimezone = (name: string, now: number) =>
-  Math.abs(tzOffset(name, new Date(now))) <= WIDEST_OFFSET_MINUTES;
+  Math.abs(offsetMinutes(name, now)) <= WIDEST_OFFSET_MINUTES;
 
 export function checkTimezone(name: string, now: number) {
   if (isTimezone(name, now)) return;

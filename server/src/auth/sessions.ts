@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { idSchema } from '@tracker/core/ids';
 import { SESSION_LOST } from '@tracker/core/sync/protocol';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import type { Database } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { sha256 } from './hash';
@@ -17,8 +18,9 @@ const tokenOf = ({ headers }: FastifyRequest) =>
 /** A revoked session stays under this key, which no token has, to tell it from a lost one. */
 const revokedKeyOf = (token: string) => `revoked ${sha256(token)}`;
 
-const sessionUnder = (db: Database, key: string) =>
-  db.selectFrom('sessions').select('user_id').where('token_hash', '=', key).executeTakeFirst();
+const sessionUnder = prepared((db, { key }: { key: string }) =>
+  db.selectFrom('sessions').select('user_id').where('token_hash', '=', key),
+);
 
 export async function openSession({ db, now }: Context, userId: string) {
   const token = `${userId}.${randomBytes(32).toString('base64url')}`;
@@ -32,13 +34,13 @@ export async function openSession({ db, now }: Context, userId: string) {
 /** Its account exists and nobody revoked it, so a restored backup may have lost it. */
 async function mayBeLost(db: Database, token: string) {
   const userId = idSchema.safeParse(token.split('.')[0]).data;
-  if (!userId || (await sessionUnder(db, revokedKeyOf(token)))) return false;
+  if (!userId || (await sessionUnder(db, { key: revokedKeyOf(token) })).length > 0) return false;
   return (await db.selectFrom('users').select('id').where('id', '=', userId).execute()).length > 0;
 }
 
 export async function signedInUserId({ db }: Context, request: FastifyRequest) {
   const token = tokenOf(request);
-  const session = await sessionUnder(db, sha256(token));
+  const [session] = await sessionUnder(db, { key: sha256(token) });
   if (session) return session.user_id;
   throw (await mayBeLost(db, token)) ? new Refusal(401, SESSION_LOST, SIGN_IN) : notSignedIn();
 }

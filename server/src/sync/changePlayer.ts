@@ -1,8 +1,9 @@
 import { notSignedIn } from '../auth/sessions';
 import type { Context } from '../context';
-import { hasRowLocks } from '../db/open';
+import { transact } from '../db/transact';
 import { settleGame } from '../game/settle';
 import { Player } from './player';
+import { lockUser } from './queries';
 
 /**
  * Runs `work` in one transaction with the player locked, and commits it together with the XP,
@@ -13,14 +14,9 @@ export const changePlayer = <Result>(
   userId: string,
   work: (player: Player) => Promise<Result>,
 ) =>
-  db.transaction().execute(async (tx) => {
-    const user = await tx
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', userId)
-      // Unlike a full lock, this one lets other players' rows refer to the account meanwhile.
-      .$if(hasRowLocks(db), (query) => query.forNoKeyUpdate())
-      .executeTakeFirstOrThrow(notSignedIn);
+  transact(db, async (tx) => {
+    const [user] = await lockUser(tx, { id: userId });
+    if (!user) throw notSignedIn();
     const player = new Player(tx, user, now());
     const result = await work(player);
     await settleGame(player);

@@ -1,9 +1,15 @@
 import { randomInt } from 'node:crypto';
-import { sql } from 'kysely';
 import type { LocalDate } from '@tracker/core/dates';
 import { keyFieldsOf, keyOf, type KeyOf, type Kind, type RecordOf } from '@tracker/core/sync/kinds';
 import type { Database, RecordRow, UserRow } from '../db/tables';
 import { localDayOf } from '../localDay';
+import {
+  insertCursorRange,
+  selectRecord,
+  selectSurviving,
+  selectSurvivingOn,
+  upsertRecord,
+} from './queries';
 
 /** A surviving record. */
 export interface Held<K extends Kind> {
@@ -54,23 +60,9 @@ export class Player {
     return localDayOf(this.now, this.user.timezone);
   }
 
-  private rows(kind: Kind) {
-    return this.db
-      .selectFrom('records')
-      .where('user_id', '=', this.user.id)
-      .where('kind', '=', kind);
-  }
-
-  private surviving(kind: Kind) {
-    // SQLite uses a partial index only for a literal.
-    return this.rows(kind)
-      .select(['key', 'data', 'created_at', 'day'])
-      .where('deleted', '=', sql.lit(0));
-  }
-
   /** The stored row, even of a deleted record. */
-  row(kind: Kind, key: string) {
-    return this.rows(kind).selectAll().where('key', '=', key).executeTakeFirst();
+  async row(kind: Kind, key: string) {
+    return (await selectRecord(this.db, { user_id: this.user.id, kind, key }))[0];
   }
 
   async get<K extends Kind>(kind: K, key: string) {
@@ -80,13 +72,13 @@ export class Player {
 
   /** Only for kinds of which a player has few. */
   async all<K extends Kind>(kind: K) {
-    return (await this.surviving(kind).execute()).map(held<K>);
+    return (await selectSurviving(this.db, { user_id: this.user.id, kind })).map(held<K>);
   }
 
   /** The records that count towards a day's XP, in the order they arrived. */
-  async on<K extends Kind>(kind: K, day: LocalDate, most?: number) {
-    const query = this.surviving(kind).where('day', '=', day).orderBy('first_seq');
-    return (await (most ? query.limit(most) : query).execute()).map(held<K>);
+  async on<K extends Kind>(kind: K, day: LocalDate, most = Number.MAX_SAFE_INTEGER) {
+    const rows = await selectSurvivingOn(this.db, { user_id: this.user.id, kind, day, most });
+    return rows.map(held<K>);
   }
 
   /** Stores a record that the server makes. It belongs to today unless `origin` says otherwise. */
@@ -126,14 +118,7 @@ export class Player {
       write_at: origin.write_at ?? null,
       write_timezone: origin.write_timezone ?? null,
     };
-    const identity = { user_id: this.user.id, kind, key };
-    const statement = before
-      ? this.db
-          .updateTable('records')
-          .set(version)
-          .where((row) => row.and(identity))
-      : this.db.insertInto('records').values({ ...identity, ...version, first_seq: seq });
-    await statement.execute();
+    await upsertRecord(this.db, { user_id: this.user.id, kind, key, first_seq: seq, ...version });
 
     if (op === 'put' && !before) this.newRecords.push({ kind, record });
     this.counts[kind] = (this.counts[kind] ?? 0) + (before?.deleted ?? 1) - version.deleted;
@@ -161,10 +146,7 @@ export class Player {
   async flush() {
     const { db, user, userBefore, firstSeq } = this;
     if (firstSeq !== null) {
-      await db
-        .insertInto('cursor_ranges')
-        .values({ user_id: user.id, first_seq: firstSeq, last_seq: user.cursor })
-        .execute();
+      await insertCursorRange(db, { user_id: user.id, first_seq: firstSeq, last_seq: user.cursor });
     }
     user.record_counts = JSON.stringify(this.counts);
     const changed = Object.entries(user).filter(

@@ -1,7 +1,8 @@
-import { MOST_CHANGES_PER_SYNC, UNKNOWN_CURSOR, type Change } from '@tracker/core/sync/protocol';
+import { UNKNOWN_CURSOR, type Change } from '@tracker/core/sync/protocol';
 import type { Database, RecordRow, UserRow } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import type { Player } from './player';
+import { selectChanges } from './queries';
 
 export async function checkCursor({ db, user }: Player, cursor: number) {
   if (cursor === 0 || cursor === user.cursor) return;
@@ -36,17 +37,7 @@ const describeChange = (row: RecordRow): Change => ({
 
 /** One page of what changed after `cursor`. */
 export async function pullChanges(db: Database, user: UserRow, cursor: number) {
-  const rows =
-    cursor === user.cursor
-      ? []
-      : await db
-          .selectFrom('records')
-          .selectAll()
-          .where('user_id', '=', user.id)
-          .where('seq', '>', cursor)
-          .orderBy('seq')
-          .limit(MOST_CHANGES_PER_SYNC)
-          .execute();
+  const rows = cursor === user.cursor ? [] : await selectChanges(db, { user_id: user.id, cursor });
   const reached = rows.at(-1)?.seq ?? cursor;
   return { changes: rows.map(describeChange), cursor: reached, more: reached < user.cursor };
 }

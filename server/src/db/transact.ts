@@ -1,0 +1,53 @@
+import { CompiledQuery } from 'kysely';
+import { hasRowLocks } from './open';
+import type { Database } from './tables';
+
+interface Job {
+  /** Resolves to the step that hands its result over. */
+  run(tx: Database): Promise<() => void>;
+  reject(error: unknown): void;
+}
+
+const BEGIN = CompiledQuery.raw('SAVEPOINT job');
+const UNDO = CompiledQuery.raw('ROLLBACK TO job');
+const END = CompiledQuery.raw('RELEASE job');
+
+const waiting = new WeakMap<Database, Job[]>();
+
+async function runAlone(tx: Database, { run, reject }: Job) {
+  await tx.executeQuery(BEGIN);
+  const answer = await run(tx).catch(async (error: unknown) => {
+    // A full disk ends the whole transaction, and with it every job's work.
+    await tx.executeQuery(UNDO).catch(() => Promise.reject(error));
+    return () => reject(error);
+  });
+  await tx.executeQuery(END);
+  return answer;
+}
+
+async function commitTogether(db: Database, jobs: Job[]) {
+  waiting.delete(db);
+  const answers: (() => void)[] = [];
+  try {
+    await db.transaction().execute(async (tx) => {
+      for (const job of jobs) answers.push(await runAlone(tx, job));
+    });
+    for (const answer of answers) answer();
+  } catch (error) {
+    for (const { reject } of jobs) reject(error);
+  }
+}
+
+/**
+ * Runs `work` whole or not at all, and resolves once it is on disk. On SQLite, work that arrives
+ * together shares one commit, and so one wait for the disk. PostgreSQL does that by itself.
+ */
+export function transact<Result>(db: Database, work: (tx: Database) => Promise<Result>) {
+  if (hasRowLocks(db)) return db.transaction().execute(work);
+  return new Promise<Result>((resolve, reject) => {
+    const jobs = waiting.get(db) ?? [];
+    waiting.set(db, jobs);
+    jobs.push({ run: (tx) => work(tx).then((result) => () => resolve(result)), reject });
+    if (jobs.length === 1) setImmediate(() => void commitTogether(db, jobs));
+  });
+}

@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+import { MOST_CHANGES_PER_SYNC } from '@tracker/core/sync/protocol';
+import { hasRowLocks } from '../db/open';
+import { prepared } from '../db/prepared';
+import type { Database, RecordRow, Tables } from '../db/tables';
+
+type OfKind = Pick<RecordRow, 'user_id' | 'kind'>;
+
+export const lockUser = prepared((db, { id }: { id: string }) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    // Unlike a full lock, this one lets other players' rows refer to the account meanwhile.
+    .$if(hasRowLocks(db), (query) => query.forNoKeyUpdate()),
+);
+
+const recordsOf = (db: Database, { user_id, kind }: OfKind) =>
+  db.selectFrom('records').where('user_id', '=', user_id).where('kind', '=', kind);
+
+// SQLite uses a partial index only for a literal.
+const surviving = (db: Database, input: OfKind) =>
+  recordsOf(db, input)
+    .select(['key', 'data', 'created_at', 'day'])
+    .where('deleted', '=', sql.lit(0));
+
+export const selectRecord = prepared((db, input: OfKind & { key: string }) =>
+  recordsOf(db, input).selectAll().where('key', '=', input.key),
+);
+
+export const selectSurviving = prepared(surviving);
+
+export const selectSurvivingOn = prepared((db, input: OfKind & { day: string; most: number }) =>
+  surviving(db, input)
+    .where('day', '=', input.day)
+    .orderBy('first_seq')
+    // SQLite plans a statement anew each time if its limit is a bare parameter.
+    .limit((eb) => eb.cast<number>(eb.val(input.most), 'bigint')),
+);
+
+export const selectChanges = prepared((db, input: { user_id: string; cursor: number }) =>
+  db
+    .selectFrom('records')
+    .selectAll()
+    .where('user_id', '=', input.user_id)
+    .where('seq', '>', input.cursor)
+    .orderBy('seq')
+    .limit(sql.lit(MOST_CHANGES_PER_SYNC)),
+);
+
+/** A record that exists keeps its `first_seq`. */
+export const upsertRecord = prepared((db, row: RecordRow) => {
+  const { user_id, kind, key, first_seq, data, deleted, seq, created_at, day } = row;
+  const { write_id, write_at, write_timezone } = row;
+  const version = { data, deleted, seq, created_at, day, write_id, write_at, write_timezone };
+  return db
+    .insertInto('records')
+    .values({ user_id, kind, key, first_seq, ...version })
+    .onConflict((conflict) => conflict.columns(['user_id', 'kind', 'key']).doUpdateSet(version));
+});
+
+export const insertCursorRange = prepared(
+  (db, { user_id, first_seq, last_seq }: Tables['cursor_ranges']) =>
+    db.insertInto('cursor_ranges').values({ user_id, first_seq, last_seq }),
+);
