@@ -11,8 +11,9 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
   };
 });
 
-// Packages outside node_modules' own folder are not matched to __mocks__ by themselves.
+// Named here so that they win over the preset's own mocks, and are reset after each test.
 const FAKED = [
+  '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   'expo-camera',
   'expo-crypto',

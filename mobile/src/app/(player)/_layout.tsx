@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
+import { LevelUpHost } from '@/components/game/LevelUpHost';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { noteMoved } from '@/lib/navigation';
 
@@ -18,6 +19,7 @@ export default function PlayerLayout() {
         })}
       />
       <NotificationHost />
+      <LevelUpHost />
     </>
   );
 }

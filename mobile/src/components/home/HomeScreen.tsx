@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { TodayCalories } from '@/components/food/TodayCalories';
+import { ActiveChallenges } from '@/components/game/ActiveChallenges';
+import { DailyReward } from '@/components/game/DailyReward';
 import { TodayHabits } from '@/components/habits/TodayHabits';
 import { Brand } from '@/components/ui/Brand';
 import { IconButton } from '@/components/ui/IconButton';
@@ -34,10 +36,12 @@ export function HomeScreen() {
       <TodayCalories />
       <WaterSummary />
       <QuickAdd />
+      <DailyReward />
       <Column gap="sm">
         <SectionHeading title="Today's habits" />
         <TodayHabits />
       </Column>
+      <ActiveChallenges />
       <SectionHeading overline="All in one place" title="More to track" />
       <Tiles />
     </Screen>

@@ -26,11 +26,11 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
   const styles = useStyles();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
-  // The tab bar clears the home bar itself, and the keyboard covers it.
+  // The tab bar clears the home bar itself.
   const bottom = rest.tab ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
-      <View role="main" style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottom }]}>
+    <View role="main" style={[styles.page, { paddingTop: insets.top, paddingBottom: bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header ?? <ScreenHeader {...rest} />}
         {focused && <SyncBanner />}
         {focused && <NoticeBanner />}
@@ -46,8 +46,8 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
             <View style={styles.footer}>{footer}</View>
           </View>
         )}
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -31,13 +31,9 @@ export function SheetFrame({ title, icon, hue, onClose, children }: SheetFramePr
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={styles.scrim}
-      >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        <View style={styles.sheet}>
           <View style={styles.handle} />
           <Row style={styles.header}>
             {icon && <IconSquare name={icon} hue={hue} size={44} />}
@@ -49,6 +45,7 @@ export function SheetFrame({ title, icon, hue, onClose, children }: SheetFramePr
           <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         </View>
       </KeyboardAvoidingView>
+      <View style={[styles.homeBar, { height: bottom }]} />
     </Modal>
   );
 }
@@ -62,6 +59,7 @@ const useStyles = themedStyles((palette) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.card,
   },
+  homeBar: { backgroundColor: palette.card },
   handle: {
     width: 42,
     height: 4,

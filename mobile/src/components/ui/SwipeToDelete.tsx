@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useScreenReader } from '@/hooks/useScreenReader';
 import { radius } from '@/theme/tokens';
@@ -8,7 +8,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { PressesIgnored, Touchable } from './Touchable';
 
 interface SwipeToDeleteProps {
   /** What is deleted: the button is spoken as "Delete <name>". */
@@ -36,7 +36,7 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
   return (
     <Swipeable
       onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableWillClose={() => setSwiped(false)}
+      onSwipeableClose={() => setSwiped(false)}
       overshootRight={false}
       containerStyle={rounded && styles.rounded}
       renderRightActions={(_progress, _offset, row) => (
@@ -57,8 +57,7 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
       )}
     >
       <View style={styles.front}>
-        {children}
-        {swiped && <View style={StyleSheet.absoluteFill} />}
+        <PressesIgnored value={swiped}>{children}</PressesIgnored>
       </View>
     </Swipeable>
   );

@@ -1,6 +1,8 @@
+import * as TimePicker from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 import { put, saveRecords } from '@/store/records';
 import { signOut } from '@/store/session';
 import {
@@ -136,7 +138,9 @@ test('with notifications denied, the editor warns and the reminder is still save
   await press('Save reminder');
   await screen.findByText('A repeating reminder needs at least one weekday');
   await press('Friday', 'checkbox');
+  if (Platform.OS === 'android') await press('Time, 08:00');
+  await act(async () => TimePicker.fake.pick(new Date(2024, 0, 10, 19, 5)));
   await press('Save reminder');
-  await screen.findByText('08:00 · Fri');
+  await screen.findByText('19:05 · Fri');
   expect(phone.scheduled.size).toBe(0);
 });
