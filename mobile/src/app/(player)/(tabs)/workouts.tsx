@@ -1,0 +1,1 @@
+export { WorkoutsScreen as default } from '@/components/workouts/WorkoutsScreen';

@@ -1,0 +1,1 @@
+export { WorkoutDetail as default } from '@/components/workouts/WorkoutDetail';

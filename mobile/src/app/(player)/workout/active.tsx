@@ -1,0 +1,1 @@
+export { ActiveWorkout as default } from '@/components/workouts/ActiveWorkout';

@@ -1,0 +1,1 @@
+export { OwnExercises as default } from '@/components/workouts/OwnExercises';

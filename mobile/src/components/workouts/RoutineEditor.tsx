@@ -1,0 +1,111 @@
+import { routineSchema, type Exercise, type Routine } from '@tracker/core/workouts/workouts';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { Button } from '@/components/ui/Button';
+import { FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { FieldError } from '@/components/ui/TextField';
+import { showToast } from '@/components/ui/Toast';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { goBack } from '@/lib/navigation';
+import { newId } from '@/lib/newId';
+import { deleteWithUndo } from '@/lib/undo';
+import { put, saveRecords, useRecords } from '@/store/records';
+import { useExerciseFinder } from '@/store/workouts';
+import { ExercisePicker } from './ExercisePicker';
+import { RoutineItem } from './RoutineItem';
+
+const routineForm = routineSchema.omit({ id: true });
+
+const USUAL_SETS = { strength: 3, cardio: 1 };
+
+export function RoutineEditor() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const saved = useRecords('routine').get(id ?? '');
+  const findExercise = useExerciseFinder();
+  const [picking, setPicking] = useState(false);
+  const once = useOneAtATime();
+  const form = useZodForm(
+    routineForm,
+    { name: saved?.name ?? '', items: saved?.items ?? [] },
+    async (typed) => {
+      await saveRecords([put('routine', { id: saved?.id ?? newId(), ...typed })]);
+      goBack('/workouts');
+    },
+  );
+  const { field, fieldState } = useController({ control: form.control, name: 'items' });
+  const { value: items, onChange: setItems } = field;
+  const wasDeleted = id !== undefined && !saved;
+  useLeaveGuard(form.dirty && !form.busy && !wasDeleted);
+
+  function add({ id: exerciseId, name, kind }: Exercise) {
+    if (items.some((item) => item.exerciseId === exerciseId))
+      showToast(`${name} is already in this routine`);
+    else setItems([...items, { exerciseId, targetSets: USUAL_SETS[kind] }]);
+  }
+
+  const swap = (a: number, b: number) =>
+    b in items
+      ? () =>
+          setItems(
+            items.map((item, index) => (index === a ? items[b] : index === b ? items[a] : item)),
+          )
+      : undefined;
+
+  async function remove(routine: Routine) {
+    await deleteWithUndo('routine', routine, routine.name);
+    goBack('/workouts');
+  }
+
+  return (
+    <Screen
+      title={id ? 'Edit routine' : 'New routine'}
+      backTo="/workouts"
+      action={
+        saved && (
+          <IconButton
+            icon="trash-outline"
+            tone="bad"
+            label="Delete routine"
+            onPress={() => once(() => remove(saved))}
+          />
+        )
+      }
+      footer={
+        <>
+          <FormError control={form.control} />
+          <Button label="Save routine" busy={form.busy} onPress={form.submit} />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Upper body"
+        autoFocus={!saved}
+      />
+      <SectionHeading title="Exercises" />
+      {items.map((item, index) => (
+        <RoutineItem
+          key={index}
+          name={findExercise(item.exerciseId).name}
+          targetSets={item.targetSets}
+          onTargetSets={(targetSets) =>
+            setItems(items.map((each) => (each === item ? { ...item, targetSets } : each)))
+          }
+          onUp={swap(index, index - 1)}
+          onDown={swap(index, index + 1)}
+          onRemove={() => setItems(items.filter((each) => each !== item))}
+        />
+      ))}
+      <FieldError message={fieldState.error?.message ?? fieldState.error?.root?.message} />
+      <Button look="wash" icon="add" label="Add exercise" onPress={() => setPicking(true)} />
+      {picking && <ExercisePicker onPick={add} onClose={() => setPicking(false)} />}
+    </Screen>
+  );
+}

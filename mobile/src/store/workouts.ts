@@ -1,0 +1,35 @@
+import { BUILT_IN_EXERCISES } from '@tracker/core/workouts/builtInExercises';
+import type { Exercise, PersonalRecord } from '@tracker/core/workouts/workouts';
+import { derivedFrom, useRecords } from './records';
+
+/** Newest first. */
+export const useWorkoutHistory = derivedFrom('workout', (workouts) =>
+  [...workouts.values()]
+    .map((workout) => ({ workout, startedAt: Date.parse(workout.startedAt) }))
+    .sort((a, b) => b.startedAt - a.startedAt)
+    .map(({ workout }) => workout),
+);
+
+export const useRecordsByWorkout = derivedFrom('personalRecord', (records) => {
+  const byWorkout = new Map<string, PersonalRecord[]>();
+  for (const record of records.values()) {
+    byWorkout.set(record.workoutId, [...(byWorkout.get(record.workoutId) ?? []), record]);
+  }
+  return byWorkout;
+});
+
+export const byName = (a: { name: string }, b: { name: string }) =>
+  a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1;
+
+export const useRoutines = derivedFrom('routine', (routines) =>
+  [...routines.values()].sort(byName),
+);
+
+export const useOwnExercises = derivedFrom('exercise', (own) => [...own.values()].sort(byName));
+
+/** Finds an exercise by id. Another phone may have deleted one that a workout still names. */
+export function useExerciseFinder() {
+  const own = useRecords('exercise');
+  return (id: string): Exercise =>
+    BUILT_IN_EXERCISES.get(id) ?? own.get(id) ?? { id, name: 'Deleted exercise', kind: 'strength' };
+}
