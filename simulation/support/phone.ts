@@ -9,13 +9,16 @@ interface Options extends Partial<Pick<Ports, 'now' | 'timezone' | 'newId'>> {
   /** A server's address, or a stand-in for the network. */
   server: string | AxiosAdapter;
   disk?: Sqlite.Database;
+  /** The sign-in that the secure store holds already. */
+  signedInAs?: { token: string; userId: string };
 }
 
 const NEVER = new Promise<never>(() => {});
 
 /** The app's own sync engine on a real SQLite. Its timers fire only when told to. */
-export function createPhone({ server, disk = new Sqlite(':memory:'), ...ports }: Options) {
-  let credentials: string | null = null;
+export function createPhone(options: Options) {
+  const { server, disk = new Sqlite(':memory:'), signedInAs, ...ports } = options;
+  let credentials = signedInAs ? JSON.stringify(signedInAs) : null;
   let life = { stepsLeft: Infinity };
   const timers = new Map<() => void, number>();
 
