@@ -1,6 +1,7 @@
-const { createHash, randomUUID } = require('node:crypto');
+const { createHash, getRandomValues, randomUUID } = require('node:crypto');
 
 module.exports = {
+  getRandomValues,
   randomUUID,
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
   digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),

@@ -41,7 +41,10 @@ export function HomeScreen() {
         <SectionHeading title="Today's habits" />
         <TodayHabits />
       </Column>
-      <ActiveChallenges />
+      <Column gap="sm">
+        <SectionHeading title="Active challenges" />
+        <ActiveChallenges />
+      </Column>
       <SectionHeading overline="All in one place" title="More to track" />
       <Tiles />
     </Screen>

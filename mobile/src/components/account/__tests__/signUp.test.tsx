@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import * as Apple from 'expo-apple-authentication';
 import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
 import * as SecureStore from 'expo-secure-store';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
 import { api } from '@/lib/api';
@@ -56,6 +57,13 @@ test('a new player signs up, is told of a taken name, and stays signed in', asyn
   closeApp();
   await launchApp();
   expect(await screen.findByText('0 XP')).toBeOnTheScreen();
+});
+
+test('a database from a newer version asks for an update', async () => {
+  const database = await openDatabaseAsync('health-tracker.db');
+  await database.execAsync('PRAGMA user_version = 999');
+  await launchApp();
+  expect(screen.getByText('Update the app')).toBeOnTheScreen();
 });
 
 // The provider and the server's two answers are stand-ins; the server tests its own verifier.

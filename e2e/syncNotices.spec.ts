@@ -34,3 +34,21 @@ test('a refused change shows its reason, and can be tried again or discarded', a
   await expect.poll(names).toContain('Read');
   expect(await names()).not.toContain('Floss');
 });
+
+test('a long history shows its progress while it arrives', async ({ newAccount, signIn, page }) => {
+  const player = await newAccount();
+  const glasses = Array(500).fill({ date: '2020-01-01', amountMl: 1 });
+  for (let batch = 0; batch < 5; batch++) await player.seed('waterEntry', glasses);
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/sync', async (route) => {
+    if (route.request().postDataJSON().cursor > 0) await held;
+    await route.continue();
+  });
+
+  await signIn(player);
+  const bar = page.getByRole('progressbar', { name: 'History fetched' });
+  await expect(bar).toHaveAttribute('aria-valuenow', '80');
+  release();
+  await expect(bar).toBeHidden();
+});
