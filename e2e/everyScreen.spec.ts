@@ -1,0 +1,64 @@
+import AxeBuilder from '@axe-core/playwright';
+import { visitEveryScreen } from './support/everyScreen';
+import { liveIn } from './support/livedIn';
+import { expect, test } from './support/test';
+
+const TODAY = '2027-03-10';
+const CONTROLS =
+  'button, input, [role=button], [role=radio], [role=checkbox], [role=tab], [role=switch], [role=link]';
+
+/** Controls that are too small for a thumb, or that run off the side of the screen. */
+const misfits = (page) =>
+  page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .map((control) => ({
+          name: control.ariaLabel ?? control.textContent,
+          box: control.getBoundingClientRect(),
+        }))
+        .filter(({ box }) => box.left >= 0 && box.left < innerWidth)
+        .filter(({ box }) => box.width < 43.5 || box.height < 43.5 || box.right > innerWidth + 0.5)
+        .map(({ name, box }) => `${name} is ${box.width}×${box.height} at ${box.left}`),
+    );
+
+async function audit(page, name) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  expect.soft([...serious, ...(await misfits(page))], name).toEqual([]);
+}
+
+test.use({
+  permissions: ['geolocation'],
+  geolocation: { latitude: 51.5074, longitude: -0.163 },
+  reducedMotion: 'reduce',
+});
+test.beforeEach(({ setClock }) => {
+  test.setTimeout(300_000);
+  return setClock(`${TODAY}T12:30:00Z`);
+});
+
+test('every screen is accessible when full, light and 320 points wide', async ({
+  newAccount,
+  signIn,
+  page,
+}) => {
+  const account = await newAccount({ goalWeightKg: 78 });
+  const ids = await liveIn(account, newAccount, TODAY);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await visitEveryScreen(await signIn(account), ids, (name) => audit(page, name));
+});
+
+test('every screen is accessible when empty and dark', async ({ newAccount, signIn, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.goto('/');
+  await page.getByLabel('Email').waitFor();
+  await audit(page, 'sign-in');
+  await visitEveryScreen(await signIn(await newAccount()), {}, (name) => audit(page, name));
+});
