@@ -1,32 +1,36 @@
+const { Platform } = require('react-native');
 const { fakePermission } = require('../jest/fakePermission');
 
 const permission = fakePermission();
 const watchers = new Set();
 let position = null;
 
+const fake = {
+  permission,
+  watchers,
+  isSwitchedOn: true,
+  moveTo(latitude, longitude) {
+    position = { coords: { latitude, longitude, accuracy: 5 }, timestamp: Date.now() };
+    for (const watcher of watchers) watcher(position);
+  },
+  reset() {
+    permission.reset();
+    fake.isSwitchedOn = true;
+    position = null;
+  },
+};
+
 module.exports = {
-  Accuracy: { Balanced: 3, High: 4, Highest: 5 },
-  useForegroundPermissions: permission.usePermission,
+  Accuracy: { High: 4 },
   getForegroundPermissionsAsync: permission.get,
   requestForegroundPermissionsAsync: permission.request,
-  async getCurrentPositionAsync() {
-    if (!position) throw new Error('Current location is unavailable.');
-    return position;
-  },
-  async watchPositionAsync(_options, watcher) {
+  async watchPositionAsync(_options, watcher, onError) {
+    // With location switched off, Android rejects the call and iOS reports to the error handler.
+    if (!fake.isSwitchedOn && Platform.OS === 'android') throw new Error('Unsatisfied settings');
     watchers.add(watcher);
-    if (position) watcher(position);
+    if (!fake.isSwitchedOn) onError('Location services are disabled');
+    else if (position) watcher(position);
     return { remove: () => watchers.delete(watcher) };
   },
-  fake: {
-    permission,
-    moveTo(latitude, longitude) {
-      position = { coords: { latitude, longitude, accuracy: 5 }, timestamp: Date.now() };
-      for (const watcher of watchers) watcher(position);
-    },
-    reset() {
-      permission.reset();
-      position = null;
-    },
-  },
+  fake,
 };

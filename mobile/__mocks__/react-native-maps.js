@@ -10,5 +10,4 @@ module.exports = {
   __esModule: true,
   default: view('map'),
   Marker: view('marker'),
-  Circle: view('circle'),
 };

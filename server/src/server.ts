@@ -3,7 +3,7 @@ import { createApp } from './app';
 import type { Context } from './context';
 import { openDatabase } from './db/open';
 import { openCatalogue } from './foods/catalogue';
-import { addBuiltInPlaces, startPlaceImport } from './places/importPlaces';
+import { addBuiltInPlaces, backgroundImport } from './places/importPlaces';
 import type { Settings } from './settings';
 
 export const catalogueFolder = ({ DATA_DIR }: Settings) => join(DATA_DIR, 'catalogue');
@@ -19,9 +19,10 @@ export async function openServer(parts: Omit<Context, 'db'>) {
     report: log,
   });
   const app = await createApp(context, catalogue);
-  const stopPlaceImport = startPlaceImport({ ...context, sources: settings.PLACE_SOURCES });
+  const placeImport = backgroundImport({ ...context, sources: settings.PLACE_SOURCES });
+  app.addHook('onReady', async () => placeImport.start());
   app.addHook('onClose', async () => {
-    await stopPlaceImport();
+    await placeImport.stop();
     await catalogue.close();
     await context.db.destroy();
   });

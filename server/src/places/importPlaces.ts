@@ -97,14 +97,19 @@ export async function importPlaces({ db, sources, log, signal }: Import) {
   }
 }
 
-/** Imports in the background. Gives the function that stops it; the next start takes it up again. */
-export function startPlaceImport(task: Import) {
+/** An import beside a running server. If it is stopped, the next start takes it up again. */
+export function backgroundImport(task: Import) {
   const stopper = new AbortController();
-  const running = importPlaces({ ...task, signal: stopper.signal }).catch((error: Error) => {
-    if (!stopper.signal.aborted) task.log(error.message);
-  });
-  return () => {
-    stopper.abort();
-    return running;
+  let running: Promise<void> | undefined;
+  return {
+    start() {
+      running = importPlaces({ ...task, signal: stopper.signal }).catch((error: Error) => {
+        if (!stopper.signal.aborted) task.log(error.message);
+      });
+    },
+    async stop() {
+      stopper.abort();
+      await running;
+    },
   };
 }

@@ -4,7 +4,8 @@ import { roundTo } from '@tracker/core/format';
 import { placeSchema, type Place, type PlaceCategory } from '@tracker/core/places/places';
 import { sha256 } from '../auth/hash';
 
-const tag = z.string().trim().catch('');
+// Most tags are missing, and the default is much quicker than the catch.
+const tag = z.string().trim().catch('').default('');
 
 const featureSchema = z.object({
   id: tag,

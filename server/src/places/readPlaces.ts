@@ -14,7 +14,8 @@ export async function parsePlaces(
   take: (places: Place[]) => Promise<void>,
 ) {
   const counts = { places: 0, others: 0 };
-  async function takeFrom(root: unknown, unfinished: number) {
+  let root: unknown;
+  async function takeFeatures(unfinished: number) {
     const features = collectionSchema.safeParse(root).data?.features ?? [];
     const finished = features.splice(0, features.length - unfinished);
     const places = finished.flatMap((feature) => placeOfFeature(feature) ?? []);
@@ -23,22 +24,24 @@ export async function parsePlaces(
     await take(places);
   }
 
-  let parsedSoFar: unknown;
   async function* paced() {
     for await (const chunk of text) {
       yield chunk;
-      await takeFrom(parsedSoFar, 1);
+      await takeFeatures(1);
     }
   }
-  const root = await parseChunked(paced(), {
-    onChunk: (_parsed, _chunk, _pending, state) => void (parsedSoFar = state.currentRootValue),
+  const wholeValues = await parseChunked(paced(), {
+    onChunk: (_parsed, _chunk, _pending, state) => void (root = state.currentRootValue),
+    // With this it gives a count. Otherwise a file cut just after a bracket would pass as whole.
+    onRootValue() {},
   }).catch((error) => {
-    throw error instanceof SyntaxError ? new Error('it is cut short, or is not JSON') : error;
+    if (!(error instanceof SyntaxError)) throw error;
   });
+  if (wholeValues !== 1) throw new Error('it is cut short, or is not JSON');
   if (!collectionSchema.safeParse(root).success) {
     throw new Error('it is not a GeoJSON FeatureCollection');
   }
-  await takeFrom(root, 0);
+  await takeFeatures(0);
   if (counts.places === 0) {
     throw new Error('it holds no named gym, park or wellness spot with OpenStreetMap tags');
   }

@@ -10,7 +10,7 @@ const WHERE = openLocationSettings ? 'Settings' : "your browser's settings for t
 const TROUBLES = {
   denied: {
     title: 'Explore needs your location',
-    help: `It finds the places near you and confirms a check-in. Other players never see your position. If you are not asked again, allow it in ${WHERE}.`,
+    help: `It finds the places near you and confirms a check-in. Friends see where you check in, and nothing else. If you are not asked again, allow it in ${WHERE}.`,
   },
   unavailable: {
     title: 'Could not find where you are',

@@ -1,0 +1,75 @@
+import { expect, test } from './support/test';
+
+// Bryant Park is built in. A thousandth of a degree of latitude is 111 m.
+const northOfPark = (degrees: number) => ({ latitude: 40.7536 + degrees, longitude: -73.9832 });
+
+test.use({ serverEnv: { PLACE_SOURCES: 'e2e/fixtures/places.geojson' } });
+
+async function explore(page, position) {
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation(position);
+  await page.getByRole('button', { name: 'Explore' }).click();
+}
+
+test('Acceptance check 8: Check-in range', async ({ player }) => {
+  const { page } = player;
+  await explore(page, northOfPark(0.0045));
+  await page.getByRole('button', { name: /Bryant Park.*500 m/ }).click();
+  const sheet = page.getByRole('dialog');
+  const checkIn = sheet.getByRole('button', { name: 'Check in' });
+  await expect(sheet.getByText('500 m away')).toBeVisible();
+  await expect(checkIn).toBeDisabled();
+
+  await page.context().setGeolocation(northOfPark(0.00091));
+  await expect(sheet.getByText('101 m away')).toBeVisible();
+  await expect(checkIn).toBeDisabled();
+
+  await page.context().setGeolocation(northOfPark(0.0009));
+  await expect(sheet.getByText('100 m away')).toBeVisible();
+  await checkIn.click();
+  await sheet.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByRole('button', { name: /Bryant Park.*Checked in today/ })).toBeVisible();
+  expect(await player.records('xpEvent')).toContainEqual(
+    expect.objectContaining({ source: 'checkIn', amount: 15 }),
+  );
+});
+
+test('filters the list, and tells nothing nearby from no data', async ({ player: { page } }) => {
+  await explore(page, northOfPark(0));
+  const rows = page.getByRole('button', { name: /\d k?m/ });
+  await expect(rows).toHaveText([/Bryant Park.*0 m/, /Anvil Gym.*222 m/, /Still Yoga.*1.1 km/]);
+  for (const [filter, name] of [
+    ['Gym', /Anvil/],
+    ['Park', /Bryant/],
+    ['Wellness', /Still/],
+  ] as const) {
+    await page.getByRole('radio', { name: filter }).click();
+    await expect(rows).toHaveText([name]);
+  }
+  await expect(page.getByText('© OpenStreetMap contributors')).toBeVisible();
+
+  await page.context().setGeolocation(northOfPark(0.1));
+  await expect(page.getByText('No wellness spots within 2 km')).toBeVisible();
+  await page.context().setGeolocation(northOfPark(5));
+  await expect(page.getByText('No place data for this area')).toBeVisible();
+});
+
+test('explains a denied location, and needs a connection', async ({ player: { page } }) => {
+  await page.context().grantPermissions([]);
+  await page.getByRole('button', { name: 'Explore' }).click();
+  await expect(page.getByText('Explore needs your location')).toBeVisible();
+
+  await page.context().grantPermissions(['geolocation']);
+  await page.context().setGeolocation(northOfPark(0));
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: /Bryant Park/ }).click();
+
+  await page.context().setOffline(true);
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('button', { name: 'Check in' }).click();
+  await expect(sheet.getByText('Needs connection')).toBeVisible();
+  await sheet.getByRole('button', { name: 'Close' }).click();
+  await expect(page.getByText('Needs connection')).toHaveCount(1);
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: /Bryant Park.*Close enough/ })).toBeVisible();
+});

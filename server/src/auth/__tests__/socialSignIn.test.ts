@@ -1,0 +1,148 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
+import { afterAll, describe, expect, test } from 'vitest';
+import { START, withTestServer } from '../../__tests__/support/testServer';
+
+const NONCE = 'made-on-the-phone';
+const NOW = Date.parse(START) / 1000;
+const ISSUERS = { google: 'https://accounts.google.com', apple: 'https://appleid.apple.com' };
+const keys = { google: await generateKeyPair('RS256'), apple: await generateKeyPair('RS256') };
+
+const providers = createServer(async (request, response) => {
+  const pair = keys[request.url!.slice(1)];
+  if (!pair) return void response.writeHead(500).end();
+  response.end(JSON.stringify({ keys: [{ ...(await exportJWK(pair.publicKey)), kid: 'one' }] }));
+}).listen(0, '127.0.0.1');
+await once(providers, 'listening');
+afterAll(() => void providers.close());
+const origin = `http://127.0.0.1:${(providers.address() as AddressInfo).port}`;
+
+const claimsOf = (provider, claims = {}) => ({
+  iss: ISSUERS[provider],
+  aud: `${provider}-app`,
+  sub: randomUUID(),
+  exp: NOW + 600,
+  nonce: createHash('sha256').update(NONCE).digest('hex'),
+  ...claims,
+});
+
+const tokenOf = (provider, claims = {}, key = keys[provider].privateKey, kid = 'one') =>
+  new SignJWT(claimsOf(provider, claims)).setProtectedHeader({ alg: 'RS256', kid }).sign(key);
+
+const post = async (server, provider, idToken, nonce = NONCE) =>
+  server.call('POST', '/auth/social', { body: { provider, idToken: await idToken, nonce } });
+
+describe('with both providers', () => {
+  const server = withTestServer({
+    GOOGLE_CLIENT_IDS: 'google-web, google-app',
+    APPLE_CLIENT_IDS: 'apple-app',
+    GOOGLE_KEYS_URL: `${origin}/google`,
+    APPLE_KEYS_URL: `${origin}/apple`,
+  });
+  async function signIn(provider, claims) {
+    const { token } = (await post(server, provider, tokenOf(provider, claims))).body;
+    const { status, body } = await server.call('GET', '/me', { token });
+    expect(status).toBe(200);
+    return { ...body, token };
+  }
+  const accounts = () => server.context.db.selectFrom('users').select('id').execute();
+
+  test('a subject keeps its account, which another provider’s namesake does not share', async () => {
+    const first = await signIn('google', {
+      sub: '1',
+      email: 'old@example.com',
+      email_verified: true,
+    });
+    expect(first.username).toBeNull();
+    const moved = { sub: '1', email: 'new@example.com', email_verified: true };
+    expect((await signIn('google', { ...moved, iss: 'accounts.google.com' })).id).toBe(first.id);
+    expect((await signIn('apple', { sub: '1' })).id).not.toBe(first.id);
+  });
+
+  test('a verified address joins its account', async () => {
+    const { id, email } = await server.newPlayer();
+    expect((await signIn('google', { email: email.toUpperCase(), email_verified: true })).id).toBe(
+      id,
+    );
+    expect((await signIn('apple', { email, email_verified: 'true' })).id).toBe(id);
+  });
+
+  test.each([false, 'false', undefined])(
+    'email_verified %j neither joins nor claims',
+    async (email_verified) => {
+      const owner = await server.newPlayer();
+      expect((await signIn('google', { email: owner.email, email_verified })).id).not.toBe(
+        owner.id,
+      );
+
+      const email = `${randomUUID()}@example.com`;
+      const early = await signIn('google', { email, email_verified });
+      expect((await server.newPlayer({ email })).id).not.toBe(early.id);
+    },
+  );
+
+  test.each([{}, { email: 'race@example.com', email_verified: true }])(
+    'simultaneous first sign-ins make one account: %j',
+    async (claims) => {
+      const before = await accounts();
+      const same = { sub: randomUUID(), ...claims };
+      const all = await Promise.all(Array.from({ length: 10 }, () => signIn('apple', same)));
+      expect(new Set(all.map(({ id }) => id)).size).toBe(1);
+      expect(await accounts()).toHaveLength(before.length + 1);
+    },
+  );
+
+  test('a deleted account starts afresh', async () => {
+    const { id, token } = await signIn('apple', { sub: 'leaver' });
+    await server.call('DELETE', '/me', { token });
+    expect((await signIn('apple', { sub: 'leaver' })).id).not.toBe(id);
+  });
+
+  test.each(
+    Object.entries({
+      'the wrong signature': () => tokenOf('google', {}, keys.apple.privateKey),
+      'an unknown key': () => tokenOf('google', {}, keys.google.privateKey, 'two'),
+      'no signature': () => new UnsecuredJWT(claimsOf('google')).encode(),
+      'another issuer': () => tokenOf('google', { iss: ISSUERS.apple }),
+      'another audience': () => tokenOf('google', { aud: 'apple-app' }),
+      'a past expiry': () => tokenOf('google', { exp: NOW - 61 }),
+      'no expiry': () => tokenOf('google', { exp: undefined }),
+      'no nonce': () => tokenOf('google', { nonce: undefined }),
+      'the nonce unhashed': () => tokenOf('google', { nonce: NONCE }),
+      'no subject': () => tokenOf('google', { sub: undefined }),
+      'a NUL in its subject': () => tokenOf('google', { sub: 'a\0' }),
+      'no form at all': () => 'a.\0.c',
+    }),
+  )('refuses a token with %s', async (_fault, make) => {
+    const before = await accounts();
+    const { status, body } = await post(server, 'google', make());
+    expect([status, body.error.code]).toEqual([400, 'bad_id_token']);
+    expect(await accounts()).toHaveLength(before.length);
+  });
+
+  test('the nonce read out of a token does not sign in', async () => {
+    const { nonce } = claimsOf('google');
+    expect((await post(server, 'google', tokenOf('google'), nonce)).status).toBe(400);
+  });
+});
+
+describe('with Apple alone, whose keys cannot be fetched', () => {
+  const server = withTestServer({
+    APPLE_CLIENT_IDS: 'apple-app',
+    GOOGLE_KEYS_URL: `${origin}/google`,
+    APPLE_KEYS_URL: `${origin}/down`,
+  });
+
+  test('Google is neither offered nor accepted', async () => {
+    expect((await server.call('GET', '/auth/options')).body.providers).toEqual(['apple']);
+    expect((await post(server, 'google', tokenOf('google'))).body.error.code).toBe('provider_off');
+  });
+
+  test('the outage is not blamed on the token', async () => {
+    const { status, body } = await post(server, 'apple', tokenOf('apple'));
+    expect([status, body.error.code]).toEqual([503, 'provider_down']);
+  });
+});
