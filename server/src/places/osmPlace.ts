@@ -22,6 +22,8 @@ const featureSchema = z.object({
 });
 type Tags = z.infer<typeof featureSchema>['properties'];
 
+const numbersSchema = z.array(z.number());
+
 const CALM_SPORTS = ['yoga', 'pilates', 'meditation'];
 const GYM_SPORTS = ['fitness', 'gym', 'weightlifting', 'powerlifting', 'crossfit'];
 const OSM_ID = /^[a-z]+\/[\w.,-]{1,80}$/;
@@ -45,8 +47,11 @@ const nameOf = (tags: Tags) =>
     .replace(/[\s\p{Cc}\p{Surrogate}]+/gu, ' ')
     .trim();
 
+/** Not a number if the geometry is broken. */
 function centreOf(geometry: GeoJSON.Geometry) {
   try {
+    // Turf would read a null as 0.
+    if ('coordinates' in geometry) numbersSchema.parse(geometry.coordinates.flat(3));
     const [lon = NaN, lat = NaN] = centroid(geometry).geometry.coordinates;
     return { lat: roundTo(lat, 7), lon: roundTo(lon, 7) };
   } catch {

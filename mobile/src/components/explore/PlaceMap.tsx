@@ -36,6 +36,7 @@ export function PlaceMap({ here, places, onOpen }: PlaceMapProps) {
           longitudeDelta: SPAN_DEGREES,
         }}
         showsUserLocation
+        showsMyLocationButton
         toolbarEnabled={false}
         moveOnMarkerPress={false}
       >

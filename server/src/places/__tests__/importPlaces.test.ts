@@ -47,6 +47,7 @@ test.each([
     '"Projected", lat must be',
     collection([park(6, 'Fine'), park(7, 'Projected', 6710219, -14226)]),
   ],
+  ['"Adrift", lat must be', collection([park(7, 'Adrift', null)])],
   ['utf-8', Buffer.from(collection([park(8, 'Große Wiese')]), 'latin1')],
 ])('a bad file is named, and nothing changes: %s', async (cause, content) => {
   const before = await stored();
