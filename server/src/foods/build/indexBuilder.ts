@@ -39,7 +39,7 @@ export class IndexBuilder {
       if (everyday) vocabulary.markEveryday(word);
       const number = vocabulary.use(word, everyday ? FAMILIARITY.generic : productFamiliarity);
       this.words.push(wordOf(number, role));
-      if (role === ROLE.brand) brand += hashOf(number);
+      if (role === ROLE.brand || role === ROLE.maker) brand += hashOf(number);
       else if (role < ROLE.brand) {
         // Order counts here: chocolate milk is not milk chocolate.
         wording = hashOf(number ^ wording);

@@ -1,5 +1,5 @@
 import { median } from '../search/median';
-import { bonusForPacks, costOfOddCalories } from '../search/weights';
+import { bonusForPacks, costOfOddCalories, STANDING } from '../search/weights';
 
 /** "Rice" and "Rice, cooked" are one food if their calories are this close. */
 const SAME_KCAL = 0.12;
@@ -33,19 +33,34 @@ function mixed(seed: number): number {
 export const hashOf = (wordNumber: number) =>
   mixed(wordNumber + 1) * 2 ** 15 + (mixed(~wordNumber) >>> 17);
 
-const standingAmong = ({ generic, standing, kcal }: Look, typicalKcal: number) =>
-  generic ? standing : standing - costOfOddCalories(kcal, typicalKcal) / 2;
+/**
+ * Among products, odd calories mean a slip. Among generic foods they mean something that the
+ * name leaves unsaid: the survey's "Trout" is fried, and its "Rhubarb" stewed with sugar.
+ */
+function withOddOnesLowered(looks: Look[], share: number) {
+  // The lower middle, so that of raw and cooked rice the cooked one is typical.
+  const typical = -median(looks.map(({ kcal }) => -kcal));
+  return looks.map((look) => ({
+    ...look,
+    standing:
+      look.standing -
+      (look.standing >= STANDING.starter ? 0 : share * costOfOddCalories(look.kcal, typical)),
+    hidden: new Array<number>(),
+  }));
+}
 
 /** Of foods with the same name, lists the most typical one of each brand, and hides the rest. */
 export function listingsOf(sameName: Look[]): Listing[] {
-  const typical = median(sameName.map(({ kcal }) => kcal));
-  const bestFirst = sameName
-    .map((look) => ({
-      ...look,
-      standing: standingAmong(look, typical),
-      hidden: new Array<number>(),
-    }))
-    .sort((a, b) => b.standing - a.standing || a.food - b.food);
+  const bestFirst = [
+    ...withOddOnesLowered(
+      sameName.filter(({ generic }) => generic),
+      0.7,
+    ),
+    ...withOddOnesLowered(
+      sameName.filter(({ generic }) => !generic),
+      0.5,
+    ),
+  ].sort((a, b) => b.standing - a.standing || a.food - b.food);
 
   const shown: typeof bestFirst = [];
   const shownOfBrand = new Map<number, typeof bestFirst>();

@@ -1,7 +1,13 @@
 import { foldedWords, singular } from '@tracker/core/food/words';
 import type { CatalogueFood } from '../catalogueFood';
 import { ROLE, type Role } from '../search/weights';
-import { DENYING_WORDS, KIND_WORDS, PLAIN_WORDS, SMALL_WORDS } from '../search/wordLists';
+import {
+  DENYING_WORDS,
+  KIND_WORDS,
+  PLAIN_WORDS,
+  SMALL_WORDS,
+  VARIANT_WORDS,
+} from '../search/wordLists';
 import type { Vocabulary } from './vocabulary';
 
 /** Where the food itself ends and what comes with it begins. */
@@ -49,6 +55,7 @@ export function wordRoles(food: CatalogueFood, vocabulary: Vocabulary): Roles {
     for (const word of wordsOf(lead, vocabulary)) {
       // "Chocolate" is part of the name even if the maker's has it too.
       if (brandWords.includes(word) && !vocabulary.isEveryday(word)) give(roles, word, ROLE.brand);
+      else if (VARIANT_WORDS.has(word)) give(roles, word, ROLE.modifier);
       else give(roles, word, PLAIN_WORDS.has(word) ? ROLE.plain : ROLE.product);
     }
     // What comes with a product makes it another one: a spread "with Breadsticks".
@@ -56,7 +63,7 @@ export function wordRoles(food: CatalogueFood, vocabulary: Vocabulary): Roles {
       give(roles, word, brandWords.includes(word) ? ROLE.brand : ROLE.modifier);
     }
   }
-  for (const word of brandWords) give(roles, word, ROLE.brand);
+  for (const word of brandWords) give(roles, word, ROLE.maker);
   for (const name of food.otherNames) {
     for (const word of wordsOf(name, vocabulary)) give(roles, word, ROLE.otherName);
   }

@@ -47,6 +47,9 @@ const REWORDINGS: [RegExp, string][] = [
   [/(?<!lean) \/ /g, ' or '],
   [/ \(?(?:in|ex)cluding carrots, broccoli, and(?:\/or)? dark[- ]green leafy\)?/g, ''],
   [/;/g, ','],
+  // The survey's own typos, which would otherwise pass for everyday words.
+  [/\bBlub(?=err)/, 'Blueb'],
+  [/\bChesn(?=ut)/, 'Chestn'],
   [/^Cake or cupcake/, 'Cake'],
   [/^Crab, cake/, 'Crab cake'],
   [/^Beverages, carbonated,/, 'Soft drink,'],

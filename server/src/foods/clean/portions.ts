@@ -33,7 +33,8 @@ const METRIC = /[\d.,]+ ?(?:g|gr|grm|gm|grams?|ml|mlt|cl|mg)\b\.?/g;
 const COUNT_AND_THING = /^(\d+ \d\/\d|\d+\/\d+|\d*\.?\d+) ?([a-z].*)$/;
 const DENOMINATORS = [2, 3, 4, 5, 6, 8, 10, 12, 16];
 
-const roundedAmount = (amount: number) => Number(amount.toFixed(amount < 20 ? 1 : 0));
+const roundedAmount = (amount: number) =>
+  amount < 20 ? Math.round(amount * 10) / 10 : Math.round(amount);
 
 /** 0.33 is 1/3 and 1.5 is 1 1/2. */
 function asFraction(count: number): string {

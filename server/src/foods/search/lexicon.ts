@@ -10,6 +10,7 @@ const FAMILIAR_ENOUGH = 5;
 const BEYOND_DOUBT = { everyday: 50, other: 500 };
 const MOST_COMPLETIONS = 10;
 const MOST_CORRECTIONS = 3;
+const RUNNER_UP = 2;
 
 /** A term that a typed word may stand for, and what taking it so costs. */
 export interface Meaning {
@@ -122,6 +123,11 @@ export class Lexicon {
       const cost = costOfEdits(edits, meant) + costOfDoubting(familiarity, meant);
       return meant > familiarity ? { term: this.termFor(word)!, cost } : [];
     });
-    return meanings.sort((a, b) => a.cost - b.cost).slice(0, MOST_CORRECTIONS);
+    const best = meanings.sort((a, b) => a.cost - b.cost).slice(0, MOST_CORRECTIONS);
+    // The likeliest word should lead even if a less likely one has better-known foods.
+    return best.map(({ term, cost }) => ({
+      term,
+      cost: cost + RUNNER_UP * (cost - best[0]!.cost),
+    }));
   }
 }

@@ -1,6 +1,12 @@
 import { singular } from '@tracker/core/food/words';
 import type { Lexicon, Meaning, TermRange } from './lexicon';
-import { respacings, synonymsOf, withoutFillers, type Wording } from './rewordings';
+import {
+  respacings,
+  synonymsOf,
+  withoutFillers,
+  withParticiples,
+  type Wording,
+} from './rewordings';
 import { SYNONYMS } from './synonyms';
 import { COST } from './weights';
 import { SMALL_WORDS } from './wordLists';
@@ -42,7 +48,11 @@ export class Readings {
   /** As typed, unfinished, by other names, spaced otherwise, and with odd words corrected. */
   likely(): Reading[] {
     const { words, last } = this;
-    const rewordings = [...synonymsOf(words, COST.synonym), ...respacings(words, this.lexicon)];
+    const rewordings = [
+      ...synonymsOf(words, COST.synonym),
+      ...respacings(words, this.lexicon),
+      ...withParticiples(words, this.lexicon),
+    ];
     const wordings = [
       { words, cost: 0 },
       ...rewordings.slice(0, MOST_REWORDINGS),

@@ -30,6 +30,15 @@ export function withoutFillers(words: string[]): Wording[] {
   return applies ? [{ words: kept, cost: COST.fillerLeftOut }] : [];
 }
 
+/** "ice tea" is iced tea, and "corn beef" corned beef. */
+export function withParticiples(words: string[], lexicon: Lexicon): Wording[] {
+  return words.slice(0, -1).flatMap((word, at) => {
+    const participle = word + (word.endsWith('e') ? 'd' : 'ed');
+    const exists = word.length > 2 && lexicon.isBeyondDoubt(participle);
+    return exists ? { words: words.with(at, participle), cost: COST.respaced * 2 } : [];
+  });
+}
+
 /** The two most familiar words that `word` could be, if both are more familiar than it is. */
 function bestSplit(word: string, mayBeUnfinished: boolean, lexicon: Lexicon): Wording | undefined {
   const typed = lexicon.familiarityOf(word);

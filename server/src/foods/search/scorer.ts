@@ -46,6 +46,7 @@ export class Scorer {
     let score = standings[food]! - this.readingCost;
     let open = this.everySlot;
     let latest = 0;
+    let inName = false;
     for (let at = wordStarts[food]!, end = wordStarts[food + 1]!; at < end; at++) {
       const term = termOf(words[at]!);
       const role = roleOf(words[at]!);
@@ -59,10 +60,12 @@ export class Scorer {
       const slot = fits & -fits;
       open ^= slot;
       score -= (isEnding ? this.endingCost : this.costOf[term]!) + COST_ASKED[role]!;
-      if (role === ROLE.brand && everyday[term] === 1) score -= COST.foodWordInBrand;
+      if (role === ROLE.maker && everyday[term] === 1) score -= COST.foodWordInBrand;
       if (slot < latest && role < ROLE.brand) score -= COST.wordOrder;
       latest = slot;
+      inName ||= role < ROLE.maker;
     }
-    return open === 0 ? score : -Infinity;
+    if (open !== 0) return -Infinity;
+    return inName ? score : score - COST.nothingInName;
   }
 }

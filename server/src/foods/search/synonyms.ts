@@ -35,7 +35,7 @@ cornflour > cornstarch; icing sugar > powdered sugar; caster sugar > sugar; trea
 confectioner sugar > powdered sugar; flapjack > pancake; hotcake > pancake; doughnut = donut
 biscuit > cookie; crisp > potato chip; potato crisp > potato chip; fry > french fry
 hot chip > french fry; candy floss > cotton candy; ice lolly > popsicle; sweet > candy
-choc > chocolate; choccy > chocolate; jello > gelatin dessert; preserve > jam
+choc > chocolate; choccy > chocolate; jello > gelatin dessert; preserve = jam
 mayo = mayonnaise; catsup > ketchup; tomato ketchup > ketchup; bbq = barbecue; guac > guacamole
 houmous > hummus; evoo > olive oil; rapeseed > canola; pasta sauce > marinara sauce
 spaghetti sauce > marinara sauce; ranch > ranch dressing; chilli > chili; chile > chili

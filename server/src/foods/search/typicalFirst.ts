@@ -25,7 +25,7 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
   for (const { food } of witnesses.length < FEWEST_WITNESSES ? [] : witnesses) {
     for (let at = wordStarts[food]!; at < wordStarts[food + 1]!; at++) {
       const term = termOf(words[at]!);
-      if (roleOf(words[at]!) !== ROLE.brand) uses.set(term, (uses.get(term) ?? 0) + 1);
+      uses.set(term, (uses.get(term) ?? 0) + 1);
     }
   }
 
@@ -34,9 +34,8 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
     for (let at = wordStarts[hit.food]!; at < wordStarts[hit.food + 1]!; at++) {
       const term = termOf(words[at]!);
       const share = (uses.get(term) ?? 0) / witnesses.length;
-      if (share === 0 || asked.has(term)) continue;
-      hit.score +=
-        0.9 * Math.min(1, (share / IMPLIED_SHARE) ** 2) * COST_UNASKED[roleOf(words[at]!)]!;
+      if (share === 0 || asked.has(term) || roleOf(words[at]!) !== ROLE.product) continue;
+      hit.score += 0.9 * Math.min(1, (share / IMPLIED_SHARE) ** 2) * COST_UNASKED[ROLE.product]!;
     }
   }
   return hits.sort((a, b) => b.score - a.score);

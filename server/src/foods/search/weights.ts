@@ -38,7 +38,7 @@ export const bonusForPacks = (packs: number) => Math.min(0.65, 0.15 * Math.log(p
 export const costOfOddCalories = (kcal: number, typical: number) =>
   Math.min(1, 2.5 * Math.abs(Math.log((kcal + 15) / (typical + 15))));
 
-/** What a word does in a food's name. Those from `brand` on are not part of the name itself. */
+/** What a word does in a food's name. Those from `brand` on do not describe the food. */
 export const ROLE = {
   /** What a generic food is: the juice of "Peach juice". */
   head: 0,
@@ -50,9 +50,12 @@ export const ROLE = {
   plain: 4,
   /** What the food is without: the sugar of "no sugar added". */
   denied: 5,
+  /** A word of the brand that the name repeats. */
   brand: 6,
-  otherName: 7,
-  related: 8,
+  /** A word of the brand alone. */
+  maker: 7,
+  otherName: 8,
+  related: 9,
 } as const;
 export type Role = (typeof ROLE)[keyof typeof ROLE];
 
@@ -76,6 +79,8 @@ export const COST_ASKED = byRole({ denied: 0.6, otherName: 1.1, related: 2.6 });
 /** The cost of reading a query as something other than what was typed. */
 export const COST = {
   wordOrder: 0.1,
+  /** Finding no word at all in the name that is shown: the Sprite of Coca-Cola. */
+  nothingInName: 0.5,
   /** Finding a food word only in the brand: the oats of a Quaker Oats syrup. */
   foodWordInBrand: 0.7,
   synonym: 0.1,

@@ -12,7 +12,7 @@ const foodCodeField = codeField.pipe(z.string().regex(/^\w{1,20}$/));
 const foodSchema = z.object({
   description: z.string(),
   foodNutrients: z.array(
-    z.object({ nutrient: z.object({ id: z.number() }).optional(), amount: optionalNumber }),
+    z.object({ nutrient: z.object({ id: optionalNumber }).optional(), amount: optionalNumber }),
   ),
 });
 
@@ -48,7 +48,7 @@ const surveySchema = foodSchema
     foodCode: foodCodeField,
     foodPortions: portionsSchema,
     foodAttributes: z
-      .array(z.object({ value: optionalText, foodAttributeType: z.object({ id: z.number() }) }))
+      .array(z.object({ value: optionalText, foodAttributeType: z.object({ id: optionalNumber }) }))
       .catch([]),
   })
   .transform((food): GenericRow => {
