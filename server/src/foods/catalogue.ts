@@ -17,7 +17,11 @@ const WATCH_EVERY_MS = 1000;
 function forkBuilder({ folder, sources }: CatalogueOptions): ChildProcess {
   const extension = extname(import.meta.url);
   const entry = fileURLToPath(new URL(`builderProcess${extension}`, import.meta.url));
-  const execArgv = extension === '.ts' ? ['--import', 'tsx'] : [];
+  // A build makes millions of short-lived objects, which a larger nursery collects more cheaply.
+  const execArgv = [
+    '--max-semi-space-size=48',
+    ...(extension === '.ts' ? ['--import', 'tsx'] : []),
+  ];
   return fork(entry, [folder, ...sources], { execArgv });
 }
 

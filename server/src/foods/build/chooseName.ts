@@ -1,12 +1,15 @@
 import { searchWords } from '@tracker/core/food/words';
 import { isShouted } from '../clean/casing';
 import { brandName, productName } from '../clean/productNames';
+import { remembered } from '../clean/remembered';
 import type { ProductRow } from '../sources/sourceRow';
 import type { PackWords } from './packWords';
 
 const MOST_BRAND_WORDS = 4;
 
-export interface ChosenName {
+const brandWords = remembered(searchWords);
+
+interface ChosenName {
   name: string;
   brand: string | null;
   otherNames: string[];
@@ -29,11 +32,12 @@ function leadingBrand(
   if (comma < 0) return undefined;
   const lead = name.slice(0, comma);
   if (packWords.isMaker(lead)) return lead;
+  if (!owner && namings.length === 1) return undefined;
   const leadWords = searchWords(lead);
   const restWords = searchWords(name.slice(comma));
   if (leadWords.length === 0 || leadWords.length > MOST_BRAND_WORDS) return undefined;
 
-  const ownerWords = searchWords(owner);
+  const ownerWords = brandWords(owner);
   const omitsIt = ({ row, words }: Naming) =>
     row.source === 'usda-branded' &&
     !leadWords.some((word) => words.includes(word)) &&
@@ -49,9 +53,10 @@ function withoutLead(name: string, brand: string): string {
 }
 
 function byMerit(namings: Naming[], brand: string, packWords: PackWords): Naming[] {
-  const brandWords = searchWords(brand);
   const merit = ({ row, words }: Naming) => {
-    const namesThePack = words.some((word) => packWords.has(word) && !brandWords.includes(word));
+    const namesThePack = words.some(
+      (word) => packWords.has(word) && !brandWords(brand).includes(word),
+    );
     const fromMaker = row.source === 'usda-branded';
     return (
       (namesThePack ? 3 : 0) +
@@ -62,7 +67,10 @@ function byMerit(namings: Naming[], brand: string, packWords: PackWords): Naming
       words.length * 0.1
     );
   };
-  return namings.toSorted((a, b) => merit(b) - merit(a));
+  return namings
+    .map((naming) => ({ naming, merit: merit(naming) }))
+    .sort((a, b) => b.merit - a.merit)
+    .map(({ naming }) => naming);
 }
 
 /** The name and brand to show for one product's rows, which come most trusted first. */
@@ -92,6 +100,8 @@ export function chooseName(rows: ProductRow[], packWords: PackWords): ChosenName
   return {
     name,
     brand: brand || null,
-    otherNames: known.filter((other) => other !== name && other !== brand),
+    otherNames: known.filter(
+      (other) => other.toLowerCase() !== name.toLowerCase() && other !== brand,
+    ),
   };
 }

@@ -17,8 +17,8 @@ function standingOf(
   shownName: string,
   branded: boolean,
 ): number {
-  if (SPECIALIST.test(name)) return STANDING.specialist;
-  if (branded) return portions.length > 0 ? STANDING.referenceProduct : STANDING.specialist;
+  if (SPECIALIST.test(name) || portions.length === 0) return STANDING.specialist;
+  if (branded) return STANDING.referenceProduct;
   if (source === 'usda-sr-legacy') return STANDING.legacy;
   const unspecified = UNSPECIFIED.test(name) || otherNames.some((other) => /NFS$/.test(other));
   return unspecified && !shownName.includes(',') ? STANDING.unspecified : STANDING.survey;

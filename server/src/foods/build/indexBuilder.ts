@@ -29,7 +29,9 @@ export class IndexBuilder {
 
   add(food: CatalogueFood, row: number): void {
     const { vocabulary } = this;
-    const productFamiliarity = food.english ? FAMILIARITY.product : FAMILIARITY.foreign;
+    const volunteered = food.english ? FAMILIARITY.english : FAMILIARITY.foreign;
+    const productFamiliarity =
+      food.source === 'openfoodfacts' ? volunteered : FAMILIARITY.fromMaker;
     const roles = wordRoles(food, vocabulary);
     let name = 0;
     let wording = 0;

@@ -36,13 +36,16 @@ function candidate(
   rows: ProductRow[],
   key: string,
   tally: Tally,
-): Candidate | void {
-  const otherKcals = rows.flatMap((other) => (other === row ? [] : (kcalOf(other, key) ?? [])));
+): Candidate | undefined {
+  const otherKcals = rows
+    .filter((other) => other !== row)
+    .map((other) => kcalOf(other, key))
+    .filter((kcal) => kcal !== null);
   const perServing = holdsOneServing(row, otherKcals);
   const figures = perServing ? scaled(row.figures, 100 / (row.servingAmount ?? 100)) : row.figures;
-  const kcal = kcalOf({ ...row, figures }, key);
-  if (kcal === null) return tally.add('noCalories');
-  if (!isPossible(figures)) return tally.add('impossible');
+  const kcal = kcalOf(perServing ? { ...row, figures } : row, key);
+  if (kcal === null) return void tally.add('noCalories');
+  if (!isPossible(figures)) return void tally.add('impossible');
   if (perServing) tally.add('perServing');
   return { row, figures, kcal, trust: perServing ? 0 : trustIn(row, key) };
 }
@@ -69,7 +72,8 @@ export function mergeProduct(
   tally: Tally,
 ): CatalogueFood | void {
   const candidates = rows
-    .flatMap((row) => candidate(row, rows, key, tally) ?? [])
+    .map((row) => candidate(row, rows, key, tally))
+    .filter((kept) => kept !== undefined)
     .sort((a, b) => b.trust - a.trust || b.row.published - a.row.published);
   const [best] = candidates;
   if (!best) return;

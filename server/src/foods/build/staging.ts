@@ -57,11 +57,11 @@ export class Staging {
 
   *byKey(): Generator<[key: string, rows: ProductRow[]]> {
     this.db.exec('CREATE INDEX rows_by_key ON rows (key); COMMIT;');
-    const groups = this.db.prepare<[], [string, string]>(
-      `SELECT key, '[' || group_concat(row) || ']' FROM rows GROUP BY key ORDER BY key`,
+    const groups = this.db.prepare<[], string>(
+      `SELECT '["' || key || '",[' || group_concat(row) || ']]' FROM rows GROUP BY key ORDER BY key`,
     );
-    for (const [key, json] of groups.raw().iterate()) {
-      const rows: PackedRow[] = JSON.parse(json);
+    for (const json of groups.pluck().iterate()) {
+      const [key, rows]: [string, PackedRow[]] = JSON.parse(json);
       yield [key, rows.slice(-MOST_ROWS_PER_KEY).map(unpacked)];
     }
   }

@@ -59,7 +59,7 @@ export function wordRoles(food: CatalogueFood, vocabulary: Vocabulary): Roles {
       else give(roles, word, PLAIN_WORDS.has(word) ? ROLE.plain : ROLE.product);
     }
     // What comes with a product makes it another one: a spread "with Breadsticks".
-    for (const word of wordsOf(extras.join(' '), vocabulary)) {
+    for (const word of extras.length > 0 ? wordsOf(extras.join(' '), vocabulary) : []) {
       give(roles, word, brandWords.includes(word) ? ROLE.brand : ROLE.modifier);
     }
   }

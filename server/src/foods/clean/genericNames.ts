@@ -55,6 +55,7 @@ const REWORDINGS: [RegExp, string][] = [
   [/^Beverages, carbonated,/, 'Soft drink,'],
   [/^Baby Toddler (\w)/, 'Baby food, $1'],
   [/^Babyfood/, 'Baby food'],
+  [/^Ice creams/, 'Ice cream'],
   [/^Soft drink, (?=cola|root beer|ginger ale|cream soda)/, ''],
   [/^Coffee, (?=(?:Iced )?(?:Latte|Cappuccino|Cafe|macchiato|espresso))/i, ''],
   [/^Cereals ready-to-eat/, 'Cereal'],

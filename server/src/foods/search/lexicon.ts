@@ -10,7 +10,7 @@ const FAMILIAR_ENOUGH = 5;
 const BEYOND_DOUBT = { everyday: 50, other: 500 };
 const MOST_COMPLETIONS = 10;
 const MOST_CORRECTIONS = 3;
-const RUNNER_UP = 2;
+const RUNNER_UP = 3;
 
 /** A term that a typed word may stand for, and what taking it so costs. */
 export interface Meaning {

@@ -7,7 +7,7 @@ export const STANDING = {
   unspecified: 0.2,
   survey: 0,
   legacy: -0.15,
-  referenceProduct: -0.9,
+  referenceProduct: -0.8,
   specialist: -1.8,
 };
 
@@ -91,8 +91,8 @@ export const COST = {
   wordExtended: 0.4,
 };
 
-/** How much one use of a word adds to its familiarity. */
-export const FAMILIARITY = { generic: 20, product: 1, foreign: 0.15 };
+/** How much one use of a word adds to its familiarity. Makers spell better than volunteers. */
+export const FAMILIARITY = { generic: 20, fromMaker: 2, english: 0.7, foreign: 0.15 };
 
 /** The cost of taking a word for the start of another, given how familiar each is. */
 export const costOfCompleting = (typed: number, completed: number) =>
@@ -105,7 +105,7 @@ export const costOfDoubting = (typed: number, meant: number) =>
 
 /** Between two slips alike, the more familiar word is the likelier. */
 export const costOfEdits = (edits: number, meant: number) =>
-  0.1 + 0.7 * edits + 0.5 / Math.log(meant);
+  0.05 + 0.8 * edits + 0.5 / Math.log(meant);
 
 export const costOfRarity = (familiarity: number, likeliest: number) =>
   0.12 * Math.log(likeliest / familiarity);

@@ -17,7 +17,7 @@ export const SILENT_WORDS = wordSet('raw fresh plain regular cooked');
 
 /** Nouns that people leave off: gouda is gouda cheese. */
 export const KIND_WORDS = wordSet(`
-  cheese fish nut bean squash melon pepper mushroom lettuce candy bulb root beef pork`);
+  cheese fish nut bean squash melon pepper mushroom lettuce candy bulb root beef pork breast`);
 
 /** Words that mark a product as a special version, which people name when they mean it. */
 export const VARIANT_WORDS = wordSet(`

@@ -37,8 +37,10 @@ const times = (value: number | null, factor: number) => (value === null ? null :
 /** Looks a nutrient up per 100, wherever this record's version of the export keeps it. */
 function nutrientReader({ nutrition, nutriments, serving_quantity: serving }: Product) {
   const fromServing = (value: number | null) => (serving ? times(value, 100 / serving) : null);
-  const listed = (field: string) =>
-    field in nutriments ? optionalNumber.parse(nutriments[field]) : null;
+  const listed = (field: string) => {
+    const value = nutriments[field] ?? null;
+    return value === null || typeof value === 'number' ? value : optionalNumber.parse(value);
+  };
   const aggregated = nutrition?.aggregated_set;
 
   return (name: string): number | null => {
