@@ -6,7 +6,7 @@ import { Command } from 'commander';
 import envPaths from 'env-paths';
 import { description, name, version } from '../../package.json';
 import { openDatabase } from './db/open';
-import { importFoods } from './foods/catalogue';
+import { replaceCatalogue } from './foods/catalogue';
 import { importPlaces } from './places/importPlaces';
 import { catalogueFolder, openServer } from './server';
 import { readSettings } from './settings';
@@ -50,7 +50,11 @@ program
   .description("build the catalogue from USDA's JSON zips or Open Food Facts' JSONL")
   .argument('<path...>', 'files, folders or URLs')
   .action(async (sources: string[]) => {
-    await importFoods({ folder: catalogueFolder(settingsFromEnvironment()), sources, report: log });
+    await replaceCatalogue({
+      folder: catalogueFolder(settingsFromEnvironment()),
+      sources,
+      report: log,
+    });
   });
 
 program

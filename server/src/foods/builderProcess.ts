@@ -1,6 +1,6 @@
 // The child process that builds a catalogue, so that the server keeps answering meanwhile.
 import { messageOf } from './errorMessage';
-import { importFoods } from './importFoods';
+import { replaceCatalogue } from './replaceCatalogue';
 
 const [folder = '', ...sources] = process.argv.slice(2);
 
@@ -11,7 +11,7 @@ if (!process.connected) leave();
 
 const report = (line: string) => process.send?.(line, () => {});
 try {
-  await importFoods({ folder, sources, report });
+  await replaceCatalogue({ folder, sources, report });
 } catch (error) {
   report(messageOf(error));
   process.exitCode = 1;

@@ -7,10 +7,10 @@ import { CatalogueReader, OtherFormat } from './file/catalogueReader';
 import { CATALOGUE_FILE } from './file/format';
 import { sweep } from './file/install';
 import { compareSources, fileIdentity, noteSources } from './file/provenance';
-import type { CatalogueOptions } from './importFoods';
+import type { CatalogueOptions } from './replaceCatalogue';
 import { locateSources, type SourceFile } from './sources/locate';
 
-export { importFoods } from './importFoods';
+export { replaceCatalogue } from './replaceCatalogue';
 
 const WATCH_EVERY_MS = 1000;
 

@@ -3,7 +3,7 @@ import { foodSchema } from '@tracker/core/food/food';
 import Database from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { importFoods } from '../catalogue';
+import { replaceCatalogue } from '../catalogue';
 import { CATALOGUE_FILE, loadFood } from '../file/format';
 import {
   brandedFood,
@@ -27,7 +27,7 @@ async function built({ branded = [], open = [], survey = [] }) {
   if (survey.length > 0) written(source, 'survey.zip', usdaZip('SurveyFoods', survey));
   if (open.length > 0) written(source, 'open.jsonl', jsonLines(open));
   const lines = [];
-  await importFoods({ folder, sources: [source], report: (line) => lines.push(line.trim()) });
+  await replaceCatalogue({ folder, sources: [source], report: (line) => lines.push(line.trim()) });
   const db = new Database(join(folder, CATALOGUE_FILE));
   const foods = db.prepare('SELECT food FROM foods').pluck().all().map(loadFood);
   db.close();

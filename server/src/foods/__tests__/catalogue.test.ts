@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Database from 'better-sqlite3';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { importFoods, openCatalogue } from '../catalogue';
+import { replaceCatalogue, openCatalogue } from '../catalogue';
 import { CATALOGUE_FILE, FORMAT } from '../file/format';
 import { startFoodServer } from './support/foodServer';
 import { jsonLines, openFood, temporaryFolders, written } from './support/sourceFiles';
@@ -33,7 +33,7 @@ function start(folder, ...sources) {
 }
 
 async function imported(name, folder = newFolder()) {
-  await importFoods({ folder, sources: [sourceOf(name)], report: () => {} });
+  await replaceCatalogue({ folder, sources: [sourceOf(name)], report: () => {} });
   return folder;
 }
 
@@ -128,8 +128,8 @@ it('picks up an import while it runs', async () => {
 
 it('makes a second build wait for the first', async () => {
   const [folder, download, lines] = [newFolder(), await stalledDownload(), []];
-  const first = importFoods({ folder, sources: [download.url], report: () => {} });
-  const second = importFoods({
+  const first = replaceCatalogue({ folder, sources: [download.url], report: () => {} });
+  const second = replaceCatalogue({
     folder,
     sources: [sourceOf('Wafers')],
     report: (line) => lines.push(line),

@@ -5,7 +5,7 @@ import { createGunzip } from 'node:zlib';
 import { readBarcode } from '@tracker/core/food/barcode';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { openPromise } from 'yauzl';
-import { importFoods, openCatalogue } from '../catalogue';
+import { replaceCatalogue, openCatalogue } from '../catalogue';
 import { realData, temporaryFolders, written } from './support/sourceFiles';
 
 const data = realData('food-data');
@@ -39,7 +39,7 @@ describe.skipIf(!data)("the publishers' own rows", () => {
       createGunzip(),
     );
     written(source, 'open.jsonl', (await wantedLines(open)).join('\n'));
-    await importFoods({ folder, sources: [source], report: () => {} });
+    await replaceCatalogue({ folder, sources: [source], report: () => {} });
     catalogue = openCatalogue({ folder, sources: [], report: () => {} });
   });
   afterAll(() => catalogue.close());

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { foodSchema } from '@tracker/core/food/food';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { importFoods } from '../catalogue';
+import { replaceCatalogue } from '../catalogue';
 import { startFoodServer } from './support/foodServer';
 import { writeSmallSources } from './support/smallCatalogue';
 import { temporaryFolders } from './support/sourceFiles';
@@ -13,7 +13,7 @@ let server;
 beforeAll(async () => {
   const DATA_DIR = newFolder();
   const sources = [writeSmallSources(newFolder())];
-  await importFoods({ folder: join(DATA_DIR, 'catalogue'), sources, report: () => {} });
+  await replaceCatalogue({ folder: join(DATA_DIR, 'catalogue'), sources, report: () => {} });
   server = await startFoodServer(DATA_DIR);
 });
 afterAll(() => server.close());

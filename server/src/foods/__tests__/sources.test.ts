@@ -59,6 +59,15 @@ describe("USDA's files", () => {
     );
   });
 
+  it('refuses a file that is cut at any byte', async () => {
+    const bytes = Buffer.from(JSON.stringify({ BrandedFoods: FOODS.slice(0, 2) }));
+    for (let end = 0; end < bytes.length; end++) {
+      await expect(readUsda(Readable.from([bytes.subarray(0, end)]), () => {})).rejects.toThrow(
+        'cut short',
+      );
+    }
+  });
+
   it('hands foods on as they arrive, holding few back', async () => {
     let taken = 0;
     async function* slowly() {

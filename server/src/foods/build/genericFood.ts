@@ -13,11 +13,12 @@ const SPECIALIST =
   /^baby|^infant|^toddler|as ingredient|for use |\((?:alaska|navajo|apache|hopi|northern plains|shoshone)|school|industrial|imported|unprepared|dry mix|no dressing|mature seeds, raw/i;
 
 function standingOf(
-  { source, name, otherNames, portions }: GenericRow,
+  { source, name, otherNames, portions, usualAmount }: GenericRow,
   shownName: string,
   branded: boolean,
 ): number {
-  if (SPECIALIST.test(name) || portions.length === 0) return STANDING.specialist;
+  const hasPortion = portions.length > 0 || usualAmount !== null;
+  if (SPECIALIST.test(name) || !hasPortion) return STANDING.specialist;
   if (branded) return STANDING.referenceProduct;
   if (source === 'usda-sr-legacy') return STANDING.legacy;
   const unspecified = UNSPECIFIED.test(name) || otherNames.some((other) => /NFS$/.test(other));

@@ -132,10 +132,17 @@ function takeFoods(file: unknown, unfinished: number, take: TakeRow): void {
 
 /** Reads a FoodData Central JSON file, holding only one chunk's foods in memory at a time. */
 export async function readUsda(bytes: AsyncIterable<Uint8Array>, take: TakeRow): Promise<void> {
-  const file = await parseChunked(bytes, {
+  let isWhole = false;
+  await parseChunked(bytes, {
     onChunk: (_parsed, _chunk, _pending, state) => takeFoods(state.currentRootValue, 1, take),
+    // The parser accepts a file that stops after any bracket, but calls this only for a whole one.
+    onRootValue: (file) => {
+      takeFoods(file, 0, take);
+      isWhole = true;
+    },
   }).catch((error) => {
-    throw error instanceof SyntaxError ? new Error('it is cut short, or is not JSON') : error;
+    if (!(error instanceof SyntaxError)) throw error;
+    isWhole = false;
   });
-  takeFoods(file, 0, take);
+  if (!isWhole) throw new Error('it is cut short, or is not JSON');
 }

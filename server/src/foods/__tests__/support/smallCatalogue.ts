@@ -14,7 +14,7 @@ const SURVEY = [
     '1 fruit': 168,
     'Quantity not specified': 168,
   }),
-  surveyFood('2', 'Persimmons, NFS', [71, 0.6, 19, 0.2]),
+  surveyFood('2', 'Persimmons, NFS', [71, 0.6, 19, 0.2], { '1 fruit': 168 }),
   surveyFood('3', 'Pie, persimmon', [250, 2, 40, 9], { '1 slice': 150 }),
   surveyFood('4', 'Pie, peach', [260, 2, 38, 11], { '1 slice': 150 }),
   surveyFood('5', 'Crème brûlée', [290, 4, 20, 22], { '1 cup': 200 }),

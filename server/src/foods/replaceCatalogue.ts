@@ -11,7 +11,11 @@ export interface CatalogueOptions {
 }
 
 /** Replaces the catalogue with one built from `sources`. If any cannot be read, nothing changes. */
-export async function importFoods({ folder, sources, report }: CatalogueOptions): Promise<void> {
+export async function replaceCatalogue({
+  folder,
+  sources,
+  report,
+}: CatalogueOptions): Promise<void> {
   const files = locateSources(sources);
   await install(
     folder,
