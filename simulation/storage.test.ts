@@ -15,7 +15,7 @@ describe('a full disk', () => {
     const player = await server.newPlayer();
     const phone = await connectedPhone(server, player);
     phone.setDiskFull(true);
-    const failure = await phone.log(...manyNames(50)).catch(describeFailure);
+    const failure = await phone.log(...manyNames(200)).catch(describeFailure);
     expect(failure).toMatch(/^Not saved: this device may be out of space/);
     await phone.restart();
     expect([phone.foods(), phone.state().unsentCount]).toEqual([[], 0]);
@@ -32,7 +32,7 @@ describe('a full disk', () => {
       await connectedPhone(server, player),
       await connectedPhone(server, player),
     ];
-    await tablet.log(...manyNames(50));
+    await tablet.log(...manyNames(200));
     await tablet.device.syncNow();
     phone.setDiskFull(true);
     expect(await phone.device.syncNow()).toBe(false);

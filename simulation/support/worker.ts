@@ -2,6 +2,9 @@
 import { simulate } from './run';
 import { startSimulatedServer } from './server';
 
+// Tracing each simulated failure through source maps takes a tenth of the time.
+Error.stackTraceLimit = 0;
+
 const [first, last] = process.argv.slice(2).map(Number);
 const server = await startSimulatedServer();
 const outcome = { tally: {}, failures: [] };

@@ -31,8 +31,8 @@ export class World {
 
   newPhone() {
     const disk = new Sqlite(':memory:');
-    // With small pages, a full disk bites at once.
-    disk.pragma('page_size = 512');
+    // With small pages, fixed before the app chooses its own, a full disk bites at once.
+    disk.exec('PRAGMA page_size = 512; PRAGMA user_version = 0');
     const now = () => new Date(this.server.now + phone.skew);
     const ports = { now, timezone: () => phone.zone, newId: this.random.uuid };
     const phone = Object.assign(createPhone({ server: this.network.adapter, disk, ...ports }), {

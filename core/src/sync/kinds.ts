@@ -63,16 +63,18 @@ export type KeyOf<K extends Kind> = K extends keyof typeof NATURAL_KEYS
   ? z.output<(typeof NATURAL_KEYS)[K]>
   : { id: string };
 
-export const keySchemaOf = (kind: Kind): z.ZodObject =>
+const keySchemaOf = (kind: Kind): z.ZodObject =>
   (NATURAL_KEYS as Partial<Record<Kind, z.ZodObject>>)[kind] ?? ID_KEY;
 
+const keyNamesOf = (kind: Kind) => Object.keys(keySchemaOf(kind).shape);
+
 export const keyFieldsOf = (kind: Kind, record: object) =>
-  Object.fromEntries(
-    Object.keys(keySchemaOf(kind).shape).map((field) => [field, Reflect.get(record, field)]),
-  );
+  Object.fromEntries(keyNamesOf(kind).map((field) => [field, Reflect.get(record, field)]));
 
 export const keyOf = (kind: Kind, record: object) =>
-  Object.values(keyFieldsOf(kind, record)).join(':');
+  keyNamesOf(kind)
+    .map((field) => Reflect.get(record, field))
+    .join(':');
 
 /** The schema that a write's record must pass, on the phone and on the server. */
 export const schemaOfWrite = (kind: WritableKind, op: 'put' | 'delete'): z.ZodType<object> =>

@@ -36,6 +36,8 @@ export async function migrate(sql: Sql) {
   await sql.execAsync(
     'PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA secure_delete = ON',
   );
+  // In a browser each page read or written is a slow call, and a first pull touches them all.
+  await sql.execAsync('PRAGMA page_size = 32768; PRAGMA cache_size = -16000');
   if (version === MIGRATIONS.length) return;
   await inTransaction(sql, async () => {
     for (const step of MIGRATIONS.slice(version)) await sql.execAsync(step);

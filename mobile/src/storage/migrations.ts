@@ -2,7 +2,7 @@
 export const MIGRATIONS = [
   `
   CREATE TABLE account (user_id TEXT PRIMARY KEY, me TEXT NOT NULL, cursor INTEGER NOT NULL);
-  CREATE TABLE records (slot TEXT PRIMARY KEY, change TEXT NOT NULL);
+  CREATE TABLE records (position INTEGER PRIMARY KEY, change TEXT NOT NULL);
   CREATE TABLE queue (
     position INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,

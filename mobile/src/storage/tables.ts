@@ -11,6 +11,9 @@ export interface Queued {
   refusal: string | null;
 }
 
+/** Rows are found by a position kept in memory: an index of random ids makes a long pull slow. */
+export type StoredChange = Change & { position: number };
+
 /** Names one record among all kinds. */
 export const slotOf = ({ kind, record }: { kind: string; record: object }) =>
   `${kind}/${keyOf(kind as Kind, record)}`;
@@ -18,7 +21,7 @@ export const slotOf = ({ kind, record }: { kind: string; record: object }) =>
 export interface StoredPlayer {
   me: User;
   cursor: number;
-  changes: Change[];
+  changes: StoredChange[];
   queue: Queued[];
   drafts: Record<string, unknown>;
 }
@@ -63,10 +66,11 @@ export const storeAccount = (sql: Sql, me: User, cursor: number) =>
     cursor,
   ]);
 
-export const storeChanges = (sql: Sql, changes: Change[]) =>
-  sql.runAsync('INSERT OR REPLACE INTO records SELECT value ->> 0, value -> 1 FROM json_each(?)', [
-    JSON.stringify(changes.map((change) => [slotOf(change), change])),
-  ]);
+export const storeChanges = (sql: Sql, changes: StoredChange[]) =>
+  sql.runAsync(
+    `INSERT OR REPLACE INTO records SELECT value ->> 'position', value FROM json_each(?)`,
+    [JSON.stringify(changes)],
+  );
 
 export const appendToQueue = (sql: Sql, userId: string, queued: Queued[]) =>
   sql.runAsync(

@@ -1,6 +1,5 @@
 import { keyOf, type Kind, type RecordOf } from '@tracker/core/sync/kinds';
-import type { Change } from '@tracker/core/sync/protocol';
-import { slotOf, type Queued } from '../../storage/tables';
+import { slotOf, type Queued, type StoredChange } from '../../storage/tables';
 
 /** A record as screens see it. */
 export type Saved<K extends Kind> = RecordOf<K> & {
@@ -16,14 +15,16 @@ export type RecordMaps = { readonly [K in Kind]?: ReadonlyMap<string, Saved<K>> 
 
 /** The server's records with the queued writes laid over them, so each shows once. */
 export class Overlay {
-  readonly confirmed = new Map<string, Change>();
+  readonly confirmed = new Map<string, StoredChange>();
+  lastPosition = 0;
   /** By write id, oldest first. */
   readonly queue = new Map<string, Queued>();
   readonly lastQueued = new Map<string, Queued>();
   private readonly stale = new Map<string, { kind: string; record: object }>();
   private maps: Record<string, Map<string, object>> = {};
 
-  confirm(change: Change) {
+  confirm(change: StoredChange) {
+    this.lastPosition = Math.max(this.lastPosition, change.position);
     const slot = slotOf(change);
     this.confirmed.set(slot, change);
     this.stale.set(slot, change);

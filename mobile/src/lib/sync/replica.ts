@@ -95,9 +95,14 @@ export class Replica {
     const { done, refused } = this.sortResults(more ? [] : results);
     const isNews = cursor !== this.cursor || JSON.stringify(me) !== JSON.stringify(this.me);
     if (!isNews && results.length === 0) return;
+    let { lastPosition } = this.overlay;
+    const placed = changes.map((change) => ({
+      ...change,
+      position: this.overlay.confirmed.get(slotOf(change))?.position ?? ++lastPosition,
+    }));
     await inTransaction(this.sql, async () => {
       await tables.storeAccount(this.sql, me, cursor);
-      await tables.storeChanges(this.sql, changes);
+      await tables.storeChanges(this.sql, placed);
       await tables.removeFromQueue(this.sql, done);
       for (const { write, refusal } of refused) {
         await tables.storeRefusal(this.sql, write.id, refusal);
@@ -105,7 +110,7 @@ export class Replica {
     });
     this.me = me;
     this.cursor = cursor;
-    for (const change of changes) this.overlay.confirm(change);
+    for (const change of placed) this.overlay.confirm(change);
     for (const writeId of done) this.overlay.dequeue(writeId);
     for (const queued of refused) this.overlay.enqueue(queued);
   }
