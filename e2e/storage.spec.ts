@@ -53,3 +53,19 @@ test('a browser that is out of space says so, and saves once there is room', asy
   await expect(row(page, 'Lentil stew')).toHaveCount(1);
   expect(await player.records('foodEntry')).toHaveLength(1);
 });
+
+test('a long first pull shows its progress', async ({ page, newAccount, signIn }) => {
+  const account = await newAccount();
+  const drinks = Array(450).fill({ date: '2026-01-01', amountMl: 250 });
+  for (let batch = 0; batch < 5; batch++) await account.seed('waterEntry', drinks);
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/sync', async (route) => {
+    if (route.request().postDataJSON().cursor > 0) await released;
+    await route.continue();
+  });
+  await signIn(account);
+  await expect(shown(page, 'Fetching your history')).toBeVisible();
+  release();
+  await expect(shown(page, 'Fetching your history')).toBeHidden();
+});

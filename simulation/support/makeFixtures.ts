@@ -60,9 +60,7 @@ await phone.log('Not sent yet');
 
 const folder = fileURLToPath(new URL(`../fixtures/${version}/`, import.meta.url));
 mkdirSync(folder, { recursive: true });
-await sql`PRAGMA page_size = 1024`.execute(db);
 await sql`VACUUM INTO ${`${folder}accounts.sqlite`}`.execute(db);
-phone.disk.pragma('page_size = 1024');
 phone.disk.prepare('VACUUM INTO ?').run(`${folder}phone.sqlite`);
 writeFileSync(`${folder}shown.json`, `${JSON.stringify(contentsOf(phone))}\n`);
 await server.close();
