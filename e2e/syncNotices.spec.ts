@@ -1,4 +1,4 @@
-import { expect, test } from './support/test';
+import { enterCode, expect, test } from './support/test';
 
 test('a refused change shows its reason, and can be tried again or discarded', async ({
   newAccount,
@@ -35,7 +35,7 @@ test('a refused change shows its reason, and can be tried again or discarded', a
   expect(await names()).not.toContain('Floss');
 });
 
-test('a long history shows its progress while it arrives', async ({ newAccount, signIn, page }) => {
+test('a long history shows its progress while it arrives', async ({ newAccount, server, page }) => {
   const player = await newAccount();
   const glasses = Array(500).fill({ date: '2020-01-01', amountMl: 1 });
   for (let batch = 0; batch < 5; batch++) await player.seed('waterEntry', glasses);
@@ -46,7 +46,7 @@ test('a long history shows its progress while it arrives', async ({ newAccount, 
     await route.continue();
   });
 
-  await signIn(player);
+  await enterCode(page, server, player.email);
   const bar = page.getByRole('progressbar', { name: 'History fetched' });
   await expect(bar).toHaveAttribute('aria-valuenow', '80');
   release();

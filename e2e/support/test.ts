@@ -6,7 +6,7 @@ import { watchForFaults } from './watch';
 export { expect };
 
 type Settings = Record<string, unknown>;
-export type Player = Account & { page: Page };
+type Player = Account & { page: Page };
 
 interface Fixtures {
   /** What went wrong in any of the test's browsers. The test fails unless it ends empty. */
@@ -56,10 +56,11 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
 
   signIn: ({ page: ownPage, server }, use) =>
     use(async ({ email }, page = ownPage) => {
-      const pulled = page.waitForResponse('**/sync', { timeout: 60_000 });
       await enterCode(page, server, email);
-      await pulled;
       await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+      await expect(page.getByRole('main')).toHaveAttribute('aria-busy', 'false', {
+        timeout: 60_000,
+      });
       return page;
     }),
 

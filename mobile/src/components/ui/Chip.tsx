@@ -6,7 +6,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   icon?: IconName;

@@ -4,6 +4,7 @@ import { FlatList, KeyboardAvoidingView, View, type FlatListProps } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoticeBanner } from '@/components/notifications/NoticeBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useFirstPull } from '@/components/sync/useFirstPull';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { FormScroll } from './FormScroll';
@@ -25,11 +26,16 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({ header, pinned, footer, scroll = true, children, ...rest }: ScreenProps) {
   const styles = useStyles();
   const focused = useIsFocused();
+  const fetching = useFirstPull();
   const insets = useSafeAreaInsets();
   // The tab bar clears the home bar itself.
   const bottom = rest.tab ? 0 : insets.bottom;
   return (
-    <View role="main" style={[styles.page, { paddingTop: insets.top, paddingBottom: bottom }]}>
+    <View
+      role="main"
+      aria-busy={fetching}
+      style={[styles.page, { paddingTop: insets.top, paddingBottom: bottom }]}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header ?? <ScreenHeader {...rest} />}
         {focused && <SyncBanner />}
