@@ -1,6 +1,8 @@
 import type { MealItem } from './entries';
 import type { Nutrients } from './food';
 
+export const KJ_PER_KCAL = 4.184;
+
 /** The nutrients besides calories, in the order of a label. */
 export const NUTRIENT_KEYS = ['protein', 'carbs', 'fat', 'fiber', 'sugar', 'sodium'] as const;
 export type NutrientKey = (typeof NUTRIENT_KEYS)[number];

@@ -16,10 +16,9 @@ import {
   type Portion,
 } from './food';
 import { defaultHelping, itemFor, quantityLimits } from './helpings';
-import { NUTRIENT_KEYS, mapNutrients, scaleNutrients } from './nutrients';
+import { KJ_PER_KCAL, NUTRIENT_KEYS, mapNutrients, scaleNutrients } from './nutrients';
 import { readPortionLabel, WEIGHT_NOTE } from './portionLabels';
 
-const KJ_PER_KCAL = 4.184;
 const SODIUM_MG_PER_SALT_G = 400;
 /** Pure fat. */
 const MOST_KCAL_PER_GRAM = 9.02;

@@ -1,7 +1,8 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { BarcodeSession, type ScanOutcome, type ScanStatus } from '@/lib/barcodeSession';
 import { readKnownFoods } from './useKnownFoods';
+import { useSteadyCallback } from './useSteadyCallback';
 
 const SCANNING: ScanStatus = { kind: 'scanning' };
 
@@ -12,10 +13,7 @@ const SCANNING: ScanStatus = { kind: 'scanning' };
 export function useBarcodeSession(justSaved: string | undefined, end: (how: ScanOutcome) => void) {
   const [status, setStatus] = useState(SCANNING);
   const session = useRef<BarcodeSession>(null);
-  const latestEnd = useRef(end);
-  useEffect(() => {
-    latestEnd.current = end;
-  });
+  const onOutcome = useSteadyCallback(end);
 
   useFocusEffect(
     useCallback(() => {
@@ -24,14 +22,14 @@ export function useBarcodeSession(justSaved: string | undefined, end: (how: Scan
         justSaved,
         onStatus: (next) =>
           setStatus((was) => (was.kind === next.kind && next.kind !== 'failed' ? was : next)),
-        onOutcome: (outcome) => latestEnd.current(outcome),
+        onOutcome,
       });
       session.current = started;
       return () => {
         started.end();
         setStatus(SCANNING);
       };
-    }, [justSaved]),
+    }, [justSaved, onOutcome]),
   );
 
   return [status, session] as const;

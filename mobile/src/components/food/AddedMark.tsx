@@ -45,8 +45,9 @@ const useStyles = themedStyles((palette) => ({
   // Over the corner of +, so that no row changes height under a finger that is about to tap again.
   badge: {
     position: 'absolute',
-    top: -6,
-    left: -6,
+    top: '50%',
+    marginTop: -28,
+    right: 42,
     width: 20,
     height: 20,
     alignItems: 'center',

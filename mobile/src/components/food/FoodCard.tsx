@@ -1,46 +1,70 @@
-import type { MealItem } from '@tracker/core/food/entries';
+import { itemFor } from '@tracker/core/food/helpings';
 import { kcalOf } from '@tracker/core/food/nutrients';
+import type { Offer } from '@tracker/core/food/offers';
 import { describeAmount } from '@tracker/core/food/portionLabels';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { brandToShow, kcalText } from '@/lib/foodWords';
 import { space } from '@/theme/tokens';
 
 interface FoodCardProps {
-  /** The food in the amount that + would add. */
-  item: MealItem;
+  offer: Offer;
   /** A badge on the + button. */
   mark?: ReactNode;
   onOpen: () => void;
   onAdd: () => void;
 }
 
-export function FoodCard({ item, mark, onOpen, onAdd }: FoodCardProps) {
+/** A food in the amount that + would add. With no amount to add, + opens it too. */
+export function FoodCard({ offer, mark, onOpen, onAdd }: FoodCardProps) {
+  const item = itemFor(offer.food, offer.helping);
   const brand = brandToShow(item) ?? (item.source === 'own' && 'Your food');
+  const open = useSteadyCallback(onOpen);
+  const add = useSteadyCallback(offer.needsAmount ? onOpen : onAdd);
   return (
-    <Card flush role="group" aria-label={item.name} style={styles.card}>
+    <View role="group" aria-label={item.name}>
+      <CardFace
+        name={item.name}
+        kcal={`${item.kcalEstimated ? '≈ ' : ''}${kcalText(kcalOf(item))}`}
+        detail={` · ${describeAmount(item)}${brand ? ` · ${brand}` : ''}`}
+        onOpen={open}
+        onAdd={add}
+      />
+      {mark}
+    </View>
+  );
+}
+
+interface CardFaceProps extends Pick<FoodCardProps, 'onOpen' | 'onAdd'> {
+  name: string;
+  kcal: string;
+  detail: string;
+}
+
+// Every keystroke makes the offers afresh, but most of their cards read as they did.
+const CardFace = memo(function CardFace({ name, kcal, detail, onOpen, onAdd }: CardFaceProps) {
+  return (
+    <Card flush style={styles.card}>
       <Touchable onPress={() => onOpen()} style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
-          {item.name}
+          {name}
         </Text>
         <Text variant="note" tone="muted" numberOfLines={2}>
           <Text variant="chip" tone="accent">
-            {`${item.kcalEstimated ? '≈ ' : ''}${kcalText(kcalOf(item))}`}
+            {kcal}
           </Text>
-          {` · ${describeAmount(item)}${brand ? ` · ${brand}` : ''}`}
+          {detail}
         </Text>
       </Touchable>
-      <View>
-        <IconButton icon="add" look="wash" label={`Add ${item.name}`} onPress={onAdd} />
-        {mark}
-      </View>
+      <IconButton icon="add" look="wash" label={`Add ${name}`} onPress={onAdd} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: 10 },

@@ -53,7 +53,6 @@ export function FoodSearch() {
   }
 
   function add(listing: Listing) {
-    if (listing.needsAmount) return open(listing);
     if (query && field.current) selectAllText(field.current, query);
     turnDiaryTo(slot.date);
     logItems([itemFor(listing.food, listing.helping)], slot).catch(showFailure);
@@ -102,7 +101,7 @@ export function FoodSearch() {
         data={listings}
         keyExtractor={({ food }) => foodKey(food)}
         initialNumToRender={10}
-        windowSize={3}
+        windowSize={2}
         onScrollBeginDrag={Keyboard.dismiss}
         onEndReached={catalogue.loadMore}
         onEndReachedThreshold={0.5}
@@ -139,7 +138,7 @@ export function FoodSearch() {
               </Text>
             )}
             <FoodCard
-              item={itemFor(listing.food, listing.helping)}
+              offer={listing}
               mark={<AddedMark food={foodKey(listing.food)} since={arrivedAt} {...slot} />}
               onOpen={() => open(listing)}
               onAdd={() => add(listing)}

@@ -51,9 +51,9 @@ export function Scanner() {
   const [status, session] = useBarcodeSession(after, moveOn);
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
+    <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
       {isInFront && <StatusBar style="light" />}
-      <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <Viewfinder
           subtitle={slotLabel(slot, today)}
           hint={HINTS[status.kind]}
@@ -95,8 +95,8 @@ export function Scanner() {
           )}
           <TypedCode onCode={(reading, text) => session.current?.typed(reading, text)} />
         </View>
-      </View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 

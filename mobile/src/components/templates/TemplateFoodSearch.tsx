@@ -33,16 +33,13 @@ export function TemplateFoodSearch({ meal, onAdd, onOpen, onBack }: TemplateFood
         ListHeaderComponent={
           catalogue.isSlow ? <SlowSearch search={catalogue} /> : <SearchStatus search={catalogue} />
         }
-        renderItem={({ item: offer }) => {
-          const item = itemFor(offer.food, offer.helping);
-          return (
-            <FoodCard
-              item={item}
-              onOpen={() => onOpen(offer)}
-              onAdd={() => (offer.needsAmount ? onOpen(offer) : onAdd(item))}
-            />
-          );
-        }}
+        renderItem={({ item: offer }) => (
+          <FoodCard
+            offer={offer}
+            onOpen={() => onOpen(offer)}
+            onAdd={() => onAdd(itemFor(offer.food, offer.helping))}
+          />
+        )}
         ListEmptyComponent={
           <Text tone="muted" center>
             {catalogue.results ? 'No food found. Try other words.' : 'Type a food to add.'}

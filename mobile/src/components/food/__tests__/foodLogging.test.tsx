@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Camera from 'expo-camera';
 import { router } from 'expo-router';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState, Linking, Platform } from 'react-native';
 import { api } from '@/lib/api';
 import { newAccount, openApp, pathname, setOffline, waitForPath } from '../../../../jest/app';
@@ -39,6 +40,23 @@ it('logs a searched food, from Home to the diary and its XP', async () => {
   await lunch.findByText('+5 XP');
   expect(lunch.getByText(/^1.5 .*eggs/)).toBeTruthy();
   expect(await player.records('foodEntry')).toMatchObject([{ meal: 'lunch', servings: 1.5 }]);
+});
+
+it('shows a save that the phone could not store, and keeps the amount for another try', async () => {
+  const player = await openApp('/food/search');
+  await type('Search foods', 'banana');
+  fireEvent.press(await screen.findByText('Banana'));
+  await type('Quantity', '3');
+  const database = await openDatabaseAsync('health-tracker.db');
+  await database.execAsync('PRAGMA query_only = ON');
+  await press('Save');
+  await screen.findByText(/^Not saved/);
+  expect(pathname()).toBe('/food/serving');
+
+  await database.execAsync('PRAGMA query_only = OFF');
+  await press('Save');
+  await screen.findByText('+5 XP');
+  expect(await player.records('foodEntry')).toMatchObject([{ name: 'Banana', servings: 3 }]);
 });
 
 // Printed code, and what each system's scanner calls it and delivers.
