@@ -29,7 +29,7 @@ export type ServingUnit = z.infer<typeof servingUnitSchema>;
 export const servingAmountSchema = numberBetween('The amount', 0.1, 5000, 'g or ml');
 
 /** A household measure such as "1 cup"; `amount` is in the food's `servingUnit`. */
-export const portionSchema = z.object({
+const portionSchema = z.object({
   label: textLine('Serving', LONGEST_SERVING_LABEL),
   amount: servingAmountSchema,
 });

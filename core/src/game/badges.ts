@@ -1,6 +1,6 @@
 import type { Tally } from './tally';
 
-export const TIERS = [
+const TIERS = [
   { tier: 1, name: 'Bronze', xp: 25 },
   { tier: 2, name: 'Silver', xp: 50 },
   { tier: 3, name: 'Gold', xp: 100 },

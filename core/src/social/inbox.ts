@@ -8,7 +8,6 @@ export const pushPayloadSchema = z.object({
   screen: z.enum(['player', 'friends', 'food', 'water', 'habit', 'home']),
   id: idSchema.optional(),
 });
-export type PushPayload = z.infer<typeof pushPayloadSchema>;
 
 const inboxItemSchema = z.object({
   id: z.string(),
@@ -21,6 +20,5 @@ export type InboxItem = z.infer<typeof inboxItemSchema>;
 
 /** Oldest first. An item stays until it is marked as seen, so a lost answer loses nothing. */
 export const inboxSchema = z.object({ items: z.array(inboxItemSchema) });
-export type Inbox = z.infer<typeof inboxSchema>;
 
 export const inboxSeenSchema = z.object({ ids: z.array(idSchema).min(1).max(MOST_INBOX_ITEMS) });

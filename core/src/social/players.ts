@@ -10,7 +10,7 @@ export const relationSchema = z.enum(['self', 'none', 'incoming', 'outgoing', 'f
 export type Relation = z.infer<typeof relationSchema>;
 
 /** With badges and feed items, all that one player ever sees of another. */
-export const publicPlayerSchema = z.object({
+const publicPlayerSchema = z.object({
   id: z.string(),
   username: z.string(),
   level: z.int(),

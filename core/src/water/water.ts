@@ -8,7 +8,6 @@ export const waterEntrySchema = z.object({
   date: localDateSchema,
   amountMl: wholeNumberBetween('Water', 1, 3000, 'ml'),
 });
-export type WaterEntry = z.infer<typeof waterEntrySchema>;
 
 /** A goal that was replaced: it held on every day before `date`, back to the change before. */
 export interface PastWaterGoal {

@@ -22,4 +22,3 @@ export const weightEntrySchema = z.object({
   date: localDateSchema,
   weightKg: bodyWeightKgSchema,
 });
-export type WeightEntry = z.infer<typeof weightEntrySchema>;
