@@ -106,6 +106,7 @@ describe('search', () => {
     ['flower tortilla', 'Flour tortilla'],
     ['strawberri', 'Strawberries'],
     ['brocol', 'Broccoli'],
+    ['kail', 'Kale'],
     ['choc chip cook', 'Chocolate chip cookie'],
     ['water melon', 'Watermelon'],
     ['peanutbutter', 'Peanut butter'],

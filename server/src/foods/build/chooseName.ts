@@ -49,7 +49,8 @@ function leadingBrand(
 
 function withoutLead(name: string, brand: string): string {
   if (!name.toLowerCase().startsWith(`${brand.toLowerCase()}, `)) return name;
-  return productName(name.slice(brand.length + 2)) || name;
+  const rest = productName(name.slice(brand.length + 2));
+  return rest.length > 2 ? rest : name;
 }
 
 function byMerit(namings: Naming[], brand: string, packWords: PackWords): Naming[] {

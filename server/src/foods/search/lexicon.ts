@@ -1,13 +1,24 @@
 import { singular } from '@tracker/core/food/words';
 import type { SearchIndex } from './searchIndex';
-import { isSpellable, Speller } from './spelling';
+import { isSpellable, respellings, Speller } from './spelling';
 import { SYNONYMS } from './synonyms';
-import { COST, costOfCompleting, costOfDoubting, costOfEdits, costOfRarity } from './weights';
+import {
+  COST,
+  costOfCompleting,
+  costOfDoubting,
+  costOfEdits,
+  costOfRarity,
+  costOfReshaping,
+} from './weights';
 
 /** The data is full of typos, so only words this familiar are offered as corrections. */
 const FAMILIAR_ENOUGH = 5;
 /** A word is surely no typo once it is this familiar, or far less if generic foods use it. */
 const BEYOND_DOUBT = { everyday: 50, other: 500 };
+/** A word this familiar may well be somebody's brand. */
+const IN_USE = 12;
+/** Keeps correcting as quick in a catalogue of any size. */
+const SPELLER_WORDS = { familiar: 40_000, common: 8000 };
 const MOST_COMPLETIONS = 10;
 const MOST_CORRECTIONS = 3;
 const RUNNER_UP = 3;
@@ -42,14 +53,21 @@ export class Lexicon {
   private readonly spellings: string[];
   private readonly terms = new Map<string, number>();
   private readonly speller: Speller;
+  private readonly commonSpeller: Speller;
 
   constructor(private readonly index: SearchIndex) {
     this.spellings = new TextDecoder().decode(index.spellings).split('\n');
     this.spellings.forEach((word, spelling) => this.terms.set(word, index.singulars[spelling]!));
-    const familiar = this.spellings.filter(
-      (_, spelling) => index.familiarity[index.singulars[spelling]!]! >= FAMILIAR_ENOUGH,
-    );
-    this.speller = new Speller(familiar.filter(isSpellable));
+    const familiarityOf = (spelling: number) => index.familiarity[index.singulars[spelling]!]!;
+    const mostFamiliarFirst = Uint32Array.from(this.spellings.keys())
+      .filter((at) => familiarityOf(at) >= FAMILIAR_ENOUGH && isSpellable(this.spellings[at]!))
+      .sort((a, b) => familiarityOf(b) - familiarityOf(a));
+    const spellerOf = (count: number) =>
+      new Speller(
+        Array.from(mostFamiliarFirst.slice(0, count).sort(), (at) => this.spellings[at]!),
+      );
+    this.speller = spellerOf(SPELLER_WORDS.familiar);
+    this.commonSpeller = spellerOf(SPELLER_WORDS.common);
   }
 
   termFor(word: string): number | undefined {
@@ -108,19 +126,25 @@ export class Lexicon {
   /** More familiar words that `typed` could be a slip for, the likeliest first. */
   corrections(typed: string, unfinished: boolean): Meaning[] {
     if (!isSpellable(typed)) return [];
-    const { speller } = this;
+    const { speller, commonSpeller } = this;
     const [from, to] = rangeIn(speller.words, typed.charAt(0));
     const familiarity = this.familiarityOf(typed);
     const near = speller.near(typed, from, to, unfinished ? 'unfinished' : 'whole');
-    // People seldom get the first letter wrong, so the other words are a last resort.
+    near.push(
+      ...respellings(typed).filter(({ word }) => this.familiarityOf(word) >= FAMILIAR_ENOUGH),
+    );
+    // People seldom get the first letter wrong, so other common words are a last resort.
     const isExplained = near.some(({ word, edits }) => edits <= 1 && this.isBeyondDoubt(word));
     if (!isExplained && familiarity < FAMILIAR_ENOUGH && typed.length > 3) {
-      near.push(...speller.near(typed, 0, speller.words.length, 'one slip'));
+      near.push(...commonSpeller.near(typed, 0, commonSpeller.words.length, 'one slip'));
     }
 
     const meanings = near.flatMap(({ word, edits }) => {
       const meant = this.familiarityOf(word);
-      const cost = costOfEdits(edits, meant) + costOfDoubting(familiarity, meant);
+      const cost =
+        costOfEdits(edits, meant) +
+        costOfDoubting(familiarity, meant) +
+        (familiarity >= IN_USE ? costOfReshaping(edits, typed.length) : 0);
       return meant > familiarity ? { term: this.termFor(word)!, cost } : [];
     });
     const best = meanings.sort((a, b) => a.cost - b.cost).slice(0, MOST_CORRECTIONS);

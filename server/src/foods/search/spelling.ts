@@ -47,10 +47,30 @@ function hasAtMost(count: 1 | 2, bits: number): boolean {
 
 const WIDTH = LONGEST_WORD + 1;
 
-export interface NearWord {
+interface NearWord {
   word: string;
   edits: number;
 }
+
+/** Ways to write one sound that are too many letters apart to pass for a slip. */
+const SAME_SOUND: [RegExp, string][] = [
+  [/e?y$/, 'ie'],
+  [/(?:ie|ee|i)$/, 'y'],
+  [/ph/, 'f'],
+  [/f/, 'ph'],
+  [/a[iy](.)$/, 'a$1e'],
+  [/a(.)e$/, 'ai$1'],
+  [/ee(.)$/, 'e$1e'],
+  [/kw/, 'qu'],
+  [/ks/, 'x'],
+];
+
+/** Other spellings of how `typed` sounds, be they words or not. */
+export const respellings = (typed: string): NearWord[] =>
+  SAME_SOUND.filter(([sound]) => sound.test(typed)).map(([sound, spelling]) => ({
+    word: typed.replace(sound, spelling),
+    edits: EDIT.doubled,
+  }));
 
 /** Finds the words of a sorted list that are a slip or two away from what was typed. */
 export class Speller {

@@ -49,6 +49,12 @@ mtn = mountain; dr = doctor; seltzer > sparkling water; fizzy water > sparkling 
 club soda > sparkling water; h 2 o > water; black coffee > coffee; americano > coffee
 java > coffee; cuppa > tea; black tea > tea; cocoa > hot chocolate; hot cocoa > hot chocolate
 lager > beer; whisky > whiskey; bourbon > whiskey; scotch > whiskey; vino > wine; decaf > decaffeinated
+champagne > sparkling wine; prosecco > sparkling wine; cava > sparkling wine; cognac > brandy
+boba > bubble tea; polenta > cornmeal mush; kasha > buckwheat groat; latke > potato pancake
+pitaya > dragon fruit; muskmelon > cantaloupe; purple cabbage > red cabbage; snail > escargot
+pignoli > pine nut; soda cracker > saltine; prawn cracker > shrimp chip; black pudding > blood sausage
+eggy bread > french toast; garden pea > pea; petit pois > pea; sugar snap > snow pea; mooli > daikon
+cornmeal porridge > cornmeal mush; plain flour > flour; bicarb > baking soda; demerara > brown sugar
 lite = light; tinned > canned; steamed > cooked; boiled > cooked; grilled > cooked
 baked > cooked; roasted > cooked; roast = roasted; uncooked > raw; percent >
 `;

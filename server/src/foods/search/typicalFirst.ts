@@ -4,6 +4,8 @@ import { COST_UNASKED, costOfOddCalories, ROLE } from './weights';
 
 /** How many of the best products show what is typical. */
 const WITNESSES = 30;
+/** A product this far behind the best one matches too poorly to have a say. */
+const WITNESS_MARGIN = 2.4;
 const FEWEST_WITNESSES = 6;
 /** A word that this share of them have goes without saying: the "chips" of Doritos. */
 const IMPLIED_SHARE = 0.3;
@@ -18,7 +20,8 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
   const { productKcals, words, wordStarts } = index;
   const firstProduct = firstProductIn(index);
   const products = hits.filter(({ food }) => food >= firstProduct);
-  const witnesses = products.slice(0, WITNESSES);
+  const weakest = (products[0]?.score ?? 0) - WITNESS_MARGIN;
+  const witnesses = products.slice(0, WITNESSES).filter(({ score }) => score >= weakest);
   const typicalKcal = median(witnesses.map(({ food }) => productKcals[food - firstProduct]!));
 
   const uses = new Map<number, number>();

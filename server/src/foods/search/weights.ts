@@ -107,5 +107,9 @@ export const costOfDoubting = (typed: number, meant: number) =>
 export const costOfEdits = (edits: number, meant: number) =>
   0.05 + 0.8 * edits + 0.5 / Math.log(meant);
 
+/** A letter is little of "mozarella", but much of "Rolo". */
+export const costOfReshaping = (edits: number, letters: number) =>
+  Math.max(0, 7 * (edits / letters - 0.1));
+
 export const costOfRarity = (familiarity: number, likeliest: number) =>
   0.12 * Math.log(likeliest / familiarity);
