@@ -1,6 +1,12 @@
 import { useRef } from 'react';
 import { Platform, ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
 
+export const SCROLLING = {
+  keyboardShouldPersistTaps: 'handled',
+  // In a browser, a keyboard can scroll only what it can focus.
+  tabIndex: Platform.OS === 'web' ? 0 : undefined,
+} as const;
+
 /** Room for the error under a field. */
 const CLEARANCE = 48;
 
@@ -23,7 +29,7 @@ export function FormScroll({ children, contentContainerStyle }: ScrollViewProps)
   return (
     <ScrollView
       ref={scroller}
-      keyboardShouldPersistTaps="handled"
+      {...SCROLLING}
       contentContainerStyle={{ flexGrow: 1 }}
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}

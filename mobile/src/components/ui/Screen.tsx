@@ -7,7 +7,7 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useFirstPull } from '@/components/sync/useFirstPull';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
-import { FormScroll } from './FormScroll';
+import { FormScroll, SCROLLING } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ToastHost } from './Toast';
 
@@ -65,7 +65,7 @@ export function ScreenList<Item>({
   const styles = useStyles();
   return (
     <FlatList
-      keyboardShouldPersistTaps="handled"
+      {...SCROLLING}
       contentContainerStyle={[styles.body, styles.list, contentContainerStyle]}
       {...list}
     />

@@ -1,8 +1,7 @@
-import { Platform, Switch } from 'react-native';
 import type { Hue } from '@/theme/palettes';
-import { usePalette } from '@/theme/usePalette';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
+import { Toggle } from './Toggle';
 
 interface SwitchRowProps {
   title: string;
@@ -16,21 +15,11 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, onPress, ...row }: SwitchRowProps) {
-  const palette = usePalette();
   return (
     <ListRow
       {...row}
       onPress={onPress}
-      trailing={
-        <Switch
-          aria-label={row.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ true: palette.solid, false: palette.faint }}
-          thumbColor="white"
-          {...Platform.select({ web: { activeThumbColor: 'white', style: { height: 26 } } })}
-        />
-      }
+      trailing={<Toggle label={row.title} value={value} onChange={onChange} />}
     />
   );
 }
