@@ -1,4 +1,5 @@
 import type { Portion, ServingUnit } from '@tracker/core/food/food';
+import { UNIT_SIZES } from '@tracker/core/food/helpings';
 import type { GenericRow } from '../sources/sourceRow';
 import { canBeServed, householdMeasure, portionOf } from './portions';
 
@@ -6,7 +7,6 @@ import { canBeServed, householdMeasure, portionOf } from './portions';
 const NOT_A_PORTION = /guideline|(?:surface|cubic|linear) inch|yield(?! from)|^1 unit \(yield/i;
 const ONE_HELPING = /NLEA|medium|^1 (?:serving|item|sandwich|order)/;
 const BARE_OUNCE = /^1 (?:fl )?oz$/;
-const GRAMS_PER_OUNCE = 28.35;
 /** As US labels round it. */
 const ML_PER_FLUID_OUNCE = 30;
 /** What to aim for where the source does not say how much people eat. */
@@ -26,7 +26,7 @@ function measuresOf(portions: Portion[]): Measure[] {
     const label = NOT_A_PORTION.test(published) ? null : householdMeasure(published);
     if (!label || !canBeServed({ amount }) || byLabel.has(label)) continue;
     const [, ounces] = /^([\d.]+) oz$/.exec(label) ?? [];
-    if (ounces && distance(amount, Number(ounces) * GRAMS_PER_OUNCE) > 0.1) continue;
+    if (ounces && distance(amount, Number(ounces) * UNIT_SIZES.oz) > 0.1) continue;
     byLabel.set(label, { label, amount, isOneHelping: ONE_HELPING.test(published) });
   }
   return [...byLabel.values()];

@@ -5,7 +5,7 @@ import { COST_UNASKED, costOfOddCalories, ROLE } from './weights';
 /** How many of the best products show what is typical. */
 const WITNESSES = 30;
 /** A product this far behind the best one matches too poorly to have a say. */
-const WITNESS_MARGIN = 2.4;
+const WITNESS_MARGIN = 1.6;
 const FEWEST_WITNESSES = 6;
 /** A word that this share of them have goes without saying: the "chips" of Doritos. */
 const IMPLIED_SHARE = 0.3;

@@ -1,11 +1,11 @@
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { KJ_PER_KCAL } from '@tracker/core/food/nutrients';
 import split from 'split2';
 import { z } from 'zod';
 import { codeField, optionalNumber, optionalText } from './fields';
 import type { Figures, ProductRow, TakeRow } from './sourceRow';
 
-const KJ_PER_KCAL = 4.184;
 const SALT_PER_SODIUM = 2.5;
 const LONGEST_LINE = 20_000_000;
 
