@@ -1,5 +1,3 @@
-const { useCallback, useEffect, useState } = require('react');
-
 /** A system permission. It starts undetermined, and asking gives `answer`. */
 exports.fakePermission = function fakePermission() {
   const permission = {
@@ -14,14 +12,6 @@ exports.fakePermission = function fakePermission() {
       permission.asked += 1;
       if (permission.status === 'undetermined') permission.status = permission.answer;
       return permission.get();
-    },
-    usePermission() {
-      const [response, setResponse] = useState(null);
-      const keep = useCallback((next) => (setResponse(next), next), []);
-      const request = useCallback(() => permission.request().then(keep), [keep]);
-      const get = useCallback(() => permission.get().then(keep), [keep]);
-      useEffect(() => void get(), [get]);
-      return [response, request, get];
     },
   };
   return permission.reset();

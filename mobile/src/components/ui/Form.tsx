@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, useState } from 'react';
 import {
   useController,
   useForm,
@@ -16,6 +17,25 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { FieldError, TextField, type TextFieldProps } from './TextField';
 
+/** Gives a function that resolves once React has drawn all updates so far, or the form is gone. */
+function useNextDraw() {
+  const [draws, setDraws] = useState(0);
+  const waiting = useRef<(() => void)[] | null>([]);
+  useEffect(() => {
+    waiting.current = [];
+    return () => {
+      waiting.current?.forEach((resolve) => resolve());
+      waiting.current = null;
+    };
+  }, [draws]);
+  return () =>
+    new Promise<void>((resolve) => {
+      if (!waiting.current) return resolve();
+      waiting.current.push(resolve);
+      setDraws((count) => count + 1);
+    });
+}
+
 /**
  * A form checked by `schema`. `submit` passes the parsed values to `save`, once at a time;
  * if that throws, `<FormError>` shows why and the fields keep what was typed.
@@ -27,11 +47,19 @@ export function useZodForm<Typed extends FieldValues, Parsed>(
 ) {
   const form = useForm<Typed, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting: busy, isDirty: dirty } = useFormState({ control: form.control });
+  const nextDraw = useNextDraw();
+
+  // A leave guard must see `busy` for as long as the save may navigate, however quick it is.
+  async function saveWhileBusy(values: Parsed) {
+    await nextDraw();
+    await save(values);
+    await nextDraw();
+  }
 
   async function submit() {
     if (busy) return;
     try {
-      await form.handleSubmit((values) => save(values))();
+      await form.handleSubmit(saveWhileBusy)();
     } catch (error) {
       form.setError('root', { message: describeFailure(error) });
     }
