@@ -97,8 +97,8 @@ export class Replica {
     if (!isNews && results.length === 0) return;
     let { lastPosition } = this.overlay;
     const placed = changes.map((change) => ({
-      ...change,
       position: this.overlay.confirmed.get(slotOf(change))?.position ?? ++lastPosition,
+      ...change,
     }));
     await inTransaction(this.sql, async () => {
       await tables.storeAccount(this.sql, me, cursor);
