@@ -87,5 +87,3 @@ export function createPhone(options: Options) {
   };
   return phone;
 }
-
-export type Phone = ReturnType<typeof createPhone>;

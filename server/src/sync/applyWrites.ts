@@ -13,6 +13,7 @@ import type { RecordRow } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { isTimezone, localDayOf } from '../localDay';
 import type { Player } from './player';
+import { insertWrite, selectWrite } from './queries';
 import { ruleFor } from './rules';
 
 const OLDEST_PAID_MS = OLDEST_PAID_DAYS * 86_400_000;
@@ -78,39 +79,26 @@ async function problemWith(work: () => Promise<void>): Promise<Problem | null> {
   }
 }
 
-/** Applies writes in order. One that was answered before does nothing and gets the same result. */
+/** A write that was answered before does nothing, and gets the same result. */
+async function applyOnce(player: Player, write: { id: string }, cursor: number) {
+  const apply = () =>
+    problemWith(async () => applyWrite(player, parse(writeSchema, write), cursor));
+  if (!idSchema.safeParse(write.id).success) return apply();
+
+  const key = { user_id: player.user.id, id: write.id };
+  const [known] = await selectWrite(player.db, key);
+  if (known) return JSON.parse(known.problem ?? 'null') as Problem | null;
+  const problem = await apply();
+  await insertWrite(player.db, { ...key, problem: problem && JSON.stringify(problem) });
+  return problem;
+}
+
 export async function applyWrites(player: Player, { writes, cursor }: SyncRequest) {
-  const { db, user } = player;
-  const storableIds = new Set(
-    writes.map(({ id }) => id).filter((id) => idSchema.safeParse(id).success),
-  );
-  const known =
-    storableIds.size === 0
-      ? []
-      : await db
-          .selectFrom('writes')
-          .select(['id', 'problem'])
-          .where('user_id', '=', user.id)
-          .where('id', 'in', [...storableIds])
-          .execute();
-  const problems = new Map<string, Problem | null>(
-    known.map(({ id, problem }) => [id, problem && JSON.parse(problem)]),
-  );
-
-  const answered = [];
+  const results: WriteResult[] = [];
   for (const write of writes) {
-    if (problems.has(write.id)) continue;
-    const problem = await problemWith(async () =>
-      applyWrite(player, parse(writeSchema, write), cursor),
-    );
-    problems.set(write.id, problem);
-    if (!storableIds.has(write.id)) continue;
-    answered.push({ user_id: user.id, id: write.id, problem: problem && JSON.stringify(problem) });
+    const { id } = write;
+    const error = await applyOnce(player, write, cursor);
+    results.push(error ? { id, status: 'rejected', error } : { id, status: 'applied' });
   }
-  if (answered.length > 0) await db.insertInto('writes').values(answered).execute();
-
-  return writes.map(({ id }): WriteResult => {
-    const error = problems.get(id);
-    return error ? { id, status: 'rejected', error } : { id, status: 'applied' };
-  });
+  return results;
 }

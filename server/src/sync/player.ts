@@ -8,6 +8,7 @@ import {
   selectRecord,
   selectSurviving,
   selectSurvivingOn,
+  updateUser,
   upsertRecord,
 } from './queries';
 
@@ -149,14 +150,8 @@ export class Player {
       await insertCursorRange(db, { user_id: user.id, first_seq: firstSeq, last_seq: user.cursor });
     }
     user.record_counts = JSON.stringify(this.counts);
-    const changed = Object.entries(user).filter(
-      ([column, value]) => value !== userBefore[column as keyof UserRow],
-    );
-    if (changed.length === 0) return;
-    await db
-      .updateTable('users')
-      .set(Object.fromEntries(changed))
-      .where('id', '=', user.id)
-      .execute();
+    const columns = Object.keys(user) as (keyof UserRow)[];
+    const changed = columns.filter((column) => user[column] !== userBefore[column]);
+    if (changed.length > 0) await updateUser(db, user, changed);
   }
 }

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { MOST_CHANGES_PER_SYNC } from '@tracker/core/sync/protocol';
 import { hasRowLocks } from '../db/open';
 import { prepared } from '../db/prepared';
-import type { Database, RecordRow, Tables } from '../db/tables';
+import type { Database, RecordRow, Tables, UserRow } from '../db/tables';
 
 type OfKind = Pick<RecordRow, 'user_id' | 'kind'>;
 
@@ -63,3 +63,28 @@ export const insertCursorRange = prepared(
   (db, { user_id, first_seq, last_seq }: Tables['cursor_ranges']) =>
     db.insertInto('cursor_ranges').values({ user_id, first_seq, last_seq }),
 );
+
+export const selectWrite = prepared((db, { user_id, id }: { user_id: string; id: string }) =>
+  db.selectFrom('writes').select('problem').where('user_id', '=', user_id).where('id', '=', id),
+);
+
+export const insertWrite = prepared((db, { user_id, id, problem }: Tables['writes']) =>
+  db.insertInto('writes').values({ user_id, id, problem }),
+);
+
+const prepareUpdate = (columns: (keyof UserRow)[]) =>
+  prepared((db, user: UserRow) =>
+    db
+      .updateTable('users')
+      .set(Object.fromEntries(columns.map((column) => [column, user[column]])))
+      .where('id', '=', user.id),
+  );
+
+const updates = new Map<string, ReturnType<typeof prepareUpdate>>();
+
+/** Sets only these columns, since SQLite rewrites the index of each one that is named. */
+export function updateUser(db: Database, user: UserRow, columns: (keyof UserRow)[]) {
+  const update = updates.get(columns.join()) ?? prepareUpdate(columns);
+  updates.set(columns.join(), update);
+  return update(db, user);
+}
