@@ -79,6 +79,15 @@ async function problemWith(work: () => Promise<void>): Promise<Problem | null> {
   }
 }
 
+/** After a restore, one device can send a write back before another sends the one it replaced. */
+async function wasOvertaken(player: Player, sent: object) {
+  const write = writeSchema.safeParse(sent).data;
+  if (!write?.replaces || !isWritable(write.kind)) return false;
+  const record = schemaOfWrite(write.kind, write.op).safeParse(write.record).data;
+  const row = record && (await player.row(write.kind, keyOf(write.kind, record)));
+  return row?.write_id === write.replaces;
+}
+
 /** A write that was answered before does nothing, and gets the same result. */
 async function applyOnce(player: Player, write: { id: string }, cursor: number) {
   const apply = () =>
@@ -87,7 +96,11 @@ async function applyOnce(player: Player, write: { id: string }, cursor: number) 
 
   const key = { user_id: player.user.id, id: write.id };
   const [known] = await selectWrite(player.db, key);
-  if (known) return JSON.parse(known.problem ?? 'null') as Problem | null;
+  if (known?.problem) return JSON.parse(known.problem) as Problem;
+  if (known) {
+    if (await wasOvertaken(player, write)) await apply();
+    return null;
+  }
   const problem = await apply();
   await insertWrite(player.db, { ...key, problem: problem && JSON.stringify(problem) });
   return problem;

@@ -13,7 +13,7 @@ import {
 } from './queries';
 
 /** A surviving record. */
-export interface Held<K extends Kind> {
+interface Held<K extends Kind> {
   key: string;
   record: RecordOf<K>;
   createdAt: number;

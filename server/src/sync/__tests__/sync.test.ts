@@ -107,6 +107,17 @@ describe('two edits of one record', () => {
     expect(await names(phone)).toEqual(['seen']);
   });
 
+  it('keeps a delete that a restored server got before the edit that it replaced', async () => {
+    const phone = await server.newPlayer();
+    const first = edit('first', '2099-01-01T00:00:00Z', { replaces: null });
+    const last = remove('foodEntry', { id: entry.id }, { replaces: first.id });
+    await phone.anotherDevice().sync({ ...last, replaces: null });
+    server.pass({ minutes: 1 });
+    const answer = await phone.sync(first, last);
+    expect([await names(phone), answer.me.totalXp]).toEqual([[], 0]);
+    expect((await phone.sync(first, last)).changes).toEqual([]);
+  });
+
   it('does not let a clock in the future win for good', async () => {
     const phone = await server.newPlayer();
     await phone.sync(edit('future', '2099-01-01T00:00:00Z'));
