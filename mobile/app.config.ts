@@ -45,7 +45,8 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'The camera reads the barcodes of foods that you log. No picture is kept.',
+        cameraPermission:
+          'The camera reads the barcodes of foods that you log. No picture is kept.',
         microphonePermission: false,
         recordAudioAndroid: false,
       },
