@@ -1,10 +1,12 @@
 import { completionByDate, sumByDate } from '@tracker/core/analytics/daily';
-import type { LocalDate } from '@tracker/core/dates';
+import { shiftDate, type LocalDate } from '@tracker/core/dates';
 import { kcalOf } from '@tracker/core/food/nutrients';
 import { fromKg } from '@tracker/core/weight/weight';
+import { volumeOf } from '@tracker/core/workouts/workouts';
 import { router, type Href } from 'expo-router';
 import { ChartCard } from '@/components/charts/ChartCard';
 import { useWeightChart } from '@/components/weight/useWeightChart';
+import { useToday } from '@/hooks/useToday';
 import { localDateOf } from '@/lib/localDate';
 import { useHabits } from '@/store/habits';
 import { derivedFrom, useRecordList } from '@/store/records';
@@ -75,11 +77,11 @@ function Weight({ dates }: Period) {
 
 function WorkoutVolume({ dates }: Period) {
   const unit = useMe().weightUnit;
+  // A day's margin covers any time zone, and spares working out years of local dates.
+  const since = Date.parse(shiftDate(useToday(), -dates.length));
   const lifted = useRecordList('workout')
-    .map(({ startedAt, sets }) => ({
-      startedAt,
-      kg: sets.reduce((sum, { weightKg, reps }) => sum + (weightKg ?? 0) * (reps ?? 0), 0),
-    }))
+    .filter(({ startedAt }) => Date.parse(startedAt) >= since)
+    .map(({ startedAt, sets }) => ({ startedAt, kg: volumeOf(sets) }))
     .filter(({ kg }) => kg > 0);
   const values = sumByDate(
     lifted,

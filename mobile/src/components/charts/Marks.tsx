@@ -1,5 +1,8 @@
 import { G } from 'react-native-svg';
-import { VictoryArea, VictoryBar, VictoryScatter } from 'victory-native';
+// By file: the package's index would load two dozen kinds of chart when the first one is drawn.
+import { VictoryArea } from 'victory-native/lib/components/victory-area';
+import { VictoryBar } from 'victory-native/lib/components/victory-bar';
+import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 import { withOpacity } from '@/theme/palettes';
 
 interface MarksProps {

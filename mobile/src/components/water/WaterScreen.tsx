@@ -3,6 +3,8 @@ import { waterGoalDates } from '@tracker/core/analytics/daily';
 import { formatCount, formatQuantity } from '@tracker/core/format';
 import { streaksOf } from '@tracker/core/game/streaks';
 import { waterEntrySchema } from '@tracker/core/water/water';
+import { useDeferredValue, useEffect } from 'react';
+import { useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,9 +15,9 @@ import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { showFailure } from '@/components/ui/Toast';
 import { useToday } from '@/hooks/useToday';
-import { useRecordList, useXpByRef } from '@/store/records';
+import { useRecordList } from '@/store/records';
 import { useMe } from '@/store/session';
-import { logWater, useWaterByDate } from '@/store/water';
+import { logWater, useWaterByDate, useWaterXp } from '@/store/water';
 import { WaterLog } from './WaterLog';
 import { WaterRing } from './WaterRing';
 
@@ -24,10 +26,8 @@ const customAmountForm = z.object({
 });
 
 export function WaterScreen() {
-  const form = useZodForm(customAmountForm, { amountMl: '' }, async ({ amountMl }) => {
-    await logWater(amountMl);
-    form.reset();
-  });
+  // Rows that swipe are slow to build, so the log follows the ring and the buttons.
+  const hasOpened = useDeferredValue(true, false);
   return (
     <Screen title="Water">
       <WaterToday />
@@ -42,8 +42,23 @@ export function WaterScreen() {
           />
         ))}
       </Row>
+      <CustomAmount />
+      {hasOpened && <WaterLog />}
+    </Screen>
+  );
+}
+
+function CustomAmount() {
+  const form = useZodForm(customAmountForm, { amountMl: '' }, ({ amountMl }) => logWater(amountMl));
+  const { control, reset } = form;
+  const { isSubmitSuccessful } = useFormState({ control });
+  useEffect(() => {
+    if (isSubmitSuccessful) reset();
+  }, [isSubmitSuccessful, reset]);
+  return (
+    <>
       <FormField
-        control={form.control}
+        control={control}
         name="amountMl"
         label="Custom amount"
         suffix="ml"
@@ -58,9 +73,8 @@ export function WaterScreen() {
           />
         }
       />
-      <FormError control={form.control} />
-      <WaterLog />
-    </Screen>
+      <FormError control={control} />
+    </>
   );
 }
 
@@ -70,7 +84,7 @@ function WaterToday() {
   const goal = useMe().waterGoalMl;
   const drunk = byDate.get(today) ?? 0;
   const streak = streaksOf(waterGoalDates(byDate, goal, useRecordList('pastWaterGoal')), today);
-  const xp = useXpByRef().get(`water:${today}`);
+  const xp = useWaterXp(today);
   return (
     <Card>
       <Row gap="lg">

@@ -34,7 +34,7 @@ export function WeightScreen() {
       <ScreenList
         data={newestFirst}
         keyExtractor={({ date }) => date}
-        initialNumToRender={3}
+        initialNumToRender={1}
         windowSize={5}
         ListHeaderComponent={
           <Column gap="lg">

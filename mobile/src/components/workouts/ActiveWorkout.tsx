@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenList } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
 import { showFailure } from '@/components/ui/Toast';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { haptics } from '@/lib/haptics';
@@ -16,6 +18,7 @@ import {
   dropWorkout,
   setsIn,
   useRunningWorkout,
+  type RunningExercise,
   type RunningWorkout,
 } from '@/store/runningWorkout';
 import { useExerciseFinder, useWorkoutHistory } from '@/store/workouts';
@@ -74,6 +77,12 @@ function Running({ workout }: { workout: RunningWorkout }) {
   const { pointer, current, ...logging } = useSetLogging(workout);
   const [picking, setPicking] = useState(false);
   const once = useOneAtATime();
+  const list = useRef<FlatList<RunningExercise>>(null);
+  const shownIndex = current ? pointer.exercise : 0;
+  useEffect(() => {
+    if (shownIndex === 0) list.current?.scrollToOffset({ offset: 0 });
+    else list.current?.scrollToIndex({ index: shownIndex, viewPosition: 0.5 });
+  }, [shownIndex]);
 
   const openSet = pointer.set ?? current?.sets.length ?? 0;
   const isCurrent = ({ exerciseId }: { exerciseId: string }) => exerciseId === current?.exerciseId;
@@ -87,6 +96,7 @@ function Running({ workout }: { workout: RunningWorkout }) {
   return (
     <Screen
       title={title}
+      scroll={false}
       header={
         <RunningHeader
           title={title}
@@ -109,34 +119,44 @@ function Running({ workout }: { workout: RunningWorkout }) {
         )
       }
     >
-      {exercises.map((each, index) => {
-        const exercise = findExercise(each.exerciseId);
-        return (
-          <RunningExerciseCard
-            key={`${each.exerciseId}:${index}`}
-            {...each}
-            exercise={exercise}
-            openSet={each === current ? openSet : null}
-            onOpen={(set) => logging.open({ exercise: index, set })}
-            onRemove={() => once(() => logging.removeExercise(index, exercise.name))}
+      <ScreenList
+        ref={list}
+        data={exercises}
+        keyExtractor={({ exerciseId }, index) => `${exerciseId}:${index}`}
+        initialNumToRender={exercises.length}
+        // Cards that are not laid out yet have no place; a newly added one is the last.
+        onScrollToIndexFailed={() => list.current?.scrollToEnd()}
+        renderItem={({ item, index }) => {
+          const exercise = findExercise(item.exerciseId);
+          return (
+            <RunningExerciseCard
+              {...item}
+              exercise={exercise}
+              openSet={item === current ? openSet : null}
+              onOpen={(set) => logging.open({ exercise: index, set })}
+              onRemove={() => once(() => logging.removeExercise(index, exercise.name))}
+            />
+          );
+        }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="barbell"
+            title="What comes first?"
+            help="Add an exercise, then log each set as you do it."
+            action={add}
           />
-        );
-      })}
-      {exercises.length === 0 ? (
-        <EmptyState
-          icon="barbell"
-          title="What comes first?"
-          help="Add an exercise, then log each set as you do it."
-          action={add}
-        />
-      ) : (
-        <Button look="wash" icon="add" {...add} />
-      )}
-      <Button
-        look="text"
-        compact
-        label="Discard workout"
-        onPress={() => once(() => discard('Nothing of it will be saved.'))}
+        }
+        ListFooterComponent={
+          <Column>
+            {exercises.length > 0 && <Button look="wash" icon="add" {...add} />}
+            <Button
+              look="text"
+              compact
+              label="Discard workout"
+              onPress={() => once(() => discard('Nothing of it will be saved.'))}
+            />
+          </Column>
+        }
       />
       {picking && (
         <ExercisePicker

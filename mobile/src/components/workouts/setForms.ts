@@ -29,7 +29,13 @@ export const strengthForm = (
     { name: 'reps', label: 'Reps', whole: true, text: editableNumber(reps) },
   ],
   schema: z.object({
-    weightKg: optionalTypedAmount(converted((weight) => toKg(weight, unit), SET_LIMITS.weightKg)),
+    weightKg: optionalTypedAmount(
+      // An unchanged weight keeps its kilograms, or rounding to pounds could make it a record.
+      converted(
+        (typed) => (weightKg && typed === fromKg(weightKg, unit) ? weightKg : toKg(typed, unit)),
+        SET_LIMITS.weightKg,
+      ),
+    ),
     reps: typedAmount(SET_LIMITS.reps, { whole: true }),
   }),
 });

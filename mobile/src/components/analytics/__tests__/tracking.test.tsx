@@ -14,6 +14,7 @@ it('saves water, a habit and a weight, and charts them', async () => {
   await type('Custom amount', '1,500');
   await press('Add the custom amount');
   await screen.findByText('500 ml to go');
+  await waitFor(() => expect(screen.getByLabelText('Custom amount').props.value).toBe(''));
 
   go('/habits');
   await press('New habit');
