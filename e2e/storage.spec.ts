@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, field, openDiary, row, searchFor, shown } from './support/food';
 import { expect, test } from './support/test';
+import { enterCode } from './support/test';
 
 async function fillManualEntry(page: Page, name: string) {
   await searchFor(page, 'zzzz');
@@ -54,7 +55,7 @@ test('a browser that is out of space says so, and saves once there is room', asy
   expect(await player.records('foodEntry')).toHaveLength(1);
 });
 
-test('a long first pull shows its progress', async ({ page, newAccount, signIn }) => {
+test('a long first pull shows its progress', async ({ page, newAccount, server }) => {
   const account = await newAccount();
   const drinks = Array(450).fill({ date: '2026-01-01', amountMl: 250 });
   for (let batch = 0; batch < 5; batch++) await account.seed('waterEntry', drinks);
@@ -64,7 +65,7 @@ test('a long first pull shows its progress', async ({ page, newAccount, signIn }
     if (route.request().postDataJSON().cursor > 0) await released;
     await route.continue();
   });
-  await signIn(account);
+  await enterCode(page, server, account.email);
   await expect(shown(page, 'Fetching your history')).toBeVisible();
   release();
   await expect(shown(page, 'Fetching your history')).toBeHidden();
