@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, field, openDiary, row, searchFor, shown } from './support/food';
-import { expect, test } from './support/test';
-import { enterCode } from './support/test';
+import { enterCode, expect, test } from './support/test';
 
 async function fillManualEntry(page: Page, name: string) {
   await searchFor(page, 'zzzz');

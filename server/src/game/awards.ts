@@ -6,7 +6,7 @@ import { recordAwardKey } from '@tracker/core/workouts/records';
 import type { Player } from '../sync/player';
 
 /** One award that a player is owed. */
-export interface Owed {
+interface Owed {
   key: string;
   createdAt: number;
 }

@@ -43,7 +43,7 @@ function useNextDraw() {
 export function useZodForm<Typed extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Typed>,
   defaultValues: DefaultValues<Typed>,
-  save: (values: Parsed) => unknown,
+  save: (values: Parsed, form: { reset(): void }) => unknown,
 ) {
   const form = useForm<Typed, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting: busy, isDirty: dirty } = useFormState({ control: form.control });
@@ -52,7 +52,7 @@ export function useZodForm<Typed extends FieldValues, Parsed>(
   // A leave guard must see `busy` for as long as the save may navigate, however quick it is.
   async function saveWhileBusy(values: Parsed) {
     await nextDraw();
-    await save(values);
+    await save(values, form);
     await nextDraw();
   }
 

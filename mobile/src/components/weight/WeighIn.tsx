@@ -25,7 +25,6 @@ export function WeighIn() {
   const chart = useWeightChart();
   const replaced = chart.values.get(date);
   const { form, field } = useWeightForm(date, '', () => {
-    form.reset();
     setPickedDate(null);
     Keyboard.dismiss();
   });

@@ -17,9 +17,10 @@ export function useWeightForm(date: LocalDate, typed: string, onSaved: () => voi
   const form = useZodForm(
     z.object({ weightKg: typedAmount(inKg) }),
     { weightKg: typed },
-    async ({ weightKg }) => {
+    async ({ weightKg }, { reset }) => {
       await saveRecords([put('weightEntry', { date, weightKg })]);
       haptics.success();
+      reset();
       onSaved();
     },
   );
