@@ -81,6 +81,7 @@ test('a weight in pounds reads back as typed, and can be edited and deleted', as
   await page.getByRole('textbox', { name: 'Weight' }).fill('181,3');
   await press(page, 'Save weight');
   await expect.poll(() => account.records('weightEntry')).toHaveLength(1);
+  await expect(page.getByRole('textbox', { name: 'Weight' })).toHaveValue('');
   await page.reload();
   const chart = page.getByRole('img', { name: /Latest 181.3 lb.*goal 165.35 lb/ });
   await expect(chart).toContainText(/^185180175170165/);

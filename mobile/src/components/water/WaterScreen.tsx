@@ -3,8 +3,7 @@ import { waterGoalDates } from '@tracker/core/analytics/daily';
 import { formatCount, formatQuantity } from '@tracker/core/format';
 import { streaksOf } from '@tracker/core/game/streaks';
 import { waterEntrySchema } from '@tracker/core/water/water';
-import { useDeferredValue, useEffect } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useDeferredValue } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -49,16 +48,13 @@ export function WaterScreen() {
 }
 
 function CustomAmount() {
-  const form = useZodForm(customAmountForm, { amountMl: '' }, ({ amountMl }) => logWater(amountMl));
-  const { control, reset } = form;
-  const { isSubmitSuccessful } = useFormState({ control });
-  useEffect(() => {
-    if (isSubmitSuccessful) reset();
-  }, [isSubmitSuccessful, reset]);
+  const form = useZodForm(customAmountForm, { amountMl: '' }, ({ amountMl }, { reset }) =>
+    logWater(amountMl).then(() => reset()),
+  );
   return (
     <>
       <FormField
-        control={control}
+        control={form.control}
         name="amountMl"
         label="Custom amount"
         suffix="ml"
@@ -73,7 +69,7 @@ function CustomAmount() {
           />
         }
       />
-      <FormError control={control} />
+      <FormError control={form.control} />
     </>
   );
 }
