@@ -109,7 +109,7 @@ export function FoodSearch() {
         ListHeaderComponent={
           <Column gap="none" style={styles.header}>
             <SearchStatus search={catalogue} />
-            <Row gap="none">
+            <Row gap="none" wrap>
               {/* The spinner takes the heading's place, so that the rows below stay put. */}
               {catalogue.isSlow ? (
                 <SlowSearch search={catalogue} />
@@ -173,6 +173,6 @@ export function FoodSearch() {
 const styles = StyleSheet.create({
   list: { paddingTop: 0 },
   header: { marginBottom: -space.sm },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1 },
   group: { paddingTop: space.sm, paddingBottom: space.md },
 });

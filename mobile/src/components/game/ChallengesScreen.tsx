@@ -10,7 +10,7 @@ export function ChallengesScreen() {
   const challenges = useChallenges();
   const earned = useRecordList('userAchievement');
   return (
-    <Screen title="Challenges and badges">
+    <Screen title="Challenges">
       <SectionHeading overline="New at midnight" title="Daily" />
       <ChallengeList challenges={challenges.filter(({ period }) => period === 'daily')} />
       <SectionHeading overline="New on Monday" title="Weekly" />

@@ -26,7 +26,7 @@ interface ChipProps {
   selected?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
-  /** `segment` is the switcher's flat, equal-width pill. */
+  /** `segment` is the switcher's flat pill. */
   look?: 'chip' | 'segment';
   'aria-label'?: string;
 }
@@ -64,7 +64,7 @@ export function ChipGroup<Value extends string | number>({
   look = 'chip',
 }: ChoiceProps<Value> & Pick<ChipProps, 'look'>) {
   return (
-    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap={look === 'chip'}>
+    <Row role="radiogroup" aria-label={label} gap="sm" align="stretch" wrap>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -98,7 +98,8 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
-  segment: { flex: 1, paddingHorizontal: space.xs, backgroundColor: palette.inset },
+  // Grows from its label's width, so that large text wraps the row and not the word.
+  segment: { flexGrow: 1, paddingHorizontal: space.xs, backgroundColor: palette.inset },
   selected: { borderColor: palette.solid, backgroundColor: palette.solid },
   label: { flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import { ChipGroup, type ChoiceProps } from './Chip';
 
-/** Equal-width pills that switch a view. */
+/** Pills that fill the row and switch a view. */
 export function Segmented<Value extends string | number>(props: ChoiceProps<Value>) {
   return <ChipGroup look="segment" {...props} />;
 }
