@@ -2,7 +2,6 @@ import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { LevelUpHost } from '@/components/game/LevelUpHost';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
-import { useWarmScreens } from '@/hooks/useWarmScreens';
 import { noteMoved } from '@/lib/navigation';
 
 // A link straight to an inner screen still has the tabs beneath it.
@@ -10,7 +9,6 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function PlayerLayout() {
   useEffect(() => noteMoved(false), []);
-  useWarmScreens();
   return (
     <>
       <Stack
