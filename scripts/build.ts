@@ -48,10 +48,8 @@ buildIfStale('server', 'dist/cli.js', ['server/src'], () =>
 );
 
 buildIfStale('web-app', 'dist/web', ['mobile/src', 'mobile/assets', 'mobile/app.config.ts'], () => {
-  // During a global install from git, npx would otherwise look for a global Expo.
-  const env = { ...EXPO_QUIET, npm_config_global: 'false' };
   // On standard error, because `npm pack` prints the tarball's name on standard output.
-  run('npx expo export --platform web 1>&2', { cwd: 'mobile', env });
+  run('npx expo export --platform web 1>&2', { cwd: 'mobile', env: EXPO_QUIET });
   rmSync('dist/web', { recursive: true, force: true });
   cpSync('mobile/dist', 'dist/web', { recursive: true });
   for (const file of filesIn('dist/web').filter((path) => /\.(js|wasm|ttf)$/.test(path))) {
