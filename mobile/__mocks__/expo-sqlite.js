@@ -9,7 +9,13 @@ module.exports = {
     const database = databases.get(name);
     return {
       execAsync: async (source) => void database.exec(source),
-      runAsync: async (source, parameters) => database.prepare(source).run(...parameters),
+      async prepareAsync(source) {
+        const statement = database.prepare(source);
+        return {
+          executeAsync: async (parameters) => statement.run(...parameters),
+          finalizeAsync: async () => {},
+        };
+      },
       getAllAsync: async (source, parameters) => database.prepare(source).all(...parameters),
     };
   },

@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { StartFailure } from '@/components/sync/StartFailure';
 import { ConfirmHost } from '@/components/ui/Confirm';
@@ -15,7 +16,8 @@ import { onSignedOut, startSession, useSession } from '@/store/session';
 import { keepInSync } from '@/store/sync';
 import { fontFiles } from '@/theme/fontFiles';
 import { navigationTheme } from '@/theme/navigationTheme';
-import { usePalette } from '@/theme/usePalette';
+import { darkPalette, lightPalette } from '@/theme/palettes';
+import { PaletteContext } from '@/theme/usePalette';
 
 void SplashScreen.preventAutoHideAsync();
 // In a browser, Google's pop-up ends on this app, which hands the answer to the window behind it.
@@ -27,7 +29,7 @@ onSignedOut(() => {
 });
 
 export default function RootLayout() {
-  const palette = usePalette();
+  const palette = useColorScheme() === 'dark' ? darkPalette : lightPalette;
   const [fontsLoaded, fontFailure] = useFonts(fontFiles);
   const status = useSession((session) => session.status);
   const failure = useSession((session) => session.startFailure);
@@ -45,13 +47,15 @@ export default function RootLayout() {
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
-      <ThemeProvider value={navigationTheme(palette)}>
-        <QueryClientProvider client={queryClient}>
-          <StatusBar style="auto" />
-          {ready && (status === 'failed' ? <StartFailure failure={failure} /> : <GuardedStack />)}
-          <ConfirmHost />
-        </QueryClientProvider>
-      </ThemeProvider>
+      <PaletteContext value={palette}>
+        <ThemeProvider value={navigationTheme(palette)}>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar style="auto" />
+            {ready && (status === 'failed' ? <StartFailure failure={failure} /> : <GuardedStack />)}
+            <ConfirmHost />
+          </QueryClientProvider>
+        </ThemeProvider>
+      </PaletteContext>
     </GestureHandlerRootView>
   );
 }

@@ -38,6 +38,8 @@ export async function migrate(sql: Sql) {
   );
   // In a browser each page read or written is a slow call, and a first pull touches them all.
   await sql.execAsync('PRAGMA page_size = 32768; PRAGMA cache_size = -16000');
+  // Only this connection uses the file. Keeping its lock and its journal halves a save's disk calls.
+  await sql.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
   if (version === MIGRATIONS.length) return;
   await inTransaction(sql, async () => {
     for (const step of MIGRATIONS.slice(version)) await sql.execAsync(step);

@@ -1,13 +1,13 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import { useStore } from 'zustand';
 import { api } from '@/lib/api';
 import { newId } from '@/lib/newId';
 import { createDevice } from '@/lib/sync/device';
 import type { DeviceState } from '@/lib/sync/state';
 import { credentialVault } from '@/storage/credentials';
+import { openDatabase } from '@/storage/openDatabase';
 
 export const device = createDevice({
-  openDatabase: () => openDatabaseAsync('health-tracker.db'),
+  openDatabase,
   vault: credentialVault,
   http: api,
   now: () => new Date(),

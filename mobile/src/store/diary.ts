@@ -1,8 +1,10 @@
 import type { LocalDate } from '@tracker/core/dates';
 import type { FoodEntry, Meal } from '@tracker/core/food/entries';
-import { router } from 'expo-router';
+import { totalNutrients } from '@tracker/core/food/nutrients';
+import { useDeferredValue, useMemo } from 'react';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { returnToDiary } from '@/lib/frontScreen';
 import { localDateOf } from '@/lib/localDate';
 import { useDevice } from './device';
 import { recordsOf, type Saved } from './records';
@@ -26,7 +28,7 @@ export const turnDiaryTo = (date: LocalDate, arrival: string | null = null) =>
 /** Leaves the logging screens for the diary, open at this entry. */
 export function showInDiary(entry?: FoodEntry) {
   if (entry) turnDiaryTo(entry.date, entry.id);
-  router.dismissTo('/diary');
+  returnToDiary();
 }
 
 // Only the few days on screen are picked out, which is quicker than grouping years of entries.
@@ -51,3 +53,9 @@ export const useEntries = (date: LocalDate, wanted: (entry: SavedEntry) => boole
 
 export const useMealEntries = (date: LocalDate, meal: Meal) =>
   useEntries(date, (entry) => entry.meal === meal);
+
+/** Sums follow a frame behind, so that a new row is drawn first. */
+export function useTotals(entries: SavedEntry[]) {
+  const settled = useDeferredValue(entries);
+  return useMemo(() => totalNutrients(settled), [settled]);
+}

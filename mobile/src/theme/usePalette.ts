@@ -1,7 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { darkPalette, lightPalette, type Palette } from './palettes';
 
-export const usePalette = () => (useColorScheme() === 'dark' ? darkPalette : lightPalette);
+/** The root follows the system's scheme once, so that every text and icon need not listen. */
+export const PaletteContext = createContext(lightPalette);
+
+export const usePalette = () => use(PaletteContext);
 
 /** `const useStyles = themedStyles((palette) => ({ … }))`, built once for each palette. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

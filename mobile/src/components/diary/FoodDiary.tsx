@@ -1,12 +1,13 @@
 import { MEALS } from '@tracker/core/food/entries';
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { router } from 'expo-router';
+import { useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LogFoodButtons } from '@/components/food/LogFoodButtons';
 import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/hooks/useToday';
+import { useIsInFront } from '@/lib/frontScreen';
 import { useDiaryView } from '@/store/diary';
 import { column, space } from '@/theme/tokens';
 import { DaySummary } from './DaySummary';
@@ -24,16 +25,19 @@ export function FoodDiary() {
   const content = useRef<View>(null);
   const arrival = useRef<View>(null);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!content.current) return;
-      arrival.current?.measureLayout(content.current, (_x, top, _width, rowHeight) => {
-        const y = Math.max(0, top + rowHeight - (height - CHROME_HEIGHT));
-        scroller.current?.scrollTo({ y, animated: false });
-        useDiaryView.setState({ arrival: null });
-      });
-    }, [height]),
-  );
+  const isInFront = useIsInFront();
+
+  // Before the frame is drawn, so that the diary opens with the new row in view.
+  useLayoutEffect(() => {
+    if (!isInFront || !content.current || !arrival.current) return;
+    const foot =
+      arrival.current.getBoundingClientRect().bottom - content.current.getBoundingClientRect().top;
+    scroller.current?.scrollTo({
+      y: Math.max(0, foot - (height - CHROME_HEIGHT)),
+      animated: false,
+    });
+    return () => useDiaryView.setState({ arrival: null });
+  }, [isInFront, height]);
 
   return (
     <Screen

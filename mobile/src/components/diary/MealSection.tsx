@@ -1,6 +1,5 @@
 import { shiftDate, type LocalDate } from '@tracker/core/dates';
 import type { Meal } from '@tracker/core/food/entries';
-import { totalNutrients } from '@tracker/core/food/nutrients';
 import { router } from 'expo-router';
 import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { logItems } from '@/lib/foodLog';
 import { itemNames, kcalText, MEAL_NAMES } from '@/lib/foodWords';
-import { useDiaryView, useMealEntries } from '@/store/diary';
+import { useDiaryView, useMealEntries, useTotals } from '@/store/diary';
 import { space } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
 import { MealMenu } from './MealMenu';
@@ -32,7 +31,7 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
   const arrival = useDiaryView((view) => entries.find(({ id }) => id === view.arrival));
   const [isMenuOpen, setMenuOpen] = useState(false);
   const once = useOneAtATime();
-  const totals = totalNutrients(entries);
+  const totals = useTotals(entries);
   const copyDayBefore = () => once(() => logItems(dayBefore, slot));
 
   return (

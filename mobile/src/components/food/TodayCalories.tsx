@@ -1,11 +1,10 @@
-import { totalNutrients } from '@tracker/core/food/nutrients';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDiaryPreload } from '@/hooks/useDiaryPreload';
 import { useToday } from '@/hooks/useToday';
-import { turnDiaryTo, useEntries } from '@/store/diary';
+import { turnDiaryTo, useEntries, useTotals } from '@/store/diary';
 import { space } from '@/theme/tokens';
 import { CalorieBudget } from './CalorieBudget';
 import { LogFoodButtons } from './LogFoodButtons';
@@ -13,7 +12,7 @@ import { LogFoodButtons } from './LogFoodButtons';
 export function TodayCalories() {
   useDiaryPreload();
   const today = useToday();
-  const totals = totalNutrients(useEntries(today));
+  const totals = useTotals(useEntries(today));
 
   function openDiary() {
     turnDiaryTo(today);

@@ -22,11 +22,12 @@ export function Card({ inset, flush, onPress, style, ...rest }: CardProps) {
 /** Rows in one card, with a line between them. */
 export function CardList({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const divider = <View style={styles.divider} />;
   return (
     <Card flush>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={isValidElement(child) ? child.key : index}>
-          {index > 0 && <View style={styles.divider} />}
+          {index > 0 && divider}
           {child}
         </Fragment>
       ))}

@@ -1,10 +1,10 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { FlatList, KeyboardAvoidingView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoticeBanner } from '@/components/notifications/NoticeBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useFirstPull } from '@/components/sync/useFirstPull';
+import { useIsInFront } from '@/lib/frontScreen';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { FormScroll, SCROLLING } from './FormScroll';
@@ -25,7 +25,6 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({ header, pinned, footer, scroll = true, children, ...rest }: ScreenProps) {
   const styles = useStyles();
-  const focused = useIsFocused();
   const fetching = useFirstPull();
   const insets = useSafeAreaInsets();
   // The tab bar clears the home bar itself.
@@ -38,15 +37,19 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header ?? <ScreenHeader {...rest} />}
-        {focused && <SyncBanner />}
-        {focused && <NoticeBanner />}
+        <InFront>
+          <SyncBanner />
+          <NoticeBanner />
+        </InFront>
         {pinned && <View style={styles.pinned}>{pinned}</View>}
         {scroll ? (
           <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {focused && <ToastHost />}
+        <InFront>
+          <ToastHost />
+        </InFront>
         {footer && (
           <View style={styles.footerRule}>
             <View style={styles.footer}>{footer}</View>
@@ -55,6 +58,10 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
       </KeyboardAvoidingView>
     </View>
   );
+}
+
+function InFront({ children }: { children: ReactNode }) {
+  return useIsInFront() && children;
 }
 
 /** A long list with the screen's gutters, as the body of `<Screen scroll={false}>`. */

@@ -1,16 +1,15 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme/tokens';
 
 interface ColumnProps extends ViewProps {
-  gap?: keyof typeof space | 'none';
-  align?: ViewStyle['alignItems'];
+  gap?: keyof typeof gaps;
+  align?: keyof typeof alignments;
   /** Takes the room that its siblings leave. */
   grow?: boolean;
 }
 
-export function Column({ gap = 'md', align, grow, style, ...rest }: ColumnProps) {
-  const layout = { gap: gap === 'none' ? 0 : space[gap], alignItems: align };
-  return <View style={[layout, grow && { flex: 1 }, style]} {...rest} />;
+export function Column({ gap = 'md', align = 'stretch', grow, style, ...rest }: ColumnProps) {
+  return <View style={[gaps[gap], alignments[align], grow && styles.grow, style]} {...rest} />;
 }
 
 interface RowProps extends ColumnProps {
@@ -20,10 +19,31 @@ interface RowProps extends ColumnProps {
 }
 
 export function Row({ align = 'center', spread, wrap, style, ...rest }: RowProps) {
-  const layout: ViewStyle = {
-    flexDirection: 'row',
-    justifyContent: spread ? 'space-between' : 'flex-start',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-  };
-  return <Column align={align} style={[layout, style]} {...rest} />;
+  const layout = [styles.row, spread && styles.spread, wrap && styles.wrap, style];
+  return <Column align={align} style={layout} {...rest} />;
 }
+
+// Sheets become CSS classes on the web, where a style object is worked out at every render.
+const gaps = StyleSheet.create({
+  none: {},
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+});
+
+const alignments = StyleSheet.create({
+  stretch: {},
+  center: { alignItems: 'center' },
+  baseline: { alignItems: 'baseline' },
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+});
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,7 +1,7 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Tone } from '@/theme/palettes';
 import { typeScale } from '@/theme/typography';
-import { usePalette } from '@/theme/usePalette';
+import { themedStyles } from '@/theme/usePalette';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -10,12 +10,28 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', center, style, ...rest }: TextProps) {
-  const color = usePalette()[tone];
+  const color = useTones()[tone];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[typeScale[variant], { color }, center && { textAlign: 'center' }, style]}
+      style={[styles[variant], color, center && styles.center, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typeScale, center: { textAlign: 'center' } });
+
+const useTones = themedStyles(
+  ({ text, muted, faint, accent, second, good, warn, bad, onSolid }) => ({
+    text: { color: text },
+    muted: { color: muted },
+    faint: { color: faint },
+    accent: { color: accent },
+    second: { color: second },
+    good: { color: good },
+    warn: { color: warn },
+    bad: { color: bad },
+    onSolid: { color: onSolid },
+  }),
+);

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
 import { describeFailure } from '@/lib/failures';
@@ -36,8 +37,10 @@ export const showFailure = (error: unknown) => showToast(describeFailure(error),
 /** `Screen` gives this a strip of its own above the footer, so it never lies over a control. */
 export function ToastHost() {
   const styles = useStyles();
-  const toast = useToast((state) => state.toast);
-  if (!toast) return null;
+  const latest = useToast((state) => state.toast);
+  // It follows the change that it reports by a frame, and leaves at once.
+  const toast = useDeferredValue(latest ?? null, null);
+  if (!latest || !toast) return null;
   const { message, kind, action } = toast;
   const icon = toast.icon ?? (kind === 'error' ? 'alert-circle' : 'checkmark-circle');
   return (

@@ -3,7 +3,6 @@ import { waterGoalDates } from '@tracker/core/analytics/daily';
 import { formatCount, formatQuantity } from '@tracker/core/format';
 import { streaksOf } from '@tracker/core/game/streaks';
 import { waterEntrySchema } from '@tracker/core/water/water';
-import { useDeferredValue } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -25,8 +24,6 @@ const customAmountForm = z.object({
 });
 
 export function WaterScreen() {
-  // Rows that swipe are slow to build, so the log follows the ring and the buttons.
-  const hasOpened = useDeferredValue(true, false);
   return (
     <Screen title="Water">
       <WaterToday />
@@ -42,7 +39,7 @@ export function WaterScreen() {
         ))}
       </Row>
       <CustomAmount />
-      {hasOpened && <WaterLog />}
+      <WaterLog />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { editableNumber, formatQuantity } from '@tracker/core/format';
 import { fromKg } from '@tracker/core/weight/weight';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
 import { FormError, FormField } from '@/components/ui/Form';
@@ -29,12 +29,10 @@ export function WeightScreen() {
   const unit = useMe().weightUnit;
   const [edited, setEdited] = useState<Entry | null>(null);
   const newestFirst = [...useRecordList('weightEntry')].sort((a, b) => (a.date < b.date ? 1 : -1));
-  // Rows that swipe are slow to build, so the entries follow the form and the chart.
-  const hasOpened = useDeferredValue(true, false);
   return (
     <Screen title="Weight" scroll={false}>
       <ScreenList
-        data={hasOpened ? newestFirst : []}
+        data={newestFirst}
         keyExtractor={({ date }) => date}
         initialNumToRender={1}
         windowSize={5}

@@ -64,13 +64,18 @@ export class Replica {
       added.push(queued);
       addedLast.set(slot, queued);
     }
-    await inTransaction(this.sql, async () => {
-      if (mended.length > 0) await tables.removeFromQueue(this.sql, mended);
-      await tables.appendToQueue(this.sql, this.me.id, added);
-      for (const { name, value } of drafts) {
-        await tables.storeDraft(this.sql, this.me.id, name, value);
-      }
-    });
+    const append = () => tables.appendToQueue(this.sql, this.me.id, added);
+    // One statement is a transaction by itself, and the screen waits for two calls fewer.
+    if (mended.length + drafts.length === 0) await append();
+    else {
+      await inTransaction(this.sql, async () => {
+        await tables.removeFromQueue(this.sql, mended);
+        await append();
+        for (const { name, value } of drafts) {
+          await tables.storeDraft(this.sql, this.me.id, name, value);
+        }
+      });
+    }
     for (const writeId of mended) this.overlay.dequeue(writeId);
     for (const queued of added) this.overlay.enqueue(queued);
     for (const { name, value } of drafts) this.drafts = { ...this.drafts, [name]: value };

@@ -1,5 +1,6 @@
 import type { Ports } from './ports';
 
+const AFTER_SAVE_MS = 150;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -9,11 +10,18 @@ export function createScheduler(after: Ports['after'], attempt: () => Promise<bo
   let next: Promise<boolean> | null = null;
   let failures = 0;
   let callOffRetry = () => {};
+  let callOffSoon: (() => void) | null = null;
   let stopped = false;
+
+  function callOffWaits() {
+    callOffRetry();
+    callOffSoon?.();
+    callOffSoon = null;
+  }
 
   async function run() {
     next = null;
-    callOffRetry();
+    callOffWaits();
     if (stopped) return false;
     const succeeded = await attempt();
     failures = succeeded ? 0 : failures + 1;
@@ -30,9 +38,11 @@ export function createScheduler(after: Ports['after'], attempt: () => Promise<bo
 
   return {
     request,
+    /** Leaves the screen time to draw what was just saved. */
+    requestSoon: () => void (callOffSoon ??= after(AFTER_SAVE_MS, request)),
     stop() {
       stopped = true;
-      callOffRetry();
+      callOffWaits();
     },
   };
 }
