@@ -32,7 +32,7 @@ function shownBy(phone) {
   const kinds = Object.entries(phone.state().records);
   return new Map(
     kinds.flatMap(([kind, records]) =>
-      [...records].map(([key, record]) => [`${kind}/${key}`, withoutState(record)]),
+      [...records.entries()].map(([key, record]) => [`${kind}/${key}`, withoutState(record)]),
     ),
   );
 }

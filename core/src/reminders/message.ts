@@ -5,7 +5,7 @@ import type { Reminder } from './reminders';
 /** What a notification says, and what a tap on it opens. */
 export type Message = Pick<InboxItem, 'title' | 'body' | 'payload'>;
 
-type Habits = ReadonlyMap<string, Habit>;
+type Habits = Pick<ReadonlyMap<string, Habit>, 'get'>;
 
 /** A reminder is silent while its habit is archived or gone. */
 export const isPaused = ({ habitId }: Reminder, habits: Habits) =>

@@ -1,17 +1,20 @@
 import { router, useIsFocused, useRoute } from 'expo-router';
 import { create } from 'zustand';
 
-/** The tab that is shown ahead of the router, until the router has moved too. */
-export const useTabAhead = create<string | null>(() => null);
+/**
+ * How far the diary has come ahead of the router: drawn behind the serving picker, then shown in
+ * its place. Null once the router has moved.
+ */
+export const useDiaryAhead = create<'drawn' | 'shown' | null>(() => null);
 
 export function useIsInFront() {
   const isFocused = useIsFocused();
   const { name } = useRoute();
-  return useTabAhead((ahead) => (ahead ? ahead === name : isFocused));
+  return useDiaryAhead((ahead) => (ahead === 'shown' ? name === 'diary' : isFocused));
 }
 
-/** Draws the diary first: taking down the screens above it would hold up that frame. */
+/** Shows the diary first: taking down the screens above it would hold up that frame. */
 export function returnToDiary() {
-  useTabAhead.setState('diary');
+  useDiaryAhead.setState('shown');
   requestAnimationFrame(() => setTimeout(() => router.dismissTo('/diary')));
 }

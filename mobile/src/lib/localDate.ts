@@ -1,6 +1,6 @@
 import type { LocalDate } from '@tracker/core/dates';
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 
 /** The date of an instant where the phone is. */
 export const localDateOf = (instant: Date | string | number): LocalDate =>
-  format(new Date(instant), 'yyyy-MM-dd');
+  formatISO(new Date(instant), { representation: 'date' });

@@ -1,5 +1,8 @@
+import type { LocalDate } from '@tracker/core/dates';
 import type { Kind } from '@tracker/core/sync/kinds';
-import type { RecordMaps, Saved } from '@/lib/sync/overlay';
+import { useShallow } from 'zustand/react/shallow';
+import type { RecordsByKind, Saved } from '@/lib/sync/overlay';
+import { Shelf, type Records } from '@/lib/sync/shelf';
 import { device, useDevice } from './device';
 
 export { draft, put, remove } from '@/lib/sync/edits';
@@ -8,10 +11,10 @@ export type { Saved };
 /** Saves all of the edits or none. It rejects if nothing was saved: show `describeFailure`. */
 export const saveRecords = device.save;
 
-const NONE = new Map<string, never>();
+const NONE = new Shelf<never>().view();
 
-const ofKind = <K extends Kind>(records: RecordMaps, kind: K) =>
-  (records[kind] ?? NONE) as ReadonlyMap<string, Saved<K>>;
+const ofKind = <K extends Kind>(records: RecordsByKind, kind: K) =>
+  (records[kind] ?? NONE) as Records<Saved<K>>;
 
 /** The player's records of one kind, by key. For event handlers; screens use the hooks. */
 export const recordsOf = <K extends Kind>(kind: K) => ofKind(device.store.getState().records, kind);
@@ -25,7 +28,7 @@ export const useRecords = <K extends Kind>(kind: K) =>
  */
 export function derivedFrom<K extends Kind, Value>(
   kind: K,
-  derive: (records: ReadonlyMap<string, Saved<K>>) => Value,
+  derive: (records: Records<Saved<K>>) => Value,
 ) {
   const derived = new WeakMap<object, Value>();
   return function useDerived() {
@@ -46,6 +49,13 @@ export const useRecordList = <K extends Kind>(kind: K) =>
     if (!lists.has(records)) lists.set(records, [...records.values()]);
     return lists.get(records) as readonly Saved<K>[];
   });
+
+/** A day's records of one kind, or those of them that are `wanted`, in the order they were logged. */
+export const useRecordsOn = <K extends Kind>(
+  kind: K,
+  date: LocalDate,
+  wanted: (record: Saved<K>) => boolean = () => true,
+) => useDevice(useShallow((state) => ofKind(state.records, kind).on(date).filter(wanted)));
 
 /** Net XP by the `refId` that earned it, as the server has awarded it so far. */
 export const useXpByRef = derivedFrom('xpEvent', (events) => {

@@ -3,7 +3,7 @@ import type { LocalDate } from '@tracker/core/dates';
 import { haptics } from '@/lib/haptics';
 import { localDateOf } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
-import { derivedFrom, put, saveRecords } from './records';
+import { derivedFrom, put, saveRecords, useRecordsOn } from './records';
 
 export const useWaterByDate = derivedFrom('waterEntry', (entries) =>
   sumByDate(
@@ -13,15 +13,11 @@ export const useWaterByDate = derivedFrom('waterEntry', (entries) =>
   ),
 );
 
-const useWaterXpByDate = derivedFrom('xpEvent', (events) =>
-  sumByDate(
-    [...events.values()].filter(({ source }) => source === 'water'),
-    ({ date }) => date,
-    ({ amount }) => amount,
-  ),
-);
-
-export const useWaterXp = (date: LocalDate) => useWaterXpByDate().get(date);
+export const useWaterXp = (date: LocalDate) =>
+  useRecordsOn('xpEvent', date, ({ source }) => source === 'water').reduce(
+    (sum, { amount }) => sum + amount,
+    0,
+  );
 
 export async function logWater(amountMl: number) {
   const entry = { id: newId(), date: localDateOf(Date.now()), amountMl };

@@ -11,6 +11,7 @@ import { dayLabel } from '@/lib/dayLabel';
 import { fillOf, type Hue } from '@/theme/palettes';
 import { column } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
+import { topOf, type Frame } from './frame';
 import { Bars, Trend } from './Marks';
 
 export interface DayChartProps {
@@ -44,14 +45,17 @@ export function DayChart({ summary, dates, values, look, hue, goal }: DayChartPr
     ...(goal ? [goal] : []),
     ...(look === 'bars' ? [0] : []),
   ]);
-  const range: [number, number] = [Math.min(...ticks), Math.max(...ticks)];
-  const heightOf = (value: number) =>
-    INSET + ((range[1] - value) / (range[1] - range[0])) * (HEIGHT - 2 * INSET);
+  const frame: Frame = {
+    width,
+    height: HEIGHT,
+    padding: { top: INSET, bottom: INSET, left: INSET / 2, right: INSET / 2 },
+    domain: { x: [-0.5, dates.length - 0.5], y: [Math.min(...ticks), Math.max(...ticks)] },
+  };
   const across = (value: number) => ({
     x1: 0,
     x2: width,
-    y1: heightOf(value),
-    y2: heightOf(value),
+    y1: topOf(value, frame),
+    y2: topOf(value, frame),
   });
   const Marks = look === 'bars' ? Bars : Trend;
 
@@ -77,16 +81,7 @@ export function DayChart({ summary, dates, values, look, hue, goal }: DayChartPr
             {ticks.map((tick) => (
               <Line key={tick} {...across(tick)} stroke={palette.outline} strokeDasharray="4 6" />
             ))}
-            <Marks
-              points={points}
-              color={fillOf(palette, hue)}
-              frame={{
-                width,
-                height: HEIGHT,
-                padding: { top: INSET, bottom: INSET, left: INSET / 2, right: INSET / 2 },
-                domain: { x: [-0.5, dates.length - 0.5], y: range },
-              }}
-            />
+            <Marks points={points} color={fillOf(palette, hue)} frame={frame} />
             {!!goal && (
               <Line
                 testID="goal-line"

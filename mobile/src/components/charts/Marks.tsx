@@ -1,19 +1,14 @@
-import { G } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 // By file: the package's index would load two dozen kinds of chart when the first one is drawn.
 import { VictoryArea } from 'victory-native/lib/components/victory-area';
 import { VictoryBar } from 'victory-native/lib/components/victory-bar';
-import { VictoryScatter } from 'victory-native/lib/components/victory-scatter';
 import { withOpacity } from '@/theme/palettes';
+import { leftOf, topOf, type Frame } from './frame';
 
 interface MarksProps {
   points: { x: number; y: number }[];
   color: string;
-  frame: {
-    width: number;
-    height: number;
-    padding: Record<'top' | 'bottom' | 'left' | 'right', number>;
-    domain: Record<'x' | 'y', [number, number]>;
-  };
+  frame: Frame;
 }
 
 const WIDEST_BAR = 32;
@@ -50,15 +45,13 @@ export function Trend({ points, color, frame }: MarksProps) {
           style={{ data: { stroke: color, strokeWidth: 2, fill: withOpacity(color, 0.12) } }}
         />
       )}
-      {points.length <= MOST_DOTS && (
-        <VictoryScatter
-          {...inChart}
-          {...frame}
-          data={points}
-          size={3.5}
-          style={{ data: { fill: color } }}
-        />
-      )}
+      {points.length <= MOST_DOTS && <Dots points={points} color={color} frame={frame} />}
     </>
   );
+}
+
+/** One path of round-capped points, where VictoryScatter would render a component for each. */
+function Dots({ points, color, frame }: MarksProps) {
+  const d = points.map(({ x, y }) => `M${leftOf(x, frame)} ${topOf(y, frame)}h0.01`).join('');
+  return <Path d={d} stroke={color} strokeWidth={7} strokeLinecap="round" />;
 }

@@ -13,6 +13,7 @@ import type { SavedEntry } from '@/store/diary';
 import { openEntry } from '@/store/pickedFood';
 import { useXpByRef } from '@/store/records';
 import { discardRefused, useSyncStatus } from '@/store/sync';
+import { selfContained } from '@/theme/layoutHints';
 import { space } from '@/theme/tokens';
 
 interface EntryRowProps {
@@ -23,7 +24,7 @@ interface EntryRowProps {
 // Memoised, so that a save renders its own row and not the rest of the meal.
 export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
   return (
-    <View ref={ref} role="group" aria-label={entry.name} collapsable={false}>
+    <View ref={ref} role="group" aria-label={entry.name} collapsable={false} style={styles.entry}>
       <SwipeToDelete
         name={entry.name}
         onDelete={() => deleteWithUndo('foodEntry', entry, entry.name).catch(showFailure)}
@@ -81,6 +82,7 @@ function Refusal({ entry }: { entry: SavedEntry }) {
 }
 
 const styles = StyleSheet.create({
+  entry: selfContained,
   row: {
     minHeight: 58,
     flexDirection: 'row',

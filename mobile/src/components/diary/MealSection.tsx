@@ -13,6 +13,7 @@ import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { logItems } from '@/lib/foodLog';
 import { itemNames, kcalText, MEAL_NAMES } from '@/lib/foodWords';
 import { useDiaryView, useMealEntries, useTotals } from '@/store/diary';
+import { plainFlow } from '@/theme/layoutHints';
 import { space } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
 import { MealMenu } from './MealMenu';
@@ -35,7 +36,7 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
   const copyDayBefore = () => once(() => logItems(dayBefore, slot));
 
   return (
-    <View role="region" aria-label={MEAL_NAMES[meal]}>
+    <View role="region" aria-label={MEAL_NAMES[meal]} style={styles.section}>
       <View style={styles.heading}>
         <Text role="heading" variant="title" style={styles.name}>
           {MEAL_NAMES[meal]}
@@ -93,6 +94,7 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
 }
 
 const styles = StyleSheet.create({
+  section: plainFlow,
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   name: { flex: 1 },
   totals: { paddingHorizontal: space.lg, paddingVertical: 10 },

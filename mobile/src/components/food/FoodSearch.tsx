@@ -2,7 +2,7 @@ import { BARCODE_MESSAGES, readBarcode } from '@tracker/core/food/barcode';
 import { itemFor } from '@tracker/core/food/helpings';
 import { foodKey } from '@tracker/core/food/knownFoods';
 import type { Listing } from '@tracker/core/food/offers';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type FlatList, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -34,6 +34,7 @@ export function FoodSearch() {
   const [slot, changeSlot] = useMealSlot();
   const { query, changeQuery, terms, listings, catalogue } = useFoodSearch(slot.meal, q);
   const today = useToday();
+  const isInFront = useIsFocused();
   const field = useRef<TextInput>(null);
   const list = useRef<FlatList<Listing>>(null);
   const [arrivedAt] = useState(Date.now);
@@ -139,7 +140,10 @@ export function FoodSearch() {
             )}
             <FoodCard
               offer={listing}
-              mark={<AddedMark food={foodKey(listing.food)} since={arrivedAt} {...slot} />}
+              // Behind the serving picker, a mark would only hold up the diary.
+              mark={
+                isInFront && <AddedMark food={foodKey(listing.food)} since={arrivedAt} {...slot} />
+              }
               onOpen={() => open(listing)}
               onAdd={() => add(listing)}
             />

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
-import { useDiaryPreload } from '@/hooks/useDiaryPreload';
 import { useToday } from '@/hooks/useToday';
 import { turnDiaryTo, useEntries, useTotals } from '@/store/diary';
 import { space } from '@/theme/tokens';
@@ -10,7 +9,6 @@ import { CalorieBudget } from './CalorieBudget';
 import { LogFoodButtons } from './LogFoodButtons';
 
 export function TodayCalories() {
-  useDiaryPreload();
   const today = useToday();
   const totals = useTotals(useEntries(today));
 

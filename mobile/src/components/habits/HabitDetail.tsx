@@ -50,12 +50,7 @@ export function HabitDetail() {
         />
       </Row>
       <Card>
-        <MonthCalendar
-          initialDate={today}
-          maxDate={today}
-          marked={[...habit.checked]}
-          markedAs="done"
-        />
+        <MonthCalendar initialDate={today} maxDate={today} marked={habit.checked} markedAs="done" />
       </Card>
       <Button
         look="outline"

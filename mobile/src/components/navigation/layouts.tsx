@@ -1,10 +1,20 @@
-import type { Stack } from 'expo-router';
-import type { Tabs } from 'expo-router/js-tabs';
-import type { ComponentProps } from 'react';
-
-export type StackLayout = NonNullable<ComponentProps<typeof Stack>['layout']>;
-export type TabsLayout = NonNullable<ComponentProps<typeof Tabs>['layout']>;
-
 // Phones keep the router's own views, which are native.
-export const stackLayout: StackLayout | undefined = undefined;
-export const tabsLayout: TabsLayout | undefined = undefined;
+import { useEffect } from 'react';
+import { usePickedFood } from '@/store/pickedFood';
+import type { StackLayoutProps, TabsLayoutProps } from './layoutProps';
+
+/** Long enough for the picker to have slid in. */
+const PICKER_OPEN_MS = 400;
+
+export const StackLayout = ({ children }: StackLayoutProps) => children;
+
+/** Builds the diary while the first serving is being chosen, so that Save need not. */
+export function TabsLayout({ navigation, children }: TabsLayoutProps) {
+  const hasPicked = usePickedFood(({ turn }) => turn > 0);
+  useEffect(() => {
+    if (!hasPicked) return;
+    const timer = setTimeout(() => navigation.preload('diary'), PICKER_OPEN_MS);
+    return () => clearTimeout(timer);
+  }, [hasPicked, navigation]);
+  return children;
+}

@@ -1,77 +1,62 @@
 // The router's web views hide a screen with `display: none`, which throws its layout away, and
-// leave visited tabs drawn and within the keyboard's reach. These keep each screen in a layer.
-import { useDeferredValue, useEffect, useState, type CSSProperties, type ReactNode } from 'react';
+// leave visited tabs within the keyboard's reach. These keep each screen in a layer of its own.
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabBar } from '@/components/ui/TabBar';
-import { useTabAhead } from '@/lib/frontScreen.web';
-import type { StackLayout, TabsLayout } from './layouts';
+import { useDiaryAhead } from '@/lib/frontScreen.web';
+import { Layer } from './Layer.web';
+import type { StackLayoutProps, TabsLayoutProps } from './layoutProps';
 
-export const stackLayout: StackLayout = (props) => <StackLayers {...props} />;
-export const tabsLayout: TabsLayout = (props) => <TabLayers {...props} />;
+/** Long enough for the picker to have been drawn. */
+const PICKER_OPEN_MS = 50;
 
-function StackLayers({ state, descriptors }: Parameters<StackLayout>[0]) {
-  const front = useTabAhead((ahead) => (ahead ? 0 : state.index));
-  useEffect(() => () => useTabAhead.setState(null), [state]);
-  const screens = state.routes.map(({ key }) => ({ key, screen: descriptors[key]?.render() }));
-  return (
-    <Layers
-      screens={screens}
-      front={state.routes[front]?.key}
-      routed={state.routes[state.index]?.key}
-    />
-  );
-}
+export function StackLayout({ state, descriptors }: StackLayoutProps) {
+  const ahead = useDiaryAhead();
+  useLayoutEffect(() => {
+    const isPicking = state.routes[state.index]?.name === 'food/serving';
+    const drawDiary = () => useDiaryAhead.setState((stage) => stage ?? 'drawn');
+    const timer = isPicking ? setTimeout(drawDiary, PICKER_OPEN_MS) : undefined;
+    return () => {
+      clearTimeout(timer);
+      useDiaryAhead.setState(null);
+    };
+  }, [state]);
 
-function TabLayers({ state, descriptors, navigation }: Parameters<TabsLayout>[0]) {
-  const front = useTabAhead(
-    (ahead) => state.routes.find(({ name }) => name === ahead) ?? state.routes[state.index],
-  );
-  const marked = useDeferredValue(front?.name);
-  const [visited, setVisited] = useState<string[]>([]);
-  const added = [front?.key ?? [], state.preloadedRouteKeys]
-    .flat()
-    .filter((key) => !visited.includes(key));
-  if (added.length > 0) setVisited([...new Set([...visited, ...added])]);
-  const screens = visited.map((key) => ({ key, screen: descriptors[key]?.render() }));
-  return (
-    <>
-      <Layers screens={screens} front={front?.key} />
-      <TabBar current={marked} onChoose={navigation.navigate} />
-    </>
-  );
-}
-
-interface LayersProps {
-  screens: { key: string; screen: ReactNode }[];
-  front: string | undefined;
-  /** The router's own front screen, which is left as it is until the router closes it. */
-  routed?: string;
-}
-
-function Layers({ screens, front, routed }: LayersProps) {
+  const front = ahead === 'shown' ? 0 : state.index;
   return (
     <View style={styles.layers}>
-      {screens.map(({ key, screen }) => (
-        <div
+      {state.routes.map(({ key }, index) => (
+        <Layer
           key={key}
-          aria-hidden={key !== front}
-          style={key === front ? IN_FRONT : key === routed ? LAYER : COVERED}
+          inFront={index === front}
+          drawn={index === state.index || (index === 0 && ahead !== null)}
+          inert={index === 0 && state.index > 0 && ahead !== null}
         >
-          {screen}
-        </div>
+          {descriptors[key]?.render()}
+        </Layer>
       ))}
     </View>
   );
 }
 
-const LAYER: CSSProperties = {
-  position: 'absolute',
-  inset: 0,
-  display: 'flex',
-  flexDirection: 'column',
-  contain: 'strict',
-};
-const IN_FRONT: CSSProperties = { ...LAYER, zIndex: 1 };
-const COVERED: CSSProperties = { ...LAYER, contentVisibility: 'hidden' };
+export function TabsLayout({ state, descriptors, navigation }: TabsLayoutProps) {
+  const front = useDiaryAhead((ahead) => (ahead ? 'diary' : state.routes[state.index]?.name));
+  const [visited, setVisited] = useState([front]);
+  if (!visited.includes(front)) setVisited([...visited, front]);
+  return (
+    <>
+      <View style={styles.layers}>
+        {state.routes
+          .filter(({ name }) => visited.includes(name))
+          .map(({ key, name }) => (
+            <Layer key={key} inFront={name === front}>
+              {descriptors[key]?.render()}
+            </Layer>
+          ))}
+      </View>
+      <TabBar current={front} onChoose={navigation.navigate} />
+    </>
+  );
+}
 
 const styles = StyleSheet.create({ layers: { flex: 1 } });

@@ -21,7 +21,7 @@ export function DatePickerSheet(props: DatePickerSheetProps) {
         initialDate={value}
         minDate={minDate}
         maxDate={maxDate}
-        marked={[value]}
+        marked={new Set([value])}
         markedAs="selected"
         onPick={(date) => {
           onPick(date);

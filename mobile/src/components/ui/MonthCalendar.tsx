@@ -19,7 +19,7 @@ interface MonthCalendarProps {
   initialDate: LocalDate;
   minDate?: LocalDate;
   maxDate?: LocalDate;
-  marked: readonly LocalDate[];
+  marked: ReadonlySet<LocalDate>;
   /** Spoken after a marked date, such as "done". */
   markedAs: string;
   /** Without it the days are only shown. */
@@ -27,10 +27,13 @@ interface MonthCalendarProps {
 }
 
 /** The library lays out the month; the header and days are ours, for the theme and labels. */
-export function MonthCalendar({ marked, markedAs, onPick, ...range }: MonthCalendarProps) {
+export function MonthCalendar(props: MonthCalendarProps) {
+  const { initialDate, marked, markedAs, onPick, ...range } = props;
   return (
     <Calendar
       {...range}
+      // The library's own `initialDate` renders the month twice.
+      current={initialDate}
       firstDay={1}
       hideExtraDays
       theme={THEME}
@@ -40,7 +43,7 @@ export function MonthCalendar({ marked, markedAs, onPick, ...range }: MonthCalen
           <Day
             date={date}
             state={state}
-            mark={marked.includes(date.dateString) ? markedAs : undefined}
+            mark={marked.has(date.dateString) ? markedAs : undefined}
             onPick={onPick}
           />
         )

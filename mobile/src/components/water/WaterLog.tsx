@@ -9,7 +9,7 @@ import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { showFailure } from '@/components/ui/Toast';
 import { useToday } from '@/hooks/useToday';
 import { deleteWithUndo } from '@/lib/undo';
-import { useRecordList, type Saved } from '@/store/records';
+import { useRecordsOn, type Saved } from '@/store/records';
 import { logWater } from '@/store/water';
 
 const amountOf = ({ amountMl }: Saved<'waterEntry'>) => formatQuantity(amountMl, 'ml');
@@ -18,11 +18,7 @@ const takeBack = (entry: Saved<'waterEntry'>) =>
   deleteWithUndo('waterEntry', entry, amountOf(entry)).catch(showFailure);
 
 export function WaterLog() {
-  const today = useToday();
-  const newestFirst = useRecordList('waterEntry')
-    .filter(({ date }) => date === today)
-    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt))
-    .reverse();
+  const newestFirst = [...useRecordsOn('waterEntry', useToday())].reverse();
   const [last] = newestFirst;
   return (
     <>

@@ -47,7 +47,7 @@ export function createDevice(ports: Ports) {
   }
 
   function publish({ replica }: Player) {
-    const refused = [...replica.overlay.queue.values()].filter(({ refusal }) => refusal !== null);
+    const refused = [...replica.overlay.refused.values()];
     const shown = store.getState();
     store.setState({
       status: 'signedIn',

@@ -1,5 +1,6 @@
 import { keyOf, type Kind, type RecordOf } from '@tracker/core/sync/kinds';
 import { slotOf, type Queued, type StoredChange } from '../../storage/tables';
+import { Shelf, type Records, type Shelved } from './shelf';
 
 /** A record as screens see it. */
 export type Saved<K extends Kind> = RecordOf<K> & {
@@ -11,7 +12,7 @@ export type Saved<K extends Kind> = RecordOf<K> & {
   refusal: string | null;
 };
 
-export type RecordMaps = { readonly [K in Kind]?: ReadonlyMap<string, Saved<K>> };
+export type RecordsByKind = { readonly [K in Kind]?: Records<Saved<K>> };
 
 /** The server's records with the queued writes laid over them, so each shows once. */
 export class Overlay {
@@ -19,9 +20,11 @@ export class Overlay {
   lastPosition = 0;
   /** By write id, oldest first. */
   readonly queue = new Map<string, Queued>();
+  readonly refused = new Map<string, Queued>();
   readonly lastQueued = new Map<string, Queued>();
   private readonly stale = new Map<string, { kind: string; record: object }>();
-  private maps: Record<string, Map<string, object>> = {};
+  private readonly shelves: Record<string, Shelf<Shelved>> = {};
+  private views: RecordsByKind = {};
 
   confirm(change: StoredChange) {
     this.lastPosition = Math.max(this.lastPosition, change.position);
@@ -34,6 +37,7 @@ export class Overlay {
   enqueue(queued: Queued) {
     const slot = slotOf(queued.write);
     this.queue.set(queued.write.id, queued);
+    if (queued.refusal !== null) this.refused.set(queued.write.id, queued);
     this.lastQueued.set(slot, queued);
     this.stale.set(slot, queued.write);
   }
@@ -43,35 +47,35 @@ export class Overlay {
     if (!queued) return;
     const slot = slotOf(queued.write);
     this.queue.delete(writeId);
+    this.refused.delete(writeId);
     if (this.lastQueued.get(slot) === queued) this.lastQueued.delete(slot);
     this.stale.set(slot, queued.write);
   }
 
-  /** Only the kinds that changed get a new map, so other screens do not render again. */
+  /** Only the kinds that changed get a new view, so other screens do not render again. */
   records() {
-    const copies: typeof this.maps = {};
+    const changed: typeof this.shelves = {};
     for (const [slot, { kind, record }] of this.stale) {
-      const map = (copies[kind] ??= new Map(this.maps[kind]));
+      const shelf = (changed[kind] ??= this.shelves[kind] ??= new Shelf());
       const key = keyOf(kind as Kind, record);
-      const saved = this.visible(slot, map.get(key));
-      if (saved) map.set(key, saved);
-      else map.delete(key);
+      shelf.set(key, this.visible(slot, shelf.get(key)));
     }
     this.stale.clear();
-    this.maps = { ...this.maps, ...copies };
-    return this.maps as RecordMaps;
+    const views = Object.entries(changed).map(([kind, shelf]) => [kind, shelf.view()]);
+    this.views = { ...this.views, ...Object.fromEntries(views) };
+    return this.views;
   }
 
-  private visible(slot: string, shown?: { createdAt?: string }) {
+  private visible(slot: string, shown?: Shelved) {
     const confirmed = this.confirmed.get(slot);
     const queued = this.lastQueued.get(slot);
     const deleteWasRefused = queued?.write.op === 'delete' && queued.refusal !== null;
     const latest = queued && !deleteWasRefused ? queued.write : confirmed;
     if (latest?.op !== 'put') return undefined;
+    const savedAt = queued?.write.createdAt ?? queued?.write.at;
     return {
       ...latest.record,
-      createdAt:
-        confirmed?.createdAt ?? shown?.createdAt ?? queued?.write.createdAt ?? queued?.write.at,
+      createdAt: confirmed?.createdAt ?? shown?.createdAt ?? savedAt ?? '',
       pending: queued !== undefined,
       refusal: queued?.refusal ?? null,
     };

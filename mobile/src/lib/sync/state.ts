@@ -1,6 +1,6 @@
 import type { User } from '@tracker/core/account/user';
 import type { Queued } from '../../storage/tables';
-import type { RecordMaps } from './overlay';
+import type { RecordsByKind } from './overlay';
 
 export interface DeviceState {
   status: 'starting' | 'failed' | 'signedOut' | 'signedIn';
@@ -8,7 +8,7 @@ export interface DeviceState {
   startFailure: unknown;
   /** Outlasts signing out, for screens that are still closing. */
   me: User | null;
-  records: RecordMaps;
+  records: RecordsByKind;
   drafts: Record<string, unknown>;
   /** The server could not be reached at the last try. */
   offline: boolean;

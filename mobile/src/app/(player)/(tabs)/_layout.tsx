@@ -1,13 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { tabsLayout } from '@/components/navigation/layouts';
+import { TabsLayout } from '@/components/navigation/layouts';
 import { TabBar } from '@/components/ui/TabBar';
 
 export const unstable_settings = { anchor: 'index' };
 
-export default function TabsLayout() {
+export default function PlayerTabs() {
   return (
     <Tabs
-      layout={tabsLayout}
+      layout={(props) => <TabsLayout {...props} />}
       tabBar={({ state, navigation }) => (
         <TabBar current={state.routes[state.index]?.name} onChoose={navigation.navigate} />
       )}
