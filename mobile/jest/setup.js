@@ -11,6 +11,9 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
   };
 });
 
+// The preset's views lack this method of a real one.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
+
 // Named here so that they win over the preset's own mocks, and are reset after each test.
 const FAKED = [
   '@react-native-community/datetimepicker',

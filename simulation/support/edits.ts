@@ -29,7 +29,7 @@ export function chooseEdits(random, records, date, serial) {
   const entry = shown('foodEntry');
   const habit = shown('habit');
   const check = habit && { habitId: habit.id, date };
-  const isChecked = check && records.habitCheck?.has(`${check.habitId}:${date}`);
+  const isChecked = check && records.habitCheck?.get(`${check.habitId}:${date}`);
   const rename = entry ? put('foodEntry', { ...entry, name }) : food();
   return random.pick([
     () => [food()],

@@ -55,6 +55,7 @@ export function createPhone(options: Options) {
         if (thisLife === life) timers.set(task, milliseconds);
         return () => void timers.delete(task);
       },
+      afterDrawing: (task) => task(),
       ...ports,
     });
   }

@@ -115,7 +115,7 @@ export class World {
     }
     for (const edit of phone.ownSlots) {
       const wasDeleted = diary.versions.get(slotOf(edit)).some(({ value }) => value === null);
-      const isShown = records[edit.kind]?.has(edit.record.id);
+      const isShown = records[edit.kind]?.get(edit.record.id);
       assert(isShown || wasDeleted, `${slotOf(edit)} vanished from the phone that saved it`);
     }
   }

@@ -13,8 +13,10 @@ export function useIsInFront() {
   return useDiaryAhead((ahead) => (ahead === 'shown' ? name === 'diary' : isFocused));
 }
 
-/** Shows the diary first: taking down the screens above it would hold up that frame. */
+/** A diary that is drawn shows first: taking down the screens above it would hold up that frame. */
 export function returnToDiary() {
+  const close = () => router.dismissTo('/diary');
+  if (useDiaryAhead.getState() === null) return close();
   useDiaryAhead.setState('shown');
-  requestAnimationFrame(() => setTimeout(() => router.dismissTo('/diary')));
+  requestAnimationFrame(() => setTimeout(close));
 }

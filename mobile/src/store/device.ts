@@ -6,6 +6,8 @@ import type { DeviceState } from '@/lib/sync/state';
 import { credentialVault } from '@/storage/credentials';
 import { openDatabase } from '@/storage/openDatabase';
 
+const DRAWING_MS = 150;
+
 export const device = createDevice({
   openDatabase,
   vault: credentialVault,
@@ -17,6 +19,7 @@ export const device = createDevice({
     const timer = setTimeout(task, milliseconds);
     return () => clearTimeout(timer);
   },
+  afterDrawing: (task) => setTimeout(task, DRAWING_MS),
 });
 
 export const useDevice = <Slice>(select: (state: DeviceState) => Slice) =>

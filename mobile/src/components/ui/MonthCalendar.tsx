@@ -1,6 +1,4 @@
 import type { LocalDate } from '@tracker/core/dates';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars';
@@ -13,6 +11,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const DISC = 34;
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 interface MonthCalendarProps {
@@ -26,28 +25,37 @@ interface MonthCalendarProps {
   onPick?: (date: LocalDate) => void;
 }
 
+interface LibraryDay {
+  date?: DateData;
+  state?: string;
+  accessibilityLabel?: string;
+}
+
 /** The library lays out the month; the header and days are ours, for the theme and labels. */
 export function MonthCalendar(props: MonthCalendarProps) {
-  const { initialDate, marked, markedAs, onPick, ...range } = props;
+  const { initialDate, minDate, maxDate, marked, markedAs, onPick } = props;
   return (
     <Calendar
-      {...range}
-      // The library's own `initialDate` renders the month twice.
+      // The library's own `initialDate` renders the month twice, and its range is slow to test.
       current={initialDate}
       firstDay={1}
       hideExtraDays
       theme={THEME}
       customHeader={MonthHeader}
-      dayComponent={({ date, state }: { date?: DateData; state?: string }) =>
-        date && (
+      dayComponent={({ date, state, accessibilityLabel = '' }: LibraryDay) => {
+        if (!date) return null;
+        const day = date.dateString;
+        return (
           <Day
-            date={date}
-            state={state}
-            mark={marked.has(date.dateString) ? markedAs : undefined}
-            onPick={onPick}
+            number={date.day}
+            name={accessibilityLabel.trim()}
+            isToday={state === 'today'}
+            outOfRange={day < (minDate ?? day) || day > (maxDate ?? day)}
+            mark={marked.has(day) ? markedAs : undefined}
+            onPress={onPick && (() => onPick(day))}
           />
-        )
-      }
+        );
+      }}
     />
   );
 }
@@ -78,49 +86,45 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
   );
 }
 
-interface DayProps extends Pick<MonthCalendarProps, 'onPick'> {
-  date: DateData;
-  state?: string;
+interface DayProps {
+  number: number;
+  name: string;
+  isToday: boolean;
+  outOfRange: boolean;
   mark?: string;
+  onPress?: () => void;
 }
 
-function Day({ date, state, mark, onPick }: DayProps) {
+function Day({ number, name, isToday, outOfRange, mark, onPress }: DayProps) {
   const styles = useStyles();
-  const name = format(parseISO(date.dateString), 'EEEE d MMMM yyyy');
   const label = mark ? `${name}, ${mark}` : name;
-  const outOfRange = state === 'disabled';
-  const disc = (
-    <View style={[styles.disc, state === 'today' && styles.today, !!mark && styles.marked]}>
-      <Text
-        variant="row"
-        tone={mark ? 'onSolid' : outOfRange ? 'faint' : 'text'}
-        maxFontSizeMultiplier={1.4}
-      >
-        {date.day}
-      </Text>
-    </View>
-  );
-  return onPick ? (
-    <Touchable
-      aria-label={label}
-      disabled={outOfRange}
-      onPress={() => onPick(date.dateString)}
-      style={styles.day}
+  const disc = [styles.disc, isToday && styles.today, !!mark && styles.marked];
+  const text = (
+    <Text
+      variant="row"
+      tone={mark ? 'onSolid' : outOfRange ? 'faint' : 'text'}
+      maxFontSizeMultiplier={1.4}
     >
-      {disc}
+      {number}
+    </Text>
+  );
+  return onPress ? (
+    <Touchable aria-label={label} disabled={outOfRange} onPress={onPress} style={styles.target}>
+      <View style={disc}>{text}</View>
     </Touchable>
   ) : (
-    <View accessible role="img" aria-label={label} style={styles.day}>
-      {disc}
+    <View accessible role="img" aria-label={label} style={disc}>
+      {text}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  day: { width: '100%', height: MIN_TARGET, alignItems: 'center', justifyContent: 'center' },
+  target: { width: '100%', alignItems: 'center' },
   disc: {
-    width: 34,
-    height: 34,
+    width: DISC,
+    height: DISC,
+    marginVertical: (MIN_TARGET - DISC) / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,

@@ -73,7 +73,7 @@ export function createDevice(ports: Ports) {
     await update(owner, async (replica) => {
       await work(replica);
       publish(owner);
-      if (replica.nextBatch(1).length > 0) owner.scheduler.requestSoon();
+      if (replica.nextBatch(1).length > 0) ports.afterDrawing(owner.scheduler.request);
     });
   }
 

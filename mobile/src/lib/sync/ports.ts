@@ -17,4 +17,6 @@ export interface Ports {
   newId(): string;
   /** Runs `task` later, and returns a function that calls it off. */
   after(milliseconds: number, task: () => void): () => void;
+  /** Runs `task` once the screen has had time to draw what was just saved. */
+  afterDrawing(task: () => void): void;
 }

@@ -1,6 +1,5 @@
 import type { Ports } from './ports';
 
-const AFTER_SAVE_MS = 150;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 60_000;
 
@@ -10,18 +9,11 @@ export function createScheduler(after: Ports['after'], attempt: () => Promise<bo
   let next: Promise<boolean> | null = null;
   let failures = 0;
   let callOffRetry = () => {};
-  let callOffSoon: (() => void) | null = null;
   let stopped = false;
-
-  function callOffWaits() {
-    callOffRetry();
-    callOffSoon?.();
-    callOffSoon = null;
-  }
 
   async function run() {
     next = null;
-    callOffWaits();
+    callOffRetry();
     if (stopped) return false;
     const succeeded = await attempt();
     failures = succeeded ? 0 : failures + 1;
@@ -38,11 +30,9 @@ export function createScheduler(after: Ports['after'], attempt: () => Promise<bo
 
   return {
     request,
-    /** Leaves the screen time to draw what was just saved. */
-    requestSoon: () => void (callOffSoon ??= after(AFTER_SAVE_MS, request)),
     stop() {
       stopped = true;
-      callOffWaits();
+      callOffRetry();
     },
   };
 }
