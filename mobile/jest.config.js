@@ -5,7 +5,10 @@ const on = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/__tests__/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
-  transformIgnorePatterns: [untransformed.replace('(?!(', '(?!(victory|'), ...neverTransformed],
+  transformIgnorePatterns: [
+    untransformed.replace('(?!(', '(?!(uuid|victory|'),
+    ...neverTransformed,
+  ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     // React Native's networking is native code, so calls go through Node's.

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as newId } from 'uuid';
 import type { AxiosAdapter } from 'axios';
 import Sqlite from 'better-sqlite3';
 import { createHttpClient } from '../../mobile/src/lib/httpClient';
@@ -50,7 +50,7 @@ export function createPhone(options: Options) {
       http,
       now: () => new Date(),
       timezone: () => 'UTC',
-      newId: randomUUID,
+      newId,
       after(milliseconds, task) {
         if (thisLife === life) timers.set(task, milliseconds);
         return () => void timers.delete(task);

@@ -35,6 +35,11 @@ export function sqliteDialect(path: string) {
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
+  // Each sync is a savepoint, whose journal would otherwise spill to a file.
+  sqlite.pragma('temp_store = MEMORY');
+  // Room for the pages that thousands of players keep changing, so that each is copied less often.
+  sqlite.pragma('cache_size = -64000');
+  sqlite.pragma('wal_autocheckpoint = 16000');
   const dialect = new SqliteDialect({ database: reusingStatements(sqlite) });
   dialect.createAdapter = () => new TransactionalDdlAdapter();
   return dialect;

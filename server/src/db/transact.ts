@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
 import { hasRowLocks } from './open';
 import type { Database } from './tables';
@@ -12,6 +13,8 @@ const BEGIN = CompiledQuery.raw('SAVEPOINT job');
 const UNDO = CompiledQuery.raw('ROLLBACK TO job');
 const END = CompiledQuery.raw('RELEASE job');
 
+const MOST_TURNS_TO_GATHER = 100;
+
 const waiting = new WeakMap<Database, Job[]>();
 
 async function runAlone(tx: Database, { run, reject }: Job) {
@@ -25,7 +28,20 @@ async function runAlone(tx: Database, { run, reject }: Job) {
   return answer;
 }
 
+/**
+ * Waits for as long as each turn of the event loop brings more. Node accepts one connection a turn,
+ * so a commit in every turn would leave new phones waiting behind those that are connected.
+ */
+async function gather(jobs: Job[]) {
+  for (let turn = 0, seen = 0; jobs.length > seen && turn < MOST_TURNS_TO_GATHER; turn++) {
+    // The first wait only ends the turn in which the first job came.
+    if (turn > 0) seen = jobs.length;
+    await nextTurn();
+  }
+}
+
 async function commitTogether(db: Database, jobs: Job[]) {
+  await gather(jobs);
   waiting.delete(db);
   const answers: (() => void)[] = [];
   try {
@@ -48,6 +64,6 @@ export function transact<Result>(db: Database, work: (tx: Database) => Promise<R
     const jobs = waiting.get(db) ?? [];
     waiting.set(db, jobs);
     jobs.push({ run: (tx) => work(tx).then((result) => () => resolve(result)), reject });
-    if (jobs.length === 1) setImmediate(() => void commitTogether(db, jobs));
+    if (jobs.length === 1) void commitTogether(db, jobs);
   });
 }

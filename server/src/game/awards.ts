@@ -24,15 +24,19 @@ const firstOfDay = (kind: Kind, source: keyof typeof PAID_PER_DAY): Award => ({
 
 async function waterGoalReached(player: Player, day: LocalDate): Promise<Owed[]> {
   const pastGoals = (await player.all('pastWaterGoal')).map(({ record }) => record);
-  const drunk = new Map<LocalDate, number>();
-  for (const { record, createdAt } of await player.on('waterEntry', day)) {
-    const total = (drunk.get(record.date) ?? 0) + record.amountMl;
-    drunk.set(record.date, total);
-    if (total >= waterGoalOn(record.date, player.user.water_goal_ml, pastGoals)) {
-      return [{ key: `water:${day}`, createdAt }];
+  // The goal is reached early, however many entries a long queue brings on one day.
+  for (let most = 64; ; most *= 8) {
+    const entries = await player.on('waterEntry', day, most);
+    const drunk = new Map<LocalDate, number>();
+    for (const { record, createdAt } of entries) {
+      const total = (drunk.get(record.date) ?? 0) + record.amountMl;
+      drunk.set(record.date, total);
+      if (total >= waterGoalOn(record.date, player.user.water_goal_ml, pastGoals)) {
+        return [{ key: `water:${day}`, createdAt }];
+      }
     }
+    if (entries.length < most) return [];
   }
-  return [];
 }
 
 export const AWARDS: Partial<Record<Kind, Award>> = {

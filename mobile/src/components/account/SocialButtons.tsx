@@ -1,20 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Session, SocialProvider } from '@tracker/core/account/signIn';
 import * as Apple from 'expo-apple-authentication';
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { useColorScheme } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { api } from '@/lib/api';
 import { describeFailure } from '@/lib/failures';
-import { newId } from '@/lib/newId';
 import { askForIdToken, canUse } from '@/lib/signIn/idTokens';
 import { signInWith } from '@/store/session';
 import { CONTROL_HEIGHT, radius } from '@/theme/tokens';
 
 async function signInThrough(provider: SocialProvider) {
   // The provider sees only the hash, so a stolen ID token is no use without the nonce.
-  const nonce = newId();
+  const nonce = randomUUID();
   const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);
   const idToken = await askForIdToken(provider, hash);
   if (!idToken) return;
