@@ -21,12 +21,14 @@ export async function claimDailyReward(player: Player) {
 export async function currentChallenges(player: Player) {
   const events = [];
   for (const day of datesUpTo(player.today, 7)) events.push(...(await player.on('xpEvent', day)));
-  const claims = await player.all('challengeProgress');
-  return challengesOn(
-    player.today,
-    events.map(({ record }) => record),
-    claims.map(({ record }) => record),
-  );
+  const awards = events.map(({ record }) => record);
+  const claims = [];
+  for (const { id, periodStart } of challengesOn(player.today, awards, [])) {
+    const key = keyOf('challengeProgress', { challengeId: id, periodStart });
+    const claim = await player.get('challengeProgress', key);
+    if (claim) claims.push(claim.record);
+  }
+  return challengesOn(player.today, awards, claims);
 }
 
 export async function claimChallenge(player: Player, challengeId: string) {
