@@ -1,18 +1,5 @@
-import {
-  button,
-  entry,
-  expect,
-  field,
-  heading,
-  openDiary,
-  openRow,
-  radio,
-  region,
-  row,
-  searchFor,
-  shown,
-  test,
-} from './support/food';
+import { button, field, heading, radio, region, shown } from './support/controls';
+import { entry, expect, openDiary, openRow, row, searchFor, test } from './support/food';
 
 test.describe('in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });

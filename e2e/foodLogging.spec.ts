@@ -1,17 +1,6 @@
 import type { Locator } from '@playwright/test';
-import {
-  button,
-  expect,
-  field,
-  openDiary,
-  openRow,
-  radio,
-  region,
-  row,
-  searchFor,
-  shown,
-  test,
-} from './support/food';
+import { button, field, radio, region, shown } from './support/controls';
+import { expect, openDiary, openRow, row, searchFor, test } from './support/food';
 
 test('Acceptance check 2: Meal entry', async ({ player }) => {
   const { page } = player;

@@ -1,16 +1,6 @@
 import type { Page } from '@playwright/test';
-import {
-  button,
-  expect,
-  field,
-  heading,
-  radio,
-  region,
-  row,
-  shown,
-  test,
-  typeCode,
-} from './support/food';
+import { button, field, heading, radio, region, shown } from './support/controls';
+import { expect, row, test, typeCode } from './support/food';
 
 const scan = (page: Page) => button(page, 'Scan barcode').click();
 const back = (page: Page) => button(page, 'Back').click();

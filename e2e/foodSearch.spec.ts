@@ -1,4 +1,5 @@
-import { button, expect, field, row, searchFor, shown, test } from './support/food';
+import { button, field, shown } from './support/controls';
+import { expect, row, searchFor, test } from './support/food';
 
 test('search puts a logged food first, treats any text as text, and undoes a quick add', async ({
   player,

@@ -1,7 +1,6 @@
+import { press, shown } from './support/controls';
 import { expect, test } from './support/test';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const meals = (date, count) =>
   Array.from({ length: count }, () => ({
     date,

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, field, openDiary, row, searchFor, shown } from './support/food';
+import { button, field, shown } from './support/controls';
+import { openDiary, row, searchFor } from './support/food';
 import { enterCode, expect, test } from './support/test';
 
 async function fillManualEntry(page: Page, name: string) {

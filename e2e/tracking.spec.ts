@@ -1,10 +1,8 @@
+import { press, shown } from './support/controls';
 import { expect, test } from './support/test';
 
 const TODAY = '2027-03-10';
 test.beforeEach(({ setClock }) => setClock(`${TODAY}T09:00:00Z`));
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('Acceptance check 5: Habit streak', async ({ newAccount, signIn }) => {
   const account = await newAccount();

@@ -1,11 +1,7 @@
+import { button, field, press, shown } from './support/controls';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ setClock }) => setClock('2027-03-10T09:00:00Z'));
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const press = (page, name) => button(page, name).click();
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function addExercise(page, typed, name) {
   await press(page, 'Add exercise');

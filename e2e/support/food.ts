@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Locator, Page } from '@playwright/test';
 import config from '../../playwright.config';
+import { button, field } from './controls';
 import { fakeCameraArgs, showBarcode, showNothing } from './fakeCamera';
 import { test as base, expect } from './test';
 
@@ -71,16 +72,6 @@ export const test = base.extend<{ holdUp: (...code: Shown) => void }, { stocked:
     showNothing(film);
   },
 });
-
-export const button = (within: Page | Locator, name: string | RegExp) =>
-  within.getByRole('button', { name, exact: true });
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
-export const region = (page: Page, name: string) => page.getByRole('region', { name, exact: true });
-export const heading = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
-export const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true });
 
 /** A search result, a diary entry or a template. */
 export const row = (within: Page | Locator, name: string) =>

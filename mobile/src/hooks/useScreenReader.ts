@@ -1,11 +1,9 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-/** Whether VoiceOver or TalkBack is on. A browser does not tell. */
+/** Whether VoiceOver or TalkBack is on. */
 export const useScreenReader = create<boolean>((set) => {
-  if (Platform.OS !== 'web') {
-    void AccessibilityInfo.isScreenReaderEnabled().then((on) => set(on));
-    AccessibilityInfo.addEventListener('screenReaderChanged', (on) => set(on));
-  }
+  void AccessibilityInfo.isScreenReaderEnabled().then((on) => set(on));
+  AccessibilityInfo.addEventListener('screenReaderChanged', (on) => set(on));
   return false;
 });

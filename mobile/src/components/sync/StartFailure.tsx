@@ -1,11 +1,8 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { describeFailure } from '@/lib/failures';
+import { startAgain } from '@/lib/startAgain';
 import { NewerDatabaseError } from '@/storage/database';
-import { startSession } from '@/store/session';
-
-// A browser's database worker stays broken until the page loads again.
-const retry = Platform.OS === 'web' ? () => location.reload() : () => void startSession();
 
 function explain(failure: unknown) {
   const cause = describeFailure(failure);
@@ -26,7 +23,7 @@ export function StartFailure({ failure }: { failure: unknown }) {
         icon="alert-circle-outline"
         hue="warn"
         {...explain(failure)}
-        action={{ label: 'Try again', onPress: retry }}
+        action={{ label: 'Try again', onPress: startAgain }}
       />
     </View>
   );

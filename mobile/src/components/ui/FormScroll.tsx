@@ -1,11 +1,6 @@
 import { useRef } from 'react';
 import { Platform, ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
-
-export const SCROLLING = {
-  keyboardShouldPersistTaps: 'handled',
-  // In a browser, a keyboard can scroll only what it can focus.
-  tabIndex: Platform.OS === 'web' ? 0 : undefined,
-} as const;
+import { SCROLLING } from './scrolling';
 
 /** Room for the error under a field. */
 const CLEARANCE = 48;

@@ -7,8 +7,9 @@ import { useFirstPull } from '@/components/sync/useFirstPull';
 import { useIsInFront } from '@/lib/frontScreen';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
-import { FormScroll, SCROLLING } from './FormScroll';
+import { FormScroll } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { SCROLLING } from './scrolling';
 import { ToastHost } from './Toast';
 
 interface ScreenProps extends ScreenHeaderProps {

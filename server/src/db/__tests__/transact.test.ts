@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, it, onTestFinished } from 'vitest';
 import { withTestServer } from '../../__tests__/support/testServer';
@@ -36,4 +37,13 @@ it('answers no job as stored when a full disk ends the transaction', async () =>
     failures: Array(3).fill('SQLITE_FULL'),
     stored: [],
   });
+});
+
+it('shares one commit among jobs that come in successive turns of the event loop', async () => {
+  const jobs = [];
+  for (let turn = 0; turn < 5; turn++) {
+    jobs.push(transact(server.context.db, async (tx) => tx));
+    await nextTurn();
+  }
+  expect(new Set(await Promise.all(jobs)).size).toBe(1);
 });

@@ -5,8 +5,9 @@ import { createGunzip } from 'node:zlib';
 import { readBarcode } from '@tracker/core/food/barcode';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { openPromise } from 'yauzl';
+import { realData } from '../../../../bench/support/paths';
 import { replaceCatalogue, openCatalogue } from '../catalogue';
-import { realData, temporaryFolders, written } from './support/sourceFiles';
+import { temporaryFolders, written } from './support/sourceFiles';
 
 const data = realData('food-data');
 const newFolder = temporaryFolders();

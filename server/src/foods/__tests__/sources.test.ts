@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { realData } from '../../../../bench/support/paths';
 import { locateSources } from '../sources/locate';
 import { readSource } from '../sources/readSource';
 import { readUsda } from '../sources/usda';
@@ -13,7 +14,6 @@ import {
   gzippedLines,
   jsonLines,
   openFood,
-  realData,
   temporaryFolders,
   usdaZip,
   written,

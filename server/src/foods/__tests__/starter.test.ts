@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import { foodSchema } from '@tracker/core/food/food';
 import { expect, it } from 'vitest';
+import { realData } from '../../../../bench/support/paths';
 import { loadFood, storeFood } from '../file/format';
 import { locateSources } from '../sources/locate';
 import { readSource } from '../sources/readSource';
 import { starterFoods } from '../starter/starterFoods';
-import { realData } from './support/sourceFiles';
 
 it('has about 300 distinct foods, each with a household portion', () => {
   const foods = starterFoods().map((food) => foodSchema.parse(loadFood(storeFood(food))));

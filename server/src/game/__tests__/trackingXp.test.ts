@@ -25,6 +25,13 @@ describe('water', () => {
     expect(await xpAfter(player, drink(3000))).toBe(20);
   });
 
+  it('counts every sip of a day with hundreds', async () => {
+    const player = await drinker();
+    const sips = Array.from({ length: 199 }, () => drink(10));
+    expect((await player.sync(...sips)).me.totalXp).toBe(0);
+    expect(await xpAfter(player, drink(10))).toBe(20);
+  });
+
   it('takes the XP back on an undo under the goal, and restores it', async () => {
     const player = await drinker();
     const [second, third] = [drink(250), drink(250)];

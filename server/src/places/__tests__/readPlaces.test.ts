@@ -1,12 +1,12 @@
-import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { realData } from '../../../../bench/support/paths';
 import { placeOfFeature } from '../osmPlace';
 import { parsePlaces, readPlaces } from '../readPlaces';
 import { collection, feature } from './features';
 
-const SAMPLES = join(import.meta.dirname, '../../../../../shared/place-samples');
+const SAMPLES = realData('place-samples');
 
 async function parse(text, chunkSize) {
   async function* chunks() {
@@ -100,7 +100,7 @@ test('wherever a file is cut, it is refused', () =>
     { seed: 8, numRuns: 150 },
   ));
 
-test.skipIf(!existsSync(SAMPLES))('reads real overpass-turbo exports', async () => {
+test.skipIf(!SAMPLES)('reads real overpass-turbo exports', async () => {
   const places = [];
   for (const name of ['sample-london-parks.geojson', 'sample-salzburg-fitness.geojson']) {
     await readPlaces(join(SAMPLES, name), async (piece) => void places.push(...piece));

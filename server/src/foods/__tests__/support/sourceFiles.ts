@@ -1,17 +1,10 @@
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 import { checkDigit } from '@tracker/core/food/barcode';
 import { strToU8, zipSync } from 'fflate';
 import { afterAll } from 'vitest';
-
-/** A folder of the publishers' data beside the checkout, or null where there is none. */
-export function realData(name) {
-  const path = fileURLToPath(new URL(`../../../../../../shared/${name}`, import.meta.url));
-  return existsSync(path) ? path : null;
-}
 
 /** Makes folders that are removed when the test file ends. */
 export function temporaryFolders() {

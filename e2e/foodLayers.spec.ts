@@ -1,0 +1,43 @@
+import { button, heading, radio, region } from './support/controls';
+import { entry, expect, openRow, row, searchFor, test } from './support/food';
+
+/** The diary that waits behind the picker. */
+const diaryBehind = (page) => page.locator('[inert] [aria-label="Day total"]');
+
+test('the diary behind the picker is out of reach, and Back leads Home', async ({ player }) => {
+  const { page } = player;
+  await searchFor(page, 'banana');
+  await openRow(page, 'Banana');
+  await expect(diaryBehind(page)).toBeAttached();
+  await expect(heading(page, 'Diary')).toHaveCount(0);
+
+  await button(page, 'Back').click();
+  await expect(diaryBehind(page)).toHaveCount(0);
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await expect(region(page, "Today's calories")).toContainText('0 / 2,000 kcal');
+});
+
+test('a row saved at the foot of a long day is in view, and the diary can be used at once', async ({
+  setClock,
+  newAccount,
+  signIn,
+}) => {
+  await setClock('2027-03-10T12:30:00Z');
+  const account = await newAccount();
+  for (let serial = 0; serial < 12; serial++) {
+    await account.seed('foodEntry', entry(`Toast ${serial}`, '2027-03-10', 'breakfast'));
+  }
+  const page = await signIn(account);
+  await searchFor(page, 'banana');
+  await openRow(page, 'Banana');
+  await radio(page, 'Snack').click();
+  await expect(diaryBehind(page)).toBeAttached();
+  await button(page, 'Save').click();
+
+  await expect(button(page, 'Undo')).toBeVisible();
+  await expect(row(region(page, 'Snack'), 'Banana')).toBeInViewport({ ratio: 1 });
+  await expect(page).toHaveURL(/\/diary/);
+  await openRow(page, 'Banana');
+  await expect(heading(page, 'Edit entry')).toBeVisible();
+});

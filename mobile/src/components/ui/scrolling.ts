@@ -1,0 +1,2 @@
+/** Props for every view that scrolls a screen's body. */
+export const SCROLLING = { keyboardShouldPersistTaps: 'handled' } as const;

@@ -1,0 +1,3 @@
+import { startSession } from '@/store/session';
+
+export const startAgain = () => void startSession();
