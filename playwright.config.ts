@@ -1,6 +1,25 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumOnPath } from './scripts/chromium';
 
+// Chromium would load these for each test's window, though none is shown.
+const TOOLBAR_PAGES = [
+  'InitialWebUI',
+  'WebUIReloadButton',
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+];
+// Naming any feature replaces Playwright's own list, so these are switched off again.
+const SERVICES = [
+  'DialMediaRouteProvider',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+  'Translate',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -17,7 +36,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: chromiumOnPath(),
-      args: ['--disable-background-networking', '--no-proxy-server'],
+      args: [
+        '--disable-background-networking',
+        '--no-proxy-server',
+        '--disable-gpu',
+        `--disable-features=${[...TOOLBAR_PAGES, ...SERVICES].join()}`,
+      ],
     },
   },
 });

@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     include: ['{core,server}/src/**/*.test.ts', '{simulation,scripts}/**/*.test.ts'],
     maxWorkers: '100%',
+    // Loading the server again for each file would take a third of the time.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

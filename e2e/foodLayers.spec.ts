@@ -1,4 +1,4 @@
-import { button, heading, radio, region } from './support/controls';
+import { button, field, heading, radio, region } from './support/controls';
 import { entry, expect, openRow, row, searchFor, test } from './support/food';
 
 /** The diary that waits behind the picker. */
@@ -40,4 +40,29 @@ test('a row saved at the foot of a long day is in view, and the diary can be use
   await expect(page).toHaveURL(/\/diary/);
   await openRow(page, 'Banana');
   await expect(heading(page, 'Edit entry')).toBeVisible();
+});
+
+test('a half-filled form beneath the picker can still be kept', async ({
+  setClock,
+  newAccount,
+  signIn,
+}) => {
+  await setClock('2027-03-10T11:00:00Z');
+  const account = await newAccount();
+  await account.seed('reminder', { type: 'food', time: '12:00', weekdays: [3], enabled: true });
+  const page = await signIn(account);
+  await page.goto('/habits/edit');
+  await field(page, 'Name').fill('Stretch');
+
+  await setClock('2027-03-10T12:00:00Z');
+  await page.getByRole('alert').getByRole('button').first().click();
+  await field(page, 'Search foods').fill('banana');
+  await openRow(page, 'Banana');
+  await button(page, 'Save').click({ delay: 300 });
+  await button(page, 'Keep editing').click();
+
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(field(page, 'Name')).toHaveValue('Stretch');
+  await expect.poll(() => account.records('foodEntry')).toHaveLength(1);
 });

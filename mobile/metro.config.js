@@ -1,6 +1,10 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// Metro's own choice on two cores is one.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 2));
+
 // The web build's SQLite and barcode reader are WebAssembly.
 config.resolver.assetExts.push('wasm');
 

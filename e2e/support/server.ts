@@ -1,8 +1,12 @@
+import { inCheckout } from '../../bench/support/paths';
 import { startServer } from '../../bench/support/server';
 
-/** The real server with the web build, a clock that tests can move, and its sign-in codes. */
+/** The built server with the web build, a clock that tests can move, and its sign-in codes. */
 export async function startTestServer(environment: Record<string, string>) {
-  const server = await startServer(environment, { movableClock: true });
+  const server = await startServer(environment, {
+    program: [inCheckout('dist/cli.js')],
+    movableClock: true,
+  });
   const readUpTo = new Map<string, number>();
   let shift = 0;
   return {

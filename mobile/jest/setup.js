@@ -1,7 +1,8 @@
 /* global afterEach */
 require('react-native-gesture-handler/jestSetup');
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+// Only the swiped row uses it, and compiling it would take a fifth of a cold run.
+jest.mock('react-native-reanimated', () => ({}));
 
 // The real row needs the UI thread. This one keeps its Delete button uncovered.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {

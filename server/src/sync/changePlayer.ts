@@ -11,13 +11,13 @@ type Work<Result> = (player: Player) => Promise<Result>;
 /** Runs `work` with the player locked, and stores the XP, streak and counts that follow from it. */
 export async function changePlayerIn<Result>(
   tx: Database,
-  now: number,
+  now: Context['now'],
   userId: string,
   work: Work<Result>,
 ) {
   const [user] = await lockUser(tx, { id: userId });
   if (!user) throw notSignedIn();
-  const player = new Player(tx, user, now);
+  const player = new Player(tx, user, now());
   const result = await work(player);
   await settleGame(player);
   await player.flush();
@@ -26,4 +26,4 @@ export async function changePlayerIn<Result>(
 
 /** `changePlayerIn` a transaction of its own. */
 export const changePlayer = <Result>({ db, now }: Context, userId: string, work: Work<Result>) =>
-  transact(db, (tx) => changePlayerIn(tx, now(), userId, work));
+  transact(db, (tx) => changePlayerIn(tx, now, userId, work));

@@ -3,28 +3,19 @@ import { syncAnswerSchema, syncRequestSchema, type SyncRequest } from '@tracker/
 import { describeUser } from '../account/users';
 import type { Context } from '../context';
 import { isCausedByData } from '../db/faults';
-import type { Database } from '../db/tables';
 import { transact } from '../db/transact';
 import { describeFault } from '../http/errors';
 import { Refusal } from '../http/refusal';
 import { checkTimezone } from '../localDay';
 import { applyWrites } from './applyWrites';
 import { changePlayerIn } from './changePlayer';
+import type { Player } from './player';
 import { checkCursor, pullChanges } from './pull';
 
-async function sync(tx: Database, now: number, userId: string, body: SyncRequest) {
-  const { results, user, counts } = await changePlayerIn(tx, now, userId, async (player) => {
-    await checkCursor(player, body.cursor);
-    player.user.timezone = body.timezone;
-    return { results: await applyWrites(player, body), user: player.user, counts: player.counts };
-  });
-  return {
-    results,
-    // Read before the commit: after it, every sync that shared it would queue for the connection.
-    ...(await pullChanges(tx, user, body.cursor)),
-    total: Object.values(counts).reduce((sum, count) => sum + count, 0),
-    me: describeUser(user, now),
-  };
+async function push(player: Player, body: SyncRequest) {
+  await checkCursor(player, body.cursor);
+  player.user.timezone = body.timezone;
+  return { results: await applyWrites(player, body), user: player.user, counts: player.counts };
 }
 
 export const syncRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
@@ -40,14 +31,23 @@ export const syncRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
     async (request) => {
       const { userId, body } = request;
       checkTimezone(body.timezone, context.now());
-      return transact(context.db, (tx) => sync(tx, context.now(), userId, body)).catch(
-        (error: unknown) => {
-          if (body.writes.length === 0 || !isCausedByData(error)) throw error;
-          // The app would retry a 500 for ever. On a refusal it finds the write and sets it aside.
-          context.log(describeFault(error, request));
-          throw new Refusal(422, 'cannot_store', 'The server had a fault in storing this change.');
-        },
-      );
+      function refuseBadWrites(error: unknown): never {
+        if (body.writes.length === 0 || !isCausedByData(error)) throw error;
+        // The app would retry a 500 for ever. On a refusal it finds the write and sets it aside.
+        context.log(describeFault(error, request));
+        throw new Refusal(422, 'cannot_store', 'The server had a fault in storing this change.');
+      }
+      return transact(context.db, async (tx) => {
+        const pushing = changePlayerIn(tx, context.now, userId, (player) => push(player, body));
+        const { results, user, counts } = await pushing.catch(refuseBadWrites);
+        return {
+          results,
+          // Before the commit: after it, every sync that shared it would queue for the connection.
+          ...(await pullChanges(tx, user, body.cursor)),
+          total: Object.values(counts).reduce((sum, count) => sum + count, 0),
+          me: describeUser(user, context.now()),
+        };
+      });
     },
   );
 };

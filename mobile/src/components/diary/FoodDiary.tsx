@@ -1,6 +1,6 @@
 import { MEALS } from '@tracker/core/food/entries';
 import { router } from 'expo-router';
-import { useLayoutEffect, useRef } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LogFoodButtons } from '@/components/food/LogFoodButtons';
 import { CardList } from '@/components/ui/Card';
@@ -27,17 +27,22 @@ export function FoodDiary() {
 
   const isInFront = useIsInFront();
 
-  // Before the frame is drawn, so that the diary opens with the new row in view.
-  useLayoutEffect(() => {
-    if (!isInFront || !content.current || !arrival.current) return;
+  const scrollToArrival = useEffectEvent(() => {
+    if (!content.current || !arrival.current) return;
     const foot =
       arrival.current.getBoundingClientRect().bottom - content.current.getBoundingClientRect().top;
     scroller.current?.scrollTo({
       y: Math.max(0, foot - (height - CHROME_HEIGHT)),
       animated: false,
     });
+  });
+
+  // Before the frame is drawn, so that the diary opens with the new row in view.
+  useLayoutEffect(() => {
+    if (!isInFront) return;
+    scrollToArrival();
     return () => useDiaryView.setState({ arrival: null });
-  }, [isInFront, height]);
+  }, [isInFront]);
 
   return (
     <Screen

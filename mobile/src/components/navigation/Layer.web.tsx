@@ -14,7 +14,6 @@ export function Layer({ inFront, drawn, inert, children }: LayerProps) {
   return (
     <div
       aria-hidden={!inFront}
-      inert={inert}
       style={{
         position: 'absolute',
         inset: 0,
@@ -25,7 +24,10 @@ export function Layer({ inFront, drawn, inert, children }: LayerProps) {
         contentVisibility: inFront || drawn ? 'visible' : 'hidden',
       }}
     >
-      {children}
+      {/* Inside, so that the layer itself still keeps taps from those beneath it. */}
+      <div inert={inert} style={{ display: 'contents' }}>
+        {children}
+      </div>
     </div>
   );
 }

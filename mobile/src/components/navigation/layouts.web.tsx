@@ -10,10 +10,14 @@ import type { StackLayoutProps, TabsLayoutProps } from './layoutProps';
 /** Long enough for the picker to have been drawn. */
 const PICKER_OPEN_MS = 50;
 
+/** Any other screen may be a form that asks before it closes, and is then kept. */
+const UNGUARDED = new Set(['food/search', 'food/serving']);
+
 export function StackLayout({ state, descriptors }: StackLayoutProps) {
   const ahead = useDiaryAhead();
   useLayoutEffect(() => {
-    const isPicking = state.routes[state.index]?.name === 'food/serving';
+    const above = state.routes.slice(1).map(({ name }) => name);
+    const isPicking = above.at(-1) === 'food/serving' && above.every((name) => UNGUARDED.has(name));
     const drawDiary = () => useDiaryAhead.setState((stage) => stage ?? 'drawn');
     const timer = isPicking ? setTimeout(drawDiary, PICKER_OPEN_MS) : undefined;
     return () => {
