@@ -11,9 +11,11 @@ const isCurrent =
   !existsSync(unfinished) &&
   statSync(installed).mtimeMs >= statSync('package-lock.json').mtimeMs;
 
+/** @param {string[]} commands */
 async function runTogether(...commands) {
-  const options = { shell: true, stdio: 'inherit', env: { JOBS: 'max', ...process.env } };
-  const endings = await Promise.all(commands.map((each) => once(spawn(each, options), 'exit')));
+  const env = { JOBS: 'max', ...process.env };
+  const children = commands.map((each) => spawn(each, { shell: true, stdio: 'inherit', env }));
+  const endings = await Promise.all(children.map((child) => once(child, 'exit')));
   if (endings.some(([status]) => status !== 0)) process.exit(1);
 }
 
