@@ -31,6 +31,7 @@ it.each([
   ['Best Foods', 'Best Foods'],
   ['Coca-Cola USA Operations', 'Coca-Cola'],
   ['N/A', ''],
+  ['ENRICHED MACARONI PRODUCT', ''],
 ])('writes the maker %j as %j', (published, brand) => {
   expect(brandName(published)).toBe(brand);
 });

@@ -117,6 +117,11 @@ describe('search', () => {
     ['chocolate milk', 'Chocolate milk'],
     ['milk chocolate', 'Milk chocolate'],
     ['2% milk', '2% milk'],
+    ['penne', 'Penne, cooked'],
+    ['basmati rice', 'Basmati rice, cooked'],
+    ['rice', 'White rice, cooked'],
+    ['merlot', 'Merlot'],
+    ['flat white', 'Flat white'],
   ])('puts the plain food first for %j', async (text, name) => {
     expect((await search(text))[0]).toMatchObject({ name, brand: null });
   });

@@ -47,7 +47,8 @@ const LEGAL_FORM =
   /[ ,]+(?:inc(?:orporated)?|l\.?l\.?c|l\.?l?\.?p|ltd|limited|corp(?:oration)?|co|company|gmbh|plc|pty|s\.?a\.?s?|s\.?p\.?a|s\.?r\.?l|[bn]\.?v|ag)(?![\p{L}'-]).*$/iu;
 const TRADE_WORDS =
   /[ ,]+(?:&|and|of|north america|america|u\.?s\.?a?\.?|sales|operations|brands|consumer|holdings?|group|enterprises|industries|international|products|stores|super ?markets?|food markets|division|div|distribut\w+|manufacturing|mfg)$/i;
-const NO_BRAND = /^(?:n\/?a|none|null|unknown|not a branded item|no brand.*|gs1 .*)$/i;
+const NO_BRAND =
+  /^(?:n\/?a|none|null|unknown|not a branded item|enriched macaroni product|no brand.*|gs1 .*)$/i;
 
 /** The name that people know a company by: "The Kroger Co." is Kroger. */
 export const brandName = remembered((published) => {

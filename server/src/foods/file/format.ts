@@ -5,7 +5,7 @@ import type { CatalogueFood } from '../catalogueFood';
 export const CATALOGUE_FILE = 'foods.sqlite';
 
 /** Raise it when the layout, the cleaning or the index changes: servers then build afresh. */
-export const FORMAT = 4;
+export const FORMAT = 5;
 
 // A food's row is its barcode as a number, or a negative number if it has none.
 export const TABLES = `

@@ -147,7 +147,12 @@ export class Lexicon {
         (familiarity >= IN_USE ? costOfReshaping(edits, typed.length) : 0);
       return meant > familiarity ? { term: this.termFor(word)!, cost } : [];
     });
-    const best = meanings.sort((a, b) => a.cost - b.cost).slice(0, MOST_CORRECTIONS);
+    const best: Meaning[] = [];
+    for (const meaning of meanings.sort((a, b) => a.cost - b.cost)) {
+      // A word and its plural are one term, and take one place.
+      const isNew = best.every(({ term }) => term !== meaning.term);
+      if (isNew && best.length < MOST_CORRECTIONS) best.push(meaning);
+    }
     // The likeliest word should lead even if a less likely one has better-known foods.
     return best.map(({ term, cost }) => ({
       term,

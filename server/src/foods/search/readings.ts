@@ -160,9 +160,9 @@ export class Readings {
 
   /** "aubergene" and "auberg" are aubergine, and so eggplant. */
   private guessedSynonyms(word: string): Reading[] {
-    const [correction] = this.corrected.get(word) ?? [];
+    const corrections = this.corrected.get(word) ?? [];
     const [completion] = word.length > 3 ? this.completionsOf(word) : [];
-    return [correction, completion].flatMap((guess) => {
+    return [...corrections, completion].flatMap((guess) => {
       const meant = guess ? this.lexicon.spellingOf(guess.term) : '';
       if (!guess || meant === singular(word) || !SYNONYMS.has(meant)) return [];
       const words = this.words.map((other) => (other === word ? meant : other));

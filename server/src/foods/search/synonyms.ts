@@ -55,8 +55,13 @@ pitaya > dragon fruit; muskmelon > cantaloupe; purple cabbage > red cabbage; sna
 pignoli > pine nut; soda cracker > saltine; prawn cracker > shrimp chip; black pudding > blood sausage
 eggy bread > french toast; garden pea > pea; petit pois > pea; sugar snap > snow pea; mooli > daikon
 cornmeal porridge > cornmeal mush; plain flour > flour; bicarb > baking soda; demerara > brown sugar
+pilsner > beer; stout > beer; pale ale > beer; ipa > beer higher alcohol; matcha > green tea
+chai > chai latte; whey > protein powder; soba > japanese noodle soba; doner > gyro
+cottage pie > shepherd pie; meatloaf > meat loaf; kimchee > kimchi; salame > salami
+garden salad > salad; side salad > salad; green salad > salad; basmati > basmati rice
+cabernet > cabernet sauvignon; shawarma > gyro; orzo > pasta
 lite = light; tinned > canned; steamed > cooked; boiled > cooked; grilled > cooked
-baked > cooked; roasted > cooked; roast = roasted; uncooked > raw; percent >
+baked > cooked; roasted > cooked; roast = roasted; uncooked > raw; uncooked > dry; percent >
 `;
 
 export interface Synonym {

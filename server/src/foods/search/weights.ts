@@ -4,6 +4,7 @@
 export const STANDING = {
   staple: 0.7,
   starter: 0.55,
+  variety: 0.25,
   unspecified: 0.2,
   survey: 0,
   legacy: -0.15,

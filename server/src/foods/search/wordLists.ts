@@ -21,7 +21,8 @@ export const KIND_WORDS = wordSet(`
 
 /** Words that mark a product as a special version, which people name when they mean it. */
 export const VARIANT_WORDS = wordSet(`
-  diet zero light lite free reduced less low mini minis thin bites powder mix kids variety`);
+  diet zero light lite free reduced less low mini minis thin bites powder mix kids variety
+  treats marinade seasoning`);
 
 export const DENYING_WORDS = wordSet('no not without excluding');
 

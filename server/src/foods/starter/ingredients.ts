@@ -93,11 +93,20 @@ Tofu | 16126 | g | 78 9 2.9 4.2 0.9 0.6 12 | 3 oz=85; 1/2 cup=126
 Hummus | 41205070 | g | 243 7.4 14.9 17.1 5.4 0.3 438 | 2 tbsp=30; 1/4 cup=60
 `;
 
+const shapes = (state: string) =>
+  'Penne,Fusilli,Rigatoni,Macaroni,Farfalle,Rotini,Linguine,Fettuccine,Tagliatelle,Angel hair'
+    .split(',')
+    .map((shape) => `${shape}, ${state}`)
+    .join('; ');
+
 export const GRAINS = `
-*White rice, cooked | 56205008 | g | 129 2.7 28 0.3 0.4 0.1 245 | 1 cup=158; 1/2 cup=79
+*White rice, cooked; Basmati rice, cooked; Jasmine rice, cooked | 56205008 | g | 129 2.7 28 0.3 0.4 0.1 245 | 1 cup=158; 1/2 cup=79
+White rice, dry; Basmati rice, dry; Jasmine rice, dry | 20044 | g | 365 7.1 80 0.7 1.3 0.1 5 | 1/4 cup=46; 1 cup=185
 Brown rice, cooked | 56205018 | g | 123 2.4 25.8 1.1 1 0.2 201 | 1 cup=196; 1/2 cup=98
-*Pasta, cooked | 56130000 | g | 157 5.8 30.7 0.9 1.8 0.6 232 | 1 cup=140
+Sticky rice, cooked; Sushi rice, cooked | 56205190 | g | 96 2 21 0.2 1 0.1 227 | 1 cup=174
+*Pasta, cooked; ${shapes('cooked')} | 56130000 | g | 157 5.8 30.7 0.9 1.8 0.6 232 | 1 cup=140
 Spaghetti, cooked | 56130000 | g | 157 5.8 30.7 0.9 1.8 0.6 232 | 1 cup=140
+Pasta, dry; Spaghetti, dry; ${shapes('dry')} | 20120 | g | 371 13 74.7 1.5 3.2 2.7 6 | 2 oz=57
 Whole wheat pasta, cooked | 56132990 | g | 148 6 29.9 1.7 3.9 0.8 235 | 1 cup=140
 Noodles, cooked | 56112000 | g | 137 4.5 25 2.1 1.2 0.4 236 | 1 cup=160
 Quinoa, cooked | 56204005 | g | 120 4.4 21.2 1.9 2.8 0.9 163 | 1 cup=185; 1/2 cup=93
@@ -152,6 +161,7 @@ Chicken wings, cooked | 5103 | g | 254 23.8 0 16.9 0 0 98 | 4 wings=136; 1 wing=
 Chicken nuggets | 24198729 | g | 307 15.9 14.9 20.4 0.9 0.1 594 | 6 nuggets=96; 1 nugget=16
 Fried chicken | 24107070 | g | 251 21.8 7.1 15 0.2 0 671 | 1 piece=110
 Turkey breast, roasted | 24201120 | g | 139 28.8 0 2.1 0 0 467 | 3 oz=85; 1 slice=28
+Duck, cooked, with skin | 24300110 | g | 336 18.9 0 28.2 0 0 221 | 1 breast=120; 1 leg=90
 Ground turkey, cooked | 24207000 | g | 211 26.9 0 11.5 0 0 412 | 3 oz=85; 1 cup=125
 *Ground beef, cooked | 21500100 | g | 261 25.6 0 16.8 0 0 381 | 3 oz=85; 1 patty=85; 1 cup=125
 *Steak | 21101000 | g | 229 27 0 12.9 0 0 369 | 1 steak=170; 3 oz=85

@@ -7,8 +7,8 @@ import { DAIRY, FRUIT, GRAINS, PROTEIN, VEGETABLES } from './ingredients';
 import { DISHES, DRINKS, SNACKS } from './prepared';
 
 // A line of the tables has five columns:
-//   name, after a * for a staple, which wins ties
-//   the USDA food that its figures are rounded from: a survey code (8 digits) or an SR number
+//   name, after a * for a staple, which wins ties; then any varieties that share its figures
+//   the USDA food that it is rounded from, and hides: a survey code (8 digits) or an SR number
 //   g or ml
 //   per 100: kcal, protein, carbs, fat, fiber, sugar and sodium in mg; ? is unknown
 //   portions as label=amount, the default first
@@ -33,15 +33,16 @@ function readFigures(figures: string): Nutrients {
   };
 }
 
-function readLine(line: string): StarterFood {
+function readLine(line: string): StarterFood[] {
   const [marked = '', code = '', unitName, figures = '', portions = ''] = line.split(' | ');
-  const name = marked.replace('*', '');
+  const names = marked.replace('*', '').split('; ');
+  const standing = marked.startsWith('*') ? STANDING.staple : STANDING.starter;
   const unit = servingUnitSchema.parse(unitName);
   const measures = portions.split('; ').map((portion) => {
     const [label = '', amount] = portion.split('=');
     return portionOf(label, Number(amount), unit);
   });
-  return {
+  return names.map((name, at) => ({
     key: `starter-${foldedWords(name).join('-')}`,
     reference: `${code.length === 8 ? 'usda-survey' : 'usda-sr-legacy'}-${code}`,
     name,
@@ -54,10 +55,10 @@ function readLine(line: string): StarterFood {
     otherNames: [],
     generic: true,
     english: true,
-    standing: marked.startsWith('*') ? STANDING.staple : STANDING.starter,
-  };
+    standing: at === 0 ? standing : STANDING.variety,
+  }));
 }
 
 /** Everyday foods that need no download, and that lead the results in the full catalogue too. */
 export const starterFoods = (): StarterFood[] =>
-  TABLES.flatMap((table) => table.trim().split('\n')).map(readLine);
+  TABLES.flatMap((table) => table.trim().split('\n')).flatMap(readLine);
