@@ -7,10 +7,10 @@ import { locateSources } from '../sources/locate';
 import { readSource } from '../sources/readSource';
 import { starterFoods } from '../starter/starterFoods';
 
-it('has about 300 distinct foods, each with a household portion', () => {
+it('has about 350 distinct foods, each with a household portion', () => {
   const foods = starterFoods().map((food) => foodSchema.parse(loadFood(storeFood(food))));
   expect(new Set(foods.map(({ id }) => id)).size).toBe(foods.length);
-  expect(foods.length).toBeGreaterThanOrEqual(290);
+  expect(foods.length).toBeGreaterThanOrEqual(350);
   for (const { servingLabel } of foods) expect(servingLabel).toMatch(/^\d.* \([\d.]+ (g|ml)\)$/);
 });
 
