@@ -36,6 +36,34 @@ it.each([null, 408, 429, 503])('backs off to a minute while the answer is %s', a
   expect([phone.timers.size, phone.state().unsentCount, phone.foods()]).toEqual([0, 0, ['Soup']]);
 });
 
+it('keeps an edit that a slow clock dates before an older one, not yet pulled', async () => {
+  const { player, phone } = await setUp();
+  const weigh = ({ device }, weightKg) =>
+    device.save([put('weightEntry', { date: '2027-01-06', weightKg })]);
+  await weigh(phone, 60);
+  await phone.device.syncNow();
+
+  server.pass({ hours: 1 });
+  const slow = await connectedPhone(server, player, {
+    now: () => new Date(server.now - 2 * 3_600_000),
+  });
+  slow.link.answer = ({ url }, forward) => url === '/me' && forward();
+  await slow.device.signInWith(player.token);
+  await slow.restart();
+  expect(slow.state().records.weightEntry).toBeUndefined();
+  await weigh(slow, 61);
+  await settle();
+
+  slow.link.answer = (request, forward) => forward();
+  for (const each of [slow, phone]) {
+    await each.device.syncNow();
+    expect(each.state().records.weightEntry.get('2027-01-06')).toMatchObject({
+      weightKg: 61,
+      pending: false,
+    });
+  }
+});
+
 describe('a long queue', () => {
   it('is split by count', async () => {
     const { player, phone } = await setUp();

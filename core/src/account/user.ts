@@ -42,6 +42,8 @@ export const userSchema = settingsSchema.extend({
 });
 export type User = z.infer<typeof userSchema>;
 
+export const userNowSchema = userSchema.extend({ serverTime: z.string() });
+
 export const DEFAULT_GOALS = { calorieGoal: 2000, waterGoalMl: 2000 };
 
 /** 20% protein, 50% carbs and 30% fat. */

@@ -23,6 +23,9 @@ export const writeSchema = z.object({
     .describe(
       "The id of the last write to this record that the device had seen, or null for none. If left out, the call's cursor says what it had seen.",
     ),
+  notBefore: instantSchema
+    .optional()
+    .describe('A `serverTime` that the device had before the player acted, if later than `at`.'),
   createdAt: instantSchema
     .optional()
     .describe('When the record was first written, for one that is sent again after a restore.'),

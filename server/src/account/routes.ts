@@ -1,5 +1,5 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { userPatchSchema, userSchema } from '@tracker/core/account/user';
+import { userNowSchema, userPatchSchema, userSchema } from '@tracker/core/account/user';
 import { notSignedIn } from '../auth/sessions';
 import type { Context } from '../context';
 import { eraseDeletedRows, isUniqueViolation } from '../db/open';
@@ -11,20 +11,29 @@ import { describeUser } from './users';
 
 export const accountRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
   const { db, now } = context;
-  const response = { 200: userSchema };
 
-  app.get('/me', { schema: { summary: 'The signed-in player', response } }, async ({ userId }) => {
-    const user = await db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow(notSignedIn);
-    return describeUser(user, now());
-  });
+  app.get(
+    '/me',
+    { schema: { summary: 'The signed-in player', response: { 200: userNowSchema } } },
+    async ({ userId }) => {
+      const user = await db
+        .selectFrom('users')
+        .selectAll()
+        .where('id', '=', userId)
+        .executeTakeFirstOrThrow(notSignedIn);
+      return { ...describeUser(user, now()), serverTime: new Date(now()).toISOString() };
+    },
+  );
 
   app.patch(
     '/me',
-    { schema: { summary: 'Change the username, goals or units', body: userPatchSchema, response } },
+    {
+      schema: {
+        summary: 'Change the username, goals or units',
+        body: userPatchSchema,
+        response: { 200: userSchema },
+      },
+    },
     async ({ userId, body }) => {
       try {
         const user = await changePlayer(context, userId, async (player) => {

@@ -46,7 +46,8 @@ async function applyWrite(player: Player, write: Write, cursor: number) {
   const before = await player.row(kind, keyOf(kind, record));
   const atBefore = before?.write_at ?? -Infinity;
   const follows = before !== undefined && hadSeen(write, before, cursor, player);
-  if (!follows && at < atBefore) return;
+  const orderedAt = Math.max(at, Math.min(Date.parse(write.notBefore ?? write.at), now));
+  if (!follows && orderedAt < atBefore) return;
 
   const rule = ruleFor(kind);
   const previous = before && !before.deleted ? JSON.parse(before.data) : undefined;
@@ -63,7 +64,7 @@ async function applyWrite(player: Player, write: Write, cursor: number) {
     ...origin,
     write_id: write.id,
     // An edit counts as later than what it replaces, however wrong the phone's clock.
-    write_at: Math.max(at, atBefore + 1),
+    write_at: Math.max(orderedAt, atBefore + 1),
     write_timezone: timezone,
   });
   await rule.afterChange?.(player, previous, op === 'put' ? record : undefined);

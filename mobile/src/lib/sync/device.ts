@@ -1,4 +1,4 @@
-import { userSchema, type UserPatch } from '@tracker/core/account/user';
+import { userNowSchema, userSchema, type UserPatch } from '@tracker/core/account/user';
 import { SESSION_LOST } from '@tracker/core/sync/protocol';
 import { isAxiosError } from 'axios';
 import { createStore } from 'zustand/vanilla';
@@ -18,6 +18,8 @@ import { postSync } from './syncCall';
 interface Credentials {
   token: string;
   userId: string;
+  /** By the server's clock. */
+  signedInAt?: string;
 }
 
 interface Player {
@@ -109,10 +111,10 @@ export function createDevice(ports: Ports) {
     player = null;
   }
 
-  async function resume({ token, userId }: Credentials) {
+  async function resume({ token, userId, signedInAt }: Credentials) {
     const stored = await tables.readPlayer(sql, userId);
     if (!stored) return;
-    const replica = new Replica(sql, ports, stored);
+    const replica = new Replica(sql, ports, stored, signedInAt);
     const owner: Player = {
       token,
       replica,
@@ -177,8 +179,9 @@ export function createDevice(ports: Ports) {
     stop: release,
 
     async signInWith(token: string) {
-      const me = readAnswer(userSchema, (await ports.http.get('/me', asPlayer(token))).data);
-      const credentials = { token, userId: me.id };
+      const { data } = await ports.http.get('/me', asPlayer(token));
+      const { serverTime, ...me } = readAnswer(userNowSchema, data);
+      const credentials = { token, userId: me.id, signedInAt: serverTime };
       await inTurn(async () => {
         release();
         await inTransaction(sql, async () => {

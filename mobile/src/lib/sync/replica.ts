@@ -30,6 +30,7 @@ export class Replica {
     private readonly sql: Sql,
     private readonly ports: Pick<Ports, 'now' | 'timezone' | 'newId'>,
     stored: StoredPlayer,
+    private readonly signedInAt = '',
   ) {
     this.me = stored.me;
     this.cursor = stored.cursor;
@@ -51,9 +52,12 @@ export class Replica {
       const before = addedLast.get(slot) ?? this.overlay.lastQueued.get(slot);
       if (before?.refusal) mended.push(before.write.id);
       const seen = before?.refusal ? before.write.replaces : before?.write.id;
+      const at = this.ports.now().toISOString();
       const write: Write = {
         id: this.ports.newId(),
-        at: this.ports.now().toISOString(),
+        at,
+        // With a slow clock, an edit made before the first pull would lose to an older one.
+        ...(at < this.signedInAt && { notBefore: this.signedInAt }),
         timezone: this.ports.timezone(),
         kind: edit.kind,
         op: edit.op,
