@@ -1,4 +1,4 @@
-import { datesUpTo, daysBetween, type LocalDate } from '../dates';
+import { datesUpTo, type LocalDate } from '../dates';
 import { waterGoalOn, type PastWaterGoal } from '../water/water';
 
 /** A day with nothing logged has no entry: it is a gap, not a zero. */
@@ -28,9 +28,9 @@ export interface HabitHistory {
 
 /** Of the last 30 days, or of the days that the habit has existed if fewer. */
 export function recentCompletion({ createdOn, checked }: HabitHistory, today: LocalDate) {
+  const recent = datesUpTo(today, 30);
   // A move to an earlier time zone can put a check before the day it was created.
-  const first = [...checked].reduce((a, b) => (a < b ? a : b), createdOn);
-  const days = datesUpTo(today, Math.min(Math.max(daysBetween(first, today) + 1, 1), 30));
+  const days = recent.slice(recent.findIndex((date) => date >= createdOn || checked.has(date)));
   return (100 * days.filter((date) => checked.has(date)).length) / days.length;
 }
 

@@ -1,11 +1,12 @@
 // The router's web views hide a screen with `display: none`, which throws its layout away, and
 // leave visited tabs within the keyboard's reach. These keep each screen in a layer of its own.
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabBar } from '@/components/ui/TabBar';
 import { useDiaryAhead } from '@/lib/frontScreen.web';
 import { Layer } from './Layer.web';
 import type { StackLayoutProps, TabsLayoutProps } from './layoutProps';
+import { preloadScreens } from './preloadScreens.web';
 
 /** Long enough for the picker to have been drawn. */
 const PICKER_OPEN_MS = 50;
@@ -14,6 +15,7 @@ const PICKER_OPEN_MS = 50;
 const UNGUARDED = new Set(['food/search', 'food/serving']);
 
 export function StackLayout({ state, descriptors }: StackLayoutProps) {
+  useEffect(() => preloadScreens(), []);
   const ahead = useDiaryAhead();
   useLayoutEffect(() => {
     const above = state.routes.slice(1).map(({ name }) => name);

@@ -1,9 +1,9 @@
 import type { LocalDate } from '@tracker/core/dates';
-import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DateData } from 'react-native-calendars';
 import { washOf } from '@/theme/palettes';
-import { MIN_TARGET, radius } from '@/theme/tokens';
+import { MIN_TARGET } from '@/theme/tokens';
+import { typeScale } from '@/theme/typography';
 import { themedStyles } from '@/theme/usePalette';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -98,24 +98,23 @@ interface DayProps {
 function Day({ number, name, isToday, outOfRange, mark, onPress }: DayProps) {
   const styles = useStyles();
   const label = mark ? `${name}, ${mark}` : name;
-  const disc = [styles.disc, isToday && styles.today, !!mark && styles.marked];
-  const text = (
+  const disc = (
     <Text
+      {...(!onPress && { role: 'img', 'aria-label': label })}
+      center
       variant="row"
       tone={mark ? 'onSolid' : outOfRange ? 'faint' : 'text'}
       maxFontSizeMultiplier={1.4}
+      style={[styles.disc, isToday && styles.today, !!mark && styles.marked]}
     >
       {number}
     </Text>
   );
-  return onPress ? (
+  if (!onPress) return disc;
+  return (
     <Touchable aria-label={label} disabled={outOfRange} onPress={onPress} style={styles.target}>
-      <View style={disc}>{text}</View>
+      {disc}
     </Touchable>
-  ) : (
-    <View accessible role="img" aria-label={label} style={disc}>
-      {text}
-    </View>
   );
 }
 
@@ -123,11 +122,9 @@ const useStyles = themedStyles((palette) => ({
   target: { width: '100%', alignItems: 'center' },
   disc: {
     width: DISC,
-    height: DISC,
+    paddingVertical: (DISC - typeScale.row.lineHeight) / 2,
     marginVertical: (MIN_TARGET - DISC) / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
+    borderRadius: DISC / 2,
   },
   today: { backgroundColor: washOf(palette) },
   marked: { backgroundColor: palette.solid },
