@@ -4,7 +4,7 @@ import { Overlay } from '../mobile/src/lib/sync/overlay';
 import { Replica } from '../mobile/src/lib/sync/replica';
 import * as database from '../mobile/src/storage/database';
 import * as tables from '../mobile/src/storage/tables';
-import { Player } from '../server/src/sync/player';
+import { LockedPlayer } from '../server/src/sync/lockedPlayer';
 import { EVENTS } from './support/events';
 import { simulate } from './support/run';
 import { startSimulatedServer } from './support/server';
@@ -84,12 +84,12 @@ const BREAKAGES = {
       absorb({ ...answer, results: answer.results.map(({ id }) => ({ id, status: 'applied' })) }),
     ),
   'applies a repeated write again': () =>
-    spoil(Player.prototype, 'flush', async function (flush) {
+    spoil(LockedPlayer.prototype, 'flush', async function (flush) {
       await flush();
       await sql`DELETE FROM writes`.execute(this.db);
     }),
   'keeps XP that was taken back': () =>
-    spoil(Player.prototype, 'flush', function (flush) {
+    spoil(LockedPlayer.prototype, 'flush', function (flush) {
       this.user.total_xp = Math.max(this.user.total_xp, this.userBefore.total_xp);
       return flush();
     }),

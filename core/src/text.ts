@@ -11,3 +11,5 @@ export const textLine = (field: string, longest: number, shortest = 1) =>
     .min(shortest, `${field} is needed`)
     .max(longest, `${field} can be up to ${longest} characters`)
     .refine((text) => !UNSTORABLE.test(text), `${field} has a character that cannot be saved`);
+
+export const byName = (a: { name: string }, b: { name: string }) => a.name.localeCompare(b.name);

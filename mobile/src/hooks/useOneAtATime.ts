@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { showFailure } from '@/components/ui/Toast';
+import { showFailure } from '@/store/toast';
 
 /** Runs a save unless one is under way, so a double tap logs once. A failure is shown. */
 export function useOneAtATime() {

@@ -66,8 +66,6 @@ export const itemNames = (items: readonly MealItem[]) => items.map(({ name }) =>
 export const itemsSummary = (items: readonly MealItem[]) =>
   `${formatCount(items.length, 'food')} · ${kcalText(items.reduce((sum, item) => sum + kcalOf(item), 0))}`;
 
-export const byName = (a: { name: string }, b: { name: string }) => a.name.localeCompare(b.name);
-
 /** "Lunch · Today". */
 export const slotLabel = ({ meal, date }: MealSlot, today: LocalDate) =>
   `${MEAL_NAMES[meal]} · ${dayLabel(date, today)}`;

@@ -1,9 +1,7 @@
 import type { LocalDate } from '@tracker/core/dates';
 import type { FoodEntry, Meal } from '@tracker/core/food/entries';
-import { totalNutrients } from '@tracker/core/food/nutrients';
-import { useDeferredValue, useMemo } from 'react';
+import { router } from 'expo-router';
 import { create } from 'zustand';
-import { returnToDiary } from '@/lib/frontScreen';
 import { localDateOf } from '@/lib/localDate';
 import { useRecordsOn, type Saved } from './records';
 import { onSignedOut } from './session';
@@ -26,7 +24,7 @@ export const turnDiaryTo = (date: LocalDate, arrival: string | null = null) =>
 /** Leaves the logging screens for the diary, open at this entry. */
 export function showInDiary(entry?: FoodEntry) {
   if (entry) turnDiaryTo(entry.date, entry.id);
-  returnToDiary();
+  router.dismissTo('/diary');
 }
 
 export const useEntries = (date: LocalDate, wanted?: (entry: SavedEntry) => boolean) =>
@@ -34,9 +32,3 @@ export const useEntries = (date: LocalDate, wanted?: (entry: SavedEntry) => bool
 
 export const useMealEntries = (date: LocalDate, meal: Meal) =>
   useEntries(date, (entry) => entry.meal === meal);
-
-/** Sums follow a frame behind, so that a new row is drawn first. */
-export function useTotals(entries: SavedEntry[]) {
-  const settled = useDeferredValue(entries);
-  return useMemo(() => totalNutrients(settled), [settled]);
-}

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@tracker/core/dates';
-import type { IconName } from '@/components/ui/Icon';
 import { localDateOf } from '@/lib/localDate';
+import type { IconName } from '@/theme/icons';
 import { derivedFrom, useRecordList } from './records';
 
 export const HABIT_ICONS = {

@@ -3,8 +3,8 @@ import { helpingOf } from '@tracker/core/food/helpings';
 import type { Offer } from '@tracker/core/food/offers';
 import { router } from 'expo-router';
 import { create } from 'zustand';
-import { hideToast } from '@/components/ui/Toast';
 import { onSignedOut } from './session';
+import { hideToast } from './toast';
 
 export interface PickedFood extends Offer {
   /** The diary entry that is being changed, if it is not a new one. */

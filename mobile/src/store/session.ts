@@ -1,5 +1,3 @@
-import { streakOn } from '@tracker/core/game/streaks';
-import { useToday } from '@/hooks/useToday';
 import { queryClient } from '@/lib/queryClient';
 import type { DeviceState } from '@/lib/sync/state';
 import { device, useDevice } from './device';
@@ -13,12 +11,6 @@ export function useMe() {
   const me = useDevice((state) => state.me);
   if (!me) throw new Error('This screen needs a signed-in player.');
   return me;
-}
-
-/** The player's streak, which lapses at midnight even offline. */
-export function useStreak() {
-  const { lastActiveDate, currentStreak } = useMe();
-  return streakOn(useToday(), lastActiveDate, currentStreak);
 }
 
 /** Calls `listener` on signing out, a 401 or account deletion. */

@@ -1,3 +1,4 @@
+import { byName } from '@tracker/core/text';
 import { BUILT_IN_EXERCISES } from '@tracker/core/workouts/builtInExercises';
 import type { Exercise, PersonalRecord } from '@tracker/core/workouts/workouts';
 import { derivedFrom, useRecords } from './records';
@@ -17,9 +18,6 @@ export const useRecordsByWorkout = derivedFrom('personalRecord', (records) => {
   }
   return byWorkout;
 });
-
-export const byName = (a: { name: string }, b: { name: string }) =>
-  a.name.toLowerCase() < b.name.toLowerCase() ? -1 : 1;
 
 export const useRoutines = derivedFrom('routine', (routines) =>
   [...routines.values()].sort(byName),

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { Player } from '../sync/player';
+import { LockedPlayer } from '../sync/lockedPlayer';
 import { startTestServer } from './support/testServer';
 import { foodEntry, put } from './support/writes';
 
@@ -17,7 +17,7 @@ it('logs faults without tokens, diary contents, search text or coordinates', asy
   expect(server.logged.filter((line) => line.includes('/'))).toEqual([]);
 
   // Database drivers quote the values that they choke on.
-  vi.spyOn(Player.prototype, 'store').mockImplementation(async (kind, op, record) => {
+  vi.spyOn(LockedPlayer.prototype, 'store').mockImplementation(async (kind, op, record) => {
     throw new Error(`invalid input:\n    at ${JSON.stringify(record)}`);
   });
   await useTheApp();

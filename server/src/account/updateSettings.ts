@@ -1,9 +1,9 @@
 import { defaultMacroGoals, type UserPatch } from '@tracker/core/account/user';
 import type { UserRow } from '../db/tables';
 import { checkTimezone } from '../localDay';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 
-async function changeWaterGoal(player: Player, goalMl: number) {
+async function changeWaterGoal(player: LockedPlayer, goalMl: number) {
   const { user, today } = player;
   if (goalMl === user.water_goal_ml) return;
   const hasPast = user.username !== null;
@@ -14,7 +14,7 @@ async function changeWaterGoal(player: Player, goalMl: number) {
   player.markChanged('waterEntry', today);
 }
 
-export async function updateSettings(player: Player, patch: UserPatch) {
+export async function updateSettings(player: LockedPlayer, patch: UserPatch) {
   const { user } = player;
   if (patch.timezone !== undefined) {
     checkTimezone(patch.timezone, player.now);

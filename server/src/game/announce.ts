@@ -1,10 +1,10 @@
 import { levelFor } from '@tracker/core/game/levels';
 import { STREAK_MILESTONES } from '@tracker/core/game/rewards';
 import { postToFeed, withdrawFromFeed } from '../social/feed';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 
 /** Tells the player's friends what this transaction achieved. */
-export async function announce(player: Player) {
+export async function announce(player: LockedPlayer) {
   const { user, userBefore } = player;
   for (const { source, refId, amount } of player.added('xpEvent')) {
     if (source !== 'personalRecord') continue;

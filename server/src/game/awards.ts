@@ -3,7 +3,7 @@ import { PAID_PER_DAY, type ActivitySource } from '@tracker/core/game/xp';
 import type { Kind } from '@tracker/core/sync/kinds';
 import { waterGoalOn } from '@tracker/core/water/water';
 import { recordAwardKey } from '@tracker/core/workouts/records';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 
 /** One award that a player is owed. */
 interface Owed {
@@ -14,7 +14,7 @@ interface Owed {
 export interface Award {
   source: ActivitySource;
   /** What the surviving records of a day have earned. */
-  owed(player: Player, day: LocalDate): Promise<Owed[]>;
+  owed(player: LockedPlayer, day: LocalDate): Promise<Owed[]>;
 }
 
 const firstOfDay = (kind: Kind, source: keyof typeof PAID_PER_DAY): Award => ({
@@ -22,7 +22,7 @@ const firstOfDay = (kind: Kind, source: keyof typeof PAID_PER_DAY): Award => ({
   owed: (player, day) => player.on(kind, day, PAID_PER_DAY[source]),
 });
 
-async function waterGoalReached(player: Player, day: LocalDate): Promise<Owed[]> {
+async function waterGoalReached(player: LockedPlayer, day: LocalDate): Promise<Owed[]> {
   const pastGoals = (await player.all('pastWaterGoal')).map(({ record }) => record);
   // The goal is reached early, however many entries a long queue brings on one day.
   for (let most = 64; ; most *= 8) {

@@ -1,7 +1,7 @@
 import { BADGE_TIERS, type BadgeScores } from '@tracker/core/game/badges';
 import { keyOf } from '@tracker/core/sync/kinds';
 import type { UserRow } from '../db/tables';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 import { grantXp } from './ledger';
 
 const scoresOf = (user: UserRow): BadgeScores => ({
@@ -10,7 +10,7 @@ const scoresOf = (user: UserRow): BadgeScores => ({
 });
 
 /** A tier stays once earned, and pays once however often its threshold is crossed. */
-export async function awardBadges(player: Player) {
+export async function awardBadges(player: LockedPlayer) {
   const before = scoresOf(player.userBefore);
   const after = scoresOf(player.user);
   for (const { achievementId, tier, threshold, xp } of BADGE_TIERS) {

@@ -4,10 +4,10 @@ import { canClaimReward, dailyRewardXp } from '@tracker/core/game/rewards';
 import { keyOf } from '@tracker/core/sync/kinds';
 import { currentStreakOf } from '../account/users';
 import { Refusal } from '../http/refusal';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 import { grantXp } from './ledger';
 
-export async function claimDailyReward(player: Player) {
+export async function claimDailyReward(player: LockedPlayer) {
   const { user, today, now } = player;
   if (!canClaimReward(today, user.last_reward_date)) {
     throw new Refusal(409, 'already_claimed', "You have already claimed today's reward");
@@ -18,7 +18,7 @@ export async function claimDailyReward(player: Player) {
   return { xp };
 }
 
-export async function currentChallenges(player: Player) {
+export async function currentChallenges(player: LockedPlayer) {
   const events = [];
   for (const day of datesUpTo(player.today, 7)) events.push(...(await player.on('xpEvent', day)));
   const awards = events.map(({ record }) => record);
@@ -31,7 +31,7 @@ export async function currentChallenges(player: Player) {
   return challengesOn(player.today, awards, claims);
 }
 
-export async function claimChallenge(player: Player, challengeId: string) {
+export async function claimChallenge(player: LockedPlayer, challengeId: string) {
   const challenge = (await currentChallenges(player)).find(({ id }) => id === challengeId);
   if (!challenge) throw new Refusal(404, 'no_such_challenge', 'That challenge is not running');
   const { status, periodStart, progress, xp } = challenge;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mondayOf, type LocalDate } from '@tracker/core/dates';
 import { ACTIVITY_XP, isActivity, type XpEvent } from '@tracker/core/game/xp';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 import type { Award } from './awards';
 import { setDayActive } from './streak';
 
@@ -10,7 +10,7 @@ export const leaderboardWeekOf = (instant: number) =>
   mondayOf(new Date(instant).toISOString().slice(0, 10));
 
 /** The only way XP moves, so that the total always equals the ledger's sum. */
-async function append(player: Player, entry: Omit<XpEvent, 'id'>) {
+async function append(player: LockedPlayer, entry: Omit<XpEvent, 'id'>) {
   const { user, now } = player;
   const event = { id: randomUUID(), ...entry };
   const at = Date.parse(event.at);
@@ -26,11 +26,11 @@ async function append(player: Player, entry: Omit<XpEvent, 'id'>) {
 }
 
 /** XP that stays once paid and makes no day active: rewards, claims and badges. */
-export const grantXp = (player: Player, grant: Pick<XpEvent, 'source' | 'refId' | 'amount'>) =>
+export const grantXp = (player: LockedPlayer, grant: Pick<XpEvent, 'source' | 'refId' | 'amount'>) =>
   append(player, { ...grant, at: new Date(player.now).toISOString(), date: player.today });
 
 /** Appends an event for each difference between what a day's records are owed and were paid. */
-export async function settleDay(player: Player, { source, owed }: Award, date: LocalDate) {
+export async function settleDay(player: LockedPlayer, { source, owed }: Award, date: LocalDate) {
   const paid = new Map<string, XpEvent>();
   let activityXp = 0;
   for (const { record: event } of await player.on('xpEvent', date)) {

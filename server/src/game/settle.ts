@@ -1,12 +1,12 @@
 import { tallyAwards } from '@tracker/core/game/tally';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 import { announce } from './announce';
 import { AWARDS } from './awards';
 import { awardBadges } from './badges';
 import { settleDay } from './ledger';
 
 /** Brings the game in line with whatever has changed in this transaction. */
-export async function settleGame(player: Player) {
+export async function settleGame(player: LockedPlayer) {
   for (const [kind, days] of player.changedDays) {
     const award = AWARDS[kind];
     if (!award) continue;

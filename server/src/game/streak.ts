@@ -1,8 +1,8 @@
 import { daysBetween, type LocalDate } from '@tracker/core/dates';
 import { runsOf } from '@tracker/core/game/streaks';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 
-export async function setDayActive({ db, user }: Player, day: LocalDate, isActive: boolean) {
+export async function setDayActive({ db, user }: LockedPlayer, day: LocalDate, isActive: boolean) {
   const row = { user_id: user.id, day };
   if (isActive) await db.insertInto('active_days').values(row).execute();
   else

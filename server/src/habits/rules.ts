@@ -6,10 +6,10 @@ import {
 } from '@tracker/core/habits/habits';
 import type { Reminder } from '@tracker/core/reminders/reminders';
 import { Refusal } from '../http/refusal';
-import type { Player } from '../sync/player';
-import type { Rule } from '../sync/rules';
+import type { LockedPlayer } from '../sync/lockedPlayer';
+import type { Rule } from '../sync/rule';
 
-async function requireHabit(player: Player, habitId: string) {
+async function requireHabit(player: LockedPlayer, habitId: string) {
   if (await player.get('habit', habitId)) return;
   throw new Refusal(404, 'unknown_habit', 'That habit does not exist');
 }

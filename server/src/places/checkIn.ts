@@ -3,9 +3,9 @@ import type { CheckIn } from '@tracker/core/game/progress';
 import { formatDistance, metresBetween } from '@tracker/core/places/distance';
 import { CHECK_IN_RANGE_M, type CheckInRequest } from '@tracker/core/places/places';
 import { Refusal } from '../http/refusal';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 
-export async function checkIn(player: Player, request: CheckInRequest) {
+export async function checkIn(player: LockedPlayer, request: CheckInRequest) {
   const place = await player.db
     .selectFrom('places')
     .selectAll()

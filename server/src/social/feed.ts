@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { FEED_PAGE_SIZE, type FeedEvent, type FeedPage } from '@tracker/core/social/feed';
+import { sql } from 'kysely';
 import type { Database } from '../db/tables';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 import { friendIdsOf } from './pairs';
 
 /** An event of one type about one subject is posted once. */
-export const postToFeed = ({ db, user, now }: Player, subject: string | number, event: FeedEvent) =>
+export const postToFeed = ({ db, user, now }: LockedPlayer, subject: string | number, event: FeedEvent) =>
   db
     .insertInto('feed_items')
     .values({
@@ -19,7 +19,7 @@ export const postToFeed = ({ db, user, now }: Player, subject: string | number, 
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-export const withdrawFromFeed = ({ db, user }: Player, type: FeedEvent['type'], subject: string) =>
+export const withdrawFromFeed = ({ db, user }: LockedPlayer, type: FeedEvent['type'], subject: string) =>
   db
     .deleteFrom('feed_items')
     .where('user_id', '=', user.id)

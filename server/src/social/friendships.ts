@@ -1,17 +1,17 @@
-import { formatDuration } from 'date-fns/formatDuration';
 import { MOST_FRIENDS, NUDGE_GAP_HOURS, type Relation } from '@tracker/core/social/players';
+import { formatDuration } from 'date-fns/formatDuration';
 import { Refusal } from '../http/refusal';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 import { pairOf, tiesOf } from './pairs';
 import { noSuchPlayer } from './players';
 import { inboxGateway } from './push';
 
 const NUDGE_GAP_MS = NUDGE_GAP_HOURS * 3_600_000;
 
-const friendship = ({ db, user }: Player, otherId: string) =>
+const friendship = ({ db, user }: LockedPlayer, otherId: string) =>
   db.updateTable('friendships').where((row) => row.and(pairOf(user.id, otherId)));
 
-async function requireRoom({ db, user }: Player) {
+async function requireRoom({ db, user }: LockedPlayer) {
   const { count } = await db
     .selectFrom(tiesOf(db, user.id))
     .select((ties) => ties.fn.countAll<number>().as('count'))
@@ -27,7 +27,7 @@ async function requireRoom({ db, user }: Player) {
 }
 
 /** Asking someone who has asked the player accepts. */
-export async function requestFriendship(player: Player, username: string): Promise<Relation> {
+export async function requestFriendship(player: LockedPlayer, username: string): Promise<Relation> {
   const { db, user, now } = player;
   if (user.username === null) throw new Refusal(409, 'no_username', 'Choose a username first');
   if (username === user.username) throw new Refusal(422, 'self', 'That is your own username');
@@ -71,10 +71,10 @@ export async function requestFriendship(player: Player, username: string): Promi
 }
 
 /** Declines, withdraws or removes. The row stays, so asking again does not reset the nudge limit. */
-export const endFriendship = (player: Player, otherId: string) =>
+export const endFriendship = (player: LockedPlayer, otherId: string) =>
   friendship(player, otherId).set({ status: 'declined' }).execute();
 
-export async function nudge(player: Player, toId: string) {
+export async function nudge(player: LockedPlayer, toId: string) {
   const { db, user, now } = player;
   // The update locks the row, so two friends who nudge at once take turns.
   const { nudged_at } = await friendship(player, toId)

@@ -1,4 +1,3 @@
-import type { z } from 'zod';
 import type { Problem } from '@tracker/core/errors';
 import { OLDEST_PAID_DAYS } from '@tracker/core/game/xp';
 import { idSchema } from '@tracker/core/ids';
@@ -9,10 +8,11 @@ import {
   type Write,
   type WriteResult,
 } from '@tracker/core/sync/protocol';
+import type { z } from 'zod';
 import type { RecordRow } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { isTimezone, localDayOf } from '../localDay';
-import type { Player } from './player';
+import type { LockedPlayer } from './lockedPlayer';
 import { insertWrite, selectWrite } from './queries';
 import { ruleFor } from './rules';
 
@@ -24,14 +24,14 @@ function parse<Value>(schema: z.ZodType<Value>, value: unknown) {
   throw new Refusal(400, 'invalid', error.issues[0]?.message ?? 'The write is not valid');
 }
 
-function hadSeen(write: Write, row: RecordRow, cursor: number, player: Player) {
+function hadSeen(write: Write, row: RecordRow, cursor: number, player: LockedPlayer) {
   if (write.replaces !== undefined) return write.replaces === row.write_id;
   const isFromThisCall = row.seq > player.userBefore.cursor;
   return row.seq <= cursor || isFromThisCall;
 }
 
 /** Throws a refusal only before it has changed anything. */
-async function applyWrite(player: Player, write: Write, cursor: number) {
+async function applyWrite(player: LockedPlayer, write: Write, cursor: number) {
   const { kind, op } = write;
   const { now, user } = player;
   if (!isWritable(kind))
@@ -81,7 +81,7 @@ async function problemWith(work: () => Promise<void>): Promise<Problem | null> {
 }
 
 /** After a restore, one device can send a write back before another sends the one it replaced. */
-async function wasOvertaken(player: Player, sent: object) {
+async function wasOvertaken(player: LockedPlayer, sent: object) {
   const write = writeSchema.safeParse(sent).data;
   if (!write?.replaces || !isWritable(write.kind)) return false;
   const record = schemaOfWrite(write.kind, write.op).safeParse(write.record).data;
@@ -90,7 +90,7 @@ async function wasOvertaken(player: Player, sent: object) {
 }
 
 /** A write that was answered before does nothing, and gets the same result. */
-async function applyOnce(player: Player, write: { id: string }, cursor: number) {
+async function applyOnce(player: LockedPlayer, write: { id: string }, cursor: number) {
   const apply = () =>
     problemWith(async () => applyWrite(player, parse(writeSchema, write), cursor));
   if (!idSchema.safeParse(write.id).success) return apply();
@@ -107,7 +107,7 @@ async function applyOnce(player: Player, write: { id: string }, cursor: number) 
   return problem;
 }
 
-export async function applyWrites(player: Player, { writes, cursor }: SyncRequest) {
+export async function applyWrites(player: LockedPlayer, { writes, cursor }: SyncRequest) {
   const results: WriteResult[] = [];
   for (const write of writes) {
     const { id } = write;

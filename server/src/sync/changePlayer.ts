@@ -3,10 +3,10 @@ import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { transact } from '../db/transact';
 import { settleGame } from '../game/settle';
-import { Player } from './player';
+import { LockedPlayer } from './lockedPlayer';
 import { lockUser } from './queries';
 
-type Work<Result> = (player: Player) => Promise<Result>;
+type Work<Result> = (player: LockedPlayer) => Promise<Result>;
 
 /** Runs `work` with the player locked, and stores the XP, streak and counts that follow from it. */
 export async function changePlayerIn<Result>(
@@ -17,7 +17,7 @@ export async function changePlayerIn<Result>(
 ) {
   const [user] = await lockUser(tx, { id: userId });
   if (!user) throw notSignedIn();
-  const player = new Player(tx, user, now());
+  const player = new LockedPlayer(tx, user, now());
   const result = await work(player);
   await settleGame(player);
   await player.flush();

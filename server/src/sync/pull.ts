@@ -1,10 +1,10 @@
 import { UNKNOWN_CURSOR, type Change } from '@tracker/core/sync/protocol';
 import type { Database, RecordRow, UserRow } from '../db/tables';
 import { Refusal } from '../http/refusal';
-import type { Player } from './player';
+import type { LockedPlayer } from './lockedPlayer';
 import { selectChanges } from './queries';
 
-export async function checkCursor({ db, user }: Player, cursor: number) {
+export async function checkCursor({ db, user }: LockedPlayer, cursor: number) {
   if (cursor === 0 || cursor === user.cursor) return;
   const range = await db
     .selectFrom('cursor_ranges')

@@ -1,5 +1,5 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { syncAnswerSchema, syncRequestSchema, type SyncRequest } from '@tracker/core/sync/protocol';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { describeUser } from '../account/users';
 import type { Context } from '../context';
 import { isCausedByData } from '../db/faults';
@@ -9,10 +9,10 @@ import { Refusal } from '../http/refusal';
 import { checkTimezone } from '../localDay';
 import { applyWrites } from './applyWrites';
 import { changePlayerIn } from './changePlayer';
-import type { Player } from './player';
+import type { LockedPlayer } from './lockedPlayer';
 import { checkCursor, pullChanges } from './pull';
 
-async function push(player: Player, body: SyncRequest) {
+async function push(player: LockedPlayer, body: SyncRequest) {
   await checkCursor(player, body.cursor);
   player.user.timezone = body.timezone;
   return { results: await applyWrites(player, body), user: player.user, counts: player.counts };

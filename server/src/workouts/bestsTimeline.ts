@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import type { Scores } from '@tracker/core/workouts/records';
 import type { Workout } from '@tracker/core/workouts/workouts';
-import type { Player } from '../sync/player';
+import { sql } from 'kysely';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 
 /** A workout's place in history. The id orders workouts that started together. */
 export interface Position {
@@ -15,7 +15,7 @@ export const positionOf = ({ id, startedAt }: Workout): Position => ({
 });
 
 /** One exercise's workouts in order, each with the bests so far. Every call is one index seek. */
-export function bestsTimeline({ db, user }: Player, exerciseId: string) {
+export function bestsTimeline({ db, user }: LockedPlayer, exerciseId: string) {
   const owner = { user_id: user.id, exercise_id: exerciseId };
   const keyAt = (position: Position) => ({ ...owner, ...position });
 

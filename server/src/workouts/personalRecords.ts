@@ -7,13 +7,13 @@ import {
   type Scores,
 } from '@tracker/core/workouts/records';
 import type { PersonalRecord, Workout } from '@tracker/core/workouts/workouts';
-import type { Player } from '../sync/player';
+import type { LockedPlayer } from '../sync/lockedPlayer';
 import { bestsTimeline, positionOf, type Position } from './bestsTimeline';
 
 type Subject = Pick<PersonalRecord, 'workoutId' | 'exerciseId'>;
 
 /** Stores the records that a workout sets against `bestsBefore`, and gives the bests after it. */
-async function judgeWorkout(player: Player, subject: Subject, bestsBefore: Scores) {
+async function judgeWorkout(player: LockedPlayer, subject: Subject, bestsBefore: Scores) {
   const workout = await player.get('workout', subject.workoutId);
   const sets = workout?.record.sets.filter(({ exerciseId }) => exerciseId === subject.exerciseId);
   const { bests, beaten } = judgeSets(sets ?? [], bestsBefore);
@@ -32,7 +32,7 @@ async function judgeWorkout(player: Player, subject: Subject, bestsBefore: Score
 }
 
 /** Judges workouts from `start` on, until one ends on the bests it had: none after it can differ. */
-async function judgeOnwards(player: Player, exerciseId: string, start: Position) {
+async function judgeOnwards(player: LockedPlayer, exerciseId: string, start: Position) {
   const timeline = bestsTimeline(player, exerciseId);
   let bests = (await timeline.nearest('<', start))?.bests ?? NO_SCORES;
   let next = await timeline.nearest('>=', start);
@@ -46,7 +46,7 @@ async function judgeOnwards(player: Player, exerciseId: string, start: Position)
 }
 
 /** Keeps personal records right after a workout is logged, edited or deleted, in any order. */
-export async function keepRecords(player: Player, before?: Workout, after?: Workout) {
+export async function keepRecords(player: LockedPlayer, before?: Workout, after?: Workout) {
   const sets = [...(before?.sets ?? []), ...(after?.sets ?? [])];
   for (const exerciseId of new Set(sets.map((set) => set.exerciseId))) {
     const [left, taken] = [before, after].map((workout) =>

@@ -6,15 +6,15 @@ import {
   type Workout,
 } from '@tracker/core/workouts/workouts';
 import { Refusal } from '../http/refusal';
-import type { Player } from '../sync/player';
-import type { Rule } from '../sync/rules';
+import type { LockedPlayer } from '../sync/lockedPlayer';
+import type { Rule } from '../sync/rule';
 import { keepRecords } from './personalRecords';
 
 /**
  * The exercises that `uses` name. One of the player's own that was deleted is allowed and left
  * out, since another phone may have logged it before hearing of that.
  */
-async function requireExercises(player: Player, uses: readonly { exerciseId: string }[]) {
+async function requireExercises(player: LockedPlayer, uses: readonly { exerciseId: string }[]) {
   const found = new Map<string, Exercise>();
   for (const id of new Set(uses.map(({ exerciseId }) => exerciseId))) {
     const exercise = BUILT_IN_EXERCISES.get(id) ?? (await player.get('exercise', id))?.record;

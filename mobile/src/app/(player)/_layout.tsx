@@ -1,7 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { LevelUpHost } from '@/components/game/LevelUpHost';
-import { StackLayout } from '@/components/navigation/layouts';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { noteMoved } from '@/lib/navigation';
 
@@ -13,7 +12,6 @@ export default function PlayerLayout() {
   return (
     <>
       <Stack
-        layout={(props) => <StackLayout {...props} />}
         screenListeners={{ blur: () => noteMoved(true) }}
         screenOptions={({ route }) => ({
           headerShown: false,

@@ -7,10 +7,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showFailure, showToast } from '@/components/ui/Toast';
 import { api } from '@/lib/api';
 import { refusalOf } from '@/lib/failures';
 import { signInWith } from '@/store/session';
+import { showFailure, showToast } from '@/store/toast';
 
 interface CodeStepProps {
   email: string;

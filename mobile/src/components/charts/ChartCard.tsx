@@ -1,9 +1,9 @@
 import { formatCount, formatQuantity } from '@tracker/core/format';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, type Action } from '@/components/ui/EmptyState';
-import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/theme/icons';
 import { DayChart, type DayChartProps } from './DayChart';
 
 export interface ChartCardProps extends Omit<DayChartProps, 'summary'> {

@@ -1,14 +1,15 @@
 import type { LocalDate } from '@tracker/core/dates';
+import { totalNutrients } from '@tracker/core/food/nutrients';
 import { CalorieBudget } from '@/components/food/CalorieBudget';
 import { NutrientStrip } from '@/components/food/NutrientStrip';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useEntries, useTotals } from '@/store/diary';
+import { useEntries } from '@/store/diary';
 
 const WITHOUT_GOALS = ['fiber', 'sugar', 'sodium'] as const;
 
 export function DaySummary({ date }: { date: LocalDate }) {
-  const totals = useTotals(useEntries(date));
+  const totals = totalNutrients(useEntries(date));
   return (
     <Card role="region" aria-label="Day total">
       <CalorieBudget totals={totals} />

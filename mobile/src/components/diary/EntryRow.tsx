@@ -5,15 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
-import { showFailure } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { itemDetail } from '@/lib/foodWords';
-import { deleteWithUndo } from '@/lib/undo';
 import type { SavedEntry } from '@/store/diary';
 import { openEntry } from '@/store/pickedFood';
 import { useXpByRef } from '@/store/records';
 import { discardRefused, useSyncStatus } from '@/store/sync';
-import { selfContained } from '@/theme/layoutHints';
+import { showFailure } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 import { space } from '@/theme/tokens';
 
 interface EntryRowProps {
@@ -24,7 +23,7 @@ interface EntryRowProps {
 // Memoised, so that a save renders its own row and not the rest of the meal.
 export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
   return (
-    <View ref={ref} role="group" aria-label={entry.name} collapsable={false} style={styles.entry}>
+    <View ref={ref} role="group" aria-label={entry.name} collapsable={false}>
       <SwipeToDelete
         name={entry.name}
         onDelete={() => deleteWithUndo('foodEntry', entry, entry.name).catch(showFailure)}
@@ -82,7 +81,6 @@ function Refusal({ entry }: { entry: SavedEntry }) {
 }
 
 const styles = StyleSheet.create({
-  entry: selfContained,
   row: {
     minHeight: 58,
     flexDirection: 'row',

@@ -1,5 +1,5 @@
 import { MEALS } from '@tracker/core/food/entries';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LogFoodButtons } from '@/components/food/LogFoodButtons';
@@ -7,7 +7,6 @@ import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/hooks/useToday';
-import { useIsInFront } from '@/lib/frontScreen';
 import { useDiaryView } from '@/store/diary';
 import { column, space } from '@/theme/tokens';
 import { DaySummary } from './DaySummary';
@@ -25,7 +24,7 @@ export function FoodDiary() {
   const content = useRef<View>(null);
   const arrival = useRef<View>(null);
 
-  const isInFront = useIsInFront();
+  const isInFront = useIsFocused();
 
   const scrollToArrival = useEffectEvent(() => {
     if (!content.current || !arrival.current) return;

@@ -1,5 +1,6 @@
 import { shiftDate, type LocalDate } from '@tracker/core/dates';
 import type { Meal } from '@tracker/core/food/entries';
+import { totalNutrients } from '@tracker/core/food/nutrients';
 import { router } from 'expo-router';
 import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,10 +11,9 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { logItems } from '@/lib/foodLog';
 import { itemNames, kcalText, MEAL_NAMES } from '@/lib/foodWords';
-import { useDiaryView, useMealEntries, useTotals } from '@/store/diary';
-import { plainFlow } from '@/theme/layoutHints';
+import { useDiaryView, useMealEntries } from '@/store/diary';
+import { logItems } from '@/store/foodLog';
 import { space } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
 import { MealMenu } from './MealMenu';
@@ -32,11 +32,11 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
   const arrival = useDiaryView((view) => entries.find(({ id }) => id === view.arrival));
   const [isMenuOpen, setMenuOpen] = useState(false);
   const once = useOneAtATime();
-  const totals = useTotals(entries);
+  const totals = totalNutrients(entries);
   const copyDayBefore = () => once(() => logItems(dayBefore, slot));
 
   return (
-    <View role="region" aria-label={MEAL_NAMES[meal]} style={styles.section}>
+    <View role="region" aria-label={MEAL_NAMES[meal]}>
       <View style={styles.heading}>
         <Text role="heading" variant="title" style={styles.name}>
           {MEAL_NAMES[meal]}
@@ -94,7 +94,6 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  section: plainFlow,
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
   name: { flex: 1 },
   totals: { paddingHorizontal: space.lg, paddingVertical: 10 },

@@ -1,9 +1,9 @@
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { showFailure } from '@/components/ui/Toast';
 import { openLocationSettings } from '@/lib/location/watchLocation';
 import type { LocationTrouble } from '@/lib/location/whereabouts';
+import { showFailure } from '@/store/toast';
 
 const WHERE = openLocationSettings ? 'Settings' : "your browser's settings for this site";
 

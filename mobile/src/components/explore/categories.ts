@@ -1,5 +1,5 @@
 import type { PlaceCategory } from '@tracker/core/places/places';
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 
 export const CATEGORIES: Record<

@@ -11,15 +11,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showFailure } from '@/components/ui/Toast';
 import { useFoodSearch } from '@/hooks/useFoodSearch';
 import { useMealSlot } from '@/hooks/useMealSlot';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
-import { logItems } from '@/lib/foodLog';
 import { selectAllText } from '@/lib/selectAllText';
 import { turnDiaryTo } from '@/store/diary';
+import { logItems } from '@/store/foodLog';
 import { pickFood } from '@/store/pickedFood';
+import { showFailure } from '@/store/toast';
 import { space } from '@/theme/tokens';
 import { AddedMark } from './AddedMark';
 import { FoodCard } from './FoodCard';
@@ -102,7 +102,6 @@ export function FoodSearch() {
         data={listings}
         keyExtractor={({ food }) => foodKey(food)}
         initialNumToRender={10}
-        windowSize={2}
         onScrollBeginDrag={Keyboard.dismiss}
         onEndReached={catalogue.loadMore}
         onEndReachedThreshold={0.5}

@@ -12,10 +12,10 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
 import { FormError, FormField, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
-import { hideToast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { kcalText } from '@/lib/foodWords';
 import { FRACTION_KEYPAD } from '@/lib/fractionKeypad';
+import { hideToast } from '@/store/toast';
 import { BarcodeField, EssentialFields, OptionalFields, type LabelControl } from './LabelFields';
 
 interface LabelFormProps {

@@ -4,11 +4,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
-import { showFailure } from '@/components/ui/Toast';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
-import { deleteWithUndo } from '@/lib/undo';
 import { put, recordsOf, saveRecords } from '@/store/records';
+import { showFailure } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 import { LabelForm } from './LabelForm';
 
 const leave = () => goBack('/food/own');

@@ -1,3 +1,4 @@
+import { byName } from '@tracker/core/text';
 import { router } from 'expo-router';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -5,10 +6,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
-import { showFailure } from '@/components/ui/Toast';
-import { byName, itemDetail, kcalText } from '@/lib/foodWords';
-import { deleteWithUndo } from '@/lib/undo';
+import { itemDetail, kcalText } from '@/lib/foodWords';
 import { useRecordList } from '@/store/records';
+import { showFailure } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 
 const addFood = () => router.navigate('/food/edit');
 

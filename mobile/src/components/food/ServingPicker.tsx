@@ -8,12 +8,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showFailure, showToast } from '@/components/ui/Toast';
 import { useHelping } from '@/hooks/useHelping';
 import { useMealSlot } from '@/hooks/useMealSlot';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useToday } from '@/hooks/useToday';
-import { logEntries } from '@/lib/foodLog';
 import {
   brandToShow,
   kcalPerHundredText,
@@ -23,10 +21,12 @@ import {
 } from '@/lib/foodWords';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
-import { deleteWithUndo } from '@/lib/undo';
 import { showInDiary, turnDiaryTo } from '@/store/diary';
+import { logEntries } from '@/store/foodLog';
 import { pickFood, usePickedFood, type PickedFood } from '@/store/pickedFood';
 import { put, recordsOf, saveRecords } from '@/store/records';
+import { showFailure, showToast } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 import { HelpingFields } from './HelpingFields';
 import { ServingPreview } from './ServingPreview';
 import { SlotFields, type SlotProps } from './SlotFields';

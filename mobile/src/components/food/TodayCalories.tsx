@@ -1,16 +1,17 @@
+import { totalNutrients } from '@tracker/core/food/nutrients';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
-import { turnDiaryTo, useEntries, useTotals } from '@/store/diary';
+import { turnDiaryTo, useEntries } from '@/store/diary';
 import { space } from '@/theme/tokens';
 import { CalorieBudget } from './CalorieBudget';
 import { LogFoodButtons } from './LogFoodButtons';
 
 export function TodayCalories() {
   const today = useToday();
-  const totals = useTotals(useEntries(today));
+  const totals = totalNutrients(useEntries(today));
 
   function openDiary() {
     turnDiaryTo(today);

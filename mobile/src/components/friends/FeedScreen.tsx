@@ -5,13 +5,13 @@ import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { CardList } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { ServerRead } from '@/components/ui/ServerRead';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { localDateOf } from '@/lib/localDate';
+import type { IconName } from '@/theme/icons';
 import { openPlayer, useSocialPages } from './socialCalls';
 
 function describeEvent({ type, payload }: FeedEvent): [IconName, string] {

@@ -12,8 +12,8 @@ import { ServerRead } from '@/components/ui/ServerRead';
 import { Column, Row } from '@/components/ui/Stack';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
 import { api } from '@/lib/api';
+import { showToast } from '@/store/toast';
 import { RelationButtons } from './RelationButtons';
 import { useSocialAction, useSocialRead } from './socialCalls';
 

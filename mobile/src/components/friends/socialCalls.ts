@@ -1,8 +1,8 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
-import { showFailure } from '@/components/ui/Toast';
 import { api } from '@/lib/api';
 import { queryClient } from '@/lib/queryClient';
+import { showFailure } from '@/store/toast';
 
 const SOCIAL = 'friends';
 

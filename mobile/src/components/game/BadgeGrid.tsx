@@ -1,9 +1,10 @@
-import { BADGES, BADGE_TIERS, type BadgeId } from '@tracker/core/game/badges';
 import { formatNumber } from '@tracker/core/format';
+import { BADGES, BADGE_TIERS, type BadgeId } from '@tracker/core/game/badges';
 import { View } from 'react-native';
-import { Icon, IconSquare, type IconName } from '@/components/ui/Icon';
+import { Icon, IconSquare } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/theme/icons';
 import { radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 

@@ -3,8 +3,9 @@ import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useStreak } from '@/hooks/useStreak';
 import { useToday } from '@/hooks/useToday';
-import { useMe, useStreak } from '@/store/session';
+import { useMe } from '@/store/session';
 import { useClaim } from './useClaim';
 
 export function DailyReward() {

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { showFailure, showToast } from '@/components/ui/Toast';
 import { api } from '@/lib/api';
 import { haptics } from '@/lib/haptics';
 import { syncNow } from '@/store/sync';
+import { showFailure, showToast } from '@/store/toast';
 
 /** Claims need a connection and are never queued. */
 export function useClaim(path: string) {

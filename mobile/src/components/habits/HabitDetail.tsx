@@ -11,9 +11,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { StatTile } from '@/components/ui/StatTile';
-import { showFailure } from '@/components/ui/Toast';
 import { useToday } from '@/hooks/useToday';
 import { habitIcon, useHabits } from '@/store/habits';
+import { showFailure } from '@/store/toast';
 import { HabitToggle } from './HabitToggle';
 import { saveHabit } from './saveHabit';
 

@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { showFailure } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
 import { haptics } from '@/lib/haptics';
 import { localDateOf } from '@/lib/localDate';
 import type { TrackedHabit } from '@/store/habits';
 import { put, remove, saveRecords } from '@/store/records';
+import { showFailure } from '@/store/toast';
 import { MIN_TARGET } from '@/theme/tokens';
 
 export function HabitToggle({ habit }: { habit: TrackedHabit }) {

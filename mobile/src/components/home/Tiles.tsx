@@ -1,9 +1,10 @@
 import { router, type Href } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { IconSquare, type IconName } from '@/components/ui/Icon';
+import { IconSquare } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import type { IconName } from '@/theme/icons';
 import { fillOf, type Hue } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';

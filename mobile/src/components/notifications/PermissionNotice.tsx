@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
-import { showFailure } from '@/components/ui/Toast';
 import { askForNotifications, useNotificationPermission } from '@/lib/notifications/permission';
+import { showFailure } from '@/store/toast';
 
 /** Says why notifications would not arrive. */
 export function PermissionNotice() {

@@ -1,13 +1,13 @@
 import { isPaused, messageOf } from '@tracker/core/reminders/message';
 import { hasPassed, planAlarms } from '@tracker/core/reminders/schedule';
 import { useEffect } from 'react';
-import { showToast } from '@/components/ui/Toast';
 import { localMinuteNow, useLocalMinute } from '@/hooks/useLocalMinute';
 import { describeFailure } from '@/lib/failures';
 import { pushGateway } from '@/lib/notifications/gateway';
 import { useNotificationPermission } from '@/lib/notifications/permission';
 import { put, recordsOf, saveRecords, useRecordList, useRecords } from '@/store/records';
 import { syncNow } from '@/store/sync';
+import { showToast } from '@/store/toast';
 
 const firedReminders = (now: string) =>
   [...recordsOf('reminder').values()].filter((each) => each.enabled && hasPassed(each, now));

@@ -7,14 +7,14 @@ import { Button } from '@/components/ui/Button';
 import { FormChoice, FormError, FormField, useZodForm } from '@/components/ui/Form';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { showFailure, showToast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
 import { askForNotifications } from '@/lib/notifications/permission';
-import { deleteWithUndo } from '@/lib/undo';
 import { put, recordsOf, saveRecords, useRecordList } from '@/store/records';
+import { showFailure, showToast } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 import { fieldsOf, REMINDER_TYPES, reminderForm } from './reminderForm';
 import { WhenFields } from './WhenFields';
 

@@ -17,10 +17,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showFailure } from '@/components/ui/Toast';
 import { useLocalMinute } from '@/hooks/useLocalMinute';
-import { deleteWithUndo } from '@/lib/undo';
 import { put, saveRecords, useRecordList, useRecords } from '@/store/records';
+import { showFailure } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 import { REMINDER_TYPES } from './reminderForm';
 
 const ADD = { label: 'Add reminder', onPress: () => router.push('/reminders/edit') };

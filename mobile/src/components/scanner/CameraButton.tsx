@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import type { IconName } from '@/theme/icons';
 import { MIN_TARGET, radius } from '@/theme/tokens';
 import { OVER_CAMERA } from './overCamera';
 

@@ -1,8 +1,8 @@
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { showFailure } from '@/components/ui/Toast';
 import { openCameraSettings } from '@/lib/barcodeReader';
+import { showFailure } from '@/store/toast';
 
 const TROUBLES = {
   denied: {

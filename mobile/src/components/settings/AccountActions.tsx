@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { formatCount } from '@tracker/core/format';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
-import { showFailure, showToast } from '@/components/ui/Toast';
 import { describeFailure } from '@/lib/failures';
 import { deleteAccount, signOut } from '@/store/session';
 import { useSyncStatus } from '@/store/sync';
+import { showFailure, showToast } from '@/store/toast';
 
 export function AccountActions() {
   const unsent = useSyncStatus((status) => status.unsentCount + status.refused.length);

@@ -3,7 +3,7 @@ import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { showFailure } from '@/components/ui/Toast';
+import { showFailure } from '@/store/toast';
 
 const SOURCES = [
   {

@@ -8,10 +8,10 @@ import { FormError, FormField, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { goBack } from '@/lib/navigation';
 import { updateMe, useMe } from '@/store/session';
+import { showToast } from '@/store/toast';
 
 const MACROS = [
   { name: 'proteinGoal', label: 'Protein' },

@@ -11,8 +11,8 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { Column } from '@/components/ui/Stack';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showFailure } from '@/components/ui/Toast';
 import { updateMe, useMe } from '@/store/session';
+import { showFailure } from '@/store/toast';
 import { AccountActions } from './AccountActions';
 
 export function SettingsScreen() {

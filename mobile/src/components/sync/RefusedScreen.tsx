@@ -8,9 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { showFailure } from '@/components/ui/Toast';
 import { goBack } from '@/lib/navigation';
 import { discardRefused, retryRefused, useSyncStatus } from '@/store/sync';
+import { showFailure } from '@/store/toast';
 
 const KIND_NAMES: Record<string, string> = {
   ownFood: 'Own food',

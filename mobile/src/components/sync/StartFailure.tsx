@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { describeFailure } from '@/lib/failures';
-import { startAgain } from '@/lib/startAgain';
 import { NewerDatabaseError } from '@/storage/database';
+import { startAgain } from '@/store/startAgain';
 
 function explain(failure: unknown) {
   const cause = describeFailure(failure);

@@ -13,15 +13,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { FieldError } from '@/components/ui/TextField';
-import { showFailure, showToast } from '@/components/ui/Toast';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useMealSlot } from '@/hooks/useMealSlot';
 import { itemDetail, itemsSummary, kcalText } from '@/lib/foodWords';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
-import { deleteWithUndo } from '@/lib/undo';
 import { useMealEntries } from '@/store/diary';
 import { put, recordsOf, saveRecords } from '@/store/records';
+import { showFailure, showToast } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 import { ItemAmountSheet } from './ItemAmountSheet';
 import { TemplateFoodSearch } from './TemplateFoodSearch';
 

@@ -1,4 +1,5 @@
 import type { MealTemplate } from '@tracker/core/food/entries';
+import { byName } from '@tracker/core/text';
 import { router } from 'expo-router';
 import { MealChooser } from '@/components/food/MealChooser';
 import { Button } from '@/components/ui/Button';
@@ -11,9 +12,9 @@ import { useMealSlot } from '@/hooks/useMealSlot';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
-import { logItems } from '@/lib/foodLog';
-import { byName, itemNames, itemsSummary } from '@/lib/foodWords';
+import { itemNames, itemsSummary } from '@/lib/foodWords';
 import { showInDiary } from '@/store/diary';
+import { logItems } from '@/store/foodLog';
 import { useRecordList } from '@/store/records';
 
 export function TemplateList() {

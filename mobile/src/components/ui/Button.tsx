@@ -1,8 +1,9 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import { washOf, type Tone } from '@/theme/palettes';
 import { CONTROL_HEIGHT, floatingShadow, MIN_TARGET, radius, space } from '@/theme/tokens';
 import { themedStyles, usePalette } from '@/theme/usePalette';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

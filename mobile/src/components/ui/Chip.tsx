@@ -1,7 +1,8 @@
 import { haptics } from '@/lib/haptics';
+import type { IconName } from '@/theme/icons';
 import { MIN_TARGET, radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,9 +1,9 @@
 import { useEffect, useId } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
+import type { IconName } from '@/theme/icons';
 import { Button } from './Button';
 import { Card } from './Card';
-import type { IconName } from './Icon';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
 import { Button } from './Button';
-import { IconSquare, type IconName } from './Icon';
+import { IconSquare } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 

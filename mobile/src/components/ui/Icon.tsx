@@ -1,9 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import { fillOf, washOf, type Hue, type Tone } from '@/theme/palettes';
 import { usePalette } from '@/theme/usePalette';
-
-export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface IconProps {
   name: IconName;

@@ -1,7 +1,8 @@
+import type { IconName } from '@/theme/icons';
 import { washOf, type Tone } from '@/theme/palettes';
 import { CONTROL_HEIGHT, MIN_TARGET, radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
-import { Icon, IconSquare, type IconName } from './Icon';
+import { Icon, IconSquare } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

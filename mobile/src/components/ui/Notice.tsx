@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import { washOf } from '@/theme/palettes';
 import { MIN_TARGET, radius, space } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 import type { Action } from './EmptyState';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,10 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode, Ref } from 'react';
 import { FlatList, KeyboardAvoidingView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NoticeBanner } from '@/components/notifications/NoticeBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useFirstPull } from '@/components/sync/useFirstPull';
-import { useIsInFront } from '@/lib/frontScreen';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { FormScroll } from './FormScroll';
@@ -62,7 +62,7 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
 }
 
 function InFront({ children }: { children: ReactNode }) {
-  return useIsInFront() && children;
+  return useIsFocused() && children;
 }
 
 /** A long list with the screen's gutters, as the body of `<Screen scroll={false}>`. */

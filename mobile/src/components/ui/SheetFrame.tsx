@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 import { column, radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { FormScroll } from './FormScroll';
-import { IconSquare, type IconName } from './Icon';
+import { IconSquare } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';

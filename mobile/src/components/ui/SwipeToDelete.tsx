@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useScreenReader } from '@/hooks/useScreenReader';
@@ -24,8 +24,6 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
   const styles = useStyles();
   // The end of a swipe, or the tap that closes the row, must not also open it.
   const [swiped, setSwiped] = useState(false);
-  // The gesture takes longer to build than the row, so the row is drawn without it first.
-  const isDrawn = useDeferredValue(true, false);
   // Phones do not read out the covered button.
   if (useScreenReader()) {
     return (
@@ -35,7 +33,6 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
       </Row>
     );
   }
-  if (!isDrawn) return <View style={[styles.front, rounded && styles.rounded]}>{children}</View>;
   return (
     <Swipeable
       onSwipeableOpenStartDrag={() => setSwiped(true)}

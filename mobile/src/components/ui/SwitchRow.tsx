@@ -1,5 +1,5 @@
+import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
-import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { Toggle } from './Toggle';
 

@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import { CONTROL_HEIGHT, radius, space } from '@/theme/tokens';
 import { typeScale } from '@/theme/typography';
 import { themedStyles, usePalette } from '@/theme/usePalette';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {

@@ -6,10 +6,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
-import { showFailure } from '@/components/ui/Toast';
 import { useToday } from '@/hooks/useToday';
-import { deleteWithUndo } from '@/lib/undo';
 import { useRecordsOn, type Saved } from '@/store/records';
+import { showFailure } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 import { logWater } from '@/store/water';
 
 const amountOf = ({ amountMl }: Saved<'waterEntry'>) => formatQuantity(amountMl, 'ml');

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { showFailure } from '@/components/ui/Toast';
 import { useToday } from '@/hooks/useToday';
-import { offerUndo } from '@/lib/undo';
 import { remove } from '@/store/records';
 import { useMe } from '@/store/session';
+import { showFailure } from '@/store/toast';
+import { offerUndo } from '@/store/undo';
 import { logWater, useWaterByDate } from '@/store/water';
 import { WaterRing } from './WaterRing';
 

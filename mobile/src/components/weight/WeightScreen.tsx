@@ -10,12 +10,12 @@ import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
-import { showFailure } from '@/components/ui/Toast';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
-import { deleteWithUndo } from '@/lib/undo';
 import { useRecordList, type Saved } from '@/store/records';
 import { useMe } from '@/store/session';
+import { showFailure } from '@/store/toast';
+import { deleteWithUndo } from '@/store/undo';
 import { useWeightForm } from './useWeightForm';
 import { WeighIn } from './WeighIn';
 

@@ -7,7 +7,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
-import { showFailure } from '@/components/ui/Toast';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { haptics } from '@/lib/haptics';
 import { goBack } from '@/lib/navigation';
@@ -21,6 +20,7 @@ import {
   type RunningExercise,
   type RunningWorkout,
 } from '@/store/runningWorkout';
+import { showFailure } from '@/store/toast';
 import { useExerciseFinder, useWorkoutHistory } from '@/store/workouts';
 import { ExercisePicker } from './ExercisePicker';
 import { RunningExerciseCard } from './RunningExerciseCard';

@@ -1,3 +1,4 @@
+import { byName } from '@tracker/core/text';
 import { BUILT_IN_EXERCISES } from '@tracker/core/workouts/builtInExercises';
 import { matchesQuery } from '@tracker/core/workouts/findExercise';
 import type { Exercise } from '@tracker/core/workouts/workouts';
@@ -7,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { EXERCISE_KINDS } from '@/lib/workoutWords';
-import { byName, useOwnExercises } from '@/store/workouts';
+import { useOwnExercises } from '@/store/workouts';
 import { space } from '@/theme/tokens';
 import { ExerciseForm } from './ExerciseForm';
 

@@ -14,7 +14,6 @@ import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { localDateOf } from '@/lib/localDate';
 import { goBack } from '@/lib/navigation';
-import { deleteWithUndo } from '@/lib/undo';
 import {
   describeSet,
   distanceText,
@@ -24,6 +23,7 @@ import {
 } from '@/lib/workoutWords';
 import { useRecords } from '@/store/records';
 import { useMe } from '@/store/session';
+import { deleteWithUndo } from '@/store/undo';
 import { useExerciseFinder } from '@/store/workouts';
 import { WorkoutRewards } from './WorkoutRewards';
 

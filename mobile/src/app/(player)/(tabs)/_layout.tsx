@@ -1,5 +1,4 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { TabsLayout } from '@/components/navigation/layouts';
 import { TabBar } from '@/components/ui/TabBar';
 
 export const unstable_settings = { anchor: 'index' };
@@ -7,7 +6,6 @@ export const unstable_settings = { anchor: 'index' };
 export default function PlayerTabs() {
   return (
     <Tabs
-      layout={(props) => <TabsLayout {...props} />}
       tabBar={({ state, navigation }) => (
         <TabBar current={state.routes[state.index]?.name} onChoose={navigation.navigate} />
       )}

@@ -1,7 +1,7 @@
 import type { KeyOf, RecordInput, WritableKind } from '@tracker/core/sync/kinds';
-import { showFailure, showToast } from '@/components/ui/Toast';
-import { put, remove, saveRecords } from '@/store/records';
-import type { Edit } from './sync/edits';
+import type { Edit } from '@/lib/sync/edits';
+import { put, remove, saveRecords } from './records';
+import { showFailure, showToast } from './toast';
 
 export const offerUndo = (message: string, undoing: Edit[]) =>
   showToast(message, {

@@ -1,11 +1,11 @@
 import type { FoodEntry, MealItem, MealSlot } from '@tracker/core/food/entries';
 import { formatCount } from '@tracker/core/format';
-import { put, remove, saveRecords } from '@/store/records';
-import { dayLabel } from './dayLabel';
-import { haptics } from './haptics';
-import { localDateOf } from './localDate';
-import { newId } from './newId';
-import type { Edit } from './sync/edits';
+import { put, remove, saveRecords } from './records';
+import { dayLabel } from '@/lib/dayLabel';
+import { haptics } from '@/lib/haptics';
+import { localDateOf } from '@/lib/localDate';
+import { newId } from '@/lib/newId';
+import type { Edit } from '@/lib/sync/edits';
 import { offerUndo } from './undo';
 
 /** A toast has room for about forty characters of a name. */

@@ -38,7 +38,7 @@ const held = <K extends Kind>(row: Pick<RecordRow, 'key' | 'data' | 'created_at'
   }) as Held<K>;
 
 /** One player's account and records, locked for the length of a transaction. */
-export class Player {
+export class LockedPlayer {
   /** Change it freely: it is stored when the transaction ends. */
   readonly user: UserRow;
   /** How many records of each kind survive. */

@@ -1,3 +1,3 @@
-import { startSession } from '@/store/session';
+import { startSession } from './session';
 
 export const startAgain = () => void startSession();

@@ -1,0 +1,30 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+import { describeFailure } from '@/lib/failures';
+import type { IconName } from '@/theme/icons';
+
+interface ToastOptions {
+  kind?: 'success' | 'error';
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToast = create<{ toast?: ToastOptions & { message: string } }>(() => ({}));
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function hideToast() {
+  clearTimeout(timer);
+  useToast.setState({ toast: undefined });
+}
+
+/** Shows a short message in place of the last. It follows the player from screen to screen. */
+export function showToast(message: string, options: ToastOptions = {}) {
+  clearTimeout(timer);
+  useToast.setState({ toast: { message, ...options } });
+  AccessibilityInfo.announceForAccessibility(message);
+  timer = setTimeout(hideToast, options.action || options.kind === 'error' ? 7000 : 3500);
+}
+
+/** For an action with no form to show its failure: `saveRecords(…).catch(showFailure)`. */
+export const showFailure = (error: unknown) => showToast(describeFailure(error), { kind: 'error' });
+
