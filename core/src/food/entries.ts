@@ -3,7 +3,7 @@ import { localDateSchema } from '../dates';
 import { idSchema } from '../ids';
 import { numberBetween } from '../range';
 import { textLine } from '../text';
-import { catalogueSourceSchema, foodSchema, nutrientsSchema, type Food } from './food';
+import { foodSchema, nutrientsSchema, type Food } from './food';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const mealSchema = z.enum(MEALS, 'Meal must be breakfast, lunch, dinner or snack');
@@ -32,6 +32,14 @@ const snapshotSchema = nutrientsSchema.extend({
   servingUnit: foodSchema.shape.servingUnit.nullish(),
   portions: foodSchema.shape.portions.optional(),
   kcalEstimated: z.boolean().optional(),
+  ...foodSchema.pick({
+    packaged: true,
+    gramsPerMl: true,
+    state: true,
+    counterpartId: true,
+    doubtful: true,
+    menuYear: true,
+  }).shape,
 });
 
 const sourceIdSchema = textLine('The source id', 64).nullish();
@@ -54,7 +62,8 @@ export type OwnFood = z.infer<typeof ownFoodSchema>;
 export const mealItemSchema = snapshotSchema.extend({
   /** The id of the catalogue food or own food that it came from. */
   sourceId: sourceIdSchema,
-  source: z.enum([...catalogueSourceSchema.options, 'own']).optional(),
+  /** A catalogue's source, or `own`. */
+  source: foodSchema.shape.source.optional(),
   servings: servingsSchema,
   /** Set when the serving is a weighed amount, not one of the food's portions. */
   weighedIn: weighingUnitSchema.optional(),

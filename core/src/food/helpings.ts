@@ -1,7 +1,7 @@
 import { formatQuantity, roundTo } from '../format';
 import { numberBetween } from '../range';
 import { servingsSchema, type Loggable, type MealItem, type WeighingUnit } from './entries';
-import { servingAmountSchema, type Portion, type ServingUnit } from './food';
+import { servingAmountSchema, type Portion, type PortionKind, type ServingUnit } from './food';
 import { scaleNutrients } from './nutrients';
 import { labelForOne, readPortionLabel, weightText } from './portionLabels';
 
@@ -15,6 +15,8 @@ export interface Measure {
   /** In the food's own unit; null for a serving of unknown weight. */
   amount: number | null;
   unit?: WeighingUnit;
+  kind?: PortionKind;
+  estimated?: boolean;
 }
 
 export interface Helping {
@@ -22,11 +24,13 @@ export interface Helping {
   measure: Measure;
 }
 
-export const unitMeasure = (unit: WeighingUnit): Measure => ({
-  label: unit,
-  amount: UNIT_SIZES[unit],
-  unit,
-});
+/** Given a food, the unit may be of the other sort, and is converted by the food's density. */
+export function unitMeasure(unit: WeighingUnit, food?: Loggable): Measure {
+  const isVolume = unit === 'ml' || unit === 'fl oz';
+  const isOtherSort = food && isVolume !== (food.servingUnit === 'ml');
+  const density = (isOtherSort && food.gramsPerMl) || 1;
+  return { label: unit, amount: UNIT_SIZES[unit] * (isVolume ? density : 1 / density), unit };
+}
 
 const ownServing = (food: Loggable): Measure => ({
   label: food.servingLabel ?? '1 serving',
@@ -52,7 +56,7 @@ function withSingles(portions: Portion[], unit: ServingUnit) {
     const amount = portion.amount / count;
     if (listed.has(one) || !servingAmountSchema.safeParse(amount).success) return [portion];
     listed.add(one);
-    return [portion, { label: `${one} (${weightText(amount, unit)})`, amount }];
+    return [portion, { ...portion, label: `${one} (${weightText(amount, unit)})`, amount }];
   });
 }
 
@@ -62,8 +66,16 @@ export function portionsOf(food: Loggable): Measure[] {
   return withSingles(household, food.servingUnit ?? 'g');
 }
 
-export const unitsOf = (food: Loggable): Measure[] =>
-  food.servingAmount ? UNITS_FOR[food.servingUnit ?? 'g'].map(unitMeasure) : [];
+/** Grams and millilitres convert only through a density. */
+export function unitsOf(food: Loggable): Measure[] {
+  if (!food.servingAmount) return [];
+  const [own, other] = food.servingUnit === 'ml' ? (['ml', 'g'] as const) : (['g', 'ml'] as const);
+  const units = [...UNITS_FOR[own], ...(food.gramsPerMl ? UNITS_FOR[other] : [])];
+  return units.map((unit) => unitMeasure(unit, food));
+}
+
+/** False where the default is only the 100 g that the figures are given for. */
+export const hasUsualAmount = (food: Loggable) => !defaultHelping(food).measure.unit;
 
 export function defaultHelping(food: Loggable): Helping {
   const [first] = listedPortions(food);
@@ -77,8 +89,9 @@ export function helpingOf(item: MealItem): Helping {
   if (!item.weighedIn || !item.servingAmount) {
     return { quantity: item.servings, measure: ownServing(item) };
   }
-  const quantity = (item.servingAmount * item.servings) / UNIT_SIZES[item.weighedIn];
-  return { quantity: roundTo(quantity, 6), measure: unitMeasure(item.weighedIn) };
+  const measure = unitMeasure(item.weighedIn, item);
+  const quantity = (item.servingAmount * item.servings) / (measure.amount ?? 1);
+  return { quantity: roundTo(quantity, 6), measure };
 }
 
 /** The amount last used, as far as it still applies to a food that may have been edited since. */

@@ -7,4 +7,3 @@ export function useStreak() {
   const { lastActiveDate, currentStreak } = useMe();
   return streakOn(useToday(), lastActiveDate, currentStreak);
 }
-

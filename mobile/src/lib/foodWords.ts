@@ -31,7 +31,7 @@ export const NUTRIENT_NAMES: Record<NutrientKey, string> = {
 
 export const unitOfNutrient = (key: NutrientKey) => (key === 'sodium' ? 'mg' : 'g');
 
-export const SOURCE_CREDITS: Record<NonNullable<Loggable['source']>, string> = {
+export const SOURCE_CREDITS: Partial<Record<string, string>> = {
   own: 'Your own food',
   starter: 'Built-in everyday foods',
   'usda-survey': 'USDA FoodData Central, survey foods',

@@ -27,4 +27,3 @@ export function showToast(message: string, options: ToastOptions = {}) {
 
 /** For an action with no form to show its failure: `saveRecords(…).catch(showFailure)`. */
 export const showFailure = (error: unknown) => showToast(describeFailure(error), { kind: 'error' });
-

@@ -26,8 +26,10 @@ async function append(player: LockedPlayer, entry: Omit<XpEvent, 'id'>) {
 }
 
 /** XP that stays once paid and makes no day active: rewards, claims and badges. */
-export const grantXp = (player: LockedPlayer, grant: Pick<XpEvent, 'source' | 'refId' | 'amount'>) =>
-  append(player, { ...grant, at: new Date(player.now).toISOString(), date: player.today });
+export const grantXp = (
+  player: LockedPlayer,
+  grant: Pick<XpEvent, 'source' | 'refId' | 'amount'>,
+) => append(player, { ...grant, at: new Date(player.now).toISOString(), date: player.today });
 
 /** Appends an event for each difference between what a day's records are owed and were paid. */
 export async function settleDay(player: LockedPlayer, { source, owed }: Award, date: LocalDate) {

@@ -6,7 +6,11 @@ import type { LockedPlayer } from '../sync/lockedPlayer';
 import { friendIdsOf } from './pairs';
 
 /** An event of one type about one subject is posted once. */
-export const postToFeed = ({ db, user, now }: LockedPlayer, subject: string | number, event: FeedEvent) =>
+export const postToFeed = (
+  { db, user, now }: LockedPlayer,
+  subject: string | number,
+  event: FeedEvent,
+) =>
   db
     .insertInto('feed_items')
     .values({
@@ -19,7 +23,11 @@ export const postToFeed = ({ db, user, now }: LockedPlayer, subject: string | nu
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-export const withdrawFromFeed = ({ db, user }: LockedPlayer, type: FeedEvent['type'], subject: string) =>
+export const withdrawFromFeed = (
+  { db, user }: LockedPlayer,
+  type: FeedEvent['type'],
+  subject: string,
+) =>
   db
     .deleteFrom('feed_items')
     .where('user_id', '=', user.id)

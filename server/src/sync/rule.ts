@@ -10,6 +10,9 @@ export interface Rule<Value> {
     write: { previous: Value | undefined; actedOn: LocalDate[] },
   ): Promise<void>;
   /** Keeps derived records in step. It never refuses. */
-  afterChange?(player: LockedPlayer, before: Value | undefined, after: Value | undefined): Promise<void>;
+  afterChange?(
+    player: LockedPlayer,
+    before: Value | undefined,
+    after: Value | undefined,
+  ): Promise<void>;
 }
-

@@ -12,7 +12,7 @@ import type { ScanOutcome } from '@/lib/barcodeSession';
 import { slotLabel } from '@/lib/foodWords';
 import { haptics } from '@/lib/haptics';
 import { pickFood } from '@/store/pickedFood';
-import { ToastHost } from '@/store/toast';
+import { ToastHost } from '@/components/ui/Toast';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { TypedCode } from './TypedCode';

@@ -16,7 +16,7 @@ export class OtherFormat extends Error {
 /** Answers searches and look-ups from one catalogue file. */
 export class CatalogueReader {
   readonly foods: number;
-  private readonly foodSearch: FoodSearch;
+  readonly foodSearch: FoodSearch;
   private readonly select: Database.Statement<[number], string>;
 
   private constructor(private readonly db: Database.Database) {
@@ -52,7 +52,7 @@ export class CatalogueReader {
     return new CatalogueReader(db);
   }
 
-  private foodsAt(rows: number[]): Food[] {
+  foodsAt(rows: number[]): Food[] {
     return rows
       .map((row) => this.select.get(row))
       .filter((stored) => stored !== undefined)
