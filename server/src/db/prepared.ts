@@ -1,15 +1,18 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Database } from './tables';
 
+/** Holds the place of one field of the input in a compiled query. */
 class Blank {
-  constructor(readonly field: PropertyKey) {}
+  constructor(readonly field: string) {}
 }
 
-const BLANKS = new Proxy({}, { get: (_, field) => new Blank(field) });
+const blanksFor = <Input extends object>(input: Input) =>
+  Object.fromEntries(Object.keys(input).map((field) => [field, new Blank(field)])) as Input;
 
 /**
  * A query that is built once, for the path of every sync, where building costs more than running.
- * `build` gets blanks for its input, so it must only pass the fields on as values.
+ * `build` gets blanks for its input, so it must only pass the fields on as values, and no field
+ * can be optional.
  */
 export function prepared<Input extends object, Row>(
   build: (db: Database, input: Input) => Compilable<Row>,
@@ -18,9 +21,9 @@ export function prepared<Input extends object, Row>(
   return async (db: Database, input: Input) => {
     const { adapter } = db.getExecutor();
     let query = byDialect.get(adapter);
-    if (!query) byDialect.set(adapter, (query = build(db, BLANKS as Input).compile()));
+    if (!query) byDialect.set(adapter, (query = build(db, blanksFor(input)).compile()));
     const parameters = query.parameters.map((each) =>
-      each instanceof Blank ? Reflect.get(input, each.field) : each,
+      each instanceof Blank ? input[each.field as keyof Input] : each,
     );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
