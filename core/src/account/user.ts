@@ -23,6 +23,11 @@ const settingsSchema = z.object({
   goalWeightKg: bodyWeightKgSchema.nullable(),
   timezone: timezoneSchema,
   pushToken: textLine('The push token', 200).nullable(),
+  settingsAt: z
+    .int()
+    .min(0)
+    .optional()
+    .describe('When the settings last changed. A patch that has it applies only if it is newer.'),
 });
 
 export const userPatchSchema = settingsSchema.partial();
@@ -32,6 +37,8 @@ export const userSchema = settingsSchema.extend({
   id: z.string(),
   /** Null until onboarding sets it. */
   username: z.string().nullable(),
+  /** Null if Google or Apple gave no verified one. */
+  email: z.string().nullish(),
   createdAt: z.string(),
   totalXp: z.int(),
   level: z.int(),
@@ -41,6 +48,10 @@ export const userSchema = settingsSchema.extend({
   lastRewardDate: z.string().nullable(),
 });
 export type User = z.infer<typeof userSchema>;
+
+/** The patch that gives a player's settings back to a server that has lost them. */
+export const settingsOf = ({ username, ...rest }: User): UserPatch =>
+  userPatchSchema.parse({ ...rest, username: username ?? undefined });
 
 export const userNowSchema = userSchema.extend({ serverTime: z.string() });
 
