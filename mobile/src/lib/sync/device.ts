@@ -6,6 +6,7 @@ import { inTransaction, migrate, type Sql } from '../../storage/database';
 import * as tables from '../../storage/tables';
 import { describeFailure, isUnreachable, problemOf, StorageError } from '../failures';
 import { asPlayer, bearer, readAnswer } from '../httpClient';
+import { takeTurns } from '../turns';
 import type { Edit } from './edits';
 import { exchange } from './exchange';
 import type { Ports } from './ports';
@@ -39,14 +40,8 @@ export function createDevice(ports: Ports) {
   }));
   let sql: Sql;
   let player: Player | null = null;
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
   // One connection cannot hold two transactions, so all database work takes turns.
-  function inTurn<Result>(work: () => Promise<Result>) {
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
+  const inTurn = takeTurns();
 
   function publish({ replica }: Player) {
     const refused = [...replica.overlay.refused.values()];
