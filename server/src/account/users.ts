@@ -32,6 +32,7 @@ export const newUserRow = (email: string | null, now: number): UserRow => ({
   record_counts: '{}',
   award_counts: '{}',
   cursor: 0,
+  stored_bytes: 0,
 });
 
 /** Makes the account if the address has none. */

@@ -38,6 +38,8 @@ export interface UserRow {
   award_counts: string;
   /** The `seq` of the player's newest change. */
   cursor: number;
+  /** What the account counts towards its quota. */
+  stored_bytes: number;
 }
 
 export interface RecordRow {

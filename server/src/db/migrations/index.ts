@@ -4,6 +4,7 @@ import * as records from './002_records';
 import * as places from './003_places';
 import * as identities from './004_identities';
 import * as social from './005_social';
+import * as quota from './007_quota';
 
 /** They run in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '003_places': places,
   '004_identities': identities,
   '005_social': social,
+  '007_quota': quota,
 };
