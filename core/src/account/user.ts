@@ -46,6 +46,10 @@ export const userSchema = settingsSchema.extend({
   bestStreak: z.int(),
   lastActiveDate: z.string().nullable(),
   lastRewardDate: z.string().nullable(),
+  awardCounts: z
+    .record(z.string(), z.int())
+    .optional()
+    .describe('How many awards of each source stand: what badges count.'),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -12,8 +12,16 @@ export const ACTIVITY_XP = {
 } as const;
 export type ActivitySource = keyof typeof ACTIVITY_XP;
 
-/** How many records of a source earn XP in one day. */
-export const PAID_PER_DAY = { food: 8, workout: 2, habit: 30, weight: 1 } as const;
+/** How many awards of a source are paid in one day. */
+export const PAID_PER_DAY = {
+  food: 8,
+  workout: 2,
+  habit: 30,
+  water: 1,
+  weight: 1,
+  checkIn: 20,
+  personalRecord: 20,
+} satisfies Record<ActivitySource, number>;
 
 /** An action older than this when it reaches the server is saved and earns nothing. */
 export const OLDEST_PAID_DAYS = 14;

@@ -1,4 +1,6 @@
 import { formatQuantity } from '../format';
+import type { WeightUnit } from '../weight/weight';
+import { DISTANCE_UNITS, fromMetres } from '../workouts/distanceUnits';
 
 export interface Position {
   lat: number;
@@ -28,5 +30,12 @@ export function bearingBetween(from: Position, to: Position) {
   );
 }
 
-export const formatDistance = (metres: number) =>
-  metres < 1000 ? formatQuantity(metres, 'm', 0) : formatQuantity(metres / 1000, 'km');
+const METRES_PER_FOOT = 0.3048;
+
+/** Players who weigh in pounds measure in feet and miles. */
+export function formatDistance(metres: number, weightUnit: WeightUnit) {
+  const [short, shortUnit] = weightUnit === 'kg' ? [metres, 'm'] : [metres / METRES_PER_FOOT, 'ft'];
+  return short < 1000
+    ? formatQuantity(short, shortUnit, 0)
+    : formatQuantity(fromMetres(metres, weightUnit), DISTANCE_UNITS[weightUnit].name);
+}

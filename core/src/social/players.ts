@@ -4,6 +4,8 @@ import { idSchema } from '../ids';
 
 export const NUDGE_GAP_HOURS = 12;
 export const MOST_FRIENDS = 500;
+/** How long a player who was declined or removed must wait to ask again. */
+export const ASK_AGAIN_DAYS = 30;
 
 /** `incoming` has asked the player, and `outgoing` was asked by the player. */
 export const relationSchema = z.enum(['self', 'none', 'incoming', 'outgoing', 'friends']);
@@ -38,5 +40,11 @@ export const playerListSchema = z.object({ players: z.array(publicPlayerSchema) 
 export type PlayerList = z.infer<typeof playerListSchema>;
 
 export const playerParamsSchema = z.object({ id: idSchema });
-export const friendRequestSchema = z.object({ username: usernameSchema });
+export const shownRelationSchema = z.object({
+  shown: relationSchema
+    .optional()
+    .describe('The relation that the player saw. If it has changed since, nothing is done.'),
+});
+export const friendRequestSchema = shownRelationSchema.extend({ username: usernameSchema });
+export type FriendRequest = z.infer<typeof friendRequestSchema>;
 export const nudgeSchema = z.object({ toId: idSchema });

@@ -1,37 +1,70 @@
 import type { PersonalRecord, WorkoutSet } from './workouts';
 
-export const RECORD_TYPES = ['maxWeight', 'est1RM', 'longestDistance'] as const;
 type RecordType = PersonalRecord['type'];
 
 /**
- * Whole numbers, so that 50 × 14 only equals 55 × 10: grams, grams × (30 + reps) and metres.
- * Null is a measure that has not been taken.
+ * Scores are whole numbers, so that 50 × 14 only equals 55 × 10: grams, grams × (30 + reps) and
+ * metres. A weight typed as the screen shows it, in either unit, can be 5 g over the weight that
+ * was lifted; `blur` is the most that this adds to a score.
  */
-export type Scores = Record<RecordType, number | null>;
+const SCALES: Record<RecordType, { perUnit: number; blur: number }> = {
+  maxWeight: { perUnit: 1000, blur: 5 },
+  est1RM: { perUnit: 30_000, blur: 5 * (30 + 100) },
+  longestDistance: { perUnit: 1, blur: 0 },
+};
 
-export const NO_SCORES: Scores = { maxWeight: null, est1RM: null, longestDistance: null };
+/** What a record can be set in, such as `bench-press:maxWeight`. */
+export type Measure = `${string}:${RecordType}`;
 
-const SCORE_PER_UNIT = { maxWeight: 1000, est1RM: 30_000, longestDistance: 1 };
-
-function scoresOf({ weightKg, reps, distanceM }: WorkoutSet): Scores {
-  if (!reps) return { ...NO_SCORES, longestDistance: distanceM ?? null };
-  const grams = Math.round((weightKg ?? 0) * 1000);
-  return { ...NO_SCORES, maxWeight: grams, est1RM: grams * (30 + reps) };
+/** A workout's best score in one measure, and the score of its first set. */
+export interface Effort {
+  score: number;
+  opening: number;
 }
 
-/** The bests after one exercise's `sets`, and the value of each record that they set. */
-export function judgeSets(sets: readonly WorkoutSet[], bestsBefore: Scores) {
-  const bests = { ...bestsBefore };
-  const beaten = new Map<RecordType, number>();
-  for (const scores of sets.map(scoresOf)) {
-    for (const type of RECORD_TYPES) {
-      const [score, best] = [scores[type], bests[type]];
-      if (score === null || (best !== null && score <= best)) continue;
-      if (best !== null) beaten.set(type, score / SCORE_PER_UNIT[type]);
-      bests[type] = score;
-    }
+function scoresOf({ exerciseId, weightKg, reps, distanceM }: WorkoutSet): [Measure, number][] {
+  if (!reps) return distanceM ? [[`${exerciseId}:longestDistance`, distanceM]] : [];
+  const grams = Math.round((weightKg ?? 0) * 1000);
+  return [
+    [`${exerciseId}:maxWeight`, grams],
+    [`${exerciseId}:est1RM`, grams * (30 + reps)],
+  ];
+}
+
+export function effortsIn(sets: readonly WorkoutSet[]) {
+  const efforts = new Map<Measure, Effort>();
+  for (const [measure, score] of sets.flatMap(scoresOf)) {
+    const effort = efforts.get(measure) ?? { score, opening: score };
+    efforts.set(measure, { ...effort, score: Math.max(effort.score, score) });
   }
-  return { bests, beaten };
+  return efforts;
+}
+
+function partsOf(measure: Measure) {
+  const split = measure.lastIndexOf(':');
+  return { exerciseId: measure.slice(0, split), type: measure.slice(split + 1) as RecordType };
+}
+
+/** With no earlier workout, it is the workout's own first set that has to be beaten. */
+export const isRecord = (measure: Measure, effort: Effort, bestBefore = effort.opening) =>
+  effort.score - bestBefore > SCALES[partsOf(measure).type].blur;
+
+export const recordIdOf = (workoutId: string, measure: Measure) => `${workoutId}:${measure}`;
+
+export function recordOf(
+  workout: { id: string; endedAt: string },
+  measure: Measure,
+  score: number,
+): PersonalRecord {
+  const { exerciseId, type } = partsOf(measure);
+  return {
+    id: recordIdOf(workout.id, measure),
+    workoutId: workout.id,
+    exerciseId,
+    type,
+    value: score / SCALES[type].perUnit,
+    achievedAt: workout.endedAt,
+  };
 }
 
 /** Records of several types for one exercise in one workout share this key, and pay once. */

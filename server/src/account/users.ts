@@ -23,6 +23,7 @@ export const newUserRow = (email: string | null, now: number): UserRow => ({
   last_reward_date: null,
   total_xp: 0,
   total_reached_at: now,
+  peak_xp: 0,
   week_start: null,
   week_xp: 0,
   week_reached_at: now,
@@ -31,6 +32,7 @@ export const newUserRow = (email: string | null, now: number): UserRow => ({
   best_streak: 0,
   record_counts: '{}',
   award_counts: '{}',
+  stale_measures: null,
   cursor: 0,
   stored_bytes: 0,
 });
@@ -72,6 +74,7 @@ export function describeUser(user: UserRow, now: number): User {
     bestStreak: user.best_streak,
     lastActiveDate: user.last_active_date,
     lastRewardDate: user.last_reward_date,
+    awardCounts: JSON.parse(user.award_counts),
     pushToken: user.push_token,
   };
 }

@@ -1,7 +1,8 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 import type { SocialProvider } from '@tracker/core/account/signIn';
 import type { PlaceCategory } from '@tracker/core/places/places';
 import type { WeightUnit } from '@tracker/core/weight/weight';
+import type { Effort, Measure } from '@tracker/core/workouts/records';
 
 // Instants are milliseconds since 1970, dates are YYYY-MM-DD, and flags are 0 or 1, so that
 // SQLite and PostgreSQL hold the same values.
@@ -24,6 +25,8 @@ export interface UserRow {
   last_reward_date: string | null;
   total_xp: number;
   total_reached_at: number;
+  /** The highest that `total_xp` has been. */
+  peak_xp: number;
   /** The UTC Monday that `week_xp` counts from. */
   week_start: string | null;
   week_xp: number;
@@ -36,6 +39,8 @@ export interface UserRow {
   record_counts: string;
   /** JSON: how many awards of each source stand. */
   award_counts: string;
+  /** JSON: the measures whose records must be judged again, each with the instant to start from. */
+  stale_measures: string | null;
   /** The `seq` of the player's newest change. */
   cursor: number;
   /** What the account counts towards its quota. */
@@ -90,16 +95,13 @@ export interface Tables {
   /** The runs of `seq` values that were given out. */
   cursor_ranges: { user_id: string; first_seq: number; last_seq: number };
   active_days: { user_id: string; day: string };
-  /** The player's bests in an exercise up to and including each workout, in whole numbers. */
-  exercise_bests: {
+  /** Each workout's effort in each of its measures, and whether a personal record is stored for it. */
+  workout_scores: Effort & {
     user_id: string;
-    exercise_id: string;
-    started_at: number;
     workout_id: string;
-    weight_grams: number | null;
-    /** Grams × (30 + reps). */
-    strength: number | null;
-    distance_m: number | null;
+    measure: Measure;
+    started_at: number;
+    is_record: 0 | 1;
   };
   /** One row per pair, with the lesser id first. `declined` also stands for a removed friend. */
   friendships: {
@@ -108,6 +110,13 @@ export interface Tables {
     requester_id: string;
     status: 'pending' | 'accepted' | 'declined';
     nudged_at: number;
+    /** When `status` last changed; 0 if that is not known. */
+    changed_at: Generated<number>;
+    /** When `requester_id` last asked. */
+    asked_at: Generated<number>;
+    /** Whoever was last declined or removed, and may not ask until `barred_until`. */
+    barred_id: string | null;
+    barred_until: Generated<number>;
   };
   feed_items: { user_id: string; subject: string; id: string; at: number; event: string };
   inbox_items: { user_id: string; from_id: string; id: string; at: number; message: string };

@@ -1,63 +1,69 @@
 import type { LocalDate } from '@tracker/core/dates';
 import { PAID_PER_DAY, type ActivitySource } from '@tracker/core/game/xp';
-import type { Kind } from '@tracker/core/sync/kinds';
+import type { Kind, RecordOf } from '@tracker/core/sync/kinds';
 import { waterGoalOn } from '@tracker/core/water/water';
 import { recordAwardKey } from '@tracker/core/workouts/records';
 import type { LockedPlayer } from '../sync/lockedPlayer';
 
-/** One award that a player is owed. */
-interface Owed {
-  key: string;
-  createdAt: number;
-}
-
 export interface Award {
   source: ActivitySource;
-  /** What the surviving records of a day have earned. */
-  owed(player: LockedPlayer, day: LocalDate): Promise<Owed[]>;
+  /** What the surviving records of a day have earned: the time of each award, by its `refId`. */
+  owed(player: LockedPlayer, day: LocalDate): Promise<Map<string, number>>;
 }
 
-const firstOfDay = (kind: Kind, source: keyof typeof PAID_PER_DAY): Award => ({
+/** Is shown a day's records in the order they arrived, and names the award that each earns, if any. */
+type Judge<K extends Kind> = (record: RecordOf<K>, key: string) => string | false;
+
+const everyRecord = () => (_record: unknown, key: string) => key;
+
+/** Pays the first of a day's records that earn, and reads few beyond them however many there are. */
+const firstOfDay = <K extends Kind>(
+  kind: K,
+  source: ActivitySource,
+  judgeFor: (day: LocalDate, player: LockedPlayer) => Judge<K> | Promise<Judge<K>> = everyRecord,
+): Award => ({
   source,
-  owed: (player, day) => player.on(kind, day, PAID_PER_DAY[source]),
+  async owed(player, day) {
+    const limit = PAID_PER_DAY[source];
+    for (let most = limit + 15; ; most *= 8) {
+      const judge = await judgeFor(day, player);
+      const records = await player.on(kind, day, most);
+      const owed = new Map<string, number>();
+      for (const { record, key, createdAt } of records) {
+        const refId = judge(record, key);
+        if (refId) owed.set(refId, createdAt);
+        if (owed.size === limit) return owed;
+      }
+      if (records.length < most) return owed;
+    }
+  },
 });
 
-async function waterGoalReached(player: LockedPlayer, day: LocalDate): Promise<Owed[]> {
-  const pastGoals = (await player.all('pastWaterGoal')).map(({ record }) => record);
-  // The goal is reached early, however many entries a long queue brings on one day.
-  for (let most = 64; ; most *= 8) {
-    const entries = await player.on('waterEntry', day, most);
-    const drunk = new Map<LocalDate, number>();
-    for (const { record, createdAt } of entries) {
-      const total = (drunk.get(record.date) ?? 0) + record.amountMl;
-      drunk.set(record.date, total);
-      if (total >= waterGoalOn(record.date, player.user.water_goal_ml, pastGoals)) {
-        return [{ key: `water:${day}`, createdAt }];
-      }
-    }
-    if (entries.length < most) return [];
-  }
+export const waterGoalsOf = async (player: LockedPlayer) => {
+  const past = (await player.all('pastWaterGoal')).map(({ record }) => record);
+  const goalNow = player.user.water_goal_ml;
+  return { past, goalOn: (date: LocalDate) => waterGoalOn(date, goalNow, past) };
+};
+
+async function reachesWaterGoal(
+  day: LocalDate,
+  player: LockedPlayer,
+): Promise<Judge<'waterEntry'>> {
+  const { goalOn } = await waterGoalsOf(player);
+  const drunk = new Map<LocalDate, number>();
+  return ({ date, amountMl }) => {
+    const total = (drunk.get(date) ?? 0) + amountMl;
+    drunk.set(date, total);
+    return total >= goalOn(date) && `water:${day}`;
+  };
 }
 
 export const AWARDS: Partial<Record<Kind, Award>> = {
   foodEntry: firstOfDay('foodEntry', 'food'),
-  habitCheck: firstOfDay('habitCheck', 'habit'),
+  habitCheck: firstOfDay('habitCheck', 'habit', (day) => (check, key) => check.date === day && key),
   weightEntry: firstOfDay('weightEntry', 'weight'),
-  waterEntry: { source: 'water', owed: waterGoalReached },
-  checkIn: { source: 'checkIn', owed: (player, day) => player.on('checkIn', day) },
-  workout: {
-    source: 'workout',
-    owed: async (player, day) =>
-      (await player.on('workout', day))
-        .filter(({ record }) => record.sets.length > 0)
-        .slice(0, PAID_PER_DAY.workout),
-  },
-  personalRecord: {
-    source: 'personalRecord',
-    owed: async (player, day) =>
-      (await player.on('personalRecord', day)).map(({ record, createdAt }) => ({
-        key: recordAwardKey(record),
-        createdAt,
-      })),
-  },
+  waterEntry: firstOfDay('waterEntry', 'water', reachesWaterGoal),
+  checkIn: firstOfDay('checkIn', 'checkIn'),
+  workout: firstOfDay('workout', 'workout', () => (workout, key) => workout.sets.length > 0 && key),
+  personalRecord: firstOfDay('personalRecord', 'personalRecord', () => recordAwardKey),
 };

@@ -13,13 +13,12 @@ export const leaderboardWeekOf = (instant: number) =>
 async function append(player: LockedPlayer, entry: Omit<XpEvent, 'id'>) {
   const { user, now } = player;
   const event = { id: randomUUID(), ...entry };
-  const at = Date.parse(event.at);
-  await player.store('xpEvent', 'put', event, undefined, { created_at: at, day: event.date });
+  await player.store('xpEvent', 'put', event, undefined, { created_at: now, day: event.date });
   user.total_xp += event.amount;
   user.total_reached_at = now;
 
   const week = leaderboardWeekOf(now);
-  if (leaderboardWeekOf(at) !== week) return;
+  if (leaderboardWeekOf(Date.parse(event.at)) !== week) return;
   user.week_xp = (user.week_start === week ? user.week_xp : 0) + event.amount;
   user.week_start = week;
   user.week_reached_at = now;
@@ -41,7 +40,7 @@ export async function settleDay(player: LockedPlayer, { source, owed }: Award, d
     if (event.amount > 0) paid.set(event.refId, event);
     else paid.delete(event.refId);
   }
-  const due = new Map((await owed(player, date)).map(({ key, createdAt }) => [key, createdAt]));
+  const due = await owed(player, date);
 
   const differences = [
     ...[...paid.values()]

@@ -1,4 +1,5 @@
 import {
+  canCheckOn,
   hasRoomFor,
   TOO_MANY_HABITS,
   type Habit,
@@ -24,11 +25,11 @@ export const habitRule: Rule<Habit> = {
 export const habitCheckRule: Rule<HabitCheck> = {
   async check(player, { habitId, date }, { actedOn }) {
     await requireHabit(player, habitId);
-    if (actedOn.includes(date)) return;
+    if (actedOn.some((day) => canCheckOn(day, date))) return;
     throw new Refusal(
       422,
       'wrong_day',
-      "A habit can only be checked on the day itself. Check this device's date.",
+      "A habit can only be checked on the day itself or the day after. Check this device's date.",
     );
   },
 };

@@ -14,7 +14,8 @@ export async function checkIn(player: LockedPlayer, request: CheckInRequest) {
 
   const metres = metresBetween(request, place);
   if (metres > CHECK_IN_RANGE_M) {
-    const reason = `You are ${formatDistance(metres)} away. Get within ${CHECK_IN_RANGE_M} m to check in.`;
+    const unit = player.user.weight_unit;
+    const reason = `You are ${formatDistance(metres, unit)} away. Get within ${formatDistance(CHECK_IN_RANGE_M, unit)} to check in.`;
     throw new Refusal(422, 'too_far', reason);
   }
   const earlier = await player.on('checkIn', player.today);

@@ -1,4 +1,6 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { idSchema } from '@tracker/core/ids';
 import {
   checkInRequestSchema,
   checkInSchema,
@@ -6,6 +8,7 @@ import {
   placesQuerySchema,
 } from '@tracker/core/places/places';
 import type { Context } from '../context';
+import { NO_CONTENT } from '../http/answers';
 import { changePlayer } from '../sync/changePlayer';
 import { checkIn } from './checkIn';
 import { hasPlaceData, nearestPlaces } from './nearby';
@@ -36,5 +39,20 @@ export const placeRoutes: FastifyPluginAsyncZod<Context> = async (app, context) 
       },
     },
     ({ userId, body }) => changePlayer(context, userId, (player) => checkIn(player, body)),
+  );
+
+  app.delete(
+    '/checkins/:id',
+    {
+      schema: {
+        summary: 'Delete a check-in, with its XP and its feed item',
+        params: z.object({ id: idSchema }),
+        response: NO_CONTENT,
+      },
+    },
+    async ({ userId, params }, reply) => {
+      await changePlayer(context, userId, (player) => player.remove('checkIn', params));
+      return reply.code(204).send();
+    },
   );
 };

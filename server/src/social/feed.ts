@@ -10,6 +10,7 @@ export const postToFeed = (
   { db, user, now }: LockedPlayer,
   subject: string | number,
   event: FeedEvent,
+  at = now,
 ) =>
   db
     .insertInto('feed_items')
@@ -17,7 +18,7 @@ export const postToFeed = (
       user_id: user.id,
       subject: `${event.type}:${subject}`,
       id: randomUUID(),
-      at: now,
+      at,
       event: JSON.stringify(event),
     })
     .onConflict((conflict) => conflict.doNothing())
@@ -34,12 +35,19 @@ export const withdrawFromFeed = (
     .where('subject', '=', `${type}:${subject}`)
     .execute();
 
+/** When the reader became friends with the author of a feed item. */
+const friendsSince = (readerId: string) => sql<number>`(
+  select changed_at from friendships
+  where (low_id = ${readerId} and high_id = user_id) or (low_id = user_id and high_id = ${readerId}))`;
+
 export async function readFeed(db: Database, userId: string, after?: string): Promise<FeedPage> {
   const [afterAt, afterId] = after?.split('_') ?? [];
   const newest = db
     .selectFrom('feed_items')
     .select(['id', 'user_id', 'at', 'event'])
     .where('user_id', 'in', friendIdsOf(db, userId))
+    // Where a player has been is not for friends made since.
+    .where((item) => item('subject', 'not like', 'checkIn:%').or('at', '>=', friendsSince(userId)))
     .$if(after !== undefined, (query) =>
       query.where(sql<boolean>`(at, id) < (${Number(afterAt)}, ${afterId})`),
     )

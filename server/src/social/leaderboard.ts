@@ -25,7 +25,9 @@ function boardFor(db: Database, userId: string, { period, scope }: LeaderboardQu
     const circle = friendIdsOf(db, userId).unionAll(
       db.selectNoFrom(sql<string>`${userId}`.as('other_id')),
     );
-    return { players: named.where('id', 'in', circle), xp, indexedXp: xp, reachedAt };
+    // Players have had a score of nothing since they joined, whatever they won and lost meanwhile.
+    const since = sql<number>`case when ${xp} > 0 then ${reachedAt} else created_at end`;
+    return { players: named.where('id', 'in', circle), xp, indexedXp: xp, reachedAt: since };
   }
   // The global boards leave out players with no score, and read a bare column to use its index.
   const indexedXp = period === 'all' ? total : sql.ref<number>('week_xp');

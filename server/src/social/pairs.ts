@@ -17,3 +17,13 @@ export function tiesOf(db: Database, userId: string) {
 
 export const friendIdsOf = (db: Database, userId: string) =>
   db.selectFrom(tiesOf(db, userId)).select('other_id').where('status', '=', 'accepted');
+
+/** What a pair's row means to one of the two. */
+export function relationIn(
+  tie: { status: string | null; requester_id: string | null },
+  userId: string,
+) {
+  if (tie.status === 'accepted') return 'friends';
+  if (tie.status !== 'pending') return 'none';
+  return tie.requester_id === userId ? 'outgoing' : 'incoming';
+}

@@ -1,11 +1,11 @@
 import { sql, type InferResult } from 'kysely';
 import { levelFor } from '@tracker/core/game/levels';
-import type { Profile, PublicPlayer, Relation } from '@tracker/core/social/players';
+import { MOST_FRIENDS, type Profile, type PublicPlayer } from '@tracker/core/social/players';
 import { currentStreakOf } from '../account/users';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
 import { Refusal } from '../http/refusal';
-import { tiesOf } from './pairs';
+import { relationIn, tiesOf } from './pairs';
 
 const MOST_SEARCH_RESULTS = 20;
 
@@ -21,20 +21,13 @@ const seenBy = (db: Database, viewerId: string) =>
     .$narrowType<{ username: string }>();
 type SeenRow = InferResult<ReturnType<typeof seenBy>>[number];
 
-function relationOf({ id, status, requester_id }: SeenRow, viewerId: string): Relation {
-  if (id === viewerId) return 'self';
-  if (status === null) return 'none';
-  if (status === 'accepted') return 'friends';
-  return requester_id === viewerId ? 'outgoing' : 'incoming';
-}
-
 const describePlayer = (row: SeenRow, viewerId: string, now: number): PublicPlayer => ({
   id: row.id,
   username: row.username,
   level: levelFor(row.total_xp),
   totalXp: row.total_xp,
   currentStreak: currentStreakOf(row, now),
-  relation: relationOf(row, viewerId),
+  relation: row.id === viewerId ? 'self' : relationIn(row, viewerId),
 });
 
 export async function searchPlayers({ db, now }: Context, viewerId: string, start: string) {
@@ -52,7 +45,10 @@ export async function searchPlayers({ db, now }: Context, viewerId: string, star
 export async function listFriends({ db, now }: Context, viewerId: string) {
   const rows = await seenBy(db, viewerId)
     .where('id', 'in', db.selectFrom(tiesOf(db, viewerId)).select('other_id'))
+    // Only requests from others have no limit, so they are the ones to be left off.
+    .orderBy(sql`status = 'pending' and requester_id != ${viewerId}`)
     .orderBy('username')
+    .limit(2 * MOST_FRIENDS)
     .execute();
   return rows.map((row) => describePlayer(row, viewerId, now()));
 }

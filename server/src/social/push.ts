@@ -20,6 +20,10 @@ export const inboxGateway = (db: Database, now: number): PushGateway => ({
   },
 });
 
+/** Takes back what two players have sent each other and not yet seen. */
+export const withdrawNotices = (db: Database, ...pair: [string, string]) =>
+  db.deleteFrom('inbox_items').where('user_id', 'in', pair).where('from_id', 'in', pair).execute();
+
 export async function readInbox(db: Database, userId: string): Promise<InboxItem[]> {
   const rows = await db
     .selectFrom('inbox_items')

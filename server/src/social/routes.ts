@@ -11,6 +11,7 @@ import {
   playerSearchSchema,
   profileSchema,
   relationSchema,
+  shownRelationSchema,
 } from '@tracker/core/social/players';
 import type { Context } from '../context';
 import { NO_CONTENT } from '../http/answers';
@@ -64,9 +65,7 @@ export const socialRoutes: FastifyPluginAsyncZod<Context> = async (app, context)
       },
     },
     async ({ userId, body }) => ({
-      relation: await changePlayer(context, userId, (player) =>
-        requestFriendship(player, body.username),
-      ),
+      relation: await changePlayer(context, userId, (player) => requestFriendship(player, body)),
     }),
   );
 
@@ -76,11 +75,14 @@ export const socialRoutes: FastifyPluginAsyncZod<Context> = async (app, context)
       schema: {
         summary: "Decline a player's request, withdraw one, or remove a friend",
         params: playerParamsSchema,
+        querystring: shownRelationSchema,
         response: NO_CONTENT,
       },
     },
-    async ({ userId, params }, reply) => {
-      await changePlayer(context, userId, (player) => endFriendship(player, params.id));
+    async ({ userId, params, query }, reply) => {
+      await changePlayer(context, userId, (player) =>
+        endFriendship(player, params.id, query.shown),
+      );
       return reply.code(204).send();
     },
   );

@@ -17,5 +17,7 @@ test('bearings turn clockwise from north', () => {
 });
 
 test('distances read in metres, then kilometres', () => {
-  expect([0, 999, 1000, 1250].map(formatDistance)).toEqual(['0 m', '999 m', '1 km', '1.3 km']);
+  const inUnit = (unit, distances) => distances.map((metres) => formatDistance(metres, unit));
+  expect(inUnit('kg', [0, 999, 1000, 1250])).toEqual(['0 m', '999 m', '1 km', '1.3 km']);
+  expect(inUnit('lb', [100, 500, 2000])).toEqual(['328 ft', '0.3 mi', '1.2 mi']);
 });

@@ -11,6 +11,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useWhereabouts } from '@/hooks/useWhereabouts';
+import { useMe } from '@/store/session';
 import { CATEGORIES } from './categories';
 import { LocationHelp } from './LocationHelp';
 import { Surroundings } from './Surroundings';
@@ -24,12 +25,13 @@ const FILTERS: { value: Filter; label: string }[] = [
 
 export function ExploreScreen() {
   const { whereabouts, retry } = useWhereabouts();
+  const unit = useMe().weightUnit;
   const [filter, setFilter] = useState<Filter>('all');
   const here = typeof whereabouts === 'string' ? null : whereabouts;
   return (
     <Screen
       title="Explore"
-      subtitle={`Places within ${formatDistance(NEARBY_RADIUS_M)}`}
+      subtitle={`Places within ${formatDistance(NEARBY_RADIUS_M, unit)}`}
       pinned={
         here && (
           <Segmented label="Kind of place" options={FILTERS} value={filter} onChange={setFilter} />

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { usePlacesVisitedToday } from '@/hooks/useCheckIns';
 import type { NearbyPlace } from '@/hooks/useNearbyPlaces';
+import { useMe } from '@/store/session';
 import { CATEGORIES } from './categories';
 
 export function PlaceList({
@@ -14,6 +15,7 @@ export function PlaceList({
   places: NearbyPlace[];
   onOpen: (place: Place) => void;
 }) {
+  const unit = useMe().weightUnit;
   const visited = usePlacesVisitedToday();
 
   function detailOf({ providerId, category, metres }: NearbyPlace) {
@@ -34,7 +36,7 @@ export function PlaceList({
               visited.has(place.providerId) ? 'checkmark-circle' : CATEGORIES[place.category].icon
             }
             hue={CATEGORIES[place.category].hue}
-            value={formatDistance(place.metres)}
+            value={formatDistance(place.metres, unit)}
             onPress={() => onOpen(place)}
           />
         ))}

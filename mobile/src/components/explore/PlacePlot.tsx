@@ -4,6 +4,7 @@ import { NEARBY_RADIUS_M } from '@tracker/core/places/places';
 import Svg, { Circle, G, Line, Text } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import type { NearbyPlace } from '@/hooks/useNearbyPlaces';
+import { useMe } from '@/store/session';
 import { fillOf, washOf } from '@/theme/palettes';
 import { faces } from '@/theme/typography';
 import { usePalette } from '@/theme/usePalette';
@@ -18,6 +19,7 @@ const scaled = (metres: number) => (metres / NEARBY_RADIUS_M) * RADIUS;
 
 /** Each place's direction and distance from the player, north up. It needs no map provider. */
 export function PlacePlot({ here, places }: { here: Position; places: NearbyPlace[] }) {
+  const unit = useMe().weightUnit;
   const palette = usePalette();
   const lettering = { fill: palette.muted, fontSize: 11, fontFamily: faces.bold };
   return (
@@ -52,7 +54,7 @@ export function PlacePlot({ here, places }: { here: Position; places: NearbyPlac
           N
         </Text>
         <Text x={RADIUS + 7} y={4} {...lettering}>
-          {formatDistance(NEARBY_RADIUS_M)}
+          {formatDistance(NEARBY_RADIUS_M, unit)}
         </Text>
       </Svg>
     </Card>

@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCheckIn, usePlacesVisitedToday } from '@/hooks/useCheckIns';
 import { describeFailure } from '@/lib/failures';
+import { useMe } from '@/store/session';
 import { CATEGORIES } from './categories';
 
 interface PlaceSheetProps {
@@ -17,6 +18,7 @@ interface PlaceSheetProps {
 }
 
 export function PlaceSheet({ place, here, onClose }: PlaceSheetProps) {
+  const unit = useMe().weightUnit;
   const checkIn = useCheckIn();
   const isDone = usePlacesVisitedToday().has(place.providerId) || checkIn.isSuccess;
   const { icon, hue } = CATEGORIES[place.category];
@@ -25,12 +27,12 @@ export function PlaceSheet({ place, here, onClose }: PlaceSheetProps) {
   return (
     <Sheet title={place.name} icon={icon} hue={hue} onClose={onClose}>
       <Column gap="xs">
-        <Text variant="stat">{formatDistance(metres)} away</Text>
+        <Text variant="stat">{formatDistance(metres, unit)} away</Text>
         {!isDone && (
           <Text tone="muted">
             {isInRange
               ? 'You are close enough. Check in'
-              : `Get within ${CHECK_IN_RANGE_M} m to check in`}{' '}
+              : `Get within ${formatDistance(CHECK_IN_RANGE_M, unit)} to check in`}{' '}
             for {ACTIVITY_XP.checkIn} XP.
           </Text>
         )}

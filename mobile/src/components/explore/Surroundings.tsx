@@ -14,6 +14,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useNearbyPlaces } from '@/hooks/useNearbyPlaces';
 import type { Fix } from '@/lib/location/whereabouts';
+import { useMe } from '@/store/session';
 import { CATEGORIES } from './categories';
 import { PlaceList } from './PlaceList';
 import { PlaceMap } from './PlaceMap';
@@ -27,6 +28,7 @@ interface SurroundingsProps {
 
 export function Surroundings({ here, category, onShowAll }: SurroundingsProps) {
   const { query, places } = useNearbyPlaces(here, category);
+  const unit = useMe().weightUnit;
   const [opened, setOpened] = useState<Place | null>(null);
 
   function listOrReason(covered: boolean) {
@@ -42,7 +44,7 @@ export function Surroundings({ here, category, onShowAll }: SurroundingsProps) {
       <EmptyState
         icon="compass-outline"
         title="Nothing nearby"
-        help={`No ${kind} within ${formatDistance(NEARBY_RADIUS_M)}. The list follows you as you move.`}
+        help={`No ${kind} within ${formatDistance(NEARBY_RADIUS_M, unit)}. The list follows you as you move.`}
         action={category && { label: 'Show all places', onPress: onShowAll }}
       />
     );
@@ -62,7 +64,7 @@ export function Surroundings({ here, category, onShowAll }: SurroundingsProps) {
             {here.accuracy !== null && here.accuracy > CHECK_IN_RANGE_M && (
               <Notice
                 kind="warning"
-                message={`Your position may be ${formatDistance(here.accuracy)} off. Turn on precise location, or step outside.`}
+                message={`Your position may be ${formatDistance(here.accuracy, unit)} off. Turn on precise location, or step outside.`}
               />
             )}
             {listOrReason(covered)}

@@ -4,6 +4,7 @@ import * as records from './002_records';
 import * as places from './003_places';
 import * as identities from './004_identities';
 import * as social from './005_social';
+import * as scores from './006_scores';
 import * as quota from './007_quota';
 
 /** They run in name order. A released migration never changes: add another. */
@@ -13,5 +14,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '003_places': places,
   '004_identities': identities,
   '005_social': social,
+  '006_scores': scores,
   '007_quota': quota,
 };

@@ -4,7 +4,7 @@ import { withTestServer } from '../../__tests__/support/testServer';
 import { put, remove } from '../../__tests__/support/writes';
 
 const server = withTestServer();
-const [YESTERDAY, TODAY] = ['2027-01-05', '2027-01-06'];
+const [YESTERDAY, TODAY, TOMORROW] = ['2027-01-05', '2027-01-06', '2027-01-07'];
 const yesterday = { at: `${YESTERDAY}T20:00:00Z` };
 const ledger = async (player) =>
   (await player.records('xpEvent')).map(({ date, amount }) => [date, amount]);
@@ -46,9 +46,29 @@ describe('water', () => {
     const player = await drinker();
     await player.sync(drink(2000, YESTERDAY, yesterday), drink(1500));
     expect(await setGoal(player, 1500)).toBe(40);
-    expect(await setGoal(player, 3000)).toBe(20);
     expect(await player.records('pastWaterGoal')).toEqual([{ date: TODAY, goalMl: 2000 }]);
-    expect(await xpAfter(player, drink(1, YESTERDAY, yesterday))).toBe(20);
+    await setGoal(player, 3000);
+    expect(await xpAfter(player, drink(1, YESTERDAY, yesterday))).toBe(40);
+  });
+
+  it('starts a goal tomorrow if it is raised after today reached it', async () => {
+    const player = await drinker();
+    await player.sync(drink(2000));
+    for (const goal of [3000, 2500]) await setGoal(player, goal);
+    expect(await player.me()).toMatchObject({ totalXp: 20, currentStreak: 1, waterGoalMl: 2500 });
+    expect(await player.records('pastWaterGoal')).toEqual([{ date: TOMORROW, goalMl: 2000 }]);
+    server.pass({ days: 1 });
+    expect(await xpAfter(player, drink(2499, TOMORROW))).toBe(20);
+    expect(await xpAfter(player, drink(1, TOMORROW))).toBe(40);
+  });
+
+  it('starts a goal today if it is lowered, or raised before it is reached', async () => {
+    const player = await drinker();
+    await setGoal(player, 2500);
+    expect(await xpAfter(player, drink(2000))).toBe(0);
+    await player.sync(drink(500));
+    for (const goal of [3000, 1000]) expect(await setGoal(player, goal)).toBe(20);
+    expect(await player.records('pastWaterGoal')).toEqual([{ date: TODAY, goalMl: 2000 }]);
   });
 
   it('judges a late log by the goal that its day had', async () => {
@@ -102,6 +122,15 @@ describe('habits', () => {
     }
     await player.sync(put('habitCheck', checkOf(first, YESTERDAY), yesterday));
     expect(await ledger(player)).toEqual([[YESTERDAY, 10]]);
+  });
+
+  it('saves a check for yesterday, which earns nothing and takes no paid place', async () => {
+    const { player, habits } = await playerWith(30);
+    const checkAll = (date) => habits.map((each) => put('habitCheck', checkOf(each, date)));
+    const { me } = await player.sync(...checkAll(YESTERDAY));
+    expect(me).toMatchObject({ totalXp: 0, currentStreak: 0 });
+    expect(await xpAfter(player, ...checkAll(TODAY))).toBe(300);
+    expect(await player.records('habitCheck')).toHaveLength(60);
   });
 
   it("refuses a check of another player's habit", async () => {

@@ -126,6 +126,52 @@ describe('POST /checkins', () => {
     expect(await awards(player)).toEqual([15, 15, 15]);
   });
 
+  const befriend = async (a, b) => {
+    await a.call('POST', '/friends/requests', { username: b.username });
+    await b.call('POST', '/friends/requests', { username: a.username });
+  };
+  const placesInFeed = async (reader) =>
+    (await reader.call('GET', '/feed')).body.items.flatMap(
+      ({ payload }) => payload.placeName ?? [],
+    );
+
+  test('deleting one takes its XP and its feed item, and only its owner can', async () => {
+    const [player, friend] = [await server.newPlayer(), await server.newPlayer()];
+    await befriend(player, friend);
+    const { id } = (await checkIn(player)).body;
+    await friend.call('DELETE', `/checkins/${id}`);
+    expect(await placesInFeed(friend)).toEqual(['Bryant Park']);
+    expect((await player.call('DELETE', `/checkins/${id}`)).status).toBe(204);
+    expect(await player.records('checkIn')).toEqual([]);
+    expect(await player.me()).toMatchObject({ totalXp: 0, currentStreak: 0 });
+    expect(await placesInFeed(friend)).toEqual([]);
+  });
+
+  test('pays and posts 20 a day, and shows a new friend none from before', async () => {
+    const [player, old, recent] = await Promise.all([1, 2, 3].map(() => server.newPlayer()));
+    await befriend(player, old);
+    const gyms = Array.from({ length: 21 }, (_, n) => ({
+      ...{ providerId: `node/gym-${n}`, name: `Gym ${n}`, category: 'gym' },
+      ...{ lat: 10, lon: 10 },
+    }));
+    await storePlaces(server.context.db, gyms);
+    const ids = [];
+    for (const { providerId, lat, lon } of gyms) {
+      ids.push((await checkIn(player, { placeId: providerId, lat, lon })).body.id);
+    }
+    expect(await player.records('checkIn')).toHaveLength(21);
+    expect(await awards(player)).toHaveLength(20);
+    expect(await placesInFeed(old)).toHaveLength(20);
+
+    server.pass({ minutes: 1 });
+    await befriend(player, recent);
+    await player.call('DELETE', `/checkins/${ids[0]}`);
+    expect(await placesInFeed(old)).toContain('Gym 20');
+    server.pass({ days: 1 });
+    await checkIn(player);
+    expect(await placesInFeed(recent)).toEqual(['Bryant Park']);
+  });
+
   test('twenty at once succeed once', async () => {
     const player = await server.newPlayer();
     const answers = await Promise.all(Array.from({ length: 20 }, () => checkIn(player)));

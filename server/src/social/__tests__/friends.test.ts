@@ -2,12 +2,14 @@ import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { datesUpTo } from '@tracker/core/dates';
 import { withTestServer } from '../../__tests__/support/testServer';
-import { foodEntry, put } from '../../__tests__/support/writes';
+import { foodEntry, put, remove } from '../../__tests__/support/writes';
 import { changePlayer } from '../../sync/changePlayer';
 import { postToFeed } from '../feed';
 
 const server = withTestServer();
-const ask = (from, to) => from.call('POST', '/friends/requests', { username: to.username });
+const ask = (from, { username }, shown?) =>
+  from.call('POST', '/friends/requests', { username, shown });
+const end = (from, to, query = '') => from.call('DELETE', `/friends/${to.id}${query}`);
 const nudge = (from, to) => from.call('POST', '/nudges', { toId: to.id });
 const read = async (player, path) => (await player.call('GET', path)).body;
 const relations = async (player) =>
@@ -32,10 +34,57 @@ describe('friendships', () => {
     await b.call('DELETE', `/friends/${a.id}`);
     expect([await relations(a), await relations(b)]).toEqual([[], []]);
 
+    server.pass({ days: 30 });
     await Promise.all([ask(a, b), ask(b, a)]);
     expect([await relations(a), await relations(b)]).toEqual([['friends'], ['friends']]);
     await a.call('DELETE', `/friends/${b.id}`);
     expect((await nudge(b, a)).status).toBe(403);
+  });
+
+  it('tells what changed, and does nothing else, for a button drawn before it', async () => {
+    const [a, b] = [await server.newPlayer(), await server.newPlayer()];
+    await ask(a, b);
+    await end(a, b, '?shown=outgoing');
+    expect((await ask(b, a, 'incoming')).body.error.message).toMatch(/no longer open/);
+    expect(await relations(a)).toEqual([]);
+
+    await ask(a, b, 'none');
+    await ask(b, a, 'incoming');
+    expect((await end(a, b, '?shown=outgoing')).body.error.message).toMatch(/friends now/);
+    expect(await relations(a)).toEqual(['friends']);
+  });
+
+  it('takes back the notice of a withdrawn request, and raises no second one that day', async () => {
+    const [a, b] = [await server.newPlayer(), await server.newPlayer()];
+    await ask(a, b);
+    await end(a, b);
+    expect((await read(b, '/inbox')).items).toEqual([]);
+    await ask(a, b);
+    expect([(await read(b, '/inbox')).items, await relations(b)]).toEqual([[], ['incoming']]);
+    await end(a, b);
+    server.pass({ days: 1 });
+    await ask(a, b);
+    expect((await read(b, '/inbox')).items).toHaveLength(1);
+  });
+
+  it.each(['declined', 'removed'])('makes whoever was %s wait 30 days to ask', async (how) => {
+    const [a, b] = [await server.newPlayer(), await server.newPlayer()];
+    await ask(a, b);
+    if (how === 'removed') await ask(b, a);
+    await end(b, a);
+    await end(a, b);
+    server.pass({ days: 29 });
+    expect((await ask(a, b)).body.error.message).toBe(`You can ask ${b.username} again in 1 day.`);
+    server.pass({ days: 1 });
+    expect((await ask(a, b)).body.relation).toBe('outgoing');
+  });
+
+  it('lets whoever declined change their mind at once', async () => {
+    const [a, b] = [await server.newPlayer(), await server.newPlayer()];
+    await ask(a, b);
+    await end(b, a);
+    await ask(b, a);
+    expect((await ask(a, b)).body.relation).toBe('friends');
   });
 
   it('refuses the player’s own name and an unknown one', async () => {
@@ -146,6 +195,36 @@ describe('leaderboards', () => {
     own.setClock('2027-01-11T00:00:00Z');
     expect(await board(late, 'period=week&scope=global')).toEqual([1]);
     expect(await board(late, 'period=all&scope=friends')).toEqual(['late 10', 'idle 0', 1]);
+  });
+
+  it('keeps the order of a tie through a log and its delete, or a delete and its undo', async () => {
+    const first = await own.newPlayer();
+    own.pass({ minutes: 1 });
+    const second = await own.newPlayer();
+    await ask(first, second);
+    await ask(second, first);
+    async function expectFirstAfter(...writes) {
+      for (const write of writes) {
+        own.pass({ minutes: 1 });
+        await first.sync(write);
+      }
+      for (const period of ['week', 'all']) {
+        const { rows } = await read(first, `/leaderboard?period=${period}&scope=friends`);
+        expect(rows).toMatchObject([{ id: first.id, xp: rows[1].xp }, { id: second.id }]);
+      }
+    }
+    const logAndDelete = (entry = foodEntry()) => [
+      put('foodEntry', entry),
+      remove('foodEntry', entry),
+    ];
+    await expectFirstAfter(...logAndDelete());
+
+    const kept = foodEntry();
+    await first.sync(put('foodEntry', kept));
+    own.pass({ minutes: 1 });
+    await logFoods(second, 1);
+    await expectFirstAfter(...logAndDelete());
+    await expectFirstAfter(...logAndDelete(kept).reverse());
   });
 });
 

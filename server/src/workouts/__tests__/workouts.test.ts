@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { toKg } from '@tracker/core/weight/weight';
+import { BUILT_IN_EXERCISES } from '@tracker/core/workouts/builtInExercises';
 import { withTestServer } from '../../__tests__/support/testServer';
 import { put, remove } from '../../__tests__/support/writes';
 
@@ -52,6 +54,18 @@ describe('personal records', () => {
     ['more reps in a second set', [bench(60), bench(60, 6)], ['06 est1RM 72.0']],
     ['an estimate that is only equalled', [bench(55, 10), bench(50, 14)], []],
     ['a heavier single', [bench(60, 10), bench(62, 1)], ['06 maxWeight 62.0']],
+    ['60 kg typed again as the 132.28 lb shown', [bench(60), bench(toKg(132.28, 'lb'))], []],
+    [
+      '225 lb typed again as the 102.06 kg shown',
+      [bench(toKg(225, 'lb'), 100), bench(102.06, 100)],
+      [],
+    ],
+    [
+      'an estimate equalled in pounds',
+      [bench(toKg(165, 'lb'), 10), bench(toKg(150, 'lb'), 14)],
+      [],
+    ],
+    ['the least step that the screen shows', [bench(60), bench(60.01)], ['06 maxWeight 60.0']],
     ['a first distance after a timed run', [run(null), run(3000)], []],
   ])('judges %s', async (_, sets, expected) => {
     const player = await server.newPlayer();
@@ -83,6 +97,36 @@ describe('personal records', () => {
       logOn(6, [...write.record.sets, bench(40)], write.record.id),
     );
     expect(changes.map(({ kind }) => kind)).toEqual(['workout']);
+  });
+
+  it('moves a record and its XP when a mistyped set is edited', async () => {
+    const player = await server.newPlayer();
+    const mistyped = logOn(5, [bench(600)]);
+    await player.sync(logOn(4, [bench(60)]), mistyped, logOn(6, [bench(65)]));
+    const { me } = await player.sync(logOn(5, [bench(60)], mistyped.record.id));
+    expect(await recordsOf(player)).toEqual(['06 est1RM 75.8', '06 maxWeight 65.0']);
+    expect(me.totalXp).toBe(3 * 30 + 25);
+  });
+
+  it('pays and posts 20 a day, and overturns any number in one sync', async () => {
+    const player = await server.newPlayer();
+    const lifts = [...BUILT_IN_EXERCISES.values()].filter(({ kind }) => kind === 'strength');
+    const everyLift = (weightKg) => lifts.map(({ id }) => ({ exerciseId: id, weightKg, reps: 5 }));
+    const posted = () =>
+      server.context.db
+        .selectFrom('feed_items')
+        .select('id')
+        .where('user_id', '=', player.id)
+        .where('subject', 'like', 'pr:%')
+        .execute();
+    const { me } = await player.sync(...[2, 3, 4, 5].map((day) => logOn(day, everyLift(day))));
+    expect(me.awardCounts.personalRecord).toBe(3 * 20);
+    expect(await recordsOf(player)).toHaveLength(3 * 2 * lifts.length);
+    expect(await posted()).toHaveLength(3 * 20);
+
+    expect((await player.sync(logOn(1, everyLift(10)))).me.awardCounts.personalRecord).toBe(0);
+    expect(await recordsOf(player)).toEqual([]);
+    expect(await posted()).toEqual([]);
   });
 
   it('keeps the records of a workout over 14 days old, unpaid', async () => {
