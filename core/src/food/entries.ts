@@ -67,6 +67,8 @@ export const mealItemSchema = snapshotSchema.extend({
   servings: servingsSchema,
   /** Set when the serving is a weighed amount, not one of the food's portions. */
   weighedIn: weighingUnitSchema.optional(),
+  /** The words that the player typed for it, so that they find it again offline. */
+  loggedAs: textLine('The search', 200).optional(),
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 
@@ -88,8 +90,8 @@ export const foodEntrySchema = mealItemSchema.extend({
 });
 export type FoodEntry = z.infer<typeof foodEntrySchema>;
 
-/** Where in the diary something goes. */
-export type MealSlot = Pick<FoodEntry, 'date' | 'meal'>;
+/** One meal of one day. */
+export type DiaryMeal = Pick<FoodEntry, 'date' | 'meal'>;
 
 export const mealTemplateSchema = z.object({
   id: idSchema,

@@ -24,6 +24,11 @@ export interface Helping {
   measure: Measure;
 }
 
+export interface FoodHelping {
+  food: Loggable;
+  helping: Helping;
+}
+
 /** Given a food, the unit may be of the other sort, and is converted by the food's density. */
 export function unitMeasure(unit: WeighingUnit, food?: Loggable): Measure {
   const isVolume = unit === 'ml' || unit === 'fl oz';

@@ -1,6 +1,5 @@
 import type { LocalDate } from '@tracker/core/dates';
-import type { FoodEntry, Meal } from '@tracker/core/food/entries';
-import { router } from 'expo-router';
+import type { Meal } from '@tracker/core/food/entries';
 import { create } from 'zustand';
 import { localDateOf } from '@/lib/localDate';
 import { useRecordsOn, type Saved } from './records';
@@ -20,12 +19,6 @@ onSignedOut(() => useDiaryView.setState(useDiaryView.getInitialState()));
 
 export const turnDiaryTo = (date: LocalDate, arrival: string | null = null) =>
   useDiaryView.setState({ date: date === localDateOf(Date.now()) ? null : date, arrival });
-
-/** Leaves the logging screens for the diary, open at this entry. */
-export function showInDiary(entry?: FoodEntry) {
-  if (entry) turnDiaryTo(entry.date, entry.id);
-  router.dismissTo('/diary');
-}
 
 export const useEntries = (date: LocalDate, wanted?: (entry: SavedEntry) => boolean) =>
   useRecordsOn('foodEntry', date, wanted);

@@ -1,37 +1,50 @@
-import type { FoodEntry, MealItem, MealSlot } from '@tracker/core/food/entries';
+import type { DiaryMeal, MealItem } from '@tracker/core/food/entries';
+import { describeAmount } from '@tracker/core/food/portionLabels';
 import { formatCount } from '@tracker/core/format';
-import { put, remove, saveRecords } from './records';
 import { dayLabel } from '@/lib/dayLabel';
 import { haptics } from '@/lib/haptics';
+import { itemsKcalText } from '@/lib/itemText';
 import { localDateOf } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
 import type { Edit } from '@/lib/sync/edits';
+import { turnDiaryTo } from './diary';
+import { put, remove, saveRecords } from './records';
 import { offerUndo } from './undo';
 
 /** A toast has room for about forty characters of a name. */
 const LONG_NAME = /^(.{36}).{5,}$/u;
 
-/** Saves new entries, and `alongside` with them or not at all. One Undo removes the entries. */
-export async function logEntries(entries: FoodEntry[], alongside: Edit[] = []) {
-  const [first] = entries;
-  if (!first) return;
-  await saveRecords([...alongside, ...entries.map((entry) => put('foodEntry', entry))]);
-  haptics.success();
-
+/** "Egg added to lunch · Yesterday · 2 eggs (100 g) · 143 kcal". */
+function addedMessage(items: readonly MealItem[], { date, meal }: DiaryMeal) {
+  const only = items.length === 1 ? items[0] : undefined;
+  const what = only?.name.replace(LONG_NAME, '$1…') ?? formatCount(items.length, 'food');
   const today = localDateOf(Date.now());
-  const what =
-    entries.length === 1
-      ? first.name.replace(LONG_NAME, '$1…')
-      : formatCount(entries.length, 'food');
-  const day = first.date === today ? '' : ` · ${dayLabel(first.date, today)}`;
-  offerUndo(
-    `${what} added to ${first.meal}${day}`,
-    entries.map(({ id }) => remove('foodEntry', { id })),
-  );
+  const day = date !== today && dayLabel(date, today);
+  const amount = only && describeAmount(only);
+  return [`${what} added to ${meal}`, day, amount, itemsKcalText(items)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
-export async function logItems(items: readonly MealItem[], slot: MealSlot, alongside?: Edit[]) {
-  const entries = items.map((item) => ({ ...item, ...slot, id: newId() }));
-  await logEntries(entries, alongside);
-  return entries;
+export interface LogOptions {
+  /** Saved with the items or not at all. Undo leaves these be. */
+  alongside?: Edit[];
+  /** The entries' ids, where saving again must not log again. */
+  ids?: string[];
+}
+
+/** Saves new entries, all or none, and turns the diary to them. One Undo removes them. */
+export async function logItems(
+  items: readonly MealItem[],
+  { date, meal }: DiaryMeal,
+  { alongside = [], ids = [] }: LogOptions = {},
+) {
+  const entries = items.map((item, index) => ({ ...item, date, meal, id: ids[index] ?? newId() }));
+  await saveRecords([...alongside, ...entries.map((entry) => put('foodEntry', entry))]);
+  turnDiaryTo(date, entries.at(-1)?.id);
+  haptics.success();
+  offerUndo(
+    addedMessage(items, { date, meal }),
+    entries.map(({ id }) => remove('foodEntry', { id })),
+  );
 }

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useToday } from '@/hooks/useToday';
 import { useDiaryView } from '@/store/diary';
+import { logTo } from '@/store/logFlow';
 import { column, space } from '@/theme/tokens';
 import { DaySummary } from './DaySummary';
 import { DaySwitcher } from './DaySwitcher';
@@ -18,7 +19,8 @@ const CHROME_HEIGHT = 340;
 
 export function FoodDiary() {
   const today = useToday();
-  const date = useDiaryView((view) => view.date) ?? today;
+  const chosenDate = useDiaryView((view) => view.date) ?? undefined;
+  const date = chosenDate ?? today;
   const { height } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
@@ -48,7 +50,7 @@ export function FoodDiary() {
       tab
       title="Diary"
       action={<DaySwitcher date={date} />}
-      footer={<LogFoodButtons date={date} />}
+      footer={<LogFoodButtons date={chosenDate} />}
       scroll={false}
     >
       <ScrollView ref={scroller}>
@@ -62,7 +64,7 @@ export function FoodDiary() {
               <ListRow
                 title="Meal templates"
                 icon="albums-outline"
-                onPress={() => router.navigate({ pathname: '/templates', params: { date } })}
+                onPress={() => logTo({ date: chosenDate }).open('/templates')}
               />
               <ListRow
                 title="Your own foods"

@@ -1,26 +1,27 @@
-import type { MealSlot } from '@tracker/core/food/entries';
-import { router } from 'expo-router';
+import type { DiaryMeal } from '@tracker/core/food/entries';
 import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { itemsSummary, MEAL_NAMES } from '@/lib/foodWords';
+import { itemsSummary } from '@/lib/itemText';
+import { MEAL_NAMES } from '@/lib/mealNames';
 import type { SavedEntry } from '@/store/diary';
+import { logTo } from '@/store/logFlow';
 
 interface MealMenuProps {
-  slot: MealSlot;
+  diaryMeal: DiaryMeal;
   entries: SavedEntry[];
   dayBefore: SavedEntry[];
   onCopy: () => void;
   onClose: () => void;
 }
 
-export function MealMenu({ slot, entries, dayBefore, onCopy, onClose }: MealMenuProps) {
+export function MealMenu({ diaryMeal, entries, dayBefore, onCopy, onClose }: MealMenuProps) {
   const go = (pathname: '/food/scan' | '/templates' | '/templates/edit') => () => {
     onClose();
-    router.navigate({ pathname, params: slot });
+    logTo(diaryMeal).open(pathname);
   };
   return (
-    <Sheet title={MEAL_NAMES[slot.meal]} icon="restaurant-outline" onClose={onClose}>
+    <Sheet title={MEAL_NAMES[diaryMeal.meal]} icon="restaurant-outline" onClose={onClose}>
       <CardList>
         <ListRow title="Scan a barcode" icon="barcode-outline" onPress={go('/food/scan')} />
         <ListRow title="Apply a template" icon="albums-outline" onPress={go('/templates')} />

@@ -1,7 +1,6 @@
 import { shiftDate, type LocalDate } from '@tracker/core/dates';
 import type { Meal } from '@tracker/core/food/entries';
 import { totalNutrients } from '@tracker/core/food/nutrients';
-import { router } from 'expo-router';
 import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NutrientStrip } from '@/components/food/NutrientStrip';
@@ -11,9 +10,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { itemNames, kcalText, MEAL_NAMES } from '@/lib/foodWords';
+import { itemNames } from '@/lib/itemText';
+import { MEAL_NAMES } from '@/lib/mealNames';
+import { kcalText } from '@/lib/nutrientText';
 import { useDiaryView, useMealEntries } from '@/store/diary';
 import { logItems } from '@/store/foodLog';
+import { logTo } from '@/store/logFlow';
 import { space } from '@/theme/tokens';
 import { EntryRow } from './EntryRow';
 import { MealMenu } from './MealMenu';
@@ -26,14 +28,14 @@ interface MealSectionProps {
 }
 
 export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
-  const slot = { date, meal };
+  const diaryMeal = { date, meal };
   const entries = useMealEntries(date, meal);
   const dayBefore = useMealEntries(shiftDate(date, -1), meal);
   const arrival = useDiaryView((view) => entries.find(({ id }) => id === view.arrival));
   const [isMenuOpen, setMenuOpen] = useState(false);
   const once = useOneAtATime();
   const totals = totalNutrients(entries);
-  const copyDayBefore = () => once(() => logItems(dayBefore, slot));
+  const copyDayBefore = () => once(() => logItems(dayBefore, diaryMeal));
 
   return (
     <View role="region" aria-label={MEAL_NAMES[meal]}>
@@ -77,12 +79,12 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
           look="text"
           compact
           style={styles.add}
-          onPress={() => router.navigate({ pathname: '/food/search', params: slot })}
+          onPress={() => logTo(diaryMeal).open('/food/search')}
         />
       </CardList>
       {isMenuOpen && (
         <MealMenu
-          slot={slot}
+          diaryMeal={diaryMeal}
           entries={entries}
           dayBefore={dayBefore}
           onCopy={copyDayBefore}

@@ -1,4 +1,4 @@
-import type { MealSlot } from '@tracker/core/food/entries';
+import type { DiaryMeal } from '@tracker/core/food/entries';
 import { foodKey } from '@tracker/core/food/knownFoods';
 import { formatCount } from '@tracker/core/format';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { useEntries } from '@/store/diary';
 import { radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 
-interface AddedMarkProps extends MealSlot {
+interface AddedMarkProps extends DiaryMeal {
   /** The food's key. */
   food: string;
   since: number;

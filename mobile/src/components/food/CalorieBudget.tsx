@@ -3,7 +3,7 @@ import { formatNumber } from '@tracker/core/format';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { kcalLeftText, NUTRIENT_NAMES } from '@/lib/foodWords';
+import { kcalLeftText, NUTRIENT_NAMES } from '@/lib/nutrientText';
 import { useMe } from '@/store/session';
 import { nutrientFigure } from './NutrientStrip';
 

@@ -5,15 +5,16 @@ import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { readKnownFoods } from '@/hooks/useKnownFoods';
+import { useLogFlow } from '@/hooks/useLogFlow';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
-import { pickFood, usePickedFood } from '@/store/pickedFood';
 import { put, saveRecords, useRecords } from '@/store/records';
 import { LabelForm } from './LabelForm';
 
 /** Corrects the food in the picker: as the player's own copy, or in place if it is theirs. */
 export function FixNumbers() {
-  const [picked] = useState(() => usePickedFood.getState().picked);
+  const { flow } = useLogFlow();
+  const [picked] = useState(() => flow.store.getState().picked);
   const [ownId] = useState(() => picked && readKnownFoods().find(picked.food)?.food.sourceId);
   const own = useRecords('ownFood').get(ownId ?? '');
   if (!picked) return <Redirect href="/diary" />;
@@ -35,7 +36,7 @@ export function FixNumbers() {
         await saveRecords([put('ownFood', fixed)]);
         const food = fromOwnFood(fixed);
         const helping = usualHelping(food, itemFor(picked.food, picked.helping));
-        pickFood({ food, helping, entryId: picked.entryId });
+        flow.pick({ ...picked, food, helping });
         goBack();
       }}
     />

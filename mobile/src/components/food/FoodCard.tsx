@@ -9,7 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
-import { brandToShow, kcalText } from '@/lib/foodWords';
+import { brandToShow } from '@/lib/itemText';
+import { kcalText } from '@/lib/nutrientText';
 import { space } from '@/theme/tokens';
 
 interface FoodCardProps {

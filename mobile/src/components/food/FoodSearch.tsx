@@ -2,7 +2,7 @@ import { BARCODE_MESSAGES, readBarcode } from '@tracker/core/food/barcode';
 import { itemFor } from '@tracker/core/food/helpings';
 import { foodKey } from '@tracker/core/food/knownFoods';
 import type { Listing } from '@tracker/core/food/offers';
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type FlatList, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -12,13 +12,10 @@ import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFoodSearch } from '@/hooks/useFoodSearch';
-import { useMealSlot } from '@/hooks/useMealSlot';
+import { useLogFlow } from '@/hooks/useLogFlow';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { selectAllText } from '@/lib/selectAllText';
-import { turnDiaryTo } from '@/store/diary';
-import { logItems } from '@/store/foodLog';
-import { pickFood } from '@/store/pickedFood';
 import { showFailure } from '@/store/toast';
 import { space } from '@/theme/tokens';
 import { AddedMark } from './AddedMark';
@@ -28,52 +25,53 @@ import { SearchField } from './SearchField';
 import { SearchStatus, SlowSearch } from './SearchStatus';
 
 const GROUP_TITLES = { recent: 'Recent', yours: 'Your foods', catalogue: 'All foods' };
+const CANNOT_MEASURE = 'This food cannot be measured the way you typed. Choose its amount here.';
 
 export function FoodSearch() {
-  const { q, after } = useLocalSearchParams<{ q?: string; after?: string }>();
-  const [slot, changeSlot] = useMealSlot();
-  const { query, changeQuery, terms, listings, catalogue } = useFoodSearch(slot.meal, q);
+  const { q } = useLocalSearchParams<{ q?: string }>();
+  const { flow, diaryMeal, list, justSaved } = useLogFlow();
+  const { query, changeQuery, terms, listings, catalogue } = useFoodSearch(diaryMeal.meal, q);
   const today = useToday();
   const isInFront = useIsFocused();
   const field = useRef<TextInput>(null);
-  const list = useRef<FlatList<Listing>>(null);
+  const results = useRef<FlatList<Listing>>(null);
   const [arrivedAt] = useState(Date.now);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [terms]);
+  useEffect(() => results.current?.scrollToOffset({ offset: 0, animated: false }), [terms]);
 
-  // "Save and add more" comes back with the entry that it saved.
+  // "Save and add more" comes back with the item that it saved.
   const readyForNext = useEffectEvent(() => field.current && selectAllText(field.current, query));
   useEffect(() => {
-    if (after) readyForNext();
-  }, [after]);
+    if (justSaved) readyForNext();
+  }, [justSaved]);
 
   function open(listing: Listing) {
     Keyboard.dismiss();
-    pickFood(listing);
-    router.navigate({ pathname: '/food/serving', params: { ...slot, from: 'search' } });
+    const question = listing.needsAmount ? CANNOT_MEASURE : undefined;
+    flow.openPicker({ ...listing, question, from: 'search' });
   }
 
   function add(listing: Listing) {
     if (query && field.current) selectAllText(field.current, query);
-    turnDiaryTo(slot.date);
-    logItems([itemFor(listing.food, listing.helping)], slot).catch(showFailure);
+    flow.log([itemFor(listing.food, listing.helping)]).then(list && flow.finish, showFailure);
   }
 
   const code = readBarcode(terms);
   function enterManually() {
-    const typed = 'keys' in code ? { barcode: terms } : { name: /\p{L}/u.test(terms) ? terms : '' };
-    router.navigate({ pathname: '/food/manual', params: { ...slot, ...typed } });
+    const typed: Record<string, string> =
+      'keys' in code ? { barcode: terms } : { name: /\p{L}/u.test(terms) ? terms : '' };
+    flow.open('/food/manual', typed);
   }
 
   const titleOf = ({ group }: Listing) =>
-    group === 'usual' ? `Usual at ${slot.meal}` : GROUP_TITLES[group];
+    group === 'usual' ? `Usual at ${diaryMeal.meal}` : GROUP_TITLES[group];
   const manualEntry = { label: 'Enter it manually', onPress: enterManually };
 
   return (
     <Screen
-      title="Add food"
-      subtitle={slot.date === today ? undefined : dayLabel(slot.date, today)}
-      action={<MealChooser slot={slot} onChange={changeSlot} />}
+      title={list?.title ?? 'Add food'}
+      subtitle={diaryMeal.date === today ? undefined : dayLabel(diaryMeal.date, today)}
+      action={!list && <MealChooser value={diaryMeal} onChange={flow.chooseMeal} />}
       scroll={false}
       pinned={
         <Row gap="sm">
@@ -90,14 +88,14 @@ export function FoodSearch() {
             label="Scan barcode"
             onPress={() => {
               Keyboard.dismiss();
-              router.navigate({ pathname: '/food/scan', params: slot });
+              flow.open('/food/scan');
             }}
           />
         </Row>
       }
     >
       <ScreenList
-        ref={list}
+        ref={results}
         testID={`results for ${catalogue.answered}`}
         data={listings}
         keyExtractor={({ food }) => foodKey(food)}
@@ -118,12 +116,12 @@ export function FoodSearch() {
                   {listings[0] && titleOf(listings[0])}
                 </Text>
               )}
-              {!terms && (
+              {!terms && !list && (
                 <Button
                   label="Templates"
                   look="text"
                   compact
-                  onPress={() => router.navigate({ pathname: '/templates', params: slot })}
+                  onPress={() => flow.open('/templates')}
                 />
               )}
               <Button label="Manual entry" look="text" compact onPress={enterManually} />
@@ -141,7 +139,9 @@ export function FoodSearch() {
               offer={listing}
               // Behind the serving picker, a mark would only hold up the diary.
               mark={
-                isInFront && <AddedMark food={foodKey(listing.food)} since={arrivedAt} {...slot} />
+                isInFront && (
+                  <AddedMark food={foodKey(listing.food)} since={arrivedAt} {...diaryMeal} />
+                )
               }
               onOpen={() => open(listing)}
               onAdd={() => add(listing)}

@@ -6,7 +6,7 @@ import { FormField } from '@/components/ui/Form';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { Row } from '@/components/ui/Stack';
-import { NUTRIENT_NAMES } from '@/lib/foodWords';
+import { NUTRIENT_NAMES } from '@/lib/nutrientText';
 
 export type LabelControl = Control<
   z.input<typeof manualEntrySchema>,

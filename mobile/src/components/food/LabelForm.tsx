@@ -13,7 +13,7 @@ import { confirm } from '@/components/ui/Confirm';
 import { FormError, FormField, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { kcalText } from '@/lib/foodWords';
+import { kcalText } from '@/lib/nutrientText';
 import { FRACTION_KEYPAD } from '@/lib/fractionKeypad';
 import { hideToast } from '@/store/toast';
 import { BarcodeField, EssentialFields, OptionalFields, type LabelControl } from './LabelFields';

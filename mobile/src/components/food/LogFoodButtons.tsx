@@ -1,11 +1,10 @@
 import type { LocalDate } from '@tracker/core/dates';
-import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
+import { logTo } from '@/store/logFlow';
 
 /** The two ways into logging. With no date, they log to today. */
 export function LogFoodButtons({ date }: { date?: LocalDate }) {
-  const params = date ? { date } : {};
   return (
     <Row gap="sm" align="stretch">
       <Button
@@ -14,7 +13,7 @@ export function LogFoodButtons({ date }: { date?: LocalDate }) {
         icon="search"
         compact
         grow
-        onPress={() => router.navigate({ pathname: '/food/search', params })}
+        onPress={() => logTo({ date }).open('/food/search')}
       />
       <Button
         label="Scan"
@@ -23,7 +22,7 @@ export function LogFoodButtons({ date }: { date?: LocalDate }) {
         look="wash"
         compact
         grow
-        onPress={() => router.navigate({ pathname: '/food/scan', params })}
+        onPress={() => logTo({ date }).open('/food/scan')}
       />
     </Row>
   );

@@ -4,18 +4,16 @@ import { itemFor } from '@tracker/core/food/helpings';
 import { BLANK_LABEL } from '@tracker/core/food/packetLabel';
 import { useLocalSearchParams } from 'expo-router';
 import { Notice } from '@/components/ui/Notice';
-import { useMealSlot } from '@/hooks/useMealSlot';
+import { useLogFlow } from '@/hooks/useLogFlow';
 import { newId } from '@/lib/newId';
-import { showInDiary } from '@/store/diary';
-import { logItems } from '@/store/foodLog';
 import { put } from '@/store/records';
 import { LabelForm } from './LabelForm';
-import { SlotFields } from './SlotFields';
+import { MealFields } from './MealFields';
 
 export function ManualEntry() {
   const params = useLocalSearchParams<{ name?: string; barcode?: string; unknown?: string }>();
   const { name = '', barcode = '' } = params;
-  const [slot, changeSlot] = useMealSlot();
+  const { flow, diaryMeal, list } = useLogFlow();
   const isShopLabel = readBarcode(barcode).kind === 'shopLabel';
 
   return (
@@ -34,12 +32,12 @@ export function ManualEntry() {
           />
         )
       }
-      destination={<SlotFields slot={slot} onChange={changeSlot} />}
+      destination={<>{!list && <MealFields value={diaryMeal} onChange={flow.chooseMeal} />}</>}
       onSave={async (food, eaten) => {
         const own = { ...food, id: newId() };
         const item = itemFor(fromOwnFood(own), eaten);
-        const [entry] = await logItems([item], slot, [put('ownFood', own)]);
-        showInDiary(entry);
+        await flow.log([item], { alongside: [put('ownFood', own)] });
+        flow.finish();
       }}
     />
   );

@@ -3,7 +3,7 @@ import { NUTRIENT_KEYS, type NutrientKey } from '@tracker/core/food/nutrients';
 import { formatNumber, UNKNOWN } from '@tracker/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { NUTRIENT_NAMES, unitOfNutrient } from '@/lib/foodWords';
+import { NUTRIENT_NAMES, unitOfNutrient } from '@/lib/nutrientText';
 import { space } from '@/theme/tokens';
 
 type Figures = Nutrients & { partial?: NutrientKey[] };

@@ -1,74 +1,70 @@
-import { kcalOf } from '@tracker/core/food/nutrients';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { MealItem } from '@tracker/core/food/entries';
+import type { FoodHelping } from '@tracker/core/food/helpings';
+import { Redirect } from 'expo-router';
 import { useState } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useHelping } from '@/hooks/useHelping';
-import { useMealSlot } from '@/hooks/useMealSlot';
+import { useLogFlow } from '@/hooks/useLogFlow';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { useToday } from '@/hooks/useToday';
-import {
-  brandToShow,
-  kcalPerHundredText,
-  kcalText,
-  slotLabel,
-  SOURCE_CREDITS,
-} from '@/lib/foodWords';
+import { itemsKcalText } from '@/lib/itemText';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
-import { showInDiary, turnDiaryTo } from '@/store/diary';
-import { logEntries } from '@/store/foodLog';
-import { pickFood, usePickedFood, type PickedFood } from '@/store/pickedFood';
+import { turnDiaryTo } from '@/store/diary';
+import type { PickedFood } from '@/store/logFlow';
 import { put, recordsOf, saveRecords } from '@/store/records';
 import { showFailure, showToast } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
+import { Alternatives } from './Alternatives';
+import { FoodFacts } from './FoodFacts';
 import { HelpingFields } from './HelpingFields';
+import { MealFields } from './MealFields';
 import { ServingPreview } from './ServingPreview';
-import { SlotFields, type SlotProps } from './SlotFields';
+
+const SOURCE_CREDITS: Partial<Record<string, string>> = {
+  own: 'Your own food',
+  starter: 'Built-in everyday foods',
+  'usda-survey': 'USDA FoodData Central, survey foods',
+  'usda-sr-legacy': 'USDA FoodData Central, standard reference',
+  'usda-branded': "USDA FoodData Central, from the maker's label",
+  openfoodfacts:
+    'Contains information from Open Food Facts, made available under the Open Database License',
+};
 
 export function ServingPicker() {
-  const { picked, turn } = usePickedFood();
-  const [slot, changeSlot] = useMealSlot();
+  const { picked, picks } = useStore(useLogFlow().flow.store);
   // A browser's reload forgets the food.
-  if (!picked) return <Redirect href="/diary" />;
-  return <Picker key={turn} picked={picked} slot={slot} onChange={changeSlot} />;
+  return picked ? <Picker key={picks} picked={picked} /> : <Redirect href="/diary" />;
 }
 
-function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) {
-  const { food, entryId } = picked;
-  const { from } = useLocalSearchParams<{ from?: 'search' | 'scan' }>();
+function Picker({ picked }: { picked: PickedFood }) {
+  const { food, entryId, from, question, alternatives = [] } = picked;
+  const { flow, diaryMeal, list, destinationLabel } = useLogFlow();
   const amount = useHelping(food, picked.helping);
   const { item } = amount;
-  const today = useToday();
   const once = useOneAtATime();
-  const facts = [brandToShow(food), kcalPerHundredText(food)].filter(Boolean).join(' · ');
+  const saveLabel = list ? 'Done' : 'Save';
 
   // One id for this visit: however often Save is pressed, there is one entry.
   const [id] = useState(() => entryId ?? newId());
 
-  function saveThen(leave: () => void) {
+  function store(chosen: MealItem) {
+    if (!entryId) return flow.log([chosen], { ids: [id] });
+    turnDiaryTo(diaryMeal.date, id);
+    return saveRecords([put('foodEntry', { ...chosen, ...diaryMeal, id })]);
+  }
+
+  function saveThen(leave: (saved: MealItem) => void) {
     // On a small phone the keyboard can hide the field's own message.
     if (!item) return showToast(`Not saved. ${amount.error}`, { kind: 'error' });
-    const entry = { ...item, ...slot, id };
-    turnDiaryTo(slot.date, id);
-    once(() =>
-      (entryId ? saveRecords([put('foodEntry', entry)]) : logEntries([entry])).then(leave),
-    );
+    once(() => store(item).then(() => leave(item)));
   }
-  const save = () => saveThen(() => showInDiary());
-
-  function logAnother() {
-    if (from === 'search') {
-      router.dismissTo({ pathname: '/food/search', params: { ...slot, after: id } });
-    } else {
-      router.replace({ pathname: '/food/scan', params: { ...slot, after: food.barcode ?? '' } });
-    }
-  }
+  const save = () => saveThen(flow.finish);
 
   function deleteEntry() {
     const entry = entryId && recordsOf('foodEntry').get(entryId);
@@ -77,14 +73,22 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
   }
 
   function fixNumbers() {
-    if (item) pickFood({ ...picked, helping: amount.helping });
-    router.navigate('/food/fix');
+    if (item) flow.pick({ ...picked, helping: amount.helping });
+    flow.open('/food/fix');
   }
+
+  const swapFor = (choice: FoodHelping) =>
+    flow.pick({
+      ...picked,
+      food: choice.food,
+      helping: choice.helping,
+      alternatives: alternatives.map((other) => (other === choice ? picked : other)),
+    });
 
   return (
     <Screen
       title={entryId ? 'Edit entry' : 'Choose a serving'}
-      subtitle={slotLabel(slot, today)}
+      subtitle={destinationLabel}
       action={
         entryId && (
           <IconButton icon="trash-outline" tone="bad" label="Delete entry" onPress={deleteEntry} />
@@ -92,47 +96,30 @@ function Picker({ picked, slot, onChange }: SlotProps & { picked: PickedFood }) 
       }
       footer={
         <Row gap="sm" align="stretch">
-          {from && (
+          {from && !list && (
             <Button
               label={from === 'scan' ? 'Save and scan next' : 'Save and add more'}
               look="outline"
               compact
               grow
-              onPress={() => saveThen(logAnother)}
+              onPress={() => saveThen((saved) => flow.logAnother(from, saved))}
             />
           )}
           <Button
-            label={item ? `Save · ${kcalText(kcalOf(item))}` : 'Save'}
-            aria-label="Save"
+            label={item ? `${saveLabel} · ${itemsKcalText([item])}` : saveLabel}
+            aria-label={saveLabel}
             grow
             onPress={save}
           />
         </Row>
       }
     >
-      <Card>
-        <Column gap="xs">
-          <Text role="heading" variant="stat">
-            {food.name}
-          </Text>
-          {!!facts && (
-            <Text variant="field" tone="accent">
-              {facts}
-            </Text>
-          )}
-          {!!food.kcalEstimated && (
-            <Text variant="note" tone="warn">
-              Calories are estimated from the protein, carbs and fat.
-            </Text>
-          )}
-        </Column>
-      </Card>
-      {picked.needsAmount && (
-        <Notice message="This food cannot be measured the way you typed. Choose its amount here." />
-      )}
+      {!!question && <Notice message={question} />}
+      <FoodFacts food={food} />
       <HelpingFields food={food} amount={amount} onSubmit={save} />
-      <ServingPreview item={item} date={slot.date} entryId={id} />
-      <SlotFields slot={slot} onChange={onChange} />
+      {alternatives.length > 0 && <Alternatives choices={alternatives} onChoose={swapFor} />}
+      <ServingPreview item={item} date={list ? undefined : diaryMeal.date} entryId={id} />
+      {!list && <MealFields value={diaryMeal} onChange={flow.chooseMeal} />}
       <Row gap="sm">
         <Text variant="note" tone="muted" style={{ flex: 1 }}>
           {food.source && SOURCE_CREDITS[food.source]}

@@ -7,23 +7,32 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import { kcalLeftText, kcalText } from '@/lib/foodWords';
+import { kcalLeftText, kcalText } from '@/lib/nutrientText';
 import { useEntries } from '@/store/diary';
 import { useMe } from '@/store/session';
 import { NutrientStrip } from './NutrientStrip';
 
 interface ServingPreviewProps {
   item: MealItem | undefined;
-  date: LocalDate;
+  /** Absent where the food does not go into the diary. */
+  date?: LocalDate;
   /** The id that `item` is saved under, so that it is not counted twice. */
   entryId: string;
 }
 
-export function ServingPreview({ item, date, entryId }: ServingPreviewProps) {
+function LeftOfDay({ date, entryId, kcal }: { date: LocalDate; entryId: string; kcal: number }) {
   const others = useEntries(date, ({ id }) => id !== entryId);
-  const figures = item && scaleNutrients(item, item.servings);
-  const left = useMe().calorieGoal - totalNutrients(others).kcal - (figures?.kcal ?? 0);
+  const left = useMe().calorieGoal - totalNutrients(others).kcal - kcal;
   const day = date === useToday() ? 'today' : 'that day';
+  return (
+    <Text variant="field" tone={left < 0 ? 'warn' : 'muted'}>
+      {`${kcalLeftText(left)} ${day}`}
+    </Text>
+  );
+}
+
+export function ServingPreview({ item, date, entryId }: ServingPreviewProps) {
+  const figures = item && scaleNutrients(item, item.servings);
   return (
     <Card role="region" aria-label="Preview">
       <Column gap="none">
@@ -31,9 +40,7 @@ export function ServingPreview({ item, date, entryId }: ServingPreviewProps) {
           <Text variant="hero" tone="accent">
             {figures ? kcalText(figures.kcal) : UNKNOWN}
           </Text>
-          <Text variant="field" tone={left < 0 ? 'warn' : 'muted'}>
-            {`${kcalLeftText(left)} ${day}`}
-          </Text>
+          {!!date && <LeftOfDay date={date} entryId={entryId} kcal={figures?.kcal ?? 0} />}
         </Row>
         <Text variant="note" tone="muted">
           {item ? describeAmount(item) : 'Enter an amount'}

@@ -1,4 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,12 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
 import { useBarcodeSession } from '@/hooks/useBarcodeSession';
-import { useMealSlot } from '@/hooks/useMealSlot';
-import { useToday } from '@/hooks/useToday';
+import { useLogFlow } from '@/hooks/useLogFlow';
 import type { ScanOutcome } from '@/lib/barcodeSession';
-import { slotLabel } from '@/lib/foodWords';
 import { haptics } from '@/lib/haptics';
-import { pickFood } from '@/store/pickedFood';
 import { ToastHost } from '@/components/ui/Toast';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
@@ -29,9 +26,7 @@ export function Scanner() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isInFront = useIsFocused();
-  const { after } = useLocalSearchParams<{ after?: string }>();
-  const [slot] = useMealSlot();
-  const today = useToday();
+  const { flow, destinationLabel, justSaved } = useLogFlow();
 
   // The next screen takes the scanner's place. Going back to a camera that still sees the
   // same code would only open that screen again.
@@ -39,23 +34,22 @@ export function Scanner() {
     haptics.tick();
     Keyboard.dismiss();
     if (outcome.kind === 'found') {
-      pickFood(outcome.offer);
-      router.replace({ pathname: '/food/serving', params: { ...slot, from: 'scan' } });
+      flow.pick({ ...outcome.offer, from: 'scan' });
+      router.replace(flow.href('/food/serving'));
     } else if (outcome.kind === 'several') {
-      router.replace({ pathname: '/food/search', params: { ...slot, q: outcome.code } });
+      router.replace(flow.href('/food/search', { q: outcome.code }));
     } else {
-      const params = { ...slot, barcode: outcome.code, unknown: 'yes' };
-      router.replace({ pathname: '/food/manual', params });
+      router.replace(flow.href('/food/manual', { barcode: outcome.code, unknown: 'yes' }));
     }
   }
-  const [status, session] = useBarcodeSession(after, moveOn);
+  const [status, session] = useBarcodeSession(justSaved?.barcode ?? undefined, moveOn);
 
   return (
     <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
       {isInFront && <StatusBar style="light" />}
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <Viewfinder
-          subtitle={slotLabel(slot, today)}
+          subtitle={destinationLabel}
           hint={HINTS[status.kind]}
           onRead={(data, type) => session.current?.scanned(data, type)}
         />
@@ -76,10 +70,7 @@ export function Scanner() {
                   compact
                   grow
                   onPress={() =>
-                    router.replace({
-                      pathname: '/food/manual',
-                      params: { ...slot, barcode: status.code },
-                    })
+                    router.replace(flow.href('/food/manual', { barcode: status.code }))
                   }
                 />
               </Row>

@@ -1,7 +1,6 @@
 import { mealTemplateSchema, type MealItem } from '@tracker/core/food/entries';
 import { helpingOf } from '@tracker/core/food/helpings';
 import { kcalOf } from '@tracker/core/food/nutrients';
-import type { Offer } from '@tracker/core/food/offers';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -14,23 +13,24 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { FieldError } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { useMealSlot } from '@/hooks/useMealSlot';
-import { itemDetail, itemsSummary, kcalText } from '@/lib/foodWords';
+import { useLogFlow } from '@/hooks/useLogFlow';
+import { itemDetail, itemsSummary } from '@/lib/itemText';
+import { kcalText } from '@/lib/nutrientText';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
 import { useMealEntries } from '@/store/diary';
+import { logTo } from '@/store/logFlow';
 import { put, recordsOf, saveRecords } from '@/store/records';
 import { showFailure, showToast } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
-import { ItemAmountSheet } from './ItemAmountSheet';
-import { TemplateFoodSearch } from './TemplateFoodSearch';
 
 const leave = () => goBack('/templates');
 
-/** Edits the template in the address, or starts one from the meal in it. */
+/** Edits the template in the address, or starts one from the flow's meal. */
 export function TemplateEditor() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const [{ date, meal }] = useMealSlot();
+  const { flow, diaryMeal } = useLogFlow();
+  const { date, meal } = diaryMeal;
   const [saved] = useState(() => recordsOf('mealTemplate').get(id));
   const fresh = { id: newId(), name: `My ${meal}`, items: useMealEntries(date, meal) };
   const form = useZodForm(mealTemplateSchema, saved ?? fresh, async (template) => {
@@ -42,28 +42,18 @@ export function TemplateEditor() {
 
   const { field, fieldState } = useController({ control: form.control, name: 'items' });
   const items = field.value as MealItem[];
-  const [isSearching, setSearching] = useState(false);
-  const [measuring, setMeasuring] = useState<{ offer: Offer; index: number }>();
 
-  function place(item: MealItem, index: number) {
-    field.onChange([...items.slice(0, index), item, ...items.slice(index + 1)]);
-    setSearching(false);
-    setMeasuring(undefined);
-  }
-
-  if (isSearching) {
-    return (
-      <TemplateFoodSearch
-        meal={meal}
-        onAdd={(item) => place(item, items.length)}
-        onOpen={(offer) => {
-          setSearching(false);
-          setMeasuring({ offer, index: items.length });
-        }}
-        onBack={() => setSearching(false)}
-      />
-    );
-  }
+  /** A flow whose foods take the place of the item at `index`, or follow the last. */
+  const logAt = (index: number) =>
+    logTo({
+      meal,
+      list: {
+        title: 'Add to the template',
+        add: (added) =>
+          field.onChange([...items.slice(0, index), ...added, ...items.slice(index + 1)]),
+        editor: flow.href('/templates/edit', { id }),
+      },
+    });
 
   return (
     <Screen
@@ -97,9 +87,7 @@ export function TemplateEditor() {
               key={index}
               title={item.name}
               detail={`${kcalText(kcalOf(item))} · ${itemDetail(item)}`}
-              onPress={() =>
-                setMeasuring({ offer: { food: item, helping: helpingOf(item) }, index })
-              }
+              onPress={() => logAt(index).openPicker({ food: item, helping: helpingOf(item) })}
               trailing={
                 <IconButton
                   icon="close"
@@ -113,14 +101,12 @@ export function TemplateEditor() {
         </CardList>
       )}
       <FieldError message={fieldState.error?.message} />
-      <Button label="Add a food" icon="add" look="wash" onPress={() => setSearching(true)} />
-      {measuring && (
-        <ItemAmountSheet
-          offer={measuring.offer}
-          onDone={(item) => place(item, measuring.index)}
-          onClose={() => setMeasuring(undefined)}
-        />
-      )}
+      <Button
+        label="Add a food"
+        icon="add"
+        look="wash"
+        onPress={() => logAt(items.length).open('/food/search')}
+      />
     </Screen>
   );
 }

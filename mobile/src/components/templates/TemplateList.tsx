@@ -1,6 +1,5 @@
 import type { MealTemplate } from '@tracker/core/food/entries';
 import { byName } from '@tracker/core/text';
-import { router } from 'expo-router';
 import { MealChooser } from '@/components/food/MealChooser';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,34 +7,31 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useMealSlot } from '@/hooks/useMealSlot';
+import { useLogFlow } from '@/hooks/useLogFlow';
 import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
-import { itemNames, itemsSummary } from '@/lib/foodWords';
-import { showInDiary } from '@/store/diary';
-import { logItems } from '@/store/foodLog';
+import { itemNames, itemsSummary } from '@/lib/itemText';
 import { useRecordList } from '@/store/records';
 
 export function TemplateList() {
   const templates = [...useRecordList('mealTemplate')].sort(byName);
-  const [slot, changeSlot] = useMealSlot();
+  const { flow, diaryMeal } = useLogFlow();
   const today = useToday();
   const once = useOneAtATime();
 
-  const apply = ({ items }: MealTemplate) =>
-    once(async () => showInDiary((await logItems(items, slot)).at(-1)));
+  const apply = ({ items }: MealTemplate) => once(() => flow.log(items).then(flow.finish));
   const create = {
     label: 'New template',
-    onPress: () => router.navigate({ pathname: '/templates/edit', params: slot }),
+    onPress: () => flow.open('/templates/edit'),
   };
 
   return (
     <Screen
       title="Meal templates"
-      subtitle={slot.date === today ? undefined : dayLabel(slot.date, today)}
+      subtitle={diaryMeal.date === today ? undefined : dayLabel(diaryMeal.date, today)}
       backTo="/diary"
-      action={<MealChooser slot={slot} onChange={changeSlot} />}
+      action={<MealChooser value={diaryMeal} onChange={flow.chooseMeal} />}
       footer={templates.length > 0 && <Button look="outline" icon="add" {...create} />}
       scroll={false}
     >
@@ -55,7 +51,7 @@ export function TemplateList() {
             </Column>
             <Row gap="sm">
               <Button
-                label={`Add to ${slot.meal}`}
+                label={`Add to ${diaryMeal.meal}`}
                 icon="add"
                 look="wash"
                 compact
@@ -67,9 +63,7 @@ export function TemplateList() {
                 aria-label={`Edit ${template.name}`}
                 look="text"
                 compact
-                onPress={() =>
-                  router.navigate({ pathname: '/templates/edit', params: { id: template.id } })
-                }
+                onPress={() => flow.open('/templates/edit', { id: template.id })}
               />
             </Row>
           </Card>

@@ -1,4 +1,4 @@
-import type { MealSlot } from '@tracker/core/food/entries';
+import { MEALS, type DiaryMeal } from '@tracker/core/food/entries';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
@@ -7,17 +7,19 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
-import { MEAL_CHOICES } from '@/lib/foodWords';
+import { MEAL_NAMES } from '@/lib/mealNames';
 
-export interface SlotProps {
-  slot: MealSlot;
-  onChange: (change: Partial<MealSlot>) => void;
+const MEAL_CHOICES = MEALS.map((meal) => ({ value: meal, label: MEAL_NAMES[meal] }));
+
+export interface MealFieldsProps {
+  value: DiaryMeal;
+  onChange: (change: Partial<DiaryMeal>) => void;
 }
 
 /** The meal and date that an entry goes to. */
-export function SlotFields({ slot, onChange }: SlotProps) {
+export function MealFields({ value, onChange }: MealFieldsProps) {
   const [isPickingDate, setPickingDate] = useState(false);
-  const day = dayLabel(slot.date, useToday());
+  const day = dayLabel(value.date, useToday());
   return (
     <Column gap="none">
       <Row spread>
@@ -36,12 +38,12 @@ export function SlotFields({ slot, onChange }: SlotProps) {
       <Segmented
         label="Meal"
         options={MEAL_CHOICES}
-        value={slot.meal}
+        value={value.meal}
         onChange={(meal) => onChange({ meal })}
       />
       <DatePickerSheet
         open={isPickingDate}
-        value={slot.date}
+        value={value.date}
         onPick={(date) => onChange({ date })}
         onClose={() => setPickingDate(false)}
       />
