@@ -42,8 +42,7 @@ interface FlowState {
   justSaved?: MealItem;
 }
 
-type FlowScreen =
-  `/food/${'search' | 'scan' | 'serving' | 'manual' | 'fix'}` | '/templates' | '/templates/edit';
+type FlowScreen = Extract<Exclude<Href, string>['pathname'], `/${'food' | 'templates'}${string}`>;
 
 /** One errand of logging: what is being logged, and where to. Its screens share it by its id. */
 class LogFlow {

@@ -42,8 +42,8 @@ export function FoodSearch() {
   // "Save and add more" comes back with the item that it saved.
   const readyForNext = useEffectEvent(() => field.current && selectAllText(field.current, query));
   useEffect(() => {
-    if (justSaved) readyForNext();
-  }, [justSaved]);
+    if (justSaved && isInFront) readyForNext();
+  }, [justSaved, isInFront]);
 
   function open(listing: Listing) {
     Keyboard.dismiss();
