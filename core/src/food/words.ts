@@ -22,6 +22,8 @@ export function foldedWords(text: string): string[] {
     .replace(/['’`´](?:s\b)?/gi, '')
     .normalize('NFKD')
     .toLowerCase()
+    // Without its accent it would be an article, which searches leave out.
+    .replace(/\bthe\u0301(?=s?(?![a-z]))/g, 'tea')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     // Initials such as M&M's and A&W are one word.

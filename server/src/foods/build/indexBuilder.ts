@@ -1,9 +1,10 @@
+import { ROLE } from '@tracker/core/food/reader/nameRoles';
+import { SILENT_WORDS } from '@tracker/core/food/reader/wordLists';
 import type { CatalogueFood } from '../catalogueFood';
 import { roleOf, termOf, wordOf, type SearchIndex } from '../search/searchIndex';
-import { COST_UNASKED, FAMILIARITY, ROLE } from '../search/weights';
-import { SILENT_WORDS } from '../search/wordLists';
+import { COST_UNASKED, FAMILIARITY } from '../search/weights';
 import { Column } from './column';
-import { hashOf, listingsOf, type Look } from './lookAlikes';
+import { hashOf, listingsOf, type Namesake } from './lookAlikes';
 import { Vocabulary } from './vocabulary';
 import { wordRoles } from './wordRoles';
 
@@ -41,7 +42,7 @@ export class IndexBuilder {
       if (everyday) vocabulary.markEveryday(word);
       const number = vocabulary.use(word, everyday ? FAMILIARITY.generic : productFamiliarity);
       this.words.push(wordOf(number, role));
-      if (role === ROLE.brand || role === ROLE.maker) brand += hashOf(number);
+      if (role >= ROLE.brand && role <= ROLE.chain) brand += hashOf(number);
       else if (role < ROLE.brand) {
         // Order counts here: chocolate milk is not milk chocolate.
         wording = hashOf(number ^ wording);
@@ -63,7 +64,7 @@ export class IndexBuilder {
     return this.words.values().subarray(this.wordEnds.at(food - 1), this.wordEnds.at(food));
   }
 
-  private lookOf(food: number): Look {
+  private asNamesake(food: number): Namesake {
     return {
       food,
       wording: this.wordings.at(food),
@@ -82,9 +83,9 @@ export class IndexBuilder {
     const inherited = new Map<number, number[]>();
     const merits = new Float32Array(names.length);
 
-    let sameName: Look[] = [];
+    let sameName: Namesake[] = [];
     byName.forEach((next, at) => {
-      sameName.push(this.lookOf(next));
+      sameName.push(this.asNamesake(next));
       if (at + 1 < byName.length && names.at(byName[at + 1] ?? 0) === names.at(next)) return;
       for (const { food, standing, hidden } of listingsOf(sameName)) {
         listed.push(food);

@@ -4,8 +4,8 @@ import { bonusForPacks, costOfOddCalories, STANDING } from '../search/weights';
 /** "Rice" and "Rice, cooked" are one food if their calories are this close. */
 const SAME_KCAL = 0.12;
 
-/** What a row of results shows of a food, with its words reduced to hashes. */
-export interface Look {
+/** One of the foods that share a name, with its words reduced to hashes. */
+export interface Namesake {
   food: number;
   /** Every word of the name in order, where a group shares only those that matter. */
   wording: number;
@@ -37,20 +37,22 @@ export const hashOf = (wordNumber: number) =>
  * Among products, odd calories mean a slip. Among generic foods they mean something that the
  * name leaves unsaid: the survey's "Trout" is fried, and its "Rhubarb" stewed with sugar.
  */
-function withOddOnesLowered(looks: Look[], share: number) {
+function withOddOnesLowered(namesakes: Namesake[], share: number) {
   // The lower middle, so that of raw and cooked rice the cooked one is typical.
-  const typical = -median(looks.map(({ kcal }) => -kcal));
-  return looks.map((look) => ({
-    ...look,
+  const typical = -median(namesakes.map(({ kcal }) => -kcal));
+  return namesakes.map((namesake) => ({
+    ...namesake,
     standing:
-      look.standing -
-      (look.standing >= STANDING.starter ? 0 : share * costOfOddCalories(look.kcal, typical)),
+      namesake.standing -
+      (namesake.standing >= STANDING.starter
+        ? 0
+        : share * costOfOddCalories(namesake.kcal, typical)),
     hidden: new Array<number>(),
   }));
 }
 
 /** Of foods with the same name, lists the most typical one of each brand, and hides the rest. */
-export function listingsOf(sameName: Look[]): Listing[] {
+export function listingsOf(sameName: Namesake[]): Listing[] {
   const bestFirst = [
     ...withOddOnesLowered(
       sameName.filter(({ generic }) => generic),
@@ -64,17 +66,17 @@ export function listingsOf(sameName: Look[]): Listing[] {
 
   const shown: typeof bestFirst = [];
   const shownOfBrand = new Map<number, typeof bestFirst>();
-  for (const look of bestFirst) {
+  for (const namesake of bestFirst) {
     // Without a brand, nothing tells it from any other food of that name.
-    const rivals = look.brand === 0 ? shown : (shownOfBrand.get(look.brand) ?? []);
+    const rivals = namesake.brand === 0 ? shown : (shownOfBrand.get(namesake.brand) ?? []);
     const twin = rivals.find(
       ({ wording, kcal }) =>
-        wording === look.wording || Math.abs(kcal - look.kcal) <= kcal * SAME_KCAL,
+        wording === namesake.wording || Math.abs(kcal - namesake.kcal) <= kcal * SAME_KCAL,
     );
-    if (twin) twin.hidden.push(look.food);
+    if (twin) twin.hidden.push(namesake.food);
     else {
-      shown.push(look);
-      if (look.brand !== 0) shownOfBrand.set(look.brand, [...rivals, look]);
+      shown.push(namesake);
+      if (namesake.brand !== 0) shownOfBrand.set(namesake.brand, [...rivals, namesake]);
     }
   }
   return shown.map(({ food, standing, generic, hidden }) => ({

@@ -61,7 +61,7 @@ export class FoodSearch {
     const { scores } = matcher;
     matcher.match(readings.likely());
     if (scores.size < FEW_RESULTS) matcher.match(readings.loose());
-    else if (matcher.bestScore < POOR_SCORE) matcher.match(readings.lastDoubted());
+    else if (matcher.bestScore < POOR_SCORE) matcher.match(readings.lastRespelt());
     for (const partial of scores.size === 0 ? readings.partial() : []) {
       matcher.match(partial);
       if (scores.size > 0) break;

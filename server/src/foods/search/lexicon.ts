@@ -1,7 +1,7 @@
+import { SYNONYMS } from '@tracker/core/food/reader/synonyms';
 import { singular } from '@tracker/core/food/words';
 import type { SearchIndex } from './searchIndex';
 import { isSpellable, respellings, Speller } from './spelling';
-import { SYNONYMS } from './synonyms';
 import {
   COST,
   costOfCompleting,

@@ -1,5 +1,5 @@
 import { NO_MORE, PostingCursor } from './postingCursor';
-import type { Reading, Slot } from './readings';
+import type { Reading, QueryWord } from './readings';
 import type { Scorer } from './scorer';
 import { firstProductIn, type SearchIndex } from './searchIndex';
 
@@ -10,7 +10,7 @@ const STEPS_PER_SCORE = 5;
 /** With no more foods than this to look at, an unfinished word may have any ending. */
 const FEW_FOODS = 300;
 /** The most words that a `Scorer` can tell apart. */
-const MOST_SLOTS = 16;
+const MOST_QUERY_WORDS = 16;
 
 /** Finds the foods for one query, keeping each food's best score over its readings. */
 export class Matcher {
@@ -29,12 +29,12 @@ export class Matcher {
 
   match(readings: Reading[]): void {
     for (const reading of readings) {
-      const { slots } = reading;
-      if (slots.length === 0 || slots.length > MOST_SLOTS) continue;
-      if (slots.some(({ meanings }) => meanings.length === 0)) continue;
-      const cursors = this.cursorsFor(slots);
+      const { queryWords } = reading;
+      if (queryWords.length === 0 || queryWords.length > MOST_QUERY_WORDS) continue;
+      if (queryWords.some(({ meanings }) => meanings.length === 0)) continue;
+      const cursors = this.cursorsFor(queryWords);
       const firstProduct = firstProductIn(this.index);
-      for (const { meanings } of slots) for (const { term } of meanings) this.asked.add(term);
+      for (const { meanings } of queryWords) for (const { term } of meanings) this.asked.add(term);
       this.scorer.read(reading);
       this.walk(cursors, 0, firstProduct);
       this.walk(cursors, firstProduct, NO_MORE);
@@ -69,9 +69,9 @@ export class Matcher {
   }
 
   /** Rarest first. An unfinished word gets none where scoring alone can check it quickly. */
-  private cursorsFor(slots: Slot[]): PostingCursor[] {
-    const cursors = slots.map(({ meanings }) => new PostingCursor(this.index, meanings));
-    const endings = slots.at(-1)?.endings;
+  private cursorsFor(queryWords: QueryWord[]): PostingCursor[] {
+    const cursors = queryWords.map(({ meanings }) => new PostingCursor(this.index, meanings));
+    const endings = queryWords.at(-1)?.endings;
     const finished = cursors.slice(0, -1);
     const skipLast = endings && finished.some(({ size }) => endings.areMany || size <= FEW_FOODS);
     return (skipLast ? finished : cursors).sort((a, b) => a.size - b.size);

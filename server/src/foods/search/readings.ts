@@ -1,3 +1,5 @@
+import { SYNONYMS } from '@tracker/core/food/reader/synonyms';
+import { SMALL_WORDS } from '@tracker/core/food/reader/wordLists';
 import { singular } from '@tracker/core/food/words';
 import type { Lexicon, Meaning, TermRange } from './lexicon';
 import {
@@ -7,9 +9,7 @@ import {
   withParticiples,
   type Wording,
 } from './rewordings';
-import { SYNONYMS } from './synonyms';
 import { COST } from './weights';
-import { SMALL_WORDS } from './wordLists';
 
 const MOST_REWORDINGS = 4;
 /** Bounds the work on a query that is nothing but odd words. */
@@ -18,7 +18,7 @@ const COMPLETIONS_BESIDE_CORRECTIONS = 3;
 const MOST_WORDS_TO_LEAVE_ANY_OUT = 5;
 
 /** One word of a query. A food must have one of its meanings. */
-export interface Slot {
+export interface QueryWord {
   meanings: Meaning[];
   /** For an unfinished word: all the terms that start with it, where `meanings` has the best. */
   endings?: { range: TermRange; cost: number; areMany: boolean };
@@ -26,7 +26,7 @@ export interface Slot {
 
 /** One way to understand a query. */
 export interface Reading {
-  slots: Slot[];
+  queryWords: QueryWord[];
   cost: number;
 }
 
@@ -64,20 +64,20 @@ export class Readings {
       if (last.endsWith(end) || end.endsWith(last)) readings.push(this.unfinished(wording));
     }
     const odd = words.filter((word) => this.isOdd(word));
-    if (odd.length > 0) readings.push(this.doubting(odd));
+    if (odd.length > 0) readings.push(this.respelling(odd));
     return [...readings, ...this.guessedSynonyms(odd[0] ?? last)];
   }
 
   /** With the last word misspelt, although it could also be the start of a common word. */
-  lastDoubted(): Reading[] {
+  lastRespelt(): Reading[] {
     const { last } = this;
     if (this.corrected.has(last) || isSmall(last) || this.lexicon.isBeyondDoubt(last)) return [];
-    return [this.doubting(this.words.filter((word) => word === last || this.isOdd(word)))];
+    return [this.respelling(this.words.filter((word) => word === last || this.isOdd(word)))];
   }
 
   /** With any word misspelt or cut short, as in "flower tortilla". */
   loose(): Reading[] {
-    return [this.doubting(this.words)];
+    return [this.respelling(this.words)];
   }
 
   /** With words left out: first those that no food has, then any one, then more from the end. */
@@ -85,15 +85,20 @@ export class Readings {
     const asked = this.words.filter((word) => !isSmall(word));
     // Guessing at some words and leaving out the others would find something for any nonsense.
     if (asked.every((word) => this.isOdd(word) && this.lexicon.familiarityOf(word) < 1)) return;
-    const all = asked.map((word) => (this.isOdd(word) ? this.doubted(word) : this.asTyped(word)));
-    const slots = all.filter(({ meanings }) => meanings.length > 0);
-    if (slots.length < all.length) yield [{ slots, cost: 0 }];
-    if (slots.length <= MOST_WORDS_TO_LEAVE_ANY_OUT) {
+    const all = asked.map((word) =>
+      this.isOdd(word) ? this.withCorrections(word) : this.asTyped(word),
+    );
+    const queryWords = all.filter(({ meanings }) => meanings.length > 0);
+    if (queryWords.length < all.length) yield [{ queryWords, cost: 0 }];
+    if (queryWords.length <= MOST_WORDS_TO_LEAVE_ANY_OUT) {
       // Of equal matches, those that keep the end win: an English name ends in what the food is.
-      yield slots.map((_, out) => ({ slots: slots.toSpliced(out, 1), cost: out * COST.wordOrder }));
+      yield queryWords.map((_, out) => ({
+        queryWords: queryWords.toSpliced(out, 1),
+        cost: out * COST.wordOrder,
+      }));
     }
-    for (let kept = Math.min(slots.length - 2, 3); kept > 0; kept--) {
-      yield [{ slots: slots.slice(0, kept), cost: 0 }];
+    for (let kept = Math.min(queryWords.length - 2, 3); kept > 0; kept--) {
+      yield [{ queryWords: queryWords.slice(0, kept), cost: 0 }];
     }
   }
 
@@ -117,18 +122,21 @@ export class Readings {
     return this.corrected.get(word) ?? [];
   }
 
-  private asTyped(word: string): Slot {
+  private asTyped(word: string): QueryWord {
     const term = this.lexicon.termFor(word);
     return { meanings: term === undefined ? [] : [{ term, cost: 0 }] };
   }
 
-  private slotsFor(words: string[]): Slot[] {
+  private allAsTyped(words: string[]): QueryWord[] {
     return words.filter((word) => !isSmall(word)).map((word) => this.asTyped(word));
   }
 
   private exact({ words, cost }: Wording): Reading {
     const endsSmall = isSmall(words.at(-1) ?? '');
-    return { slots: this.slotsFor(words), cost: cost + (endsSmall ? COST.smallWordLeftOut : 0) };
+    return {
+      queryWords: this.allAsTyped(words),
+      cost: cost + (endsSmall ? COST.smallWordLeftOut : 0),
+    };
   }
 
   private unfinished({ words, cost }: Wording): Reading {
@@ -139,23 +147,23 @@ export class Readings {
       cost: meanings.at(-1)?.cost ?? 0,
       areMany: start.length < 3,
     };
-    return { slots: [...this.slotsFor(words.slice(0, -1)), { meanings, endings }], cost };
+    return { queryWords: [...this.allAsTyped(words.slice(0, -1)), { meanings, endings }], cost };
   }
 
-  private doubted(word: string, corrections = this.correctionsOf(word)): Slot {
+  private withCorrections(word: string, corrections = this.correctionsOf(word)): QueryWord {
     const completions = this.completionsOf(word).slice(0, COMPLETIONS_BESIDE_CORRECTIONS);
     return { meanings: [...this.asTyped(word).meanings, ...corrections, ...completions] };
   }
 
-  private doubting(odd: string[]): Reading {
+  private respelling(odd: string[]): Reading {
     const asked = this.words.filter((word) => !isSmall(word));
-    const slots = asked.map((word): Slot => {
+    const queryWords = asked.map((word): QueryWord => {
       // Alone, a word as typed or completed has had a reading of its own.
       if (asked.length === 1) return { meanings: this.correctionsOf(word) };
-      if (odd.includes(word)) return this.doubted(word);
-      return word === this.last ? this.doubted(word, []) : this.asTyped(word);
+      if (odd.includes(word)) return this.withCorrections(word);
+      return word === this.last ? this.withCorrections(word, []) : this.asTyped(word);
     });
-    return { slots, cost: 0 };
+    return { queryWords, cost: 0 };
   }
 
   /** "aubergene" and "auberg" are aubergine, and so eggplant. */

@@ -1,8 +1,8 @@
+import { SYNONYMS } from '@tracker/core/food/reader/synonyms';
+import { FILLER_WORDS, SMALL_WORDS } from '@tracker/core/food/reader/wordLists';
 import { singular } from '@tracker/core/food/words';
 import type { Lexicon } from './lexicon';
-import { SYNONYMS } from './synonyms';
 import { COST, costOfDoubting } from './weights';
-import { FILLER_WORDS, SMALL_WORDS } from './wordLists';
 
 /** How familiar a joined word, and both halves of a split one, must be. */
 const LEAST_FAMILIAR = { joined: 3, half: 20 };
@@ -18,9 +18,11 @@ export function synonymsOf(words: string[], cost: number): Wording[] {
   return singulars.flatMap((word, at) =>
     (SYNONYMS.get(word) ?? [])
       .filter(({ typed }) => typed.every((part, offset) => singulars[at + offset] === part))
-      .map(({ typed, meant }) => [...new Set(singulars.toSpliced(at, typed.length, ...meant))])
-      .filter((reworded) => reworded.length > 0)
-      .map((reworded) => ({ words: reworded, cost })),
+      .map(({ typed, meant, isBroader }) => ({
+        words: [...new Set(singulars.toSpliced(at, typed.length, ...meant))],
+        cost: isBroader ? cost + COST.broader : cost,
+      }))
+      .filter((reworded) => reworded.words.length > 0),
   );
 }
 

@@ -1,12 +1,13 @@
+import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { median } from './median';
 import { firstProductIn, roleOf, termOf, type SearchIndex } from './searchIndex';
-import { COST_UNASKED, costOfOddCalories, ROLE } from './weights';
+import { COST_UNASKED, costOfOddCalories } from './weights';
 
 /** How many of the best products show what is typical. */
-const WITNESSES = 30;
+const SAMPLE_SIZE = 30;
 /** A product this far behind the best one matches too poorly to have a say. */
-const WITNESS_MARGIN = 1.6;
-const FEWEST_WITNESSES = 6;
+const SAMPLE_MARGIN = 1.6;
+const SMALLEST_SAMPLE = 6;
 /** A word that this share of them have goes without saying: the "chips" of Doritos. */
 const IMPLIED_SHARE = 0.3;
 
@@ -20,12 +21,12 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
   const { productKcals, words, wordStarts } = index;
   const firstProduct = firstProductIn(index);
   const products = hits.filter(({ food }) => food >= firstProduct);
-  const weakest = (products[0]?.score ?? 0) - WITNESS_MARGIN;
-  const witnesses = products.slice(0, WITNESSES).filter(({ score }) => score >= weakest);
-  const typicalKcal = median(witnesses.map(({ food }) => productKcals[food - firstProduct]!));
+  const weakest = (products[0]?.score ?? 0) - SAMPLE_MARGIN;
+  const sample = products.slice(0, SAMPLE_SIZE).filter(({ score }) => score >= weakest);
+  const typicalKcal = median(sample.map(({ food }) => productKcals[food - firstProduct]!));
 
   const uses = new Map<number, number>();
-  for (const { food } of witnesses.length < FEWEST_WITNESSES ? [] : witnesses) {
+  for (const { food } of sample.length < SMALLEST_SAMPLE ? [] : sample) {
     for (let at = wordStarts[food]!; at < wordStarts[food + 1]!; at++) {
       const term = termOf(words[at]!);
       uses.set(term, (uses.get(term) ?? 0) + 1);
@@ -36,7 +37,7 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
     hit.score -= costOfOddCalories(productKcals[hit.food - firstProduct]!, typicalKcal);
     for (let at = wordStarts[hit.food]!; at < wordStarts[hit.food + 1]!; at++) {
       const term = termOf(words[at]!);
-      const share = (uses.get(term) ?? 0) / witnesses.length;
+      const share = (uses.get(term) ?? 0) / sample.length;
       if (share === 0 || asked.has(term) || roleOf(words[at]!) !== ROLE.product) continue;
       hit.score += 0.9 * Math.min(1, (share / IMPLIED_SHARE) ** 2) * COST_UNASKED[ROLE.product]!;
     }

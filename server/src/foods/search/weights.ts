@@ -1,4 +1,5 @@
-// Every number that ranking rests on, in one unit: a word that was not asked for costs about 1.
+// Every number that the index's ranking rests on. A word that was not asked for costs about 1.
+import { ROLE_NAMES, type RoleName } from '@tracker/core/food/reader/nameRoles';
 
 /** Where each kind of food starts. */
 export const STANDING = {
@@ -39,30 +40,8 @@ export const bonusForPacks = (packs: number) => Math.min(0.65, 0.15 * Math.log(p
 export const costOfOddCalories = (kcal: number, typical: number) =>
   Math.min(1, 2.5 * Math.abs(Math.log((kcal + 15) / (typical + 15))));
 
-/** What a word does in a food's name. Those from `brand` on do not describe the food. */
-export const ROLE = {
-  /** What a generic food is: the juice of "Peach juice". */
-  head: 0,
-  modifier: 1,
-  detail: 2,
-  /** Any word of a product's name, since those have no set order. */
-  product: 3,
-  /** Leaves the food as it is: raw, plain. */
-  plain: 4,
-  /** What the food is without: the sugar of "no sugar added". */
-  denied: 5,
-  /** A word of the brand that the name repeats. */
-  brand: 6,
-  /** A word of the brand alone. */
-  maker: 7,
-  otherName: 8,
-  related: 9,
-} as const;
-export type Role = (typeof ROLE)[keyof typeof ROLE];
-
-function byRole(costs: Partial<Record<keyof typeof ROLE, number>>): Float64Array {
-  const byName = new Map(Object.entries(costs));
-  return Float64Array.from(Object.keys(ROLE), (name) => byName.get(name) ?? 0);
+function byRole(costs: Partial<Record<RoleName, number>>): Float64Array {
+  return Float64Array.from(ROLE_NAMES, (name) => costs[name] ?? 0);
 }
 
 /** The cost of a word that the query did not ask for. */
@@ -70,12 +49,15 @@ export const COST_UNASKED = byRole({
   head: 1.4,
   modifier: 0.9,
   detail: 0.45,
+  addition: 0.5,
+  choice: 0.45,
   product: 0.55,
   plain: 0.04,
   denied: 0.12,
+  chain: 0.9,
 });
 /** The cost of answering a word of the query with this one. */
-export const COST_ASKED = byRole({ denied: 0.6, otherName: 1.1, related: 2.6 });
+export const COST_ASKED = byRole({ denied: 0.6, implied: 0.1, otherName: 1.1, related: 2.6 });
 
 /** The cost of reading a query as something other than what was typed. */
 export const COST = {
@@ -85,6 +67,8 @@ export const COST = {
   /** Finding a food word only in the brand: the oats of a Quaker Oats syrup. */
   foodWordInBrand: 0.7,
   synonym: 0.1,
+  /** Taking a food for the kind that it belongs to: stout for beer. */
+  broader: 0.8,
   respaced: 0.2,
   fillerLeftOut: 0.5,
   smallWordLeftOut: 0.4,

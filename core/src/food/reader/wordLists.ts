@@ -1,6 +1,6 @@
-import { searchWords } from '@tracker/core/food/words';
+import { searchWords } from '../words';
 
-const wordSet = (words: string) => new Set(searchWords(words));
+export const wordSet = (words: string) => new Set(searchWords(words));
 
 /** Neither indexed nor required. */
 export const SMALL_WORDS = wordSet(`
@@ -23,6 +23,11 @@ export const KIND_WORDS = wordSet(`
 export const VARIANT_WORDS = wordSet(`
   diet zero light lite free reduced less low mini minis thin bites powder mix kids variety
   treats marinade seasoning`);
+
+export const UNCOOKED_WORDS = wordSet('raw dry uncooked');
+
+export const COOKING_WORDS = wordSet(`
+  cooked boiled baked broiled roasted grilled fried steamed stewed braised poached sauteed`);
 
 export const DENYING_WORDS = wordSet('no not without excluding');
 
