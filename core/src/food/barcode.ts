@@ -1,5 +1,8 @@
 const KEY_LENGTH = 14;
 const PRINTED_LENGTHS = [8, 12, 13, 14];
+const SHOP_LABEL = /^00?2/;
+/** Five digits of price or weight, and the check digit. */
+const SHOP_LABEL_TAIL = 6;
 
 /** 14-digit keys, the likelier first. Only eight digits of an unknown type can give two. */
 export type BarcodeKeys = [string] | [string, string];
@@ -56,8 +59,22 @@ export function readBarcode(text: string, scannerType?: string): BarcodeReading 
   // Nine to eleven digits pass only as a code that has lost its leading zeros.
   if (!key)
     return { kind: PRINTED_LENGTHS.includes(digits.length) ? 'wrongCheckDigit' : 'invalid' };
-  if (/^00?2/.test(key)) return { kind: 'shopLabel', keys: [key] };
+  if (SHOP_LABEL.test(key)) return { kind: 'shopLabel', keys: [key] };
   return { kind: 'product', keys: other ? [key, other] : [key] };
+}
+
+/** What stays the same from pack to pack: a product's whole key, or a shop label's item digits. */
+export const itemKey = (key: string) =>
+  SHOP_LABEL.test(key) ? key.slice(0, KEY_LENGTH - SHOP_LABEL_TAIL) : key;
+
+export function itemKeysOf(code: string | null | undefined): string[] {
+  const reading = readBarcode(code ?? '');
+  return 'keys' in reading ? reading.keys.map(itemKey) : [];
+}
+
+export function isSameItem(code: string | null | undefined, other: string | null | undefined) {
+  const keys = itemKeysOf(code);
+  return itemKeysOf(other).some((key) => keys.includes(key));
 }
 
 /** A key as the pack prints it: 8 digits for EAN-8, 12 for UPC, 13 for EAN-13. */

@@ -3,7 +3,7 @@ import { localDateSchema } from '../dates';
 import { idSchema } from '../ids';
 import { numberBetween } from '../range';
 import { textLine } from '../text';
-import { foodSchema, nutrientsSchema, type Food } from './food';
+import { foodSchema, nutrientsSchema, type Food, type Portion } from './food';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const mealSchema = z.enum(MEALS, 'Meal must be breakfast, lunch, dinner or snack');
@@ -73,11 +73,14 @@ export const mealItemSchema = snapshotSchema.extend({
 export type MealItem = z.infer<typeof mealItemSchema>;
 
 /** Anything that can be logged: a catalogue food, an own food or an earlier entry. */
-export type Loggable = Omit<MealItem, 'servings'>;
+export interface Loggable extends Omit<MealItem, 'servings'>, Pick<OwnFood, 'corrects'> {
+  /** Records of their own, and so never saved with an entry. */
+  namedPortions?: Portion[];
+}
 
 export const fromCatalogue = ({ id, ...food }: Food): Loggable => ({ ...food, sourceId: id });
 
-export const fromOwnFood = ({ id, corrects, labelStyle, ...food }: OwnFood): Loggable => ({
+export const fromOwnFood = ({ id, labelStyle, ...food }: OwnFood): Loggable => ({
   ...food,
   sourceId: id,
   source: 'own',
@@ -92,6 +95,12 @@ export type FoodEntry = z.infer<typeof foodEntrySchema>;
 
 /** One meal of one day. */
 export type DiaryMeal = Pick<FoodEntry, 'date' | 'meal'>;
+
+/** A barcode that could not be looked up. It waits in its meal, outside the totals. */
+export const codeToLookUpSchema = foodEntrySchema
+  .pick({ id: true, date: true, meal: true })
+  .extend({ barcode: textLine('Barcode', 32) });
+export type CodeToLookUp = z.infer<typeof codeToLookUpSchema>;
 
 export const mealTemplateSchema = z.object({
   id: idSchema,

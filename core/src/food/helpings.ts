@@ -68,7 +68,7 @@ function withSingles(portions: Portion[], unit: ServingUnit) {
 export function portionsOf(food: Loggable): Measure[] {
   if (!food.servingAmount) return [ownServing(food)];
   const household = listedPortions(food).filter((portion) => !isReferenceWeight(portion));
-  return withSingles(household, food.servingUnit ?? 'g');
+  return [...withSingles(household, food.servingUnit ?? 'g'), ...(food.namedPortions ?? [])];
 }
 
 /** Grams and millilitres convert only through a density. */
@@ -131,7 +131,7 @@ export const isAllowed = ({ quantity, measure }: Helping) =>
 
 /** The snapshot to save. A weighed amount becomes one serving of that weight. */
 export function itemFor(
-  { weighedIn, ...food }: Loggable,
+  { weighedIn, corrects, namedPortions, ...food }: Loggable,
   { quantity, measure }: Helping,
 ): MealItem {
   if (!food.servingAmount || !measure.amount) return { ...food, servings: quantity };
