@@ -6,10 +6,10 @@ import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/testing-library';
 import { join } from 'node:path';
-import { hideToast } from '@/components/ui/Toast';
 import { api } from '@/lib/api';
 import { queryClient } from '@/lib/queryClient';
 import { device } from '@/store/device';
+import { hideToast } from '@/store/toast';
 import { createAccount } from '../../e2e/support/account';
 import { printedByServer } from './serverLog';
 

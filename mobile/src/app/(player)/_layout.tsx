@@ -1,16 +1,28 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { LevelUpHost } from '@/components/game/LevelUpHost';
+import { NoticeBanner } from '@/components/notifications/NoticeBanner';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useFirstPull } from '@/components/sync/useFirstPull';
+import { ScreenStatus } from '@/components/ui/Screen';
 import { noteMoved } from '@/lib/navigation';
 
 // A link straight to an inner screen still has the tabs beneath it.
 export const unstable_settings = { anchor: '(tabs)' };
 
+const banners = (
+  <>
+    <SyncBanner />
+    <NoticeBanner />
+  </>
+);
+
 export default function PlayerLayout() {
+  const busy = useFirstPull();
   useEffect(() => noteMoved(false), []);
   return (
-    <>
+    <ScreenStatus value={{ banners, busy }}>
       <Stack
         screenListeners={{ blur: () => noteMoved(true) }}
         screenOptions={({ route }) => ({
@@ -20,6 +32,6 @@ export default function PlayerLayout() {
       />
       <NotificationHost />
       <LevelUpHost />
-    </>
+    </ScreenStatus>
   );
 }

@@ -1,16 +1,24 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode, Ref } from 'react';
+import { createContext, use, type ReactNode, type Ref } from 'react';
 import { FlatList, KeyboardAvoidingView, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { NoticeBanner } from '@/components/notifications/NoticeBanner';
-import { SyncBanner } from '@/components/sync/SyncBanner';
-import { useFirstPull } from '@/components/sync/useFirstPull';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { FormScroll } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SCROLLING } from './scrolling';
 import { ToastHost } from './Toast';
+
+interface Status {
+  /** Under the header. */
+  banners?: ReactNode;
+  /** Above the toast. */
+  news?: ReactNode;
+  busy: boolean;
+}
+
+/** What every screen shows of the app's state. The layout provides it. */
+export const ScreenStatus = createContext<Status>({ busy: false });
 
 interface ScreenProps extends ScreenHeaderProps {
   /** In place of the usual header. */
@@ -26,22 +34,19 @@ interface ScreenProps extends ScreenHeaderProps {
 
 export function Screen({ header, pinned, footer, scroll = true, children, ...rest }: ScreenProps) {
   const styles = useStyles();
-  const fetching = useFirstPull();
+  const { banners, news, busy } = use(ScreenStatus);
   const insets = useSafeAreaInsets();
   // The tab bar clears the home bar itself.
   const bottom = rest.tab ? 0 : insets.bottom;
   return (
     <View
       role="main"
-      aria-busy={fetching}
+      aria-busy={busy}
       style={[styles.page, { paddingTop: insets.top, paddingBottom: bottom }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header ?? <ScreenHeader {...rest} />}
-        <InFront>
-          <SyncBanner />
-          <NoticeBanner />
-        </InFront>
+        <InFront>{banners}</InFront>
         {pinned && <View style={styles.pinned}>{pinned}</View>}
         {scroll ? (
           <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
@@ -49,6 +54,7 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
           <View style={styles.fill}>{children}</View>
         )}
         <InFront>
+          {news}
           <ToastHost />
         </InFront>
         {footer && (
