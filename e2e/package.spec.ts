@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { expect, test } from '@playwright/test';
 import { startServer } from '../bench/support/server';
+import { pauseBetweenClicks } from './support/taps';
 
 const output = (program, ...args) => execFileSync(program, args, { encoding: 'utf8' }).trim();
 
@@ -26,6 +27,7 @@ test('the packed command serves the app outside the checkout, and a food can be 
   const server = await startServer({ WEB_DIR: '' }, { program: [command] });
   const { email, token } = await server.newPlayer();
   const linesBefore = server.lines.length;
+  await pauseBetweenClicks(page.context());
   await page.goto(server.url);
   await page.getByLabel('Email').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();

@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { createAccount, type Account } from './account';
 import { startTestServer, type TestServer } from './server';
+import { pauseBetweenClicks } from './taps';
 import { watchForFaults } from './watch';
 
 export { expect };
@@ -45,6 +46,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     async ({ context, server }, use) => {
       const faults: string[] = [];
       watchForFaults(context, server.url, faults);
+      await pauseBetweenClicks(context);
       await use(faults);
       expect(faults).toEqual([]);
     },
@@ -74,6 +76,7 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     await use(async (options) => {
       const context = await browser.newContext(options);
       watchForFaults(context, server.url, faults);
+      await pauseBetweenClicks(context);
       if (server.clockShift()) await context.clock.setSystemTime(Date.now() + server.clockShift());
       const page = await context.newPage();
       pages.push(page);

@@ -6,7 +6,7 @@ import type { IconName } from '@/theme/icons';
 interface ToastOptions {
   kind?: 'success' | 'error';
   icon?: IconName;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPress: () => unknown };
 }
 
 export const useToast = create<{ toast?: ToastOptions & { message: string } }>(() => ({}));
@@ -25,5 +25,5 @@ export function showToast(message: string, options: ToastOptions = {}) {
   timer = setTimeout(hideToast, options.action || options.kind === 'error' ? 7000 : 3500);
 }
 
-/** For an action with no form to show its failure: `saveRecords(…).catch(showFailure)`. */
+/** For a failure that no form or tapped control shows. */
 export const showFailure = (error: unknown) => showToast(describeFailure(error), { kind: 'error' });

@@ -5,7 +5,7 @@ import { CONTROL_HEIGHT, floatingShadow, MIN_TARGET, radius, space } from '@/the
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TapProps } from './Touchable';
 
 const LABEL_TONES = {
   solid: 'onSolid',
@@ -15,9 +15,8 @@ const LABEL_TONES = {
   destructive: 'onSolid',
 } satisfies Record<string, Tone>;
 
-interface ButtonProps {
+interface ButtonProps extends TapProps {
   label: string;
-  onPress: () => void;
   look?: keyof typeof LABEL_TONES;
   icon?: IconName;
   compact?: boolean;
@@ -39,7 +38,8 @@ export function Button(props: ButtonProps) {
       aria-label={props['aria-label'] ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
+      repeatable={props.repeatable}
       style={[styles.button, styles[look], compact && styles.compact, grow && styles.grow, style]}
     >
       {/* The label keeps its room under the spinner, so the button keeps its size. */}

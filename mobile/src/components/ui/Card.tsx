@@ -9,13 +9,13 @@ interface CardProps extends ViewProps {
   inset?: boolean;
   /** No padding, for rows that bring their own. */
   flush?: boolean;
-  onPress?: () => void;
+  onPress?: () => unknown;
 }
 
 export function Card({ inset, flush, onPress, style, ...rest }: CardProps) {
   const styles = useStyles();
   const look = [inset ? styles.inset : styles.card, flush ? styles.flush : styles.padded, style];
-  if (onPress) return <Touchable onPress={() => onPress()} style={look} {...rest} />;
+  if (onPress) return <Touchable onPress={onPress} style={look} {...rest} />;
   return <View style={look} {...rest} />;
 }
 

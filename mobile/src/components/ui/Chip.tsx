@@ -5,7 +5,7 @@ import { themedStyles } from '@/theme/usePalette';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TapProps } from './Touchable';
 
 interface Choice<Value> {
   value: Value;
@@ -18,12 +18,11 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly Choice<Value>[];
   value: Value | null | undefined;
-  onChange: (value: Value) => void;
+  onChange: (value: Value) => unknown;
 }
 
-interface ChipProps {
+interface ChipProps extends TapProps {
   label: string;
-  onPress: () => void;
   selected?: boolean;
   icon?: IconName;
   role?: 'button' | 'radio' | 'checkbox';
@@ -44,8 +43,9 @@ export function Chip(props: ChipProps) {
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       onPress={() => {
         haptics.tick();
-        onPress();
+        return onPress();
       }}
+      repeatable={props.repeatable}
       style={[styles.pill, styles[look], selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}

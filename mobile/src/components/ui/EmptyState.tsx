@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 export interface Action {
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
 }
 
 interface EmptyStateProps {

@@ -48,6 +48,8 @@ export function useZodForm<Typed extends FieldValues, Parsed>(
   const form = useForm<Typed, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
   const { isSubmitting: busy, isDirty: dirty } = useFormState({ control: form.control });
   const nextDraw = useNextDraw();
+  // The keyboard's own key can be pressed twice before `busy` has been drawn.
+  const isSaving = useRef(false);
 
   // A leave guard must see `busy` for as long as the save may navigate, however quick it is.
   async function saveWhileBusy(values: Parsed) {
@@ -57,12 +59,14 @@ export function useZodForm<Typed extends FieldValues, Parsed>(
   }
 
   async function submit() {
-    if (busy) return;
+    if (isSaving.current) return;
+    isSaving.current = true;
     try {
       await form.handleSubmit(saveWhileBusy)();
     } catch (error) {
       form.setError('root', { message: describeFailure(error) });
     }
+    isSaving.current = false;
   }
 
   const { control, getValues, setValue, setError, setFocus, reset } = form;

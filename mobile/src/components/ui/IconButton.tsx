@@ -3,28 +3,22 @@ import { washOf, type Tone } from '@/theme/palettes';
 import { CONTROL_HEIGHT, MIN_TARGET, radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TapProps } from './Touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends TapProps {
   icon: IconName;
   /** What a screen reader says. */
   label: string;
-  onPress: () => void;
   look?: 'plain' | 'card' | 'wash';
   tone?: Tone;
   disabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, look = 'plain', ...rest }: IconButtonProps) {
+export function IconButton({ icon, label, look = 'plain', tone, ...rest }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={rest.disabled}
-      onPress={() => onPress()}
-      style={[styles.button, styles[look]]}
-    >
-      <Icon name={icon} size={22} tone={rest.tone ?? (look === 'wash' ? 'accent' : 'text')} />
+    <Touchable aria-label={label} {...rest} style={[styles.button, styles[look]]}>
+      <Icon name={icon} size={22} tone={tone ?? (look === 'wash' ? 'accent' : 'text')} />
     </Touchable>
   );
 }

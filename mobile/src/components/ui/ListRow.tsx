@@ -18,7 +18,7 @@ interface ListRowProps {
   value?: string;
   /** Controls at the right, in place of the chevron. They lie beside the row's own target. */
   trailing?: ReactNode;
-  onPress?: () => void;
+  onPress?: () => unknown;
   'aria-label'?: string;
 }
 
@@ -46,7 +46,7 @@ export function ListRow(props: ListRowProps) {
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable aria-label={props['aria-label']} onPress={() => onPress()} style={styles.main}>
+        <Touchable aria-label={props['aria-label']} onPress={onPress} style={styles.main}>
           {content}
         </Touchable>
       ) : (

@@ -69,11 +69,21 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
   return (
     <Column gap="xs">
       <Row spread>
-        <IconButton icon="chevron-back" label="Previous month" onPress={() => addMonth(-1)} />
+        <IconButton
+          repeatable
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => addMonth(-1)}
+        />
         <Text aria-live="polite" variant="strong">
           {month.toString('MMMM yyyy')}
         </Text>
-        <IconButton icon="chevron-forward" label="Next month" onPress={() => addMonth(1)} />
+        <IconButton
+          repeatable
+          icon="chevron-forward"
+          label="Next month"
+          onPress={() => addMonth(1)}
+        />
       </Row>
       <Row aria-hidden gap="none">
         {WEEKDAYS.map((weekday) => (

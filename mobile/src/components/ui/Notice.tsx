@@ -40,7 +40,7 @@ export function Notice({ kind = 'info', icon, title, message, action }: NoticePr
         <Text variant="note">{message}</Text>
       </Column>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="field" tone={hue} center>
             {action.label}
           </Text>

@@ -10,6 +10,7 @@ import { IconSquare } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useSingleTap } from './useSingleTap';
 
 export interface SheetFrameProps {
   title: string;
@@ -23,6 +24,7 @@ export interface SheetFrameProps {
 export function SheetFrame({ title, icon, hue, onClose, children }: SheetFrameProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const tapScrim = useSingleTap(onClose);
   return (
     <Modal
       aria-label={title}
@@ -33,7 +35,7 @@ export function SheetFrame({ title, icon, hue, onClose, children }: SheetFramePr
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={tapScrim} style={StyleSheet.absoluteFill} />
         <View style={styles.sheet}>
           <View style={styles.handle} />
           <Row style={styles.header}>

@@ -13,7 +13,7 @@ import { PressesIgnored, Touchable } from './Touchable';
 interface SwipeToDeleteProps {
   /** What is deleted: the button is spoken as "Delete <name>". */
   name: string;
-  onDelete: () => void;
+  onDelete: () => unknown;
   /** For a row that is a card of its own. */
   rounded?: boolean;
   children: ReactNode;
@@ -45,7 +45,7 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
           onFocus={() => row.openRight()}
           onPress={() => {
             row.close();
-            onDelete();
+            return onDelete();
           }}
           style={styles.action}
         >

@@ -9,7 +9,7 @@ interface SwitchRowProps {
   icon?: IconName;
   hue?: Hue;
   value: boolean;
-  onChange: (value: boolean) => void;
+  onChange: (value: boolean) => unknown;
   /** What a tap beside the switch does. */
   onPress?: () => void;
 }

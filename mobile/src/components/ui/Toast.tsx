@@ -24,7 +24,7 @@ export function ToastHost() {
           <Touchable
             onPress={() => {
               hideToast();
-              action.onPress();
+              return action.onPress();
             }}
             style={styles.action}
           >

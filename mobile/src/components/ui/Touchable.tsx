@@ -1,21 +1,30 @@
 import { createContext, use } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useSingleTap } from './useSingleTap';
 
 /** True inside a swiped row, since a browser ends a swipe with a click. */
 export const PressesIgnored = createContext(false);
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TapProps {
+  /** If it returns a promise, the control waits for that to settle, and a failure is shown. */
+  onPress: () => unknown;
+  /** For a control that is meant to be tapped fast, as a stepper is. Every tap counts. */
+  repeatable?: boolean;
+}
+
+interface TouchableProps extends TapProps, Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything tappable: a button to a screen reader, dimmed while pressed. */
-export function Touchable({ style, disabled, onPress, ...rest }: TouchableProps) {
+export function Touchable({ style, disabled, onPress, repeatable, ...rest }: TouchableProps) {
   const ignored = use(PressesIgnored);
+  const tap = useSingleTap(onPress, repeatable);
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={ignored ? undefined : onPress}
+      onPress={ignored ? undefined : tap}
       style={({ pressed }) => [style, pressed && { opacity: 0.75 }, disabled && { opacity: 0.5 }]}
       {...rest}
     />
