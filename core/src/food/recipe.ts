@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { numberBetween } from '../range';
+
+export const servingsMadeSchema = numberBetween('Servings', 1, 200);
+export const cookedGramsSchema = numberBetween('The cooked weight', 20, 50_000, 'g');
+
+/** What went into a dish, and how much it made. The ingredient's schema comes from its user. */
+export const recipeSchemaOf = <Ingredient extends z.ZodType>(ingredient: Ingredient) =>
+  z
+    .object({
+      ingredients: z
+        .array(ingredient)
+        .min(1, 'A dish needs at least one ingredient')
+        .max(50, 'A dish can hold up to 50 ingredients'),
+      servings: servingsMadeSchema.nullable(),
+      cookedGrams: cookedGramsSchema.nullable(),
+    })
+    .refine(saysYield, YIELD_NEEDED);
+
+export const saysYield = (made: { servings?: unknown; cookedGrams?: unknown }) =>
+  Boolean(made.servings ?? made.cookedGrams);
+
+export const YIELD_NEEDED = { path: ['servings'], error: 'Give the servings or the cooked weight' };
