@@ -4,6 +4,7 @@ import { idSchema } from '../ids';
 import { numberBetween } from '../range';
 import { textLine } from '../text';
 import { foodSchema, nutrientsSchema, type Food, type Portion } from './food';
+import { recipeSchemaOf } from './recipe';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const mealSchema = z.enum(MEALS, 'Meal must be breakfast, lunch, dinner or snack');
@@ -44,21 +45,6 @@ const snapshotSchema = nutrientsSchema.extend({
 
 const sourceIdSchema = textLine('The source id', 64).nullish();
 
-/** How the packet printed its numbers, so that the form reopens as it was typed. */
-export const labelStyleSchema = z.object({
-  basis: z.enum(['serving', 'hundred']),
-  energyUnit: z.enum(['kcal', 'kJ']),
-  saltUnit: z.enum(['sodium', 'salt']),
-});
-
-export const ownFoodSchema = snapshotSchema.extend({
-  id: idSchema,
-  /** The catalogue food that this one corrects and stands in for. */
-  corrects: sourceIdSchema,
-  labelStyle: labelStyleSchema.optional(),
-});
-export type OwnFood = z.infer<typeof ownFoodSchema>;
-
 export const mealItemSchema = snapshotSchema.extend({
   /** The id of the catalogue food or own food that it came from. */
   sourceId: sourceIdSchema,
@@ -72,6 +58,22 @@ export const mealItemSchema = snapshotSchema.extend({
 });
 export type MealItem = z.infer<typeof mealItemSchema>;
 
+/** How the packet printed its numbers, so that the form reopens as it was typed. */
+export const labelStyleSchema = z.object({
+  basis: z.enum(['serving', 'hundred']),
+  energyUnit: z.enum(['kcal', 'kJ']),
+  saltUnit: z.enum(['sodium', 'salt']),
+});
+
+export const ownFoodSchema = snapshotSchema.extend({
+  id: idSchema,
+  /** The catalogue food that this one corrects and stands in for. */
+  corrects: sourceIdSchema,
+  labelStyle: labelStyleSchema.optional(),
+  recipe: recipeSchemaOf(mealItemSchema).optional(),
+});
+export type OwnFood = z.infer<typeof ownFoodSchema>;
+
 /** Anything that can be logged: a catalogue food, an own food or an earlier entry. */
 export interface Loggable extends Omit<MealItem, 'servings'>, Pick<OwnFood, 'corrects'> {
   /** Records of their own, and so never saved with an entry. */
@@ -80,7 +82,7 @@ export interface Loggable extends Omit<MealItem, 'servings'>, Pick<OwnFood, 'cor
 
 export const fromCatalogue = ({ id, ...food }: Food): Loggable => ({ ...food, sourceId: id });
 
-export const fromOwnFood = ({ id, labelStyle, ...food }: OwnFood): Loggable => ({
+export const fromOwnFood = ({ id, labelStyle, recipe, ...food }: OwnFood): Loggable => ({
   ...food,
   sourceId: id,
   source: 'own',
