@@ -1,8 +1,11 @@
 const { randomUUID } = require('node:crypto');
+const { Platform } = require('react-native');
 const { fakePermission } = require('../jest/fakePermission');
 
 const permission = fakePermission();
 const scheduled = new Map();
+/** Listed requests whose alarms a force-stop has dropped. */
+const dropped = new WeakSet();
 const presented = [];
 const tapListeners = new Set();
 let lastResponse = null;
@@ -28,6 +31,9 @@ module.exports = {
     if (trigger?.type === 'weekly' && !(trigger.weekday >= 1 && trigger.weekday <= 7)) {
       throw new RangeError('The weekday parameter needs to be between 1 and 7');
     }
+    if (Platform.OS === 'ios' && trigger?.type === 'date' && trigger.date <= Date.now()) {
+      throw new Error('time interval must be greater than 0');
+    }
     if (trigger?.type) scheduled.set(identifier, { identifier, content, trigger });
     else present({ identifier, content, trigger });
     return identifier;
@@ -49,10 +55,13 @@ module.exports = {
     /** Presents what the system would at that minute. */
     fireDue(now) {
       for (const request of scheduled.values()) {
-        if (!isDue(request.trigger, now)) continue;
+        if (dropped.has(request) || !isDue(request.trigger, now)) continue;
         present(request);
         if (request.trigger.type === 'date') scheduled.delete(request.identifier);
       }
+    },
+    forceStop() {
+      if (Platform.OS === 'android') scheduled.forEach((request) => dropped.add(request));
     },
     tap(notification) {
       lastResponse = { notification };

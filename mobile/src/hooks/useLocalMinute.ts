@@ -1,8 +1,7 @@
-import type { LocalMinute } from '@tracker/core/reminders/schedule';
-import { format } from 'date-fns/format';
 import { useSyncExternalStore } from 'react';
+import { localMinuteOf } from '@/lib/localDate';
 
-export const localMinuteNow = (): LocalMinute => format(Date.now(), "yyyy-MM-dd'T'HH:mm");
+export const localMinuteNow = () => localMinuteOf(Date.now());
 
 // Looking often, rather than waiting for the minute, follows a changed clock or zone and a wake-up.
 function watchClock(onChange: () => void) {

@@ -1,22 +1,19 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { localDateOf } from '@/lib/localDate';
 
-// The clock or the zone can change under a long timer.
-const LONGEST_WAIT_MS = 60_000;
+const MINUTE_MS = 60_000;
 
+// The clock or the zone can change under a long timer, and every midnight starts a minute.
 function watchDate(onChange: () => void) {
   let timer: ReturnType<typeof setTimeout>;
   const wait = () => {
-    const untilMidnight = startOfDay(addDays(Date.now(), 1)).getTime() - Date.now();
     timer = setTimeout(
       () => {
         onChange();
         wait();
       },
-      Math.min(untilMidnight, LONGEST_WAIT_MS),
+      MINUTE_MS - (Date.now() % MINUTE_MS),
     );
   };
   wait();

@@ -1,8 +1,10 @@
+import { weekdayOf } from '@tracker/core/dates';
 import type { Message } from '@tracker/core/reminders/message';
 import { MOST_ALARMS } from '@tracker/core/reminders/schedule';
-import { parseISO } from 'date-fns/parseISO';
 import * as Notifications from 'expo-notifications';
+import { instantOf, systemZone } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
+import { takeTurns } from '@/lib/turns';
 import { addNotice, clearNotices } from './notices';
 import type { Permission, PlannedAlarm, PushGateway } from './PushGateway';
 
@@ -32,10 +34,7 @@ function permissionOf(answer: Notifications.NotificationPermissionsStatus): Perm
   return answer.canAskAgain && !answer.granted ? 'undetermined' : 'denied';
 }
 
-const contentOf = (
-  { title, body, payload }: Message,
-  extra?: { version: string; due?: number },
-) => ({
+const contentOf = ({ title, body, payload }: Message, extra?: { due: number }) => ({
   title,
   body,
   sound: true,
@@ -43,38 +42,52 @@ const contentOf = (
 });
 
 function requestOf({ reminder, message, repeats, next }: PlannedAlarm) {
-  const date = parseISO(next);
+  if (repeats === 'never') {
+    const due = instantOf(next);
+    return {
+      identifier: `${reminder.id}-never`,
+      content: contentOf(message, { due }),
+      trigger: { type: DATE, channelId, date: due } as const,
+    };
+  }
   const [hour = 0, minute = 0] = reminder.time.split(':').map(Number);
-  const time = { channelId, hour, minute };
+  const weekday = weekdayOf(next.slice(0, 10));
   const triggers = {
-    never: { type: DATE, channelId, date: date.getTime() },
-    daily: { type: DAILY, ...time },
+    daily: { type: DAILY, channelId, hour, minute },
     // The system numbers weekdays from 1, and the app from 0.
-    weekly: { type: WEEKLY, ...time, weekday: date.getDay() + 1 },
+    weekly: { type: WEEKLY, channelId, hour, minute, weekday: weekday + 1 },
   } as const;
-  const trigger = triggers[repeats];
-  // Android fixes an alarm's instant when it is set, so a new offset has to set it again.
-  const version = JSON.stringify([trigger, message, date.getTimezoneOffset()]);
   return {
-    identifier: `${reminder.id}-${repeats === 'weekly' ? date.getDay() : repeats}`,
-    content: contentOf(message, { version, ...(repeats === 'never' && { due: date.getTime() }) }),
-    trigger,
+    identifier: `${reminder.id}-${repeats === 'weekly' ? weekday : repeats}`,
+    content: contentOf(message),
+    trigger: triggers[repeats],
   };
 }
+
+// A force-stop on Android drops the alarms but not their list, so only this process's are trusted.
+const versionsSet = new Map<string, string>();
 
 async function schedule(alarms: PlannedAlarm[]) {
   // Past the limit the soonest are kept, and the rest follow as the app is opened.
   const requests = alarms.slice(0, MOST_ALARMS).map(requestOf);
   const missing = new Map(requests.map((request) => [request.identifier, request]));
+  // Android fixes an alarm's instant when it is set, so a new zone has to set it again.
+  const zone = systemZone();
+  const versionOf = (request: object) => JSON.stringify([request, zone]);
   for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
     const wanted = missing.get(identifier);
     // Android may deliver late, so an alarm that is unchanged or overdue is left alone.
     const isOverdue = !wanted && Number(content.data?.due) <= Date.now();
-    if (wanted && wanted.content.data.version === content.data?.version) missing.delete(identifier);
+    if (wanted && versionOf(wanted) === versionsSet.get(identifier)) missing.delete(identifier);
     else if (!isOverdue) await Notifications.cancelScheduledNotificationAsync(identifier);
   }
   if (missing.size > 0) await openChannel();
-  for (const request of missing.values()) await Notifications.scheduleNotificationAsync(request);
+  for (const request of missing.values()) {
+    // iOS throws on a time that has passed, as one can in the hour that clocks repeat.
+    if (request.trigger.type === DATE && request.trigger.date <= Date.now()) continue;
+    await Notifications.scheduleNotificationAsync(request);
+    versionsSet.set(request.identifier, versionOf(request));
+  }
 }
 
 async function clear() {
@@ -84,14 +97,8 @@ async function clear() {
   await Notifications.dismissAllNotificationsAsync();
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-
-/** Changes take turns, so that a plan under way cannot outlive a sign-out. */
-function inTurn(work: () => Promise<void>) {
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => undefined);
-  return turn;
-}
+// Changes take turns, so that a plan under way cannot outlive a sign-out.
+const inTurn = takeTurns();
 
 export const pushGateway: PushGateway = {
   register: async () => `local:${newId()}`,

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns/parseISO';
+import { instantOf } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
 import { addNotice, clearNotices } from './notices';
 import type { PlannedAlarm, PushGateway } from './PushGateway';
@@ -13,7 +13,7 @@ export const pushGateway: PushGateway = {
   present: async (id, message) => addNotice(id, message),
   async schedule(alarms) {
     for (const { reminder, message, next } of planned) {
-      if (parseISO(next).getTime() <= Date.now()) addNotice(reminder.id, message);
+      if (instantOf(next) <= Date.now()) addNotice(reminder.id, message);
     }
     planned = alarms;
   },
