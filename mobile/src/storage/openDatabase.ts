@@ -2,7 +2,7 @@ import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { Sql } from './database';
 
 /** Keeps each writing statement prepared, so that a write is one call to SQLite's thread. */
-export async function openDatabase(): Promise<Sql> {
+async function connect(): Promise<Sql> {
   const database = await openDatabaseAsync('health-tracker.db');
   const prepared = new Map<string, SQLiteStatement>();
   return {
@@ -22,3 +22,15 @@ export async function openDatabase(): Promise<Sql> {
     },
   };
 }
+
+let connection: Promise<Sql> | undefined;
+
+/**
+ * Opens once a process, though the root can mount again. On Android a second opening shares the
+ * first one's handle, and closes it when either is collected (expo/expo#48999).
+ */
+export const openDatabase = () =>
+  (connection ??= connect().catch((error: unknown) => {
+    connection = undefined;
+    throw error;
+  }));
