@@ -10,8 +10,8 @@ const COLORS = { accent: '#2563EB', lightPage: '#F3F6FA', darkPage: '#080D18' };
 const config: ExpoConfig = {
   name: 'Health Tracker',
   slug: 'health-tracker',
-  // Google returns from sign-in to a scheme named after the app's id.
-  scheme: ['healthtracker', APP_ID],
+  // On iOS Expo adds the app's id as a scheme, and Google returns from sign-in to that.
+  scheme: 'healthtracker',
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -41,7 +41,10 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: COLORS.accent },
   plugins: [
     ['expo-router', { sitemap: false }],
+    './plugins/withoutDatabaseBackup.ts',
     'expo-apple-authentication',
+    // Built with the iOS 27 SDK, an app without scenes does not launch (expo/expo#46664).
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -58,7 +61,9 @@ const config: ExpoConfig = {
           'Your location finds gyms, parks and wellness spots near you, and confirms a check-in.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The module links Core Motion, so the App Store wants this text (expo/expo#49319).
+        motionUsagePermission:
+          'Health Tracker does not read your motion. Its location library includes this feature.',
       },
     ],
     ['expo-notifications', { icon: './assets/notification.png', color: COLORS.accent }],

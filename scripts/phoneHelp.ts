@@ -1,0 +1,11 @@
+import expo from 'expo/package.json' with { type: 'json' };
+
+const sdk = parseInt(expo.version);
+
+export const PHONE_HELP = `
+This app needs Expo SDK ${sdk}. The Expo Go in the app stores is for another SDK and will not open it.
+  Android, or a simulator   Install Expo Go from https://expo.dev/go?sdkVersion=${sdk}
+  iPhone                    Install Expo Go for SDK ${sdk} from https://sign.expo.dev
+  A build of your own       In mobile/, run: npx expo run:android --device (or run:ios)
+Social sign-in and the Android map need a build of your own.
+`;
