@@ -15,9 +15,9 @@ async function signInThrough(provider: SocialProvider) {
   // The provider sees only the hash, so a stolen ID token is no use without the nonce.
   const nonce = randomUUID();
   const hash = await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce);
-  const idToken = await askForIdToken(provider, hash);
-  if (!idToken) return;
-  const { data } = await api.post<Session>('/auth/social', { provider, idToken, nonce });
+  const proof = await askForIdToken(provider, hash);
+  if (!proof.idToken) return;
+  const { data } = await api.post<Session>('/auth/social', { provider, nonce, ...proof });
   await signInWith(data.token);
 }
 

@@ -5,6 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createHash } from 'node:crypto';
 import { Platform } from 'react-native';
+import { GoogleOneTapSignIn } from 'react-native-nitro-google-signin';
 import { api } from '@/lib/api';
 import {
   closeApp,
@@ -31,6 +32,13 @@ jest.mock('expo-apple-authentication', () => {
     signInAsync: jest.fn(),
   };
 });
+jest.mock('react-native-nitro-google-signin', () => ({
+  GoogleOneTapSignIn: {
+    configure: jest.fn(),
+    presentExplicitSignIn: jest.fn(),
+    signOut: jest.fn(),
+  },
+}));
 afterEach(() => jest.restoreAllMocks());
 
 test('a new player signs up, is told of a taken name, and stays signed in', async () => {
@@ -67,12 +75,10 @@ test('a database from a newer version asks for an update', async () => {
 });
 
 // The provider and the server's two answers are stand-ins; the server tests its own verifier.
-test("the platform's provider gets the nonce's hash, and the server gets the nonce", async () => {
-  process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID = 'android-client';
-  const provider = Platform.OS === 'ios' ? 'Apple' : 'Google';
+async function offerProviders() {
   const { token } = await newAccount();
   const [get, post] = [api.get, api.post];
-  let sent, given;
+  const sent = [];
   jest
     .spyOn(api, 'get')
     .mockImplementation(async (path, ...rest) =>
@@ -80,24 +86,61 @@ test("the platform's provider gets the nonce's hash, and the server gets the non
     );
   jest.spyOn(api, 'post').mockImplementation(async (path, body, ...rest) => {
     if (path !== '/auth/social') return post(path, body, ...rest);
-    sent = body;
+    const { nonce, ...proof } = body;
+    sent.push({ ...proof, hash: createHash('sha256').update(nonce).digest('hex') });
     return { data: { token } };
   });
-  Apple.signInAsync.mockImplementation(async ({ nonce }) => {
-    given = nonce;
-    return { identityToken: 'id-token' };
-  });
-  jest.spyOn(AuthRequest.prototype, 'promptAsync').mockImplementation(async function () {
-    given = this.extraParams.nonce;
-    return { type: 'success', params: { code: 'code' } };
-  });
-  exchangeCodeAsync.mockResolvedValue({ idToken: 'id-token' });
-
   await launchApp();
-  expect(await screen.findAllByRole('button', { name: /Continue with/ })).toHaveLength(1);
-  await press(new RegExp(provider, 'i'));
+  return sent;
+}
 
-  await waitForPath('/');
-  expect(sent).toMatchObject({ provider: provider.toLowerCase(), idToken: 'id-token' });
-  expect(createHash('sha256').update(sent.nonce).digest('hex')).toBe(given);
-});
+if (Platform.OS === 'ios') {
+  test("Apple gets the nonce's hash, and the server the nonce and Apple's code", async () => {
+    Apple.signInAsync.mockResolvedValue({ identityToken: 'id-token', authorizationCode: 'code' });
+    const sent = await offerProviders();
+    expect(await screen.findAllByRole('button', { name: /Continue with/ })).toHaveLength(1);
+    await press(/Apple/);
+
+    await waitForPath('/');
+    const [{ nonce: hash }] = Apple.signInAsync.mock.lastCall;
+    expect(sent).toEqual([
+      { provider: 'apple', idToken: 'id-token', authorizationCode: 'code', hash },
+    ]);
+  });
+
+  test("Google's page gets the nonce's hash, and the server the nonce", async () => {
+    process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID = 'ios-client';
+    const prompt = jest.spyOn(AuthRequest.prototype, 'promptAsync');
+    prompt.mockResolvedValue({ type: 'success', params: { code: 'code' } });
+    exchangeCodeAsync.mockResolvedValue({ idToken: 'id-token' });
+    const sent = await offerProviders();
+    await press(/Google/);
+
+    await waitForPath('/');
+    const hash = prompt.mock.contexts[0].extraParams.nonce;
+    expect(sent).toEqual([{ provider: 'google', idToken: 'id-token', hash }]);
+  });
+} else {
+  test("Credential Manager gets the nonce's hash, and its refusals are explained", async () => {
+    process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID = 'web-client';
+    const { configure, presentExplicitSignIn, signOut } = GoogleOneTapSignIn;
+    signOut.mockResolvedValue();
+    presentExplicitSignIn
+      .mockRejectedValueOnce(new Error('com.example.SignInException: Interrupted.\n\tat a.b(C.kt)'))
+      .mockResolvedValueOnce({ type: 'noSavedCredentialFound', data: null })
+      .mockResolvedValueOnce({ type: 'success', data: { idToken: 'id-token' } });
+    const sent = await offerProviders();
+    expect(await screen.findAllByRole('button', { name: /Continue with/ })).toHaveLength(1);
+    await press(/Google/);
+    await screen.findByText('Google did not sign you in. Interrupted.');
+    await press(/Google/);
+    await screen.findByText(/no Google account/);
+    await press(/Continue with Google/);
+
+    await waitForPath('/');
+    const [{ webClientId, nonce: hash }] = configure.mock.lastCall;
+    expect(webClientId).toBe('web-client');
+    expect(sent).toEqual([{ provider: 'google', idToken: 'id-token', hash }]);
+    expect(signOut).toHaveBeenCalledTimes(1);
+  });
+}
