@@ -10,12 +10,11 @@ export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export const mealSchema = z.enum(MEALS, 'Meal must be breakfast, lunch, dinner or snack');
 export type Meal = z.infer<typeof mealSchema>;
 
-/** The meal that someone logging at this local time most likely means. */
-export function mealAt(time: Date): Meal {
-  const hour = time.getHours() + time.getMinutes() / 60;
-  if (hour >= 4 && hour < 11) return 'breakfast';
-  if (hour >= 11 && hour < 15) return 'lunch';
-  return hour >= 17 && hour < 22 ? 'dinner' : 'snack';
+/** The meal that someone logging at this local time, as `HH:mm`, most likely means. */
+export function mealAt(time: string): Meal {
+  if (time >= '04:00' && time < '11:00') return 'breakfast';
+  if (time >= '11:00' && time < '15:00') return 'lunch';
+  return time >= '17:00' && time < '22:00' ? 'dinner' : 'snack';
 }
 
 const weighingUnitSchema = z.enum(['g', 'oz', 'ml', 'fl oz']);

@@ -1,6 +1,8 @@
 import { foodSchema, type FoodSearchAnswer } from '@tracker/core/food/food';
+import { z } from 'zod';
 import { api } from './api';
 import { refusalOf } from './failures';
+import { readAnswer } from './httpClient';
 
 export async function searchCatalogue(q: string, page: number, signal: AbortSignal) {
   const { data } = await api.get<FoodSearchAnswer>('/foods/search', {
@@ -12,10 +14,18 @@ export async function searchCatalogue(q: string, page: number, signal: AbortSign
   return data;
 }
 
+const foodsAnswerSchema = z.object({ foods: z.array(foodSchema) });
+
+/** Those of the foods that the catalogue still has. */
+export async function foodsWithIds(ids: string[]) {
+  const { data } = await api.get('/foods', { params: { ids: ids.join() } });
+  return readAnswer(foodsAnswerSchema, data).foods;
+}
+
 /** Null only when the server says that it has no such product. Any other failure rejects. */
 export async function productWithBarcode(key: string) {
   try {
-    return foodSchema.parse((await api.get(`/foods/barcode/${key}`)).data);
+    return readAnswer(foodSchema, (await api.get(`/foods/barcode/${key}`)).data);
   } catch (error) {
     if (refusalOf(error)?.code === 'unknown_barcode') return null;
     throw error;

@@ -2,7 +2,7 @@ import { mealAt, type DiaryMeal, type FoodEntry, type MealItem } from '@tracker/
 import { helpingOf, type FoodHelping } from '@tracker/core/food/helpings';
 import { router, type Href } from 'expo-router';
 import { createStore } from 'zustand';
-import { localDateOf } from '@/lib/localDate';
+import { localMinuteOf } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
 import { logItems, type LogOptions } from './foodLog';
 import { saveRecords } from './records';
@@ -50,18 +50,18 @@ class LogFlow {
 
   constructor(private readonly id: string) {}
 
-  mealAt(now: Date): DiaryMeal {
+  mealAt(now = localMinuteOf(Date.now())): DiaryMeal {
     const { destination, typedMeal } = this.store.getState();
     return {
-      date: typedMeal?.date ?? destination.date ?? localDateOf(now),
-      meal: typedMeal?.meal ?? destination.meal ?? mealAt(now),
+      date: typedMeal?.date ?? destination.date ?? now.slice(0, 10),
+      meal: typedMeal?.meal ?? destination.meal ?? mealAt(now.slice(11)),
     };
   }
 
   /** Settles both meal and day: dinner chosen at 23:59 must not become tomorrow's. */
   chooseMeal = (change: Partial<DiaryMeal>) =>
     this.store.setState({
-      destination: { ...this.mealAt(new Date()), ...change },
+      destination: { ...this.mealAt(), ...change },
       typedMeal: undefined,
     });
 
@@ -92,7 +92,7 @@ class LogFlow {
 
   log = async (items: readonly MealItem[], options: LogOptions = {}) => {
     const { list } = this.store.getState().destination;
-    if (!list) return logItems(items, this.mealAt(new Date()), options);
+    if (!list) return logItems(items, this.mealAt(), options);
     if (options.alongside?.length) await saveRecords(options.alongside);
     list.add(items);
   };

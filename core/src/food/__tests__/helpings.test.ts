@@ -149,6 +149,6 @@ it('totals what is known, and says which totals lack something', () => {
 });
 
 it('picks the meal for the time of day', () => {
-  const meals = [1, 7, 12, 16, 19, 23].map((hour) => mealAt(new Date(2027, 0, 6, hour)));
+  const meals = ['01:00', '07:00', '12:00', '16:00', '19:00', '23:00'].map(mealAt);
   expect(meals).toEqual(['snack', 'breakfast', 'lunch', 'snack', 'dinner', 'snack']);
 });
