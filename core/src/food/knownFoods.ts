@@ -1,112 +1,127 @@
 import { daysBetween, type LocalDate } from '../dates';
-import { readBarcode } from './barcode';
-import {
-  fromOwnFood,
-  type FoodEntry,
-  type Loggable,
-  type Meal,
-  type MealItem,
-  type OwnFood,
-} from './entries';
-import { foldedWords, searchWords, singular } from './words';
+import { itemKey, itemKeysOf } from './barcode';
+import { correctedDish } from './dishes';
+import { foodKey, type Dated, type EatenFoods } from './eatenFoods';
+import { fromOwnFood, type FoodEntry, type Loggable, type Meal, type OwnFood } from './entries';
+import { withNamedPortions, type NamedPortion } from './namedPortions';
+
+export { foodKey };
 
 /** A meal counts half as much towards "usual" after this many days. */
 const HALF_LIFE_DAYS = 14;
-
-type Dated<Record> = Record & { createdAt: string };
+/** Earlier entries of a food say nothing more about it. */
+const ENTRIES_CONSIDERED = 30;
 
 /** A food that the player has logged or typed in. It is found on the phone, offline too. */
 export interface KnownFood {
   food: Loggable;
   /** How it was last logged. */
-  last?: MealItem;
+  last?: Dated<FoodEntry>;
   lastUsedAt: string;
   /** How often it is eaten at each meal, recent days counting for more. */
   usage: Partial<Record<Meal, number>>;
+  /** The words that the player has typed to log it. */
+  loggedAs: Set<string>;
 }
 
-export const foodKey = (food: Loggable) => food.sourceId ?? `${food.name}\n${food.brand ?? ''}`;
-
-const barcodeKeysOf = ({ barcode }: Loggable): string[] => {
-  const reading = barcode ? readBarcode(barcode) : null;
-  return reading && 'keys' in reading ? reading.keys : [];
-};
-
-const totalUsage = ({ usage }: KnownFood) => Object.values(usage).reduce((a, b) => a + b, 0);
 const latestFirst = (a: KnownFood, b: KnownFood) =>
   Number(a.lastUsedAt < b.lastUsedAt) - Number(a.lastUsedAt > b.lastUsedAt);
-
-function tally(entries: Iterable<Dated<FoodEntry>>, today: LocalDate) {
-  const weights = new Map<LocalDate, number>();
-  const tallies = new Map<string, { latest: Dated<FoodEntry>; usage: KnownFood['usage'] }>();
-  for (const entry of entries) {
-    const { date, meal } = entry;
-    const weight = weights.get(date) ?? 0.5 ** Math.abs(daysBetween(date, today) / HALF_LIFE_DAYS);
-    weights.set(date, weight);
-    const seen = tallies.get(foodKey(entry)) ?? { latest: entry, usage: {} };
-    tallies.set(foodKey(entry), seen);
-    if (entry.createdAt > seen.latest.createdAt) seen.latest = entry;
-    seen.usage[meal] = (seen.usage[meal] ?? 0) + weight;
-  }
-  return tallies;
-}
 
 /** The player's own foods and everything they have logged, one item for each food. */
 export class KnownFoods {
   private readonly byKey = new Map<string, KnownFood>();
   private readonly corrections = new Map<string, KnownFood>();
   private readonly ownByBarcode = new Map<string, KnownFood>();
-  private readonly words = new Map<KnownFood, { name: string[]; all: string[] }>();
+  private readonly weightOfDay = new Map<LocalDate, number>();
 
   constructor(
-    entries: Iterable<Dated<FoodEntry>>,
+    eaten: EatenFoods,
     ownFoods: Iterable<Dated<OwnFood>>,
-    today: LocalDate,
+    private readonly today: LocalDate,
+    private readonly namedPortions: NamedPortion[] = [],
   ) {
-    const tallies = tally(entries, today);
     const oldestFirst = [...ownFoods].sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
     for (const own of oldestFirst) {
-      const { latest, usage = {} } = tallies.get(own.id) ?? {};
-      const known = {
-        food: fromOwnFood(own),
-        last: latest,
-        lastUsedAt: (latest ?? own).createdAt,
-        usage,
-      };
-      this.byKey.set(own.id, known);
+      const known = this.add(own.id, fromOwnFood(own), own.createdAt);
       if (own.corrects) this.corrections.set(own.corrects, known);
-      for (const key of barcodeKeysOf(known.food)) this.ownByBarcode.set(key, known);
+      for (const key of itemKeysOf(own.barcode)) this.ownByBarcode.set(key, known);
     }
-    for (const [key, { latest, usage }] of tallies) {
-      // An own food that was deleted stays in the diary but is no longer offered.
-      if (latest.source === 'own' || this.find(latest)) continue;
-      this.byKey.set(key, { food: latest, last: latest, lastUsedAt: latest.createdAt, usage });
+    for (const own of oldestFirst) {
+      if (own.recipe) this.byKey.get(own.id)!.food = fromOwnFood(correctedDish(own, this));
     }
+    for (const [key, entries] of eaten) {
+      const latest = entries.at(-1)!;
+      // A correction takes over the history of the food that it stands in for.
+      const own = this.find(latest);
+      // Quick calories, and an own food that was deleted, stay in the diary but are not offered.
+      if (!own && (latest.source === 'own' || latest.source === 'quick')) continue;
+      const known = own ?? this.add(key, latest, latest.createdAt);
+      for (const entry of entries.slice(-ENTRIES_CONSIDERED)) this.count(known, entry);
+    }
+  }
+
+  private add(key: string, food: Loggable, lastUsedAt: string) {
+    const known: KnownFood = { food, lastUsedAt, usage: {}, loggedAs: new Set() };
+    this.byKey.set(key, known);
+    return known;
+  }
+
+  private count(known: KnownFood, entry: Dated<FoodEntry>) {
+    const { date, meal, createdAt, loggedAs } = entry;
+    const weight =
+      this.weightOfDay.get(date) ?? 0.5 ** Math.abs(daysBetween(date, this.today) / HALF_LIFE_DAYS);
+    this.weightOfDay.set(date, weight);
+    known.usage[meal] = (known.usage[meal] ?? 0) + weight;
+    if (loggedAs) known.loggedAs.add(loggedAs);
+    if (known.last && known.last.createdAt > createdAt) return;
+    known.last = entry;
+    known.lastUsedAt = createdAt;
+  }
+
+  all(): Iterable<KnownFood> {
+    return this.byKey.values();
   }
 
   /** What the player has for this food: their own version of it, or their history with it. */
   find(food: Loggable) {
     const key = foodKey(food);
     if (food.source === 'own') return this.byKey.get(key);
-    const own = this.ownByBarcode.size > 0 ? this.ownWithBarcode(barcodeKeysOf(food)) : undefined;
-    return this.corrections.get(key) ?? own ?? this.byKey.get(key);
+    const own = this.ownByBarcode.size > 0 && this.ownWithBarcode(itemKeysOf(food.barcode));
+    return this.corrections.get(key) ?? (own || this.byKey.get(key));
   }
 
-  private ownWithBarcode(keys: string[]) {
-    return keys.map((key) => this.ownByBarcode.get(key)).find(Boolean);
+  matching(terms: string, meal: Meal) {
+    return [...this.all()]
+      .filter(({ food }) => food.name.toLowerCase().includes(terms.toLowerCase()))
+      .sort((a, b) => this.habitOf(b, meal) - this.habitOf(a, meal));
+  }
+
+  withOwnPortions(food: Loggable): Loggable {
+    return withNamedPortions(food, this.namedPortions);
+  }
+
+  private ownWithBarcode(itemKeys: string[]) {
+    return itemKeys.map((key) => this.ownByBarcode.get(key)).find(Boolean);
   }
 
   /** An own food wins over a product that was logged before. */
   withBarcode(keys: string[]) {
+    const itemKeys = keys.map(itemKey);
     return (
-      this.ownWithBarcode(keys) ??
-      [...this.byKey.values()].find(({ food }) => barcodeKeysOf(food).some((k) => keys.includes(k)))
+      this.ownWithBarcode(itemKeys) ??
+      [...this.all()].find(({ food }) => itemKeysOf(food.barcode).some((k) => itemKeys.includes(k)))
     );
+  }
+
+  /** Grows with how often a food is eaten, and most with how often at `meal`. */
+  habitOf({ usage }: KnownFood, meal?: Meal) {
+    const atMeal = (meal && usage[meal]) ?? 0;
+    return Math.log1p(Object.values(usage).reduce((sum, each) => sum + each, 2 * atMeal));
   }
 
   /** The foods usual at `meal`, most usual first, and then the others, latest first. */
   suggestions(meal: Meal, mostUsual: number, mostRecent: number) {
-    const all = [...this.byKey.values()];
+    const all = [...this.all()];
     // Less than this is one meal two months ago.
     const atMeal = ({ usage }: KnownFood) => usage[meal] ?? 0;
     const usual = all
@@ -115,33 +130,5 @@ export class KnownFoods {
       .slice(0, mostUsual);
     const others = all.filter((known) => !usual.includes(known));
     return { usual, recent: others.sort(latestFirst).slice(0, mostRecent) };
-  }
-
-  private wordsOf(known: KnownFood) {
-    const { name, brand } = known.food;
-    const words = this.words.get(known) ?? {
-      name: searchWords(name),
-      all: foldedWords(`${name} ${brand ?? ''}`).flatMap((word) => [word, singular(word)]),
-    };
-    this.words.set(known, words);
-    return words;
-  }
-
-  /** Foods with a word starting with each word typed. The food itself beats a dish made of it. */
-  matching(terms: string, meal: Meal) {
-    const code = readBarcode(terms);
-    if ('keys' in code) return [this.withBarcode(code.keys) ?? []].flat();
-
-    const typed = searchWords(terms);
-    if (typed.length === 0) return [];
-    const isTyped = (word: string) => typed.some((start) => word.startsWith(start));
-    const scored = [...this.byKey.values()].flatMap((known) => {
-      const { name, all } = this.wordsOf(known);
-      if (!typed.every((start) => all.some((word) => word.startsWith(start)))) return [];
-      const untyped = name.filter((word) => !isTyped(word)).length;
-      const habit = Math.log1p(totalUsage(known) + 2 * (known.usage[meal] ?? 0));
-      return { known, score: habit - (untyped === 0 ? -10 : untyped / 2) };
-    });
-    return scored.sort((a, b) => b.score - a.score).map(({ known }) => known);
   }
 }

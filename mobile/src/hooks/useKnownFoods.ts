@@ -1,3 +1,4 @@
+import { eatenFoodsOf } from '@tracker/core/food/eatenFoods';
 import { KnownFoods } from '@tracker/core/food/knownFoods';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
@@ -13,7 +14,7 @@ export function readKnownFoods() {
   const today = localDateOf(Date.now());
   const last = built.get(entries);
   if (last?.ownFoods === ownFoods && last.today === today) return last.known;
-  const known = new KnownFoods(entries.values(), ownFoods.values(), today);
+  const known = new KnownFoods(eatenFoodsOf(entries.values()), ownFoods.values(), today);
   built.set(entries, { ownFoods, today, known });
   return known;
 }

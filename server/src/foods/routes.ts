@@ -1,11 +1,13 @@
 import { errorAnswerSchema } from '@tracker/core/errors';
 import { BARCODE_MESSAGES, readBarcode } from '@tracker/core/food/barcode';
 import { foodSchema, foodSearchAnswerSchema, foodSearchQuerySchema } from '@tracker/core/food/food';
+import { findingsSchema, lineQuerySchema } from '@tracker/core/food/reader/reading';
 import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { Refusal } from '../http/refusal';
 import type { Catalogue } from './catalogue';
+import { LineFinder } from './reading/lineFinder';
 
 const CACHE_SECONDS = 3600;
 
@@ -13,6 +15,7 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
   app,
   { catalogue },
 ) => {
+  const finders = new WeakMap<object, LineFinder>();
   const isBuilding = () => catalogue.status().catalogue === 'building';
   const allowCaching = (reply: FastifyReply, allowed: boolean) =>
     reply.header('cache-control', allowed ? `public, max-age=${CACHE_SECONDS}` : 'no-store');
@@ -31,6 +34,25 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
       const answer = catalogue.reader.search(query.q, query.page);
       allowCaching(reply, answer.results.length > 0 && !isBuilding());
       return answer;
+    },
+  );
+
+  app.get(
+    '/foods/read',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Find the foods that a typed line may mean, for the app to rank with its own',
+        querystring: lineQuerySchema,
+        response: { 200: findingsSchema, 400: errorAnswerSchema },
+      },
+    },
+    ({ query: { q, ...options } }, reply) => {
+      const { reader } = catalogue;
+      if (!finders.has(reader)) finders.set(reader, new LineFinder(reader));
+      const findings = finders.get(reader)!.find(q, options);
+      allowCaching(reply, findings.candidates.length > 0 && !isBuilding());
+      return findings;
     },
   );
 

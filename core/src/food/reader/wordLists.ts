@@ -37,3 +37,21 @@ export const FILLER_WORDS = wordSet(`
   large medium small some my
   slice sliced chopped diced piece cup glass bowl plate bottle can serving handful scoop
   boneless skinless`);
+
+/** Words that may stand between two foods, or inside the name of one. */
+export const JOINING_WORDS = wordSet('and n with plus then on in over alongside or but');
+
+/** The grammar of a sentence about eating, which names nothing. */
+export const GRAMMAR_WORDS = wordSet(`
+  the of for from to at by as into after before during while about around roughly approx
+  i im id ive we me my our us myself you he she they his her their it its them this that these
+  those there which who when some any each per just only also too so very really
+  is are was were be been being had have has having ate eat eating drank got did do x`);
+
+/** Words for food at large, which say nothing of what it was. */
+export const VAGUE_WORDS = wordSet(`
+  food meal dish snack treat dessert drink beverage breakfast brunch lunch dinner supper
+  topping filling style type flavor flavour mix blend combination`);
+
+/** After these a number is part of the name: "5 hour energy", "6 inch sub". */
+export const NAMED_AFTER_A_NUMBER = wordSet('percent hour minute min day year inch in cm am pm');

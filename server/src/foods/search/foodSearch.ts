@@ -3,7 +3,7 @@ import { foldedWords } from '@tracker/core/food/words';
 import { Lexicon } from './lexicon';
 import { Matcher } from './matcher';
 
-import { Readings } from './readings';
+import { Readings, type Reading } from './readings';
 import { Scorer } from './scorer';
 import type { SearchIndex } from './searchIndex';
 import { typicalFirst, type Hit } from './typicalFirst';
@@ -29,10 +29,10 @@ function bestOf(scores: Map<number, number>, count: number): Hit[] {
 }
 
 export class FoodSearch {
-  private readonly lexicon: Lexicon;
+  readonly lexicon: Lexicon;
   private readonly scorer: Scorer;
 
-  constructor(private readonly index: SearchIndex) {
+  constructor(readonly index: SearchIndex) {
     this.lexicon = new Lexicon(index);
     this.scorer = new Scorer(index);
   }
@@ -54,6 +54,13 @@ export class FoodSearch {
       rows: foods.slice(end - SEARCH_PAGE_SIZE, end).map((food) => this.index.rows[food]!),
       more: Math.min(foods.length, MOST_RESULTS) > end,
     };
+  }
+
+  /** The products and menu items that answer any of `readings`, best first. */
+  products(readings: Reading[]): Hit[] {
+    const matcher = new Matcher(this.index, this.scorer, FIRST_PAGE_DEPTH);
+    matcher.match(readings, { productsOnly: true });
+    return typicalFirst(bestOf(matcher.scores, FIRST_PAGE_DEPTH), this.index, matcher.asked);
   }
 
   private ranked(readings: Readings, depth: number): number[] {

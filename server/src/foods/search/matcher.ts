@@ -27,7 +27,7 @@ export class Matcher {
     private readonly depth: number,
   ) {}
 
-  match(readings: Reading[]): void {
+  match(readings: Reading[], { productsOnly = false } = {}): void {
     for (const reading of readings) {
       const { queryWords } = reading;
       if (queryWords.length === 0 || queryWords.length > MOST_QUERY_WORDS) continue;
@@ -36,7 +36,7 @@ export class Matcher {
       const firstProduct = firstProductIn(this.index);
       for (const { meanings } of queryWords) for (const { term } of meanings) this.asked.add(term);
       this.scorer.read(reading);
-      this.walk(cursors, 0, firstProduct);
+      if (!productsOnly) this.walk(cursors, 0, firstProduct);
       this.walk(cursors, firstProduct, NO_MORE);
     }
   }

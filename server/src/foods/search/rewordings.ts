@@ -42,7 +42,11 @@ export function withParticiples(words: string[], lexicon: Lexicon): Wording[] {
 }
 
 /** The two most familiar words that `word` could be, if both are more familiar than it is. */
-function bestSplit(word: string, mayBeUnfinished: boolean, lexicon: Lexicon): Wording | undefined {
+export function bestSplit(
+  word: string,
+  mayBeUnfinished: boolean,
+  lexicon: Lexicon,
+): Wording | undefined {
   const typed = lexicon.familiarityOf(word);
   const whole = singular(word);
   let best: Wording | undefined;
@@ -65,15 +69,19 @@ function bestSplit(word: string, mayBeUnfinished: boolean, lexicon: Lexicon): Wo
   return best;
 }
 
+export function joined(pair: string[], lexicon: Lexicon): Wording | undefined {
+  const words = [pair.join('')];
+  const exists = lexicon.familiarityOf(words[0]!) >= LEAST_FAMILIAR.joined;
+  return exists ? { words, cost: COST.respaced } : undefined;
+}
+
 /** "water melon" joined, and "icecream" split. */
 export function respacings(words: string[], lexicon: Lexicon): Wording[] {
   const wordings: Wording[] = [];
   words.forEach((word, at) => {
     const isLast = at === words.length - 1;
-    const joined = word + words[at + 1];
-    if (!isLast && lexicon.familiarityOf(joined) >= LEAST_FAMILIAR.joined) {
-      wordings.push({ words: words.toSpliced(at, 2, joined), cost: COST.respaced });
-    }
+    const one = !isLast && joined(words.slice(at, at + 2), lexicon);
+    if (one) wordings.push({ words: words.toSpliced(at, 2, ...one.words), cost: one.cost });
     const split = bestSplit(word, isLast, lexicon);
     if (split) wordings.push({ words: words.toSpliced(at, 1, ...split.words), cost: split.cost });
   });

@@ -1,0 +1,140 @@
+import { HOLDERS, SIZES, UNITS, type Holder, type Size, type Unit } from './measureWords';
+import type { NameMatch } from './nameMatch';
+import { saysHowCooked, type Line } from './senses';
+import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
+import { UNCOOKED_WORDS } from './wordLists';
+
+/** How much of a food the tokens from `from` to `to` ask for. */
+export interface AskedAmount {
+  from: number;
+  to: number;
+  /** Of the unit if there is one, else of the holder or the food. */
+  quantity?: number;
+  unit?: Unit;
+  holder?: Holder & { word: string };
+  size?: Size;
+  /** The word after a count, as in "3 egg omelette". */
+  counted?: string;
+  state?: 'uncooked' | 'cooked';
+  /** How many separate amounts were given. More than one are likely two foods'. */
+  given: number;
+  isVague: boolean;
+}
+
+const MOST_WORDS_BETWEEN = 6;
+const isLink = (token?: Token) =>
+  token?.word === 'of' || token?.word === 'x' || token?.word === '-';
+
+/** Whether `token` and the one after it can belong to one amount, as in "half of a 12 oz can". */
+function goTogether(tokens: Token[], at: number) {
+  const [token, next] = [tokens[at], tokens[at + 1]];
+  if (token?.word === 'or') return tokens[at - 1]?.role === 'unit' && next?.role === 'number';
+  if (!isAmountWord(token)) return isLink(token) && (isAmountWord(next) || isLink(next));
+  if (next?.word === 'or') return goTogether(tokens, at + 1);
+  if (isLink(next)) return true;
+  // A weight may follow, as in "2 slices (60 g)", but a count starts the next food's amount.
+  if (next?.role !== 'number' || token?.role === 'number') return isAmountWord(next);
+  return token?.role !== 'unit' && tokens[at + 2]?.role === 'unit';
+}
+
+/** Where the amount before a name may start: at the name itself only if another food could use it. */
+function startsBefore({ tokens, text }: Line, first: number): number[] {
+  let at = first - 1;
+  const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
+  while (isWordy(tokens[at]) && first - at <= MOST_WORDS_BETWEEN) at--;
+  if (!isAmountWord(tokens[at])) return [first];
+
+  const starts = [first];
+  const isApart = tokens.slice(at + 1, first).some(({ role }) => role === 'name');
+  for (; ; at--) {
+    const isBracketed = text[tokens[at]!.start - 1] === '(' && isAmountWord(tokens[at - 1]);
+    if (isBracketed || goTogether(tokens, at - 1)) {
+      if (tokens[at - 1]!.role !== 'number' && isAmountWord(tokens[at])) starts.push(at);
+    } else if (tokens[at]!.role !== 'number' && isDescribedCount(tokens, at - 2)) at--;
+    else break;
+  }
+  while (!isAmountWord(tokens[at])) at++;
+  if (tokens[at - 1]?.role === 'name') return [...new Set([...starts, at])];
+  return isApart ? [first, at] : [at];
+}
+
+/** The "two heaped" of "two heaped spoons". */
+const isDescribedCount = (tokens: Token[], at: number) =>
+  tokens[at]?.role === 'number' &&
+  tokens[at + 1]?.role === 'name' &&
+  tokens[at + 1]!.word === tokens[at + 1]!.spelling;
+
+/** Where the amount after a name may end, as in "rice 150 g", "eggs x2" or "salmon, 150 g". */
+function endsAfter({ tokens }: Line, last: number): number[] {
+  let at = last + 1;
+  const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
+  while (isWordy(tokens[at]) && at - last <= MOST_WORDS_BETWEEN) at++;
+  const hasComma = tokens[at]?.role === 'comma';
+  if (hasComma) at++;
+  if (!isAmountWord(tokens[at]) || isArticle(tokens[at]) || tokens[at + 1]?.role === 'energy') {
+    return [last];
+  }
+
+  const isApart = hasComma || tokens.slice(last + 1, at).some(({ role }) => role === 'name');
+  const ends = [last];
+  for (; goTogether(tokens, at); at++) {
+    if (tokens[at]!.role === 'unit' || tokens[at]!.role === 'holder') ends.push(at);
+  }
+  if (tokens[at]!.word === 'of') return ends.filter((end) => end < at - 1 || end === last);
+  const next = tokens[at + 1];
+  if (next?.role === 'name' && !saysHowCooked(next)) return hasComma ? [last] : [...ends, at];
+  return isApart ? [last, at] : [at];
+}
+
+function stateNear({ tokens, recipe }: Line, from: number, to: number): AskedAmount['state'] {
+  while (tokens[from - 1]?.role === 'name' && saysHowCooked(tokens[from - 1]!)) from--;
+  const hasComma = tokens[to + 1]?.role === 'comma';
+  const after = tokens[to + (hasComma ? 2 : 1)];
+  const said = tokens.slice(from, to + 1);
+  if (after && isBoundary(tokens[to + (hasComma ? 3 : 2)])) said.push(after);
+  const words = said.filter(saysHowCooked);
+  if (words.length === 0) return recipe ? 'uncooked' : undefined;
+  // "Dry roasted" is cooked.
+  return words.every(({ word }) => UNCOOKED_WORDS.has(word)) ? 'uncooked' : 'cooked';
+}
+
+function readAmount(line: Line, match: NameMatch, from: number, to: number): AskedAmount {
+  const { tokens } = line;
+  const asked: AskedAmount = { from, to, given: 0, isVague: false };
+  let count: number | undefined;
+  let isEach = tokens[to + 1]?.word === 'each';
+  for (let at = from; at <= to; at++) {
+    const { role, word, value = 1 } = tokens[at]!;
+    const next = tokens[tokens[at + 1]?.word === '-' ? at + 2 : at + 1];
+    if (role === 'holder') asked.holder ??= { ...HOLDERS.get(word)!, word };
+    if (match.explained.has(at)) continue;
+    if (role === 'size') asked.size ??= SIZES.get(word);
+    if (role === 'unit' && !asked.unit) asked.unit = UNITS.get(word);
+    if (role !== 'number') continue;
+
+    const follows = isAmountWord(tokens[at - 1]) || goTogether(tokens, at - 1);
+    const isWeight = next?.role === 'unit' && !UNITS.get(next.word)?.isHousehold;
+    const isRestated = isWeight && (!asked.unit || asked.unit.isHousehold);
+    if (asked.given === 0 || !(follows || isRestated || isArticle(tokens[at]))) asked.given++;
+    asked.isVague ||= word === 'few' || word === 'several';
+    if (isRestated && tokens[at - 1]?.word !== 'or') {
+      // "2 x 100 g" and "2 12 oz cans" multiply, where "2 slices (60 g)" gives the sum.
+      isEach ||= at > from && (tokens[at - 1]!.role === 'number' || tokens[at - 1]!.word === 'x');
+      Object.assign(asked, { quantity: value, unit: UNITS.get(next.word) });
+    } else if (!asked.unit || tokens[at - 1]?.word === 'x') {
+      if (count === undefined || follows) count = (count ?? 1) * value;
+      isEach ||= asked.unit !== undefined;
+      asked.counted ??= next?.word;
+    }
+  }
+  asked.quantity =
+    asked.quantity === undefined ? count : asked.quantity * (isEach ? (count ?? 1) : 1);
+  asked.state = stateNear(line, from, to);
+  return asked;
+}
+
+/** The ways in which the amounts around a name may belong to it. */
+export const askedAmounts = (line: Line, match: NameMatch): AskedAmount[] =>
+  startsBefore(line, match.first).flatMap((from) =>
+    endsAfter(line, match.last).map((to) => readAmount(line, match, from, to)),
+  );

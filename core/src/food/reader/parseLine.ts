@@ -1,0 +1,88 @@
+import { withWholeNumbers } from './numbers';
+import { takeOccasion } from './occasion';
+import type { LineOptions, Occasion } from './reading';
+import { isAmountWord, isBoundary, tokensOf, type Token, type TokenRole } from './tokens';
+import { DENYING_WORDS, NAMED_AFTER_A_NUMBER, wordSet } from './wordLists';
+
+export interface ParsedLine extends LineOptions {
+  text: string;
+  tokens: Token[];
+  occasion: Occasion;
+  /** The word that the line ends in, which may still be being typed. */
+  unfinished?: Token;
+}
+
+const ENERGY_WORDS = wordSet('kcal cal calorie kilocalorie');
+
+/** A token's role, given its neighbours. */
+function roleInContext(tokens: Token[], at: number): TokenRole {
+  const { role, word, value } = tokens[at]!;
+  const before = tokens[at - 1];
+  const next = tokens[at + 1];
+  if (role === 'number') {
+    const isListMark = next?.word === '.' && (!before || before.word === '\n');
+    if (isListMark) return 'break';
+    // "80/20 beef" and "00 flour" are names.
+    const isRatio = (slash?: Token, other?: Token) => slash?.word === 'or' && other?.value;
+    const isName =
+      value === 0 ||
+      (next && /\d/.test(word) && NAMED_AFTER_A_NUMBER.has(next.word)) ||
+      isRatio(next, tokens[at + 2]) ||
+      isRatio(before, tokens[at - 2]);
+    return isName ? 'name' : role;
+  }
+  if (ENERGY_WORDS.has(word) && before?.role === 'number') {
+    // A "100 calorie pack" is a name too.
+    const describes = tokens[at]!.spelling === 'calorie' && next?.role === 'name';
+    if (!describes && next?.role !== 'holder') return 'energy';
+    before.role = 'name';
+  }
+  if (role !== 'unit' || isAmountWord(before) || before?.word === '-') return role;
+  // The cups of "peanut butter cups" measure nothing.
+  const isCounted = before?.role === 'name' && tokens[at - 2]?.role === 'number';
+  const measures = next?.word === 'of' || (!isBoundary(next) && (isBoundary(before) || isCounted));
+  return measures && word.length > 2 ? role : 'name';
+}
+
+/** "Half and half" and "peri peri" name one thing once. */
+function withoutEchoes(tokens: Token[]) {
+  const kept: Token[] = [];
+  for (const token of tokens) {
+    const gap = kept.at(-1)?.word === 'and' || kept.at(-1)?.word === 'n' ? 1 : 0;
+    const echoed = kept.at(-1 - gap);
+    const isEcho = token.word === 'half' ? gap === 1 : gap === 0 && token.role === 'name';
+    if (isEcho && echoed?.word === token.word) {
+      kept.length -= gap;
+      Object.assign(echoed, { role: 'name', end: token.end });
+    } else if (token.word !== '-' || kept.at(-1)?.value === undefined || /\d/.test(echoed!.word)) {
+      kept.push(token);
+    }
+  }
+  return kept;
+}
+
+/** "Can" and "on" may be the start of cantaloupe and onion, if nothing else is named. */
+function startsAName(tokens: Token[], last: Token) {
+  const before = tokens.at(-2);
+  const isNamed = tokens.some(({ role }) => role === 'name' || role === 'energy');
+  return !isNamed && last.role !== 'break' && !(last.role === 'unit' && before?.role === 'number');
+}
+
+export function parseLine(text: string, options: LineOptions = {}): ParsedLine {
+  const tokens = withWholeNumbers(withoutEchoes(tokensOf(text)));
+  const occasion = takeOccasion(tokens);
+  tokens.forEach((token, at) => {
+    const before = tokens[at - 1];
+    token.role = roleInContext(tokens, at);
+    if (token.role === 'name' && before && (DENYING_WORDS.has(before.word) || before.isDenied)) {
+      token.isDenied = true;
+    }
+  });
+  const unfinished = /\p{L}$/u.test(text) ? tokens.at(-1) : undefined;
+  if (unfinished && startsAName(tokens, unfinished)) unfinished.role = 'name';
+  return { ...options, text, tokens, occasion, unfinished };
+}
+
+/** The line as typed, from one token to another. */
+export const textOf = ({ text, tokens }: ParsedLine, first: number, last: number) =>
+  text.slice(tokens[first]?.start, tokens[last]?.end);

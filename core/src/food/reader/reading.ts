@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import type { Loggable, Meal } from '../entries';
+import { foodSchema } from '../food';
+import type { Helping } from '../helpings';
+
+export const LONGEST_LINE = 1000;
+export const MOST_FOODS_IN_A_LINE = 30;
+export const LINE_REFUSALS = {
+  tooLong: 'A line can be up to 1,000 characters. Log it in two parts',
+  tooManyFoods: 'A line can hold up to 30 foods. Log it in two parts',
+};
+
+/** A food with the amount that one tap would log. */
+export interface Proposal {
+  food: Loggable;
+  helping: Helping;
+  /** Null when one tap may log it. Otherwise what the player must settle, in a few words. */
+  question: string | null;
+  /** Typed words that this food does not account for. */
+  unmatched: string[];
+  /** Typed words that were taken for slips. */
+  respelt: { typed: string; meant: string }[];
+  /** The player has logged it before, or typed it in. */
+  isMine: boolean;
+}
+
+/** The words of a line that name one food. */
+export interface LinePart {
+  /** As typed: "2 slices of toast". */
+  words: string;
+  /** Without the amount: "toast". */
+  name: string;
+  /** Best first, and the first three unlike each other. None if nothing matches. */
+  proposals: Proposal[];
+}
+
+/** When a line says that it was eaten. */
+export interface Occasion {
+  meal?: Meal;
+  daysAgo?: number;
+}
+
+export interface LineReading {
+  parts: LinePart[];
+  occasion: Occasion;
+  /** Set, with no parts, for a line past the limits. */
+  refusal?: string;
+}
+
+export const lineQuerySchema = z.object({
+  q: z.string('Say what to read in q').max(LONGEST_LINE, LINE_REFUSALS.tooLong),
+  british: z.stringbool().optional().describe('Read pints, chips and biscuits as the UK does'),
+  recipe: z.stringbool().optional().describe('Amounts mean the raw or dry food'),
+});
+export type LineOptions = Omit<z.infer<typeof lineQuerySchema>, 'q'>;
+
+/** `food` names one, `describing` tells foods apart, and `rare` is neither that nor plain English. */
+const wordKindSchema = z.enum(['food', 'describing', 'rare', 'ordinary']);
+export type WordKind = z.infer<typeof wordKindSchema>;
+
+/** Other words that some typed ones may stand for. */
+const guessSchema = z.object({
+  typed: z.array(z.string()),
+  meant: z.array(z.string()),
+  how: z.enum(['respaced', 'completed', 'respelt']),
+  cost: z.number(),
+});
+export type Guess = z.infer<typeof guessSchema>;
+
+const candidateSchema = z.object({
+  food: foodSchema,
+  /** The characters of the line that it may answer. */
+  start: z.int(),
+  end: z.int(),
+  /** How well known it is. */
+  standing: z.number(),
+  /** Typed words that it also goes by, and those of foods that its figures also serve for. */
+  otherWords: z.array(z.string()),
+  relatedWords: z.array(z.string()),
+});
+export type Candidate = z.infer<typeof candidateSchema>;
+
+/** All that the catalogue has to say about a line. */
+export const findingsSchema = z.object({
+  words: z.array(z.tuple([z.string(), wordKindSchema])),
+  guesses: z.array(guessSchema),
+  candidates: z.array(candidateSchema),
+});
+export type Findings = z.infer<typeof findingsSchema>;

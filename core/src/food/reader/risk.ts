@@ -1,0 +1,33 @@
+import type { Cut } from './cutLine';
+import { Evidence, type Weights } from './evidence';
+import { likeness, type Option } from './options';
+import type { Line } from './senses';
+
+/** How likely each rival is, out of 1. */
+export function chancesOf(rivals: Option[]): number[] {
+  const odds = rivals.map(({ score }) => Math.exp(score - rivals[0]!.score));
+  const all = odds.reduce((sum, each) => sum + each, 0);
+  return odds.map((each) => each / all);
+}
+
+const isFarFrom = (kcal: number, other: number) =>
+  Math.abs(Math.log((kcal + 15) / (other + 15))) > Math.LN2;
+
+/** Its score is the log-odds that the chosen option is not what was eaten. */
+export function riskOf(line: Line, cut: Cut, unmatched: number[], weights: Weights): Evidence {
+  const { chosen, rivals } = cut;
+  const chances = chancesOf(rivals);
+  const share = (of: (rival: Option) => number) =>
+    rivals.reduce((sum, rival, at) => sum + chances[at]! * of(rival), 0);
+  const agreeing = share(({ kcal }) => likeness(kcal, chosen.kcal));
+
+  const risk = new Evidence(weights);
+  risk.add('rivals.disagree', 3 * Math.sqrt(1.001 - agreeing));
+  risk.add('rivals.farOff', 3 * Math.sqrt(share(({ kcal }) => +isFarFrom(kcal, chosen.kcal))));
+  risk.add('score.perWord', chosen.score / (2 * chosen.match.explained.size));
+  for (const at of unmatched) risk.add(`unmatched.${line.kinds[at] ?? 'amount'}`, 2);
+  for (const { features, values } of chosen.evidence) {
+    features.forEach((feature, at) => feature.includes(' ') || risk.add(feature, values[at]));
+  }
+  return risk;
+}

@@ -1,0 +1,121 @@
+import { singular } from '../words';
+import type { ParsedLine } from './parseLine';
+import type { Findings, Guess, WordKind } from './reading';
+import { BRITISH_MEANINGS, SYNONYMS } from './synonyms';
+import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
+import { COOKING_WORDS, UNCOOKED_WORDS } from './wordLists';
+
+/** Words that a food must have to account for some of a line's tokens. */
+export interface Sense {
+  places: number[];
+  meant: string[];
+  how: Guess['how'] | 'typed' | 'synonym' | 'broader';
+  cost: number;
+}
+
+/** A line with all that its words may mean. */
+export interface Line extends ParsedLine {
+  /** By the token that they start at. */
+  senses: Sense[][];
+  kinds: (WordKind | undefined)[];
+  /** A sentence, where most words name no food. */
+  isProse: boolean;
+}
+
+const MOST_WORDS_IN_A_NAME = 12;
+const FEWEST_WORDS_OF_PROSE = 4;
+
+/** The 7 of "7 up" and the pound of "pound cake" may be part of a name, but not "7 g" or "cup of". */
+function mayName(tokens: Token[], at: number) {
+  const token = tokens[at]!;
+  const next = tokens[at + 1];
+  if (!isAmountWord(token)) return token.role === 'name';
+  if (isArticle(token) || next?.word === 'of') return false;
+  if (token.role === 'number') return !isBoundary(next) && next?.role !== 'unit';
+  return token.role !== 'unit' || token.word.length > 2;
+}
+
+/** The places of `typed` if it is what the line says from `first` on. */
+function placesOf(tokens: Token[], first: number, typed: string[]) {
+  const places: number[] = [];
+  for (let at = first; places.length < typed.length; at++) {
+    const token = tokens[at];
+    if (token?.word === singular(typed[places.length]!)) places.push(at);
+    else if (token?.word !== 'and' && token?.word !== '-') return undefined;
+  }
+  return places;
+}
+
+function sensesAt({ tokens, british, unfinished }: ParsedLine, at: number, guesses: Guess[]) {
+  const { word } = tokens[at]!;
+  const senses: Sense[] = [];
+  const add = (typed: string[], meant: string[], how: Sense['how'], cost: number) => {
+    const places = placesOf(tokens, at, typed);
+    if (places) senses.push({ places, meant, how, cost });
+  };
+
+  // "Tortilla chips" are the same everywhere.
+  const local = british && tokens[at - 1]?.role !== 'name' && BRITISH_MEANINGS.get(word)?.[0];
+  if (local) add([word], local.meant, 'typed', 0);
+  add([word], [word], local ? 'broader' : 'typed', local ? 1 : 0);
+  for (const { typed, meant, isBroader } of SYNONYMS.get(word) ?? []) {
+    add(typed, meant, isBroader ? 'broader' : 'synonym', isBroader ? 1 : 0.1);
+  }
+  for (const { typed, meant, how, cost } of guesses) {
+    if (how === 'completed' && tokens[at] !== unfinished) continue;
+    add(typed, meant, how, cost);
+    // "aubergene" is aubergine, and so eggplant.
+    const synonym = meant.length === 1 ? SYNONYMS.get(meant[0]!)?.[0] : undefined;
+    if (synonym?.typed.length === 1) add(typed, synonym.meant, how, cost + 0.3);
+  }
+  return senses;
+}
+
+export function withSenses(parsed: ParsedLine, notes: Pick<Findings, 'words' | 'guesses'>): Line {
+  const { tokens } = parsed;
+  const kindOf = new Map(notes.words);
+  const guesses = new Map<string, Guess[]>();
+  for (const guess of notes.guesses) {
+    const first = singular(guess.typed[0] ?? '');
+    guesses.set(first, [...(guesses.get(first) ?? []), guess]);
+  }
+  const kinds = tokens.map(({ role, word }) =>
+    role === 'name' ? (kindOf.get(word) ?? 'rare') : undefined,
+  );
+  const chatter = tokens.filter(
+    ({ role, word }, at) =>
+      kinds[at] === 'ordinary' || (role === 'grammar' && /^(?!of$|x$)[a-z]/.test(word)),
+  );
+  return {
+    ...parsed,
+    kinds,
+    isProse: chatter.length >= FEWEST_WORDS_OF_PROSE,
+    senses: tokens.map(({ word }, at) =>
+      mayName(tokens, at) ? sensesAt(parsed, at, guesses.get(word) ?? []) : [],
+    ),
+  };
+}
+
+export const saysHowCooked = ({ word }: Token) =>
+  UNCOOKED_WORDS.has(word) || COOKING_WORDS.has(word);
+
+/** The tokens at which a food's name that starts at `first` may end. */
+export function nameEnds({ tokens, senses }: Line, first: number): number[] {
+  const ends: number[] = [];
+  if (!senses[first]?.length || tokens[first]!.isDenied) return ends;
+  let isNamed = false;
+  let isMeasured = false;
+  for (let at = first; at < tokens.length && ends.length < MOST_WORDS_IN_A_NAME; at++) {
+    const token = tokens[at]!;
+    const next = tokens[at + 1];
+    // "and 2" starts another food, where "on a bun" need not.
+    const startsAnother = isBoundary(token) && next?.role === 'number' && !isArticle(next);
+    if (token.role === 'break' || token.role === 'energy' || startsAnother) break;
+    if (isBoundary(token) && !isNamed) break;
+    if (isMeasured && token.role === 'name' && !saysHowCooked(token)) break;
+    isNamed ||= token.role === 'name';
+    isMeasured ||= token.role === 'unit' && at > first;
+    if (isNamed && senses[at]!.length > 0) ends.push(at);
+  }
+  return ends;
+}

@@ -1,0 +1,120 @@
+import { ROLE } from '@tracker/core/food/reader/nameRoles';
+import type { Line, Sense } from '@tracker/core/food/reader/senses';
+import type { Lexicon } from '../search/lexicon';
+import { firstProductIn, roleOf, termOf, type SearchIndex } from '../search/searchIndex';
+import type { Hit } from '../search/typicalFirst';
+import { COST_ASKED, COST_UNASKED } from '../search/weights';
+
+/** The cost of a typed word that lies inside a name, and that the food lacks. */
+const COST_SKIPPED = { food: 3, rare: 2.5, describing: 1.5, ordinary: 0.2 };
+const MOST_SKIPPED = 4.6;
+const MOST_HITS = 24;
+
+/** The generic foods for the tokens up to `last`, best first. */
+export interface GenericHits {
+  last: number;
+  hits: Hit[];
+  /** One of them has every word in its own name. */
+  isExplained: boolean;
+}
+
+function insert(hits: Hit[], food: number, score: number) {
+  let place = hits.length;
+  if (place === MOST_HITS && hits[--place]!.score >= score) return;
+  for (; place > 0 && hits[place - 1]!.score < score; place--) hits[place] = hits[place - 1]!;
+  hits[place] = { food, score };
+}
+
+/**
+ * Generic foods are few, so each one that has a name's first word is tried against every place
+ * where the name may end. Unlike a product, it may lack some of the words between.
+ */
+export class GenericFinder {
+  /** By term: its role in the food being tried, plus one. */
+  private readonly roles: Uint8Array;
+  /** By food: its score with none of its words asked for. */
+  private readonly merits: Float32Array;
+
+  constructor(
+    private readonly index: SearchIndex,
+    private readonly lexicon: Lexicon,
+  ) {
+    const { words, wordStarts, standings, singulars } = index;
+    this.roles = new Uint8Array(singulars.length);
+    this.merits = standings
+      .slice(0, firstProductIn(index))
+      .map((standing, food) =>
+        words
+          .subarray(wordStarts[food], wordStarts[food + 1])
+          .reduce((merit, word) => merit - COST_UNASKED[roleOf(word)]!, standing),
+      );
+  }
+
+  find(line: Line, first: number, ends: number[]): GenericHits[] {
+    const { roles, index } = this;
+    const places = line.senses.slice(first, ends.at(-1)! + 1).map((senses, offset) => {
+      const kind = line.kinds[first + offset];
+      const last = first + offset;
+      return {
+        senses: senses.flatMap((sense) => this.inTerms(sense, first)),
+        skipCost: kind ? COST_SKIPPED[kind] : 0,
+        found: ends.includes(last) ? { last, hits: [], isExplained: false } : undefined,
+      };
+    });
+
+    for (const food of this.foodsWith(places[0]!.senses.map(({ terms }) => terms[0]!))) {
+      const [from, to] = [index.wordStarts[food]!, index.wordStarts[food + 1]!];
+      for (let at = from; at < to; at++)
+        roles[termOf(index.words[at]!)] = roleOf(index.words[at]!) + 1;
+
+      let score = this.merits[food]!;
+      let skipped = 0;
+      let isExplained = true;
+      for (let at = 0; at < places.length && skipped <= MOST_SKIPPED; at++) {
+        const { senses, skipCost } = places[at]!;
+        let best: (typeof senses)[number] | undefined;
+        let bestGain = -Infinity;
+        for (const sense of senses) {
+          let gain = sense.end - at - sense.cost;
+          for (const term of sense.terms) {
+            const role = roles[term]! - 1;
+            gain += role < 0 ? -Infinity : COST_UNASKED[role]! - COST_ASKED[role]!;
+          }
+          if (gain > bestGain) [best, bestGain] = [sense, gain];
+        }
+        if (!best) {
+          skipped += at === 0 ? Infinity : skipCost;
+          continue;
+        }
+        score += bestGain - (best.end - at);
+        for (const term of best.terms) {
+          isExplained &&= best.cost < 0.5 && roles[term]! <= ROLE.otherName;
+          roles[term] = 0;
+        }
+        const { found } = places[(at = best.end)] ?? {};
+        if (!found) continue;
+        insert(found.hits, food, score - skipped);
+        found.isExplained ||= isExplained && skipped === 0;
+      }
+      for (let at = from; at < to; at++) roles[termOf(index.words[at]!)] = 0;
+    }
+    return places.flatMap(({ found }) => found ?? []);
+  }
+
+  private inTerms({ meant, places, cost }: Sense, first: number) {
+    const terms = meant.map((word) => this.lexicon.termFor(word) ?? -1);
+    return terms.includes(-1) ? [] : { terms, cost, end: places.at(-1)! - first };
+  }
+
+  private foodsWith(terms: number[]): Iterable<number> {
+    const { postings, postingStarts } = this.index;
+    const foods = new Set<number>();
+    for (const term of terms) {
+      const end = postingStarts[term + 1]!;
+      for (let at = postingStarts[term]!; at < end && postings[at]! < this.merits.length; at++) {
+        foods.add(postings[at]!);
+      }
+    }
+    return foods;
+  }
+}

@@ -1,0 +1,133 @@
+import { readBarcode } from '@tracker/core/food/barcode';
+import type { Food } from '@tracker/core/food/food';
+import { cutLine } from '@tracker/core/food/reader/cutLine';
+import { MODEL } from '@tracker/core/food/reader/model';
+import { catalogueNominees } from '@tracker/core/food/reader/nominees';
+import { bestOfEachFood, scoredOptions } from '@tracker/core/food/reader/options';
+import { parseLine } from '@tracker/core/food/reader/parseLine';
+import { takeQuickCalories } from '@tracker/core/food/reader/quickCalories';
+import type { Candidate, Findings, LineOptions } from '@tracker/core/food/reader/reading';
+import { ROLE } from '@tracker/core/food/reader/nameRoles';
+import { nameEnds, withSenses, type Line } from '@tracker/core/food/reader/senses';
+import { LRUCache } from 'lru-cache';
+import type { CatalogueReader } from '../file/catalogueReader';
+import type { FoodSearch } from '../search/foodSearch';
+import { roleOf, termOf } from '../search/searchIndex';
+import { GenericFinder, type GenericHits } from './genericHits';
+import { productReadings } from './productReadings';
+import { WordNotes } from './wordNotes';
+
+/** How many foods are scored for some words, and for words within a longer name that fits. */
+const TRIED = { generic: 24, product: 14 };
+const TRIED_WITHIN = { generic: 8, product: 0 };
+/** How many foods an answer holds for each part, and about how many in all. */
+const SENT = { most: 20, fewest: 4, inAll: 70 };
+const REMEMBERED_FOODS = 4000;
+
+type Span = GenericHits & { first: number };
+
+/** Finds what the catalogue has for each stretch of a line. The reader in `core` ranks it. */
+export class LineFinder {
+  private readonly search: FoodSearch;
+  private readonly notes: WordNotes;
+  private readonly generics: GenericFinder;
+  /** The reader remembers what it has worked out for as long as a food's object lives. */
+  private readonly foods: LRUCache<number, Food>;
+
+  constructor(private readonly catalogue: CatalogueReader) {
+    const { index, lexicon } = (this.search = catalogue.foodSearch);
+    this.notes = new WordNotes(index, lexicon);
+    this.generics = new GenericFinder(index, lexicon);
+    this.foods = new LRUCache({
+      max: REMEMBERED_FOODS,
+      memoMethod: (food) => catalogue.foodsAt([index.rows[food]!])[0]!,
+    });
+  }
+
+  /** The candidates for the best way to cut the line, with their closest rivals. */
+  find(text: string, options: LineOptions = {}, weights = MODEL.score): Findings {
+    const code = readBarcode(text);
+    if (code.kind !== 'invalid') {
+      const whole = { start: 0, end: text.length, standing: 0, otherWords: [], relatedWords: [] };
+      const products = code.kind === 'product' ? this.catalogue.withBarcode(code.keys) : [];
+      return { words: [], guesses: [], candidates: products.map((food) => ({ food, ...whole })) };
+    }
+    const { line, findings } = this.findAll(text, options);
+    const cuts = cutLine(
+      line,
+      scoredOptions(line, catalogueNominees(line, findings.candidates), weights),
+    );
+    const each = Math.max(SENT.fewest, Math.min(SENT.most, Math.floor(SENT.inAll / cuts.length)));
+    const kept = new Set(
+      cuts
+        .flatMap(({ rivals }) => bestOfEachFood(rivals).slice(0, each))
+        .map(({ match: { food, first, last } }) =>
+          [food.sourceId, line.tokens[first]!.start, line.tokens[last]!.end].join(),
+        ),
+    );
+    const candidates = findings.candidates.filter(({ food, start, end }) =>
+      kept.has([food.id, start, end].join()),
+    );
+    return { ...findings, candidates };
+  }
+
+  findAll(text: string, options: LineOptions = {}): { line: Line; findings: Findings } {
+    const parsed = parseLine(text, options);
+    takeQuickCalories(parsed);
+    const notes = this.notes.on(parsed);
+    const line = withSenses(parsed, notes);
+    const spansFrom = line.tokens.map((_, first): Span[] => {
+      const ends = nameEnds(line, first);
+      if (ends.length === 0) return [];
+      return this.generics.find(line, first, ends).map((found) => ({ ...found, first }));
+    });
+
+    const asked = new Set(line.senses.flat().flatMap(({ meant }) => meant));
+    const candidates: Candidate[] = [];
+    let explainedTo = -1;
+    for (const spans of spansFrom) {
+      const longest = spans.findLast(({ isExplained }) => isExplained)?.last ?? -1;
+      let hasProducts = true;
+      for (const span of spans) {
+        const isPhrase = isWholePhrase(line, span);
+        const isWithin = (span.last <= explainedTo || span.last < longest) && !isPhrase;
+        const tried = isWithin ? TRIED_WITHIN : TRIED;
+        const hits = span.hits.slice(0, tried.generic);
+        if (hasProducts && tried.product > 0 && (isPhrase || !span.isExplained)) {
+          const readings = productReadings(line, span.first, span.last, this.search.lexicon);
+          const products = this.search.products(readings);
+          hasProducts = products.length > 0;
+          hits.push(...products.slice(0, isPhrase ? tried.product : tried.product / 3));
+        }
+        for (const { food } of hits) candidates.push(this.candidate(line, span, food, asked));
+      }
+      explainedTo = Math.max(explainedTo, longest);
+    }
+    return { line, findings: { ...notes, candidates } };
+  }
+
+  private candidate({ tokens }: Line, span: Span, food: number, asked: Set<string>): Candidate {
+    const { index, lexicon } = this.search;
+    const otherWords: string[] = [];
+    const relatedWords: string[] = [];
+    for (const word of index.words.subarray(index.wordStarts[food], index.wordStarts[food + 1])) {
+      if (roleOf(word) < ROLE.otherName) continue;
+      const spelling = lexicon.spellingOf(termOf(word));
+      if (asked.has(spelling))
+        (roleOf(word) === ROLE.related ? relatedWords : otherWords).push(spelling);
+    }
+    return {
+      food: this.foods.memo(food),
+      start: tokens[span.first]!.start,
+      end: tokens[span.last]!.end,
+      standing: Math.round(index.standings[food]! * 100) / 100,
+      otherWords,
+      relatedWords,
+    };
+  }
+}
+
+/** Whether no other word that could name or describe a food stands next to it. */
+function isWholePhrase({ kinds }: Line, { first, last }: Span) {
+  return [kinds[first - 1], kinds[last + 1]].every((kind) => !kind || kind === 'ordinary');
+}

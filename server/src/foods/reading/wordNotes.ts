@@ -1,0 +1,99 @@
+import { ROLE } from '@tracker/core/food/reader/nameRoles';
+import type { ParsedLine } from '@tracker/core/food/reader/parseLine';
+import type { Findings, Guess, WordKind } from '@tracker/core/food/reader/reading';
+import { SYNONYMS } from '@tracker/core/food/reader/synonyms';
+import { isAmountWord, type Token } from '@tracker/core/food/reader/tokens';
+import { VAGUE_WORDS } from '@tracker/core/food/reader/wordLists';
+import { singular } from '@tracker/core/food/words';
+import type { Lexicon, Meaning } from '../search/lexicon';
+import { bestSplit, joined, withParticiples, type Wording } from '../search/rewordings';
+import { firstProductIn, roleOf, termOf, type SearchIndex } from '../search/searchIndex';
+import { ENGLISH_WORDS } from './englishWords';
+
+/** A word names a food if it ends this share of the generic names that have it. */
+const LEAST_SHARE_AS_HEAD = 0.04;
+const FEWEST_USES_TO_DESCRIBE = 4;
+/** Bounds the work on a line that is nothing but odd words. */
+const MOST_CORRECTED_WORDS = 8;
+const MOST_COMPLETIONS = 5;
+/** In a line this short, even a real word may be a slip: "flower tortilla". */
+const SHORT_LINE = 3;
+
+/** What the catalogue's vocabulary says of a line's words. */
+export class WordNotes {
+  private readonly genericUses: Uint16Array;
+  private readonly usesAsHead: Uint16Array;
+
+  constructor(
+    index: SearchIndex,
+    private readonly lexicon: Lexicon,
+  ) {
+    this.genericUses = new Uint16Array(index.singulars.length);
+    this.usesAsHead = new Uint16Array(index.singulars.length);
+    for (const word of index.words.subarray(0, index.wordStarts[firstProductIn(index)])) {
+      if (roleOf(word) < ROLE.brand) this.genericUses[termOf(word)]!++;
+      if (roleOf(word) === ROLE.head) this.usesAsHead[termOf(word)]!++;
+    }
+  }
+
+  on({ tokens, unfinished }: ParsedLine): Pick<Findings, 'words' | 'guesses'> {
+    const { lexicon } = this;
+    const names = new Map(tokens.filter(({ role }) => role === 'name').map((t) => [t.word, t]));
+    const guesses: Guess[] = [];
+    const guess = (how: Guess['how'], { spelling }: Token, meanings: Meaning[]) => {
+      for (const { term, cost } of meanings) {
+        guesses.push({ typed: [spelling], meant: [lexicon.spellingOf(term)], how, cost });
+      }
+    };
+    const respace = (typed: string[], wording?: Wording) => {
+      if (!wording) return;
+      guesses.push({
+        typed,
+        meant: wording.words.map(singular),
+        how: 'respaced',
+        cost: wording.cost,
+      });
+    };
+
+    const completions = unfinished ? lexicon.completions(unfinished.spelling) : [];
+    if (unfinished) guess('completed', unfinished, completions.slice(0, MOST_COMPLETIONS));
+    const isBeingTyped =
+      completions[0] && lexicon.isBeyondDoubt(lexicon.spellingOf(completions[0].term));
+
+    let corrected = 0;
+    for (const token of names.values()) {
+      const { spelling } = token;
+      const isEnglish = ENGLISH_WORDS.has(spelling);
+      if (isEnglish && names.size > SHORT_LINE && this.kindOf(token) === 'ordinary') continue;
+      respace([spelling], bestSplit(spelling, false, lexicon));
+      if (lexicon.isBeyondDoubt(spelling) || (token === unfinished && isBeingTyped)) continue;
+      if (corrected++ >= MOST_CORRECTED_WORDS) continue;
+      guess('respelt', token, lexicon.corrections(spelling, token === unfinished));
+    }
+
+    const worded = tokens.filter(({ word }) => word !== '-');
+    worded.forEach((token, at) => {
+      const next = worded[at + 1];
+      if (!next || ![token, next].every((each) => each.role === 'name' || isAmountWord(each)))
+        return;
+      const pair = [token.spelling, next.spelling];
+      respace(pair, joined(pair, lexicon));
+      if (token.role === 'name') respace(pair, withParticiples(pair, lexicon)[0]);
+    });
+    return { words: [...names].map(([word, token]) => [word, this.kindOf(token)]), guesses };
+  }
+
+  private kindOf({ word, spelling }: Pick<Token, 'word' | 'spelling'>): WordKind {
+    if (VAGUE_WORDS.has(word)) return 'ordinary';
+    const synonym = SYNONYMS.get(word)?.find(({ typed }) => typed.length === 1);
+    const counts = [word, synonym?.meant.at(-1) ?? word].map((each) => {
+      const term = this.lexicon.termFor(each) ?? -1;
+      return { uses: this.genericUses[term] ?? 0, asHead: this.usesAsHead[term] ?? 0 };
+    });
+    const { uses, asHead } = counts[counts[0]!.uses >= FEWEST_USES_TO_DESCRIBE ? 0 : 1]!;
+    if (/^\d/.test(word)) return 'describing';
+    if (asHead > 0 && asHead >= uses * LEAST_SHARE_AS_HEAD) return 'food';
+    if (uses >= FEWEST_USES_TO_DESCRIBE) return 'describing';
+    return ENGLISH_WORDS.has(spelling) || word.length < 2 ? 'ordinary' : 'rare';
+  }
+}

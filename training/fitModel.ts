@@ -1,0 +1,66 @@
+import { cutLine } from '@tracker/core/food/reader/cutLine';
+import type { Weights } from '@tracker/core/food/reader/evidence';
+import { phraseAround, unmatchedBy } from '@tracker/core/food/reader/leftOver';
+import type { Model } from '@tracker/core/food/reader/model';
+import { catalogueNominees } from '@tracker/core/food/reader/nominees';
+import { scoredOptions } from '@tracker/core/food/reader/options';
+import { riskOf } from '@tracker/core/food/reader/risk';
+import type { LineFinder } from '../server/src/foods/reading/lineFinder';
+import { answersTo, asLogged } from './answers';
+import { Fit } from './fit';
+import { verdictOn } from './judge';
+import { foodsAlone, type LabelledLine } from './labels';
+import { mistyped } from './mistyped';
+import { PRIOR } from './prior';
+
+/** Which readings are tried, and which agree, depends on the weights, so they are fitted again. */
+const ROUNDS = 2;
+/** The share of one-food lines that the risk alone asks about. */
+const ASKED_SHARE = 0.07;
+const FAR_WRONG_COUNTS_AS = 3;
+
+export function fitModel(finder: LineFinder, foods: LabelledLine[], meals: LabelledLine[]): Model {
+  const alone = new Map([...meals.flatMap(foodsAlone), ...foods].map((each) => [each.line, each]));
+  const examples = [...alone.values(), ...mistyped(foods), ...meals].map((labelled) => {
+    const { line, findings } = finder.findAll(labelled.line);
+    const nominees = catalogueNominees(line, findings.candidates);
+    return { ...labelled, line, score: (by: Weights) => scoredOptions(line, nominees, by) };
+  });
+
+  let score: Weights = PRIOR;
+  for (let round = 0; round < ROUNDS; round++) {
+    const fit = new Fit();
+    for (const each of examples) fit.add(answersTo(each.line, each.score(score), each.foods));
+    score = fit.solve({
+      prior: PRIOR,
+      pullOf: (feature) =>
+        feature.includes(' ') ? +(process.env.PW ?? 3) : +(process.env.PF ?? 1),
+      fewestUses: +(process.env.FU ?? 10),
+    });
+  }
+
+  const fit = new Fit();
+  const risks = examples.flatMap(({ line, foods, score: scored, group }) => {
+    const [cut, another] = group === 'meal' ? [] : cutLine(line, scored(score));
+    if (!cut || another || cut.chosen.fit === 'unknown') return [];
+    const { first, last } = phraseAround(line, cut.chosen, cut.from, cut.to);
+    const riskBy = (weights: Weights) =>
+      riskOf(line, cut, unmatchedBy(line, cut.chosen, first, last), weights);
+    const verdict = verdictOn(foods, [asLogged(cut.chosen)]);
+    for (let times = verdict === 'far' ? FAR_WRONG_COUNTS_AS : 1; times > 0; times--) {
+      fit.add([
+        { evidence: [], isRight: verdict === 'right', harm: 0 },
+        { evidence: [riskBy(new Map())], isRight: verdict !== 'right', harm: 0 },
+      ]);
+    }
+    return riskBy;
+  });
+  const risk = fit.solve({
+    prior: new Map([['food', -3]]),
+    pullOf: () => +(process.env.PR ?? 8),
+    fewestUses: 20,
+  });
+  const highestFirst = risks.map((riskBy) => riskBy(risk).score).sort((a, b) => b - a);
+  const askAbove = highestFirst[Math.floor(ASKED_SHARE * risks.length)]!;
+  return { score, risk, askAbove: Math.round(askAbove * 100) / 100 };
+}
