@@ -2,17 +2,16 @@ import { resolve } from 'node:path';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LARGEST_BODY_BYTES } from '@tracker/core/sync/protocol';
-import type { Context } from './context';
-import type { Catalogue } from './foods/catalogue';
+import { compressAnswers } from './http/compression';
 import { answerError } from './http/errors';
 import { addGuards } from './http/guards';
 import { Refusal } from './http/refusal';
 import { endConnectionsOnClose } from './http/shutdown';
 import { screensToIndex, webApp } from './http/webApp';
-import { apiRoutes } from './routes';
+import { apiRoutes, type ApiParts } from './routes';
 
-export async function createApp(context: Context, catalogue: Catalogue) {
-  const { settings, log } = context;
+export async function createApp(parts: ApiParts) {
+  const { settings, log } = parts.context;
   const app = Fastify({
     bodyLimit: LARGEST_BODY_BYTES,
     requestTimeout: 60_000,
@@ -29,7 +28,11 @@ export async function createApp(context: Context, catalogue: Catalogue) {
   });
   endConnectionsOnClose(app);
   await addGuards(app, settings);
-  await app.register(apiRoutes, { context, catalogue });
+  // The web app's files were compressed when they were built.
+  await app.register(async (api) => {
+    await compressAnswers(api);
+    await api.register(apiRoutes, parts);
+  });
   if (settings.WEB_DIR) await app.register(webApp, { folder: resolve(settings.WEB_DIR) });
   return app;
 }

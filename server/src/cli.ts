@@ -5,6 +5,8 @@ import { fileURLToPath } from 'node:url';
 import { Command } from 'commander';
 import envPaths from 'env-paths';
 import { description, name, version } from '../../package.json';
+import { backUp, restore } from './backup/commands';
+import { codeOf } from './db/faults';
 import { openDatabase } from './db/open';
 import { replaceCatalogue } from './foods/catalogue';
 import { importPlaces } from './places/importPlaces';
@@ -12,6 +14,7 @@ import { catalogueFolder, openServer } from './server';
 import { readSettings } from './settings';
 
 const log = (line: string) => console.log(line);
+const now = () => Date.now();
 
 function settingsFromEnvironment() {
   const packagedWebApp = fileURLToPath(new URL('web', import.meta.url));
@@ -24,7 +27,7 @@ function settingsFromEnvironment() {
 
 async function serve() {
   const settings = settingsFromEnvironment();
-  const { app } = await openServer({ settings, log, now: () => Date.now() });
+  const { app } = await openServer({ settings, log, now });
   await app.listen({ port: settings.PORT, host: settings.HOST }).catch(async (error: unknown) => {
     await app.close();
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
@@ -68,4 +71,16 @@ program
     await importPlaces({ db, sources, log }).finally(() => db.destroy());
   });
 
-await program.parseAsync().catch((error: Error) => program.error(error.message));
+program
+  .command('backup')
+  .description('save the accounts to a new file; servers can keep running')
+  .argument('<file>')
+  .action((file: string) => backUp({ settings: settingsFromEnvironment(), log }, file));
+
+program
+  .command('restore')
+  .description('put the accounts of a backup back; stop every server first')
+  .argument('<file>')
+  .action((file: string) => restore({ settings: settingsFromEnvironment(), log, now }, file));
+
+await program.parseAsync().catch((error: Error) => program.error(error.message || codeOf(error)));

@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 const list = (fallback: string) =>
@@ -12,6 +13,16 @@ const list = (fallback: string) =>
     );
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an https:// URL' });
+
+// Where a variable cannot hold line breaks, people write them as \n.
+const privateKey = z.string().transform((text, { issues }) => {
+  try {
+    return createPrivateKey(text.replaceAll('\\n', '\n'));
+  } catch {
+    issues.push({ code: 'custom', input: '', message: 'must be the text of a .p8 file' });
+    return z.NEVER;
+  }
+});
 
 const PORT_HELP = 'must be a number from 0 to 65535';
 
@@ -42,12 +53,20 @@ const environmentSchema = z
     APPLE_CLIENT_IDS: list(''),
     GOOGLE_KEYS_URL: webAddress.default('https://www.googleapis.com/oauth2/v3/certs'),
     APPLE_KEYS_URL: webAddress.default('https://appleid.apple.com/auth/keys'),
+    APPLE_TEAM_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY: privateKey.optional(),
+    APPLE_AUTH_URL: webAddress.default('https://appleid.apple.com/auth'),
     TRUST_PROXY: list(''),
     RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
   })
   .refine(({ NODE_ENV, SMTP_URL }) => NODE_ENV !== 'production' || SMTP_URL !== undefined, {
     path: ['SMTP_URL'],
     error: 'must be set in production, or sign-in codes would be printed to the log',
+  })
+  .refine((given) => !given.APPLE_PRIVATE_KEY || (given.APPLE_TEAM_ID && given.APPLE_KEY_ID), {
+    path: ['APPLE_PRIVATE_KEY'],
+    error: 'needs APPLE_TEAM_ID and APPLE_KEY_ID',
   });
 
 export type Settings = z.infer<typeof environmentSchema>;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { keyFieldsOf, WRITABLE_KINDS } from '@tracker/core/sync/kinds';
@@ -39,10 +40,12 @@ describe('a private route', () => {
     }
   });
 
-  it('calls a session lost only if its account exists and nobody revoked it', async () => {
+  it('says whether a sign-in was ended or lost, and its account deleted or lost', async () => {
     const codeFor = async (token) => (await server.call('GET', '/me', { token })).body.error.code;
     expect(await codeFor(tokens.revoked)).toBe('not_signed_in');
-    expect(await codeFor(tokens.deleted)).toBe('not_signed_in');
+    expect(await codeFor(tokens.deleted)).toBe('account_deleted');
+    expect(await codeFor(`${randomUUID()}.`)).toBe('account_lost');
+    expect(await codeFor('nonsense')).toBe('not_signed_in');
     expect(await codeFor(tokens.altered)).toBe('session_lost');
   });
 });

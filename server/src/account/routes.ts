@@ -1,15 +1,24 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { userNowSchema, userPatchSchema, userSchema } from '@tracker/core/account/user';
 import { notSignedIn } from '../auth/sessions';
 import type { Context } from '../context';
-import { eraseDeletedRows, isUniqueViolation } from '../db/open';
+import { isUniqueViolation } from '../db/faults';
 import { NO_CONTENT } from '../http/answers';
 import { Refusal } from '../http/refusal';
 import { changePlayer } from '../sync/changePlayer';
-import { updateSettings } from './updateSettings';
+import type { Upkeep } from '../upkeep/upkeep';
+import { closeAccount } from './deletion';
+import { patchSettings } from './patchSettings';
 import { describeUser } from './users';
 
-export const accountRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
+// The app gives up on a call after 15 seconds. Erasing a very long history goes on after the answer.
+const LONGEST_WAIT_FOR_ERASURE_MS = 8000;
+
+export const accountRoutes: FastifyPluginAsyncZod<{ context: Context; upkeep: Upkeep }> = async (
+  app,
+  { context, upkeep },
+) => {
   const { db, now } = context;
 
   app.get(
@@ -37,7 +46,7 @@ export const accountRoutes: FastifyPluginAsyncZod<Context> = async (app, context
     async ({ userId, body }) => {
       try {
         const user = await changePlayer(context, userId, async (player) => {
-          await updateSettings(player, body);
+          await patchSettings(player, body);
           return player.user;
         });
         return describeUser(user, now());
@@ -52,15 +61,9 @@ export const accountRoutes: FastifyPluginAsyncZod<Context> = async (app, context
     '/me',
     { schema: { summary: 'Delete the account and all of its data', response: NO_CONTENT } },
     async ({ userId }, reply) => {
-      await db.transaction().execute(async (tx) => {
-        const { email } = await tx
-          .deleteFrom('users')
-          .where('id', '=', userId)
-          .returning('email')
-          .executeTakeFirstOrThrow(notSignedIn);
-        await tx.deleteFrom('sign_in_codes').where('email', '=', email).execute();
-      });
-      await eraseDeletedRows(db);
+      await closeAccount(context, userId);
+      const patience = pause(LONGEST_WAIT_FOR_ERASURE_MS, undefined, { ref: false });
+      await Promise.race([upkeep.finishDeletion(userId), patience]);
       return reply.code(204).send();
     },
   );

@@ -35,6 +35,8 @@ export const newUserRow = (email: string | null, now: number): UserRow => ({
   stale_measures: null,
   cursor: 0,
   stored_bytes: 0,
+  settings_at: 0,
+  sign_ins_pruned_to: null,
 });
 
 /** Makes the account if the address has none. */
@@ -59,6 +61,7 @@ export function describeUser(user: UserRow, now: number): User {
   return {
     id: user.id,
     username: user.username,
+    email: user.email,
     createdAt: new Date(user.created_at).toISOString(),
     calorieGoal: user.calorie_goal,
     proteinGoal: user.protein_goal ?? macros.proteinGoal,
@@ -76,5 +79,6 @@ export function describeUser(user: UserRow, now: number): User {
     lastRewardDate: user.last_reward_date,
     awardCounts: JSON.parse(user.award_counts),
     pushToken: user.push_token,
+    settingsAt: user.settings_at,
   };
 }

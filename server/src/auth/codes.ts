@@ -11,8 +11,12 @@ const hashCode = (code: string, salt: string) =>
     scrypt(code, salt, 32, { N: 4096 }, (error, hash) => (error ? reject(error) : resolve(hash))),
   );
 
-/** A new code replaces the address's last one. */
-export async function issueCode({ db, now }: Context, email: string) {
+/** A code replaces the address's last one once it is sent. One that was not cannot be guessed at. */
+export async function issueCode(
+  { db, now }: Context,
+  email: string,
+  send: (email: string, code: string) => Promise<void>,
+) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const salt = randomBytes(16).toString('hex');
   const fresh = {
@@ -21,13 +25,12 @@ export async function issueCode({ db, now }: Context, email: string) {
     expires_at: now() + CODE_LIFE_MINUTES * 60_000,
     tries: 0,
   };
-  await db.deleteFrom('sign_in_codes').where('expires_at', '<=', now()).execute();
+  await send(email, code);
   await db
     .insertInto('sign_in_codes')
     .values({ email, ...fresh })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
     .execute();
-  return code;
 }
 
 const spent = () =>

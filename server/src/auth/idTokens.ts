@@ -9,25 +9,34 @@ import {
 import { textLine } from '@tracker/core/text';
 import type { Context } from '../context';
 import { Refusal } from '../http/refusal';
+import { sha256 } from './hash';
 
 export interface Identity {
   provider: SocialProvider;
   subject: string;
   /** Null unless the provider has verified it. */
   email: string | null;
+  /** The app that the token was made for. */
+  clientId: string;
 }
+
+export const APPLE_ISSUER = 'https://appleid.apple.com';
 
 const CLOCK_TOLERANCE_SECONDS = 60;
 
 const claimsSchema = z.object({
   sub: textLine('sub', 255),
+  exp: z.number(),
   email: emailSchema.nullable().catch(null),
   // Apple sends it as text.
   email_verified: z.literal([true, 'true']).optional().catch(undefined),
 });
 
-/** Verifies ID tokens. A provider's keys are fetched when first needed. */
-export function createIdTokenChecker({ settings, now, log }: Context) {
+export const providerDown = (title: string) =>
+  new Refusal(503, 'provider_down', `${title} cannot be reached. Try again later.`);
+
+/** Verifies ID tokens, each once. A provider's keys are fetched when first needed. */
+export function createIdTokenChecker({ db, settings, now, log }: Context) {
   const providers = {
     google: {
       title: 'Google',
@@ -37,7 +46,7 @@ export function createIdTokenChecker({ settings, now, log }: Context) {
     },
     apple: {
       title: 'Apple',
-      issuer: ['https://appleid.apple.com'],
+      issuer: [APPLE_ISSUER],
       audience: settings.APPLE_CLIENT_IDS,
       keys: createRemoteJWKSet(new URL(settings.APPLE_KEYS_URL)),
     },
@@ -60,14 +69,13 @@ export function createIdTokenChecker({ settings, now, log }: Context) {
         if (error instanceof errors.JWKSNoMatchingKey) throw refused;
         if (error instanceof errors.JWKSMultipleMatchingKeys) throw refused;
         log(`${title}'s sign-in keys could not be fetched: ${error.message}`);
-        throw new Refusal(503, 'provider_down', `${title} cannot be reached. Try again later.`);
+        throw providerDown(title);
       });
 
     const { payload } = await jwtVerify(idToken, keyFor, {
       issuer,
       audience,
       algorithms: ['RS256'],
-      requiredClaims: ['exp'],
       currentDate: new Date(now()),
       clockTolerance: CLOCK_TOLERANCE_SECONDS,
     }).catch((error: unknown) => {
@@ -77,7 +85,20 @@ export function createIdTokenChecker({ settings, now, log }: Context) {
     const isForThisApp = payload.nonce === createHash('sha256').update(nonce).digest('hex');
     const { data: claims } = claimsSchema.safeParse(payload);
     if (!claims || !isForThisApp) throw refused;
-    return { provider, subject: claims.sub, email: claims.email_verified ? claims.email : null };
+
+    // Without its signature, which can be spelled in more than one way.
+    const token_hash = sha256(idToken.slice(0, idToken.lastIndexOf('.')));
+    await db
+      .insertInto('used_id_tokens')
+      .values({
+        token_hash,
+        expires_at: Math.ceil(claims.exp + 2 * CLOCK_TOLERANCE_SECONDS) * 1000,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirstOrThrow(() => refused);
+    const email = claims.email_verified ? claims.email : null;
+    return { provider, subject: claims.sub, email, clientId: String(payload.aud) };
   }
 
   return { configured, check };

@@ -4,21 +4,28 @@ import {
   codeRequestSchema,
   sessionSchema,
   signInOptionsSchema,
+  signOutSchema,
   socialSignInSchema,
 } from '@tracker/core/account/signIn';
 import { userIdForEmail } from '../account/users';
 import type { Context } from '../context';
 import { NO_CONTENT } from '../http/answers';
+import { fetchAppleGrant, keepAppleGrant } from './appleGrants';
 import { issueCode, redeemCode } from './codes';
 import { userIdForIdentity } from './identities';
 import { createIdTokenChecker } from './idTokens';
 import { createCodeSender } from './mail';
-import { countCodeSend } from './sendLimits';
-import { closeSession, openSession } from './sessions';
+import { withinSendLimits } from './sendLimits';
+import { openSession, signOut } from './sessions';
 
 export const authRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
   const sendCode = createCodeSender(context);
   const idTokens = createIdTokenChecker(context);
+  if (idTokens.configured.includes('apple') && !context.settings.APPLE_PRIVATE_KEY) {
+    context.log(
+      'Set APPLE_PRIVATE_KEY: without it, deleting an account cannot revoke its Apple token',
+    );
+  }
 
   app.get(
     '/auth/options',
@@ -39,8 +46,7 @@ export const authRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
       schema: { summary: 'Send a sign-in code', body: codeRequestSchema, response: NO_CONTENT },
     },
     async ({ body: { email }, ip }, reply) => {
-      await countCodeSend(context, email, ip);
-      await sendCode(email, await issueCode(context, email));
+      await withinSendLimits(context, { email, ip }, () => issueCode(context, email, sendCode));
       return reply.code(204).send();
     },
   );
@@ -71,17 +77,26 @@ export const authRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
         response: { 200: sessionSchema },
       },
     },
-    async ({ body: { provider, idToken, nonce } }) => {
+    async ({ body: { provider, idToken, nonce, authorizationCode } }) => {
       const identity = await idTokens.check(provider, idToken, nonce);
-      return openSession(context, await userIdForIdentity(context, identity));
+      const grant = await fetchAppleGrant(context, identity, authorizationCode);
+      const userId = await userIdForIdentity(context, identity);
+      if (grant) await keepAppleGrant(context, userId, grant);
+      return openSession(context, userId);
     },
   );
 
   app.post(
     '/auth/signout',
-    { schema: { summary: 'Revoke the token', response: NO_CONTENT } },
+    {
+      schema: {
+        summary: "End this sign-in, or all of the player's",
+        body: signOutSchema.nullish(),
+        response: NO_CONTENT,
+      },
+    },
     async (request, reply) => {
-      await closeSession(context, request);
+      await signOut(context, request, request.body?.everywhere);
       return reply.code(204).send();
     },
   );

@@ -2,6 +2,8 @@ import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
 
 const MOST_CACHED_STATEMENTS = 500;
+/** How long a statement waits for a writer in another process. */
+export const BUSY_TIMEOUT_MS = 5000;
 
 /** Kysely prepares each query anew, which costs as much as running it. */
 function reusingStatements(sqlite: Sqlite.Database): SqliteDatabase {
@@ -30,7 +32,7 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 }
 
 export function sqliteDialect(path: string) {
-  const sqlite = new Sqlite(path);
+  const sqlite = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');

@@ -45,6 +45,10 @@ export interface UserRow {
   cursor: number;
   /** What the account counts towards its quota. */
   stored_bytes: number;
+  /** When the player last changed a setting; 0 if that is not known. */
+  settings_at: number;
+  /** When the newest of the player's pruned sessions was opened. */
+  sign_ins_pruned_to: number | null;
 }
 
 export interface RecordRow {
@@ -68,7 +72,28 @@ export interface RecordRow {
 
 export interface Tables {
   users: UserRow;
-  sessions: { token_hash: string; user_id: string; created_at: number };
+  /** Kept for good, so that no backup brings the account back. */
+  deleted_accounts: { id_hash: string };
+  /** Deleted accounts whose rows are still being erased. */
+  erasures: { user_id: string };
+  /** One row. A database that has a backup's id knows all that has happened since that backup. */
+  lineage: { id: string };
+  sessions: {
+    token_hash: string;
+    user_id: string;
+    created_at: number;
+    /** Up to a day before the last use. */
+    used_at: number;
+    ended_by: 'player' | 'restore' | null;
+  };
+  used_id_tokens: { token_hash: string; expires_at: number };
+  /** A grant whose account was deleted has no `user_id`, and waits to be revoked. */
+  apple_grants: {
+    key_hash: string;
+    user_id: string | null;
+    client_id: string;
+    refresh_token: string;
+  };
   sign_in_codes: {
     email: string;
     salt: string;

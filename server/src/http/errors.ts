@@ -1,11 +1,17 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { LARGEST_BODY_BYTES } from '@tracker/core/sync/protocol';
+import { ACCOUNTS_DOWN } from '@tracker/core/account/signIn';
+import { isOutage, isOutOfSpace } from '../db/faults';
 import { Refusal } from './refusal';
 
-const OUT_OF_SPACE = ['SQLITE_FULL', '53100'];
+export const accountsDown = () =>
+  new Refusal(503, ACCOUNTS_DOWN, 'The server cannot reach its accounts just now. Try again soon.');
 
-function refusalFor(error: FastifyError) {
+const formatSize = (bytes: number) =>
+  bytes < 2 ** 20 ? `${bytes / 2 ** 10} KB` : `${bytes / 2 ** 20} MB`;
+
+function refusalFor(error: FastifyError, request: FastifyRequest) {
   if (error instanceof Refusal) return error;
+  if (isOutage(error)) return accountsDown();
   const [fault] = error.validation ?? [];
   if (fault) {
     // Our own messages name their field; zod's stock ones do not.
@@ -14,11 +20,8 @@ function refusalFor(error: FastifyError) {
     return new Refusal(400, 'invalid', `${isStock ? `${field}: ` : ''}${fault.message}`);
   }
   if (error.statusCode === 413) {
-    return new Refusal(
-      413,
-      'too_large',
-      `A request can be up to ${LARGEST_BODY_BYTES / 2 ** 20} MB`,
-    );
+    const most = formatSize(request.routeOptions.bodyLimit);
+    return new Refusal(413, 'too_large', `This request can be up to ${most}`);
   }
   if (error.statusCode === 429) return new Refusal(429, 'too_many_requests', error.message);
   if (error.statusCode && error.statusCode < 500) {
@@ -27,8 +30,8 @@ function refusalFor(error: FastifyError) {
   return null;
 }
 
-const faultFor = ({ code }: FastifyError) =>
-  OUT_OF_SPACE.includes(code)
+const faultFor = (error: FastifyError) =>
+  isOutOfSpace(error)
     ? new Refusal(507, 'server_full', 'The server is out of space. Nothing was saved there.')
     : new Refusal(500, 'server_fault', 'The server had a fault. Try again in a moment.');
 
@@ -43,7 +46,7 @@ export function describeFault(error: Error & { code?: string }, request: Fastify
 export const answerError =
   (log: (line: string) => void) =>
   (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
-    const refusal = refusalFor(error);
+    const refusal = refusalFor(error, request);
     if (!refusal) log(describeFault(error, request));
     const { statusCode, code, message } = refusal ?? faultFor(error);
     void reply.code(statusCode).send({ error: { code, message } });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { userIdForEmail } from '../../account/users';
 import { openSession } from '../../auth/sessions';
 import { openServer } from '../../server';
@@ -44,6 +44,10 @@ function device(server, token, timezone) {
         .filter((each) => each.kind === kind && each.op === 'put')
         .map((each) => each.record);
     },
+    async befriend(other) {
+      await self.call('POST', '/friends/requests', { username: (await other.me()).username });
+      await other.call('POST', '/friends/requests', { username: (await self.me()).username });
+    },
     anotherDevice: () => device(server, token, self.timezone),
   };
   return self;
@@ -53,9 +57,10 @@ function device(server, token, timezone) {
 export async function startTestServer(environment = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'health-tracker-test-'));
   const database = 'DATABASE_URL' in environment ? null : await emptyDatabase();
+  const logged: string[] = [];
   const server = {
     now: Date.parse(START),
-    logged: [] as string[],
+    logged,
     setClock: (instant) => (server.now = Date.parse(instant)),
     pass: ({ days = 0, hours = 0, minutes = 0 }) =>
       (server.now += ((days * 24 + hours) * 60 + minutes) * 60_000),
@@ -65,7 +70,7 @@ export async function startTestServer(environment = {}) {
         environment,
       ),
       now: () => server.now,
-      log: (line) => server.logged.push(line),
+      log: (line) => logged.push(line),
     })),
     async call(method, url, { token, body, ...rest }: any = {}) {
       const headers = token ? { authorization: `Bearer ${token}` } : {};
@@ -75,6 +80,11 @@ export async function startTestServer(environment = {}) {
         headers: answer.headers,
         body: answer.body && answer.json(),
       };
+    },
+    /** 200, or the code with which the token is refused. */
+    async tryToken(token) {
+      const { status, body } = await server.call('GET', '/me', { token });
+      return body.error?.code ?? status;
     },
     async newPlayer({
       email = `${randomUUID()}@example.com`,
@@ -93,6 +103,13 @@ export async function startTestServer(environment = {}) {
       rmSync(folder, { recursive: true, force: true });
     },
   };
+  return server;
+}
+
+/** A server that is closed when the test ends. */
+export async function startForTest(environment = {}) {
+  const server = await startTestServer(environment);
+  onTestFinished(() => server.close());
   return server;
 }
 

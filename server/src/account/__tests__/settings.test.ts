@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { settingsOf } from '@tracker/core/account/user';
 import { withTestServer } from '../../__tests__/support/testServer';
 
 const server = withTestServer();
@@ -36,4 +37,23 @@ it('lets macro goals follow the calorie goal until they are edited', async () =>
 it('takes no XP or level from the caller', async () => {
   const player = await server.newPlayer({ totalXp: 900, level: 9 });
   expect(await player.me()).toMatchObject({ totalXp: 0, level: 1 });
+});
+
+it('takes back the newest settings that phones hold, less a name that has been taken', async () => {
+  const player = await server.newPlayer();
+  const patch = async (body) => (await player.call('PATCH', '/me', body)).body;
+  const before = await player.me();
+  const older = await patch({ calorieGoal: 1800 });
+  const newer = await patch({ calorieGoal: 2400, username: 'wanted' });
+  expect((await patch({ timezone: 'Asia/Tokyo' })).settingsAt).toBe(newer.settingsAt);
+  await server.context.db
+    .updateTable('users')
+    .set({ username: before.username, calorie_goal: 2000, settings_at: before.settingsAt })
+    .where('id', '=', player.id)
+    .execute();
+  await server.newPlayer({ username: 'wanted' });
+
+  expect(await patch(settingsOf(older))).toEqual(older);
+  expect(await patch(settingsOf(newer))).toEqual({ ...newer, username: before.username });
+  expect((await patch(settingsOf(older))).calorieGoal).toBe(2400);
 });

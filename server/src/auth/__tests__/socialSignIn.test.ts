@@ -1,39 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
-import { afterAll, describe, expect, test } from 'vitest';
-import { START, withTestServer } from '../../__tests__/support/testServer';
-
-const NONCE = 'made-on-the-phone';
-const NOW = Date.parse(START) / 1000;
-const ISSUERS = { google: 'https://accounts.google.com', apple: 'https://appleid.apple.com' };
-const keys = { google: await generateKeyPair('RS256'), apple: await generateKeyPair('RS256') };
-
-const providers = createServer(async (request, response) => {
-  const pair = keys[request.url!.slice(1)];
-  if (!pair) return void response.writeHead(500).end();
-  response.end(JSON.stringify({ keys: [{ ...(await exportJWK(pair.publicKey)), kid: 'one' }] }));
-}).listen(0, '127.0.0.1');
-await once(providers, 'listening');
-afterAll(() => void providers.close());
-const origin = `http://127.0.0.1:${(providers.address() as AddressInfo).port}`;
-
-const claimsOf = (provider, claims = {}) => ({
-  iss: ISSUERS[provider],
-  aud: `${provider}-app`,
-  sub: randomUUID(),
-  exp: NOW + 600,
-  nonce: createHash('sha256').update(NONCE).digest('hex'),
-  ...claims,
-});
-
-const tokenOf = (provider, claims = {}, key = keys[provider].privateKey, kid = 'one') =>
-  new SignJWT(claimsOf(provider, claims)).setProtectedHeader({ alg: 'RS256', kid }).sign(key);
-
-const post = async (server, provider, idToken, nonce = NONCE) =>
-  server.call('POST', '/auth/social', { body: { provider, idToken: await idToken, nonce } });
+import { randomUUID } from 'node:crypto';
+import { UnsecuredJWT } from 'jose';
+import { describe, expect, test } from 'vitest';
+import { withTestServer } from '../../__tests__/support/testServer';
+import { claimsOf, ISSUERS, keys, NONCE, NOW, origin, post, tokenOf } from './providers';
 
 describe('with both providers', () => {
   const server = withTestServer({
@@ -121,6 +90,21 @@ describe('with both providers', () => {
     const { status, body } = await post(server, 'google', make());
     expect([status, body.error.code]).toEqual([400, 'bad_id_token']);
     expect(await accounts()).toHaveLength(before.length);
+  });
+
+  test('a token signs in once, however it is spelled, for as long as it is valid', async () => {
+    const token = await tokenOf('google');
+    const answers = await Promise.all([1, 2, 3].map(() => post(server, 'google', token)));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
+
+    server.pass({ minutes: 10.9 });
+    await server.upkeep.round();
+    const lastLetterChanged =
+      token.slice(0, -1) + String.fromCharCode(token.charCodeAt(token.length - 1) + 1);
+    for (const spelling of [token, `${token}==`, lastLetterChanged]) {
+      expect((await post(server, 'google', spelling)).body.error.code).toBe('bad_id_token');
+    }
+    expect((await post(server, 'google', tokenOf('google'))).status).toBe(200);
   });
 
   test('the nonce read out of a token does not sign in', async () => {

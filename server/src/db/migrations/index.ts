@@ -6,6 +6,7 @@ import * as identities from './004_identities';
 import * as social from './005_social';
 import * as scores from './006_scores';
 import * as quota from './007_quota';
+import * as upkeep from './008_upkeep';
 
 /** They run in name order. A released migration never changes: add another. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005_social': social,
   '006_scores': scores,
   '007_quota': quota,
+  '008_upkeep': upkeep,
 };
