@@ -4,19 +4,31 @@ import typescript from 'typescript-eslint';
 
 const tests = ['**/__tests__/**', '**/__mocks__/**', 'mobile/jest/**', 'e2e/**', 'simulation/**'];
 
-/** Imports run one way: mobile → core ← server. */
-const mayNotImport = (files, group) => ({
+const mayNotImport = (files, ...patterns) => ({
   files,
   ignores: tests,
-  rules: {
-    'no-restricted-imports': [
-      'error',
-      { patterns: [{ group, message: 'Imports run one way: mobile → core ← server.' }] },
-    ],
-  },
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
-const mobile = ['@tracker/mobile', '**/mobile/**', 'react', 'react-native*', 'expo*'];
-const server = ['@tracker/server', '**/server/**', 'node:*', '@date-fns/tz'];
+
+const workspace = (group) => ({ group, message: 'Imports run one way: mobile → core ← server.' });
+const mobile = workspace(['@tracker/mobile', '**/mobile/**', 'react', 'react-native*', 'expo*']);
+const server = workspace(['@tracker/server', '**/server/**', 'node:*', '@date-fns/tz']);
+
+/** The app's folders, from the top down. */
+const LAYERS = [['app'], ['components'], ['hooks'], ['store'], ['lib', 'storage'], ['theme']];
+const layersAbove = (depth) => ({
+  regex: `^(@/|(\\.\\./)+(src/)?)(${LAYERS.slice(0, depth).flat().join('|')})(/|$)`,
+  message: `Imports run one way: ${LAYERS.map((folders) => folders.join(' and ')).join(' → ')}.`,
+});
+const features = {
+  regex: '^(@/components/|(\\.\\./)+components/|\\.\\./)(?!ui/|\\.)',
+  message: 'The kit knows no feature. Take what it needs as a prop or from a context.',
+};
+const bareControls = {
+  regex: '^react-native(-gesture-handler)?$',
+  importNamePattern: '^(Pressable|Switch|\\w*Button|Touchable\\w*)$',
+  message: "Use the kit's controls, which count a double tap as one tap.",
+};
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.cache', '.data', 'test-results', '**/expo-env.d.ts']),
@@ -41,7 +53,16 @@ export default defineConfig([
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  mayNotImport(['core/src/**'], [...mobile, ...server]),
+  mayNotImport(['core/src/**'], mobile, server),
   mayNotImport(['server/src/**'], mobile),
-  mayNotImport(['mobile/src/**'], server),
+  mayNotImport(['mobile/src/app/**'], server, bareControls),
+  ...LAYERS.slice(1).map((folders, index) =>
+    mayNotImport(
+      folders.map((folder) => `mobile/src/${folder}/**`),
+      server,
+      bareControls,
+      layersAbove(index + 1),
+    ),
+  ),
+  mayNotImport(['mobile/src/components/ui/**'], server, layersAbove(1), features),
 ]);

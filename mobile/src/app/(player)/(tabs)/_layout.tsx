@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import { TabBar } from '@/components/ui/TabBar';
 
 // Phones take a left tab out of view by default. Elsewhere a keyboard could still walk into it.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 export const unstable_settings = { anchor: 'index' };
 
