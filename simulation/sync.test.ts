@@ -3,6 +3,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest
 import { Overlay } from '../mobile/src/lib/sync/overlay';
 import { Replica } from '../mobile/src/lib/sync/replica';
 import * as database from '../mobile/src/storage/database';
+import * as records from '../mobile/src/storage/recordsTable';
 import * as tables from '../mobile/src/storage/tables';
 import { LockedPlayer } from '../server/src/sync/lockedPlayer';
 import { EVENTS } from './support/events';
@@ -50,9 +51,9 @@ const BREAKAGES = {
   'says "saved" on a full disk': () =>
     spoil(database, 'inTransaction', (run, ...given) => run(...given).catch(() => {})),
   'forgets a write once it is sent': () =>
-    spoil(Replica.prototype, 'nextBatch', function (nextBatch, most) {
-      const batch = nextBatch(most);
-      if (most > 1) for (const { id } of batch) this.overlay.dequeue(id);
+    spoil(Replica.prototype, 'nextBatch', function (nextBatch, ...limits) {
+      const batch = nextBatch(...limits);
+      for (const { id } of batch) this.overlay.dequeue(id);
       return batch;
     }),
   'drops the queue on signing out': () =>
@@ -60,7 +61,7 @@ const BREAKAGES = {
       clear(disk).then(() => disk.execAsync('DELETE FROM queue')),
     ),
   'hands the queue to the next player': () =>
-    spoil(tables, 'readPlayer', async (read, disk, userId) => {
+    spoil(tables, 'readQueue', async (read, disk, userId) => {
       await disk.runAsync('UPDATE queue SET user_id = ?', [userId]);
       return read(disk, userId);
     }),
@@ -71,14 +72,10 @@ const BREAKAGES = {
       (confirm, change) => change.op === 'put' && confirm(change),
     ),
   'trusts clocks over what an edit saw': () =>
-    spoil(Replica.prototype, 'nextBatch', (nextBatch, most) =>
-      nextBatch(most).map((write) => ({ ...write, replaces: null })),
+    spoil(Replica.prototype, 'nextBatch', (nextBatch, ...limits) =>
+      nextBatch(...limits).map((write) => ({ ...write, replaces: null })),
     ),
-  'sends nothing again after a restore': () =>
-    spoil(Replica.prototype, 'startOver', function (startOver) {
-      this.overlay.confirmed.clear();
-      return startOver();
-    }),
+  'sends nothing again after a restore': () => spoil(records, 'readAll', async () => []),
   'hides a refusal': () =>
     spoil(Replica.prototype, 'absorb', (absorb, answer) =>
       absorb({ ...answer, results: answer.results.map(({ id }) => ({ id, status: 'applied' })) }),

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { WRITABLE_KINDS } from '@tracker/core/sync/kinds';
+import { KINDS } from '@tracker/core/sync/kinds';
 import { NewerDatabaseError } from '../mobile/src/storage/database';
 import { MIGRATIONS } from '../mobile/src/storage/migrations';
 import { emptyDatabase } from '../server/src/__tests__/support/database';
@@ -16,6 +16,11 @@ import { adapterFor, serve } from './support/network';
 import { createPhone } from './support/phone';
 
 const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
+
+/** The kinds of record that each version added. */
+const NEW_KINDS = { '0.2.0': ['pastCalorieGoal', 'namedPortion', 'codeToLookUp'] };
+/** Tables whose rows a migration moved to another. */
+const SUCCESSORS = { exercise_bests: 'workout_scores' };
 
 function copyOf(version) {
   const folder = mkdtempSync(join(tmpdir(), 'health-tracker-fixture-'));
@@ -44,10 +49,10 @@ describe.each(readdirSync(FIXTURES))('the databases of version %s', (version) =>
       rowCounts(join(folder, `${name}.sqlite`)),
     );
     expect(counts.filter(([, count]) => count === 0)).toEqual([]);
-    const made = ['xpEvent', 'personalRecord', 'pastWaterGoal', 'checkIn', 'challengeProgress'];
-    expect(Object.keys(shown.records).sort()).toEqual(
-      [...WRITABLE_KINDS, ...made, 'userAchievement'].sort(),
-    );
+    const laterKinds = Object.entries(NEW_KINDS)
+      .filter(([since]) => since.localeCompare(version, 'en', { numeric: true }) > 0)
+      .flatMap(([, kinds]) => kinds);
+    expect([...Object.keys(shown.records), ...laterKinds].sort()).toEqual(KINDS.toSorted());
   });
 
   it('open whole, and sync on from where they were', async () => {
@@ -57,7 +62,8 @@ describe.each(readdirSync(FIXTURES))('the databases of version %s', (version) =>
     onTestFinished(() => server.close());
     server.setClock(`${shown.me.lastActiveDate}T12:00:00Z`);
     const after = new Map(rowCounts(join(folder, 'accounts.sqlite')));
-    expect(before.filter(([table, count]) => !(after.get(table) >= count))).toEqual([]);
+    const rowsNow = (table) => after.get(SUCCESSORS[table] ?? table);
+    expect(before.filter(([table, count]) => !(rowsNow(table) >= count))).toEqual([]);
 
     const { token } = await openSession(server.context, shown.me.id);
     expect((await server.call('GET', '/me', { token })).body).toMatchObject(shown.me);
@@ -77,7 +83,7 @@ describe.each(readdirSync(FIXTURES))('the databases of version %s', (version) =>
     });
     await phone.restart();
     await phone.device.syncNow();
-    expect(contentsOf(phone)).toMatchObject(shown);
+    expect(await contentsOf(phone)).toMatchObject(shown);
 
     isOnline = true;
     await phone.device.discardRefused(shown.refused[0].write.id);
@@ -85,7 +91,7 @@ describe.each(readdirSync(FIXTURES))('the databases of version %s', (version) =>
     expect(new Set(statuses)).toEqual(new Set([200]));
     const newPhone = await connectedPhone(server, { token });
     expect(newPhone.foods()).toContain('Not sent yet');
-    expect(contentsOf(newPhone).records).toEqual(contentsOf(phone).records);
+    expect((await contentsOf(newPhone)).records).toEqual((await contentsOf(phone)).records);
   });
 });
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import { schemaOfWrite } from '@tracker/core/sync/kinds';
-import { slotOf } from '../../mobile/src/storage/tables';
+import { addressOf } from '../../mobile/src/lib/sync/overlay';
 
-export const withoutState = ({ createdAt, pending, refusal, ...record }) => record;
+export const withoutState = ({ createdAt, changedAt, pending, refusal, ...record }) => record;
 
 /** What one player was told is saved, kept apart from the engine and judged by simple rules. */
 export class Diary {
@@ -11,22 +11,23 @@ export class Diary {
   versions = new Map();
 
   note(phone, { kind, op, record }, { shown, day, isBad }) {
-    const slot = slotOf({ kind, record });
-    const earlier = this.versions.get(slot) ?? [];
+    const address = addressOf({ kind, record });
+    const earlier = this.versions.get(address) ?? [];
     for (const version of earlier) {
       // Checks of one habit and day are all alike, so seeing one does not say which.
       const wasSeen = kind !== 'habitCheck' && shown && isDeepStrictEqual(version.value, shown);
       if (version.phone === phone || wasSeen) version.isReplaced = true;
     }
     const value = op === 'put' ? schemaOfWrite(kind, op).parse(record) : null;
-    this.versions.set(slot, [...earlier, { kind, phone, value, day, isBad }]);
+    this.versions.set(address, [...earlier, { kind, phone, value, day, isBad }]);
   }
 
-  /** `held` is the server's surviving records by slot. */
+  /** `held` is the server's surviving records by address. */
   judge(held, { clocksWereRight }) {
-    for (const slot of held.keys()) assert(this.versions.has(slot), `${slot} is not this player's`);
-    for (const [slot, versions] of this.versions) {
-      const value = held.get(slot) ?? null;
+    for (const address of held.keys())
+      assert(this.versions.has(address), `${address} is not this player's`);
+    for (const [address, versions] of this.versions) {
+      const value = held.get(address) ?? null;
       const [{ isBad, kind }] = versions;
       // A wrong clock can put a check on a day that the server refuses.
       if (kind === 'habitCheck' && !clocksWereRight) continue;
@@ -34,7 +35,7 @@ export class Diary {
       const allowed = isBad ? [{ value: null }] : clocksWereRight ? [versions.at(-1)] : unreplaced;
       assert(
         allowed.some((version) => isDeepStrictEqual(version.value, value)),
-        `${slot} ended as ${JSON.stringify(value)}, not ${JSON.stringify(allowed.at(-1).value)}`,
+        `${address} ended as ${JSON.stringify(value)}, not ${JSON.stringify(allowed.at(-1).value)}`,
       );
     }
   }
@@ -42,8 +43,9 @@ export class Diary {
   /** Five for each surviving entry, up to eight on the day it was first saved. */
   foodXp(held) {
     const entriesOn = new Map();
-    for (const [slot, [{ kind, day }]] of this.versions) {
-      if (kind === 'foodEntry' && held.has(slot)) entriesOn.set(day, (entriesOn.get(day) ?? 0) + 1);
+    for (const [address, [{ kind, day }]] of this.versions) {
+      if (kind === 'foodEntry' && held.has(address))
+        entriesOn.set(day, (entriesOn.get(day) ?? 0) + 1);
     }
     return [...entriesOn.values()].reduce((sum, count) => sum + 5 * Math.min(count, 8), 0);
   }

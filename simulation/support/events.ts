@@ -33,11 +33,7 @@ export const EVENTS = {
     (world, phone) => void phone.device.retryRefused(refusal(world, phone).write.id).catch(ignore),
   ],
   request: [45, ({ network }) => !network.isIdle(), ({ network }) => network.moveRequest(0.35)],
-  'retry timer': [
-    12,
-    (world, phone) => phone.timers.size > 0,
-    (world, phone) => phone.fireTimers(),
-  ],
+  timer: [12, (world, phone) => phone.timers.size > 0, (world, phone) => phone.fireTimers()],
   poll: [6, signedIn, (world, phone) => void phone.device.syncNow()],
   'hours pass': [2, always, ({ server, random }) => server.pass({ hours: 1 + random.below(20) })],
   'zone change': [2, always, ({ random }, phone) => (phone.zone = random.pick(ZONES))],

@@ -62,5 +62,5 @@ const folder = fileURLToPath(new URL(`../fixtures/${version}/`, import.meta.url)
 mkdirSync(folder, { recursive: true });
 await sql`VACUUM INTO ${`${folder}accounts.sqlite`}`.execute(db);
 phone.disk.prepare('VACUUM INTO ?').run(`${folder}phone.sqlite`);
-writeFileSync(`${folder}shown.json`, `${JSON.stringify(contentsOf(phone))}\n`);
+writeFileSync(`${folder}shown.json`, `${JSON.stringify(await contentsOf(phone))}\n`);
 await server.close();

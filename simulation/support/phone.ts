@@ -5,7 +5,7 @@ import { createHttpClient } from '../../mobile/src/lib/httpClient';
 import { createDevice } from '../../mobile/src/lib/sync/device';
 import type { Ports } from '../../mobile/src/lib/sync/ports';
 
-interface Options extends Partial<Pick<Ports, 'now' | 'timezone' | 'newId'>> {
+interface Options extends Partial<Pick<Ports, 'now' | 'timezone' | 'newId' | 'isInBackground'>> {
   /** A server's address, or a stand-in for the network. */
   server: string | AxiosAdapter;
   disk?: Sqlite.Database;
@@ -51,6 +51,7 @@ export function createPhone(options: Options) {
       now: () => new Date(),
       timezone: () => 'UTC',
       newId,
+      isInBackground: () => false,
       after(milliseconds, task) {
         if (thisLife === life) timers.set(task, milliseconds);
         return () => void timers.delete(task);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { isWritable, keyOf } from '@tracker/core/sync/kinds';
-import { slotOf } from '../../mobile/src/storage/tables';
+import { addressOf } from '../../mobile/src/lib/sync/overlay';
+import { recallAll } from './contents';
 import { withoutState } from './diary';
 
 async function sync(world, phone) {
@@ -18,17 +19,19 @@ async function drain(world, phone, user) {
   assert.equal(phone.userId(), user.id, 'the player cannot sign in');
   const { unsentCount, refused, syncFailure, offline } = phone.state();
   assert.equal(unsentCount, 0, `the queue is blocked: ${offline ? 'offline' : syncFailure}`);
-  const refusedSlots = new Set(refused.map(({ write }) => slotOf(write)));
-  for (const slot of world.diaries.get(user.id).versions.keys()) {
-    if (phone.badSlots.delete(slot)) assert(refusedSlots.delete(slot), `${slot} failed silently`);
+  const refusedAddresses = new Set(refused.map(({ write }) => addressOf(write)));
+  for (const address of world.diaries.get(user.id).versions.keys()) {
+    if (phone.badAddresses.delete(address))
+      assert(refusedAddresses.delete(address), `${address} failed silently`);
   }
-  for (const slot of refusedSlots) {
-    assert(!world.clocksWereRight && slot.startsWith('habitCheck'), `${slot} was refused`);
+  for (const address of refusedAddresses) {
+    assert(!world.clocksWereRight && address.startsWith('habitCheck'), `${address} was refused`);
   }
   for (const { write } of refused) await phone.device.discardRefused(write.id);
 }
 
-function shownBy(phone) {
+async function shownBy(phone) {
+  await recallAll(phone);
   const kinds = Object.entries(phone.state().records);
   return new Map(
     kinds.flatMap(([kind, records]) =>
@@ -79,16 +82,20 @@ export async function judge(world) {
       kind,
       record: JSON.parse(data),
     }));
-    const bySlot = (some) =>
+    const byAddress = (some) =>
       new Map(some.map(({ kind, record }) => [`${kind}/${keyOf(kind, record)}`, record]));
-    const held = bySlot(rows.filter(({ kind }) => isWritable(kind)));
+    const held = byAddress(rows.filter(({ kind }) => isWritable(kind)));
     diary.judge(held, world);
     for (const phone of world.phones) {
-      assert.deepEqual(shownBy(phone), bySlot(rows), 'a phone differs from the server');
+      assert.deepEqual(await shownBy(phone), byAddress(rows), 'a phone differs from the server');
     }
     const phone = world.random.pick(world.phones);
     await world.restart(phone);
-    assert.deepEqual(shownBy(phone), bySlot(rows), "a phone's disk differs from the server");
+    assert.deepEqual(
+      await shownBy(phone),
+      byAddress(rows),
+      "a phone's disk differs from the server",
+    );
     checkXp(world, user.id, rows, held);
     await world.calm();
   }

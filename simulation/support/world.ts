@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { setImmediate as settle } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { keyOf } from '@tracker/core/sync/kinds';
-import { slotOf } from '../../mobile/src/storage/tables';
+import { addressOf } from '../../mobile/src/lib/sync/overlay';
 import { START } from '../../server/src/__tests__/support/testServer';
 import { userIdForEmail } from '../../server/src/account/users';
 import { openSession } from '../../server/src/auth/sessions';
 import { localDayOf } from '../../server/src/localDay';
+import { recallAll } from './contents';
 import { Diary, withoutState } from './diary';
 import { createNetwork } from './network';
 import { createPhone } from './phone';
@@ -31,7 +32,7 @@ export class World {
 
   newPhone() {
     const disk = new Sqlite(':memory:');
-    // With small pages, fixed before the app chooses its own, a full disk bites at once.
+    // With small pages, a full disk bites at once.
     disk.exec('PRAGMA page_size = 512; PRAGMA user_version = 0');
     const now = () => new Date(this.server.now + phone.skew);
     const ports = { now, timezone: () => phone.zone, newId: this.random.uuid };
@@ -40,9 +41,9 @@ export class World {
       skew: 0,
       zone: 'Europe/London',
       isSigningIn: false,
-      /** The slots first saved here since signing in, which must stay on screen. */
-      ownSlots: [],
-      badSlots: new Set(),
+      /** The records first saved here since signing in, which must stay on screen. */
+      ownEdits: [],
+      badAddresses: new Set(),
       today: () => localDayOf(now().getTime(), phone.zone),
       userId: () => (phone.state().status === 'signedIn' ? phone.state().me.id : null),
     });
@@ -67,7 +68,7 @@ export class World {
 
   async signIn(phone, email) {
     const { token } = await openSession(this.server.context, await this.accountOf(email));
-    Object.assign(phone, { isSigningIn: true, ownSlots: [] });
+    Object.assign(phone, { isSigningIn: true, ownEdits: [] });
     const end = () => (phone.isSigningIn = false);
     phone.device.signInWith(token).then(end, end);
   }
@@ -75,6 +76,7 @@ export class World {
   async restart(phone) {
     phone.isSigningIn = false;
     await phone.restart();
+    await recallAll(phone);
   }
 
   /** Saves as a screen does, and notes it in the diary only if the phone says "saved". */
@@ -93,8 +95,8 @@ export class World {
     for (const edit of edits) {
       const before = records[edit.kind]?.get(keyOf(edit.kind, edit.record));
       const shown = before && withoutState(before);
-      if (isBad) phone.badSlots.add(slotOf(edit));
-      else if (!diary.versions.has(slotOf(edit)) && edit.record.id) phone.ownSlots.push(edit);
+      if (isBad) phone.badAddresses.add(addressOf(edit));
+      else if (!diary.versions.has(addressOf(edit)) && edit.record.id) phone.ownEdits.push(edit);
       diary.note(phone, edit, { shown, day: phone.today(), isBad });
     }
   }
@@ -113,10 +115,10 @@ export class World {
     for (const { id } of records.foodEntry?.values() ?? []) {
       assert(diary.versions.has(`foodEntry/${id}`), `the phone shows ${id} to the wrong player`);
     }
-    for (const edit of phone.ownSlots) {
-      const wasDeleted = diary.versions.get(slotOf(edit)).some(({ value }) => value === null);
+    for (const edit of phone.ownEdits) {
+      const wasDeleted = diary.versions.get(addressOf(edit)).some(({ value }) => value === null);
       const isShown = records[edit.kind]?.get(edit.record.id);
-      assert(isShown || wasDeleted, `${slotOf(edit)} vanished from the phone that saved it`);
+      assert(isShown || wasDeleted, `${addressOf(edit)} vanished from the phone that saved it`);
     }
   }
 

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { foodEntrySchema, mealTemplateSchema, ownFoodSchema } from '../food/entries';
+import type { LocalDate } from '../dates';
+import {
+  codeToLookUpSchema,
+  foodEntrySchema,
+  mealTemplateSchema,
+  ownFoodSchema,
+} from '../food/entries';
+import { namedPortionSchema } from '../food/namedPortions';
 import type { ChallengeProgress, CheckIn, UserAchievement } from '../game/progress';
 import type { XpEvent } from '../game/xp';
 import { habitCheckSchema, habitSchema } from '../habits/habits';
@@ -17,7 +24,9 @@ import {
 /** What a player can write. A kind comes after the kinds that it can refer to. */
 export const RECORD_SCHEMAS = {
   ownFood: ownFoodSchema,
+  namedPortion: namedPortionSchema,
   foodEntry: foodEntrySchema,
+  codeToLookUp: codeToLookUpSchema,
   mealTemplate: mealTemplateSchema,
   waterEntry: waterEntrySchema,
   weightEntry: weightEntrySchema,
@@ -38,6 +47,7 @@ interface ServerRecords {
   xpEvent: XpEvent;
   personalRecord: PersonalRecord;
   pastWaterGoal: PastWaterGoal;
+  pastCalorieGoal: { id: string; date: LocalDate; kcal: number };
   checkIn: CheckIn;
   challengeProgress: ChallengeProgress;
   userAchievement: UserAchievement;
@@ -47,6 +57,32 @@ type Records = { [K in WritableKind]: z.output<(typeof RECORD_SCHEMAS)[K]> } & S
 export type Kind = keyof Records;
 export type RecordOf<K extends Kind> = Records[K];
 export type RecordInput<K extends WritableKind> = z.input<(typeof RECORD_SCHEMAS)[K]>;
+
+/** Whether the records of a kind pile up day by day. A phone opens only the recent ones of those. */
+export const PILES_UP: Record<Kind, boolean> = {
+  ownFood: false,
+  namedPortion: false,
+  foodEntry: true,
+  codeToLookUp: false,
+  mealTemplate: false,
+  waterEntry: true,
+  weightEntry: true,
+  habit: false,
+  habitCheck: true,
+  exercise: false,
+  routine: false,
+  workout: true,
+  reminder: false,
+  xpEvent: true,
+  personalRecord: true,
+  pastWaterGoal: false,
+  pastCalorieGoal: false,
+  checkIn: true,
+  challengeProgress: true,
+  userAchievement: false,
+};
+export const KINDS = Object.keys(PILES_UP) as Kind[];
+export const isKnownKind = (kind: string): kind is Kind => Object.hasOwn(PILES_UP, kind);
 
 /** Kinds that are keyed by something other than `id`. */
 const NATURAL_KEYS = {

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { timezoneSchema, userSchema } from '../account/user';
-import { instantSchema } from '../dates';
+import { instantSchema, localDateSchema } from '../dates';
 import { problemSchema } from '../errors';
 import { idSchema } from '../ids';
+import { inboxSchema } from '../social/inbox';
 
 export const MOST_WRITES_PER_SYNC = 500;
-export const MOST_CHANGES_PER_SYNC = 2000;
 export const LARGEST_BODY_BYTES = 2 * 1024 * 1024;
+export const LARGEST_ANSWER_BYTES = 1_000_000;
 
 const opSchema = z.enum(['put', 'delete'], 'op must be put or delete');
 const recordSchema = z.record(z.string(), z.unknown(), 'A write needs a record');
@@ -40,6 +41,12 @@ export const syncRequestSchema = z.object({
     .array(z.looseObject({ id: z.string('A write needs an id').max(64) }))
     .max(MOST_WRITES_PER_SYNC, `One sync can carry up to ${MOST_WRITES_PER_SYNC} writes`)
     .default([]),
+  pageBytes: z
+    .int()
+    .min(1)
+    .optional()
+    .describe('The most JSON to send as `changes`, though never less than one change.'),
+  previewOf: localDateSchema.optional().describe('The day to show while a long pull goes on.'),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
@@ -52,6 +59,7 @@ export type WriteResult = z.infer<typeof writeResultSchema>;
 
 const changeSchema = z.object({
   kind: z.string(),
+  key: z.string().optional().describe('What identifies the record in its kind, if not its `id`.'),
   op: opSchema,
   record: recordSchema,
   createdAt: z.string().nullable().describe('When the record was first written.'),
@@ -69,6 +77,12 @@ export const syncAnswerSchema = z.object({
   more: z.boolean(),
   total: z.int().describe('How many records the player has, to show the progress of a first pull.'),
   me: userSchema,
+  preview: z
+    .array(changeSchema)
+    .optional()
+    .describe('If there is more: the habits and the records of `previewOf`, ahead of their turn.'),
+  inbox: inboxSchema.shape.items.optional().describe('Only for a call that has no writes.'),
+  serverTime: z.string().optional(),
 });
 export type SyncAnswer = z.infer<typeof syncAnswerSchema>;
 

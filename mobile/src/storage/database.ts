@@ -22,6 +22,12 @@ export async function inTransaction<Result>(sql: Sql, work: () => Promise<Result
   }
 }
 
+/** Rows travel in and out as one JSON text: a call per row is slow across the native bridge. */
+export async function readJson<Value>(sql: Sql, query: string, ...parameters: Parameter[]) {
+  const [row] = await sql.getAllAsync<{ json: string }>(query, parameters);
+  return JSON.parse(row?.json ?? 'null') as Value;
+}
+
 export class NewerDatabaseError extends Error {
   constructor() {
     super('Your data was saved by a newer version of the app. Update the app to open it.');
@@ -36,10 +42,6 @@ export async function migrate(sql: Sql) {
   await sql.execAsync(
     'PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA secure_delete = ON',
   );
-  // In a browser each page read or written is a slow call, and a first pull touches them all.
-  await sql.execAsync('PRAGMA page_size = 32768; PRAGMA cache_size = -16000');
-  // Only this connection uses the file. Keeping its lock and its journal halves a save's disk calls.
-  await sql.execAsync('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = TRUNCATE');
   if (version === MIGRATIONS.length) return;
   await inTransaction(sql, async () => {
     for (const step of MIGRATIONS.slice(version)) await sql.execAsync(step);

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { api } from '@/lib/api';
 import { newId } from '@/lib/newId';
@@ -15,6 +16,7 @@ export const device = createDevice({
   now: () => new Date(),
   timezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   newId,
+  isInBackground: () => AppState.currentState === 'background',
   after(milliseconds, task) {
     const timer = setTimeout(task, milliseconds);
     return () => clearTimeout(timer);

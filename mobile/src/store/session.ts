@@ -21,4 +21,11 @@ export const onSignedOut = (listener: () => void) =>
 
 onSignedOut(() => queryClient.clear());
 
-export const { start: startSession, signInWith, signOut, updateMe, deleteAccount } = device;
+export const {
+  start: startSession,
+  signInWith,
+  signOut,
+  signOutEverywhere,
+  updateMe,
+  deleteAccount,
+} = device;

@@ -14,6 +14,7 @@ import { Refusal } from '../http/refusal';
 import { isTimezone, localDayOf } from '../localDay';
 import type { LockedPlayer } from './lockedPlayer';
 import { insertWrite, selectWrite } from './queries';
+import { checkRoom, WRITE_BYTES } from './quota';
 import { ruleFor } from './rules';
 
 const OLDEST_PAID_MS = OLDEST_PAID_DAYS * 86_400_000;
@@ -24,14 +25,15 @@ function parse<Value>(schema: z.ZodType<Value>, value: unknown) {
   throw new Refusal(400, 'invalid', error.issues[0]?.message ?? 'The write is not valid');
 }
 
-function hadSeen(write: Write, row: RecordRow, cursor: number, player: LockedPlayer) {
+type Call = Pick<SyncRequest, 'cursor' | 'writes'>;
+
+function hadSeen(write: Write, row: RecordRow, { cursor, writes }: Call) {
   if (write.replaces !== undefined) return write.replaces === row.write_id;
-  const isFromThisCall = row.seq > player.userBefore.cursor;
-  return row.seq <= cursor || isFromThisCall;
+  return row.seq <= cursor || writes.some(({ id }) => id === row.write_id);
 }
 
 /** Throws a refusal only before it has changed anything. */
-async function applyWrite(player: LockedPlayer, write: Write, cursor: number) {
+async function applyWrite(player: LockedPlayer, write: Write, call: Call) {
   const { kind, op } = write;
   const { now, user } = player;
   if (!isWritable(kind))
@@ -45,13 +47,14 @@ async function applyWrite(player: LockedPlayer, write: Write, cursor: number) {
 
   const before = await player.row(kind, keyOf(kind, record));
   const atBefore = before?.write_at ?? -Infinity;
-  const follows = before !== undefined && hadSeen(write, before, cursor, player);
+  const follows = before !== undefined && hadSeen(write, before, call);
   const orderedAt = Math.max(at, Math.min(Date.parse(write.notBefore ?? write.at), now));
   if (!follows && orderedAt < atBefore) return;
 
   const rule = ruleFor(kind);
   const previous = before && !before.deleted ? JSON.parse(before.data) : undefined;
   if (op === 'put') {
+    checkRoom(user.stored_bytes, record, before);
     const actedOn = [createdOn, localDayOf(at, timezone)];
     await rule.check?.(player, record, { previous, actedOn });
   }
@@ -90,9 +93,8 @@ async function wasOvertaken(player: LockedPlayer, sent: object) {
 }
 
 /** A write that was answered before does nothing, and gets the same result. */
-async function applyOnce(player: LockedPlayer, write: { id: string }, cursor: number) {
-  const apply = () =>
-    problemWith(async () => applyWrite(player, parse(writeSchema, write), cursor));
+async function applyOnce(player: LockedPlayer, write: { id: string }, call: Call) {
+  const apply = () => problemWith(async () => applyWrite(player, parse(writeSchema, write), call));
   if (!idSchema.safeParse(write.id).success) return apply();
 
   const key = { user_id: player.user.id, id: write.id };
@@ -104,15 +106,22 @@ async function applyOnce(player: LockedPlayer, write: { id: string }, cursor: nu
   }
   const problem = await apply();
   await insertWrite(player.db, { ...key, problem: problem && JSON.stringify(problem) });
+  player.user.stored_bytes += WRITE_BYTES;
   return problem;
 }
 
-export async function applyWrites(player: LockedPlayer, { writes, cursor }: SyncRequest) {
+/** Applies the call's writes from an index on, and stops early once `until` has passed. */
+export async function applyWrites(
+  player: LockedPlayer,
+  call: Call,
+  { from = 0, until = Infinity } = {},
+) {
   const results: WriteResult[] = [];
-  for (const write of writes) {
+  for (const write of call.writes.slice(from)) {
     const { id } = write;
-    const error = await applyOnce(player, write, cursor);
+    const error = await applyOnce(player, write, call);
     results.push(error ? { id, status: 'rejected', error } : { id, status: 'applied' });
+    if (performance.now() > until) break;
   }
   return results;
 }

@@ -11,6 +11,7 @@ import {
   updateUser,
   upsertRecord,
 } from './queries';
+import { storedBytesOf } from './quota';
 
 /** A surviving record. */
 interface Held<K extends Kind> {
@@ -59,6 +60,15 @@ export class LockedPlayer {
 
   get today() {
     return localDayOf(this.now, this.user.timezone);
+  }
+
+  /**
+   * An id for a record that the server makes, unique in this account. Random ones do not compress,
+   * and would be a sixth of a first pull.
+   */
+  newId() {
+    const hex = this.nextSeq().toString(16).padStart(15, '0');
+    return `00000000-0000-8000-8${hex.slice(0, 3)}-${hex.slice(3)}`;
   }
 
   /** The stored row, even of a deleted record. */
@@ -121,6 +131,7 @@ export class LockedPlayer {
     };
     await upsertRecord(this.db, { user_id: this.user.id, kind, key, first_seq: seq, ...version });
 
+    this.user.stored_bytes += storedBytesOf(version) - storedBytesOf(before);
     if (op === 'put' && !before) this.newRecords.push({ kind, record });
     this.counts[kind] = (this.counts[kind] ?? 0) + (before?.deleted ?? 1) - version.deleted;
     for (const day of [before?.day, origin.day]) if (day) this.markChanged(kind, day);

@@ -1,16 +1,17 @@
 import { sql } from 'kysely';
-import { MOST_CHANGES_PER_SYNC } from '@tracker/core/sync/protocol';
 import { hasRowLocks } from '../db/open';
 import { prepared } from '../db/prepared';
 import type { Database, RecordRow, Tables, UserRow } from '../db/tables';
 
 type OfKind = Pick<RecordRow, 'user_id' | 'kind'>;
 
-export const lockUser = prepared((db, { id }: { id: string }) =>
-  db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', id)
+const userWith = (db: Database, { id }: { id: string }) =>
+  db.selectFrom('users').selectAll().where('id', '=', id);
+
+export const selectUser = prepared(userWith);
+
+export const lockUser = prepared((db, input: { id: string }) =>
+  userWith(db, input)
     // Unlike a full lock, this one lets other players' rows refer to the account meanwhile.
     .$if(hasRowLocks(db), (query) => query.forNoKeyUpdate()),
 );
@@ -36,16 +37,6 @@ export const selectSurvivingOn = prepared((db, input: OfKind & { day: string; mo
     .orderBy('first_seq')
     // SQLite plans a statement anew each time if its limit is a bare parameter.
     .limit((eb) => eb.cast<number>(eb.val(input.most), 'bigint')),
-);
-
-export const selectChanges = prepared((db, input: { user_id: string; cursor: number }) =>
-  db
-    .selectFrom('records')
-    .selectAll()
-    .where('user_id', '=', input.user_id)
-    .where('seq', '>', input.cursor)
-    .orderBy('seq')
-    .limit(sql.lit(MOST_CHANGES_PER_SYNC)),
 );
 
 /** A record that exists keeps its `first_seq`. */

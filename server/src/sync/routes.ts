@@ -1,27 +1,21 @@
-import { syncAnswerSchema, syncRequestSchema, type SyncRequest } from '@tracker/core/sync/protocol';
+import {
+  LARGEST_BODY_BYTES,
+  syncAnswerSchema,
+  syncRequestSchema,
+} from '@tracker/core/sync/protocol';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { describeUser } from '../account/users';
 import type { Context } from '../context';
 import { isCausedByData } from '../db/faults';
-import { transact } from '../db/transact';
 import { describeFault } from '../http/errors';
 import { Refusal } from '../http/refusal';
 import { checkTimezone } from '../localDay';
-import { applyWrites } from './applyWrites';
-import { changePlayerIn } from './changePlayer';
-import type { LockedPlayer } from './lockedPlayer';
-import { checkCursor, pullChanges } from './pull';
-
-async function push(player: LockedPlayer, body: SyncRequest) {
-  await checkCursor(player, body.cursor);
-  player.user.timezone = body.timezone;
-  return { results: await applyWrites(player, body), user: player.user, counts: player.counts };
-}
+import { sync } from './sync';
 
 export const syncRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
   app.post(
     '/sync',
     {
+      bodyLimit: LARGEST_BODY_BYTES,
       schema: {
         summary: 'Push queued writes and pull what has changed',
         body: syncRequestSchema,
@@ -37,17 +31,7 @@ export const syncRoutes: FastifyPluginAsyncZod<Context> = async (app, context) =
         context.log(describeFault(error, request));
         throw new Refusal(422, 'cannot_store', 'The server had a fault in storing this change.');
       }
-      return transact(context.db, async (tx) => {
-        const pushing = changePlayerIn(tx, context.now, userId, (player) => push(player, body));
-        const { results, user, counts } = await pushing.catch(refuseBadWrites);
-        return {
-          results,
-          // Before the commit: after it, every sync that shared it would queue for the connection.
-          ...(await pullChanges(tx, user, body.cursor)),
-          total: Object.values(counts).reduce((sum, count) => sum + count, 0),
-          me: describeUser(user, context.now()),
-        };
-      });
+      return sync(context, userId, body).catch(refuseBadWrites);
     },
   );
 };

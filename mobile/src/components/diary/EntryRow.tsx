@@ -39,7 +39,7 @@ export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
           </View>
           <View style={styles.figures}>
             <Text variant="row">{formatNumber(kcalOf(entry))}</Text>
-            <EntryMark id={entry.id} isUnsent={entry.pending} />
+            <EntryMark entry={entry} isUnsent={entry.pending} />
           </View>
         </Touchable>
       </SwipeToDelete>
@@ -49,8 +49,8 @@ export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
 });
 
 /** The XP that the server gave for the entry, or that the server does not have it yet. */
-function EntryMark({ id, isUnsent }: { id: string; isUnsent: boolean }) {
-  const xp = useXpByRef().get(id);
+function EntryMark({ entry, isUnsent }: { entry: SavedEntry; isUnsent: boolean }) {
+  const xp = useXpByRef(entry.createdAt).get(entry.id);
   const offline = useSyncStatus((status) => status.offline);
   const isWaiting = isUnsent && offline;
   if (!xp && !isWaiting) return null;

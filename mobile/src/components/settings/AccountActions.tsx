@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { formatCount } from '@tracker/core/format';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
-import { describeFailure } from '@/lib/failures';
-import { deleteAccount, signOut } from '@/store/session';
+import { deleteAccount, signOut, signOutEverywhere } from '@/store/session';
 import { useSyncStatus } from '@/store/sync';
 import { showFailure, showToast } from '@/store/toast';
 
@@ -12,8 +11,9 @@ export function AccountActions() {
   const deletion = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => showToast('Your account and its data are deleted'),
-    onError: (error) => showToast(`Not deleted. ${describeFailure(error)}`, { kind: 'error' }),
+    onError: showFailure,
   });
+  const everywhere = useMutation({ mutationFn: signOutEverywhere, onError: showFailure });
 
   async function askToSignOut() {
     const agreed = await confirm({
@@ -25,6 +25,17 @@ export function AccountActions() {
       confirmLabel: 'Sign out',
     });
     if (agreed) await signOut().catch(showFailure);
+  }
+
+  async function askToSignOutEverywhere() {
+    const agreed = await confirm({
+      title: 'Sign out everywhere?',
+      icon: 'log-out-outline',
+      message:
+        'Every device is signed out, this one too. Each keeps its unsent changes for your next sign-in there.',
+      confirmLabel: 'Sign out all devices',
+    });
+    if (agreed) everywhere.mutate();
   }
 
   async function askToDelete() {
@@ -41,6 +52,12 @@ export function AccountActions() {
   return (
     <>
       <Button look="outline" label="Sign out" onPress={askToSignOut} />
+      <Button
+        look="outline"
+        label="Sign out everywhere"
+        busy={everywhere.isPending}
+        onPress={askToSignOutEverywhere}
+      />
       <Button
         look="destructive"
         label="Delete account"

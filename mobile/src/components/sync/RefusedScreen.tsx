@@ -14,7 +14,9 @@ import { showFailure } from '@/store/toast';
 
 const KIND_NAMES: Record<string, string> = {
   ownFood: 'Own food',
+  namedPortion: 'Portion',
   foodEntry: 'Food entry',
+  codeToLookUp: 'Barcode to look up',
   mealTemplate: 'Meal template',
   waterEntry: 'Water entry',
   weightEntry: 'Weight entry',
@@ -28,7 +30,7 @@ const KIND_NAMES: Record<string, string> = {
 
 function titleOf({ kind, op, record }: Write) {
   const name = record.name ?? record.label ?? record.date;
-  return `${KIND_NAMES[kind]}${op === 'delete' ? ' deletion' : ''}${name ? `: ${name}` : ''}`;
+  return `${KIND_NAMES[kind] ?? 'Record'}${op === 'delete' ? ' deletion' : ''}${name ? `: ${name}` : ''}`;
 }
 
 async function discard(write: Write) {

@@ -7,6 +7,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useSession } from '@/store/session';
 import { syncNow, useSyncStatus } from '@/store/sync';
 import { column, space } from '@/theme/tokens';
+import { LostAccountOffer } from './LostAccountOffer';
 import { useFirstPull } from './useFirstPull';
 
 const RETRY = { label: 'Retry', onPress: () => void syncNow() };
@@ -33,10 +34,15 @@ export function SyncBanner() {
   const slow = useLasting(useFirstPull());
   const progress = useSyncStatus((status) => status.pullProgress) ?? (slow ? 0 : null);
   const refused = useSyncStatus((status) => status.refused.length);
-  if (!onboarded || !(offline || failure || progress !== null || refused)) return null;
+  const daysAhead = useSyncStatus((status) => status.daysAhead);
+  const lostAccount = useSyncStatus((status) => status.lostAccount);
+  const hasNews = offline || failure || progress !== null || refused || daysAhead;
+  if (!lostAccount && !(onboarded && hasNews)) return null;
 
   return (
     <View style={styles.banner}>
+      {lostAccount && <LostAccountOffer {...lostAccount} />}
+      {daysAhead !== 0 && <WrongClockNotice daysAhead={daysAhead} />}
       {offline && <OfflineNotice />}
       {!!failure && <Notice kind="warning" message={`Not synced. ${failure}`} action={RETRY} />}
       {progress !== null && (
@@ -55,6 +61,17 @@ function OfflineNotice() {
   const waiting = unsent ? formatCount(unsent, 'change') : 'What you log';
   return (
     <Notice kind="warning" icon="cloud-offline" message={`Offline. ${waiting} will sync later.`} />
+  );
+}
+
+function WrongClockNotice({ daysAhead }: { daysAhead: number }) {
+  const howFar = `${formatCount(Math.abs(daysAhead), 'day')} ${daysAhead > 0 ? 'ahead' : 'behind'}`;
+  return (
+    <Notice
+      kind="warning"
+      icon="time-outline"
+      message={`This device's date is ${howFar}, so logs go to the wrong day. Correct it in the device's settings.`}
+    />
   );
 }
 

@@ -1,8 +1,14 @@
 import type { KeyOf, RecordInput, WritableKind } from '@tracker/core/sync/kinds';
 
-export type Edit =
-  | { op: 'put' | 'delete'; kind: WritableKind; record: object }
-  | { op: 'draft'; name: string; value: unknown };
+export interface RecordEdit {
+  op: 'put' | 'delete';
+  kind: WritableKind;
+  record: object;
+  /** The write that this takes back. It is saved only while that is the record's last. */
+  undoes?: { id: string | null; at: string };
+}
+
+export type Edit = RecordEdit | { op: 'draft'; name: string; value: unknown };
 
 export const put = <K extends WritableKind>(kind: K, record: RecordInput<K>): Edit => ({
   op: 'put',

@@ -15,6 +15,7 @@ export interface Ports {
   now(): Date;
   timezone(): string;
   newId(): string;
+  isInBackground(): boolean;
   /** Runs `task` later, and returns a function that calls it off. */
   after(milliseconds: number, task: () => void): () => void;
   /** Runs `task` once the screen has had time to draw what was just saved. */

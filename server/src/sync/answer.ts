@@ -1,0 +1,38 @@
+import {
+  LARGEST_ANSWER_BYTES,
+  type SyncAnswer,
+  type SyncRequest,
+  type WriteResult,
+} from '@tracker/core/sync/protocol';
+import { describeUser } from '../account/users';
+import type { Database, UserRow } from '../db/tables';
+import { readInbox } from '../social/push';
+import { jsonBytesOf, previewDay, pullChanges } from './pull';
+
+const PREVIEW_BYTES = 64_000;
+/** The cursor, `more`, and the names of the fields that a page adds. */
+const FRAME_BYTES = 100;
+
+/** The results, and as many of the changes as there is room for. It only reads. */
+export async function answerSync(
+  db: Database,
+  user: UserRow,
+  { cursor, pageBytes = Infinity, previewOf }: SyncRequest,
+  results: WriteResult[],
+  now: number,
+): Promise<SyncAnswer> {
+  const counts = Object.values<number>(JSON.parse(user.record_counts));
+  const answer = {
+    results,
+    total: counts.reduce((sum, count) => sum + count, 0),
+    me: describeUser(user, now),
+    inbox: results.length === 0 ? await readInbox(db, user.id) : undefined,
+    serverTime: new Date(now).toISOString(),
+  };
+  const taken = jsonBytesOf(answer) + FRAME_BYTES + (previewOf ? PREVIEW_BYTES : 0);
+  const bytes = Math.min(pageBytes, LARGEST_ANSWER_BYTES - taken);
+  const page = await pullChanges(db, user, cursor, bytes);
+  const preview =
+    page.more && previewOf ? await previewDay(db, user.id, previewOf, PREVIEW_BYTES) : undefined;
+  return { ...answer, ...page, preview };
+}
