@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { api } from '@/lib/api';
+import { systemZone } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
 import { createDevice } from '@/lib/sync/device';
 import type { DeviceState } from '@/lib/sync/state';
@@ -14,7 +15,7 @@ export const device = createDevice({
   vault: credentialVault,
   http: api,
   now: () => new Date(),
-  timezone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  timezone: systemZone,
   newId,
   isInBackground: () => AppState.currentState === 'background',
   after(milliseconds, task) {

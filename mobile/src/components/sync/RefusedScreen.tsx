@@ -1,6 +1,5 @@
 import type { WritableKind } from '@tracker/core/sync/kinds';
 import type { Write } from '@tracker/core/sync/protocol';
-import { format } from 'date-fns/format';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Confirm';
@@ -8,6 +7,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
+import { dayLabel } from '@/lib/dayLabel';
+import { localDateOf, localTimeOf } from '@/lib/localDate';
 import { goBack } from '@/lib/navigation';
 import { discardRefused, retryRefused, useSyncStatus } from '@/store/sync';
 import { showFailure } from '@/store/toast';
@@ -46,6 +48,7 @@ async function discard(write: Write) {
 /** Writes of any kind that the server refused, each with its reason. */
 export function RefusedScreen() {
   const refused = useSyncStatus((status) => status.refused);
+  const today = useToday();
   return (
     <Screen title="Refused changes" scroll={false}>
       <ScreenList
@@ -65,7 +68,7 @@ export function RefusedScreen() {
             <Column gap="xs">
               <Text variant="strong">{titleOf(write)}</Text>
               <Text variant="note" tone="muted">
-                {format(new Date(write.at), 'EEE d MMM, HH:mm')}
+                {`${dayLabel(localDateOf(write.at), today)}, ${localTimeOf(write.at)}`}
               </Text>
               <Text tone="bad">{refusal}</Text>
             </Column>

@@ -55,11 +55,6 @@ export function createSessions(ports: Ports, store: StoreApi<DeviceState>) {
     running = undefined;
   }
 
-  function stop() {
-    close();
-    revoker?.stop();
-  }
-
   /** Settles what stays on the phone of a player who leaves. */
   async function packUp({ replica }: Session, cause?: string) {
     if (cause === ACCOUNT_DELETED) await former.erasePlayer(sql, replica.me.id);
@@ -84,7 +79,9 @@ export function createSessions(ports: Ports, store: StoreApi<DeviceState>) {
     /** Opens the database and restores the last sign-in, without waiting for the server. */
     start: () =>
       inTurn(async () => {
-        stop();
+        // Android mounts the app again when its activity is recreated.
+        if (running) return;
+        revoker?.stop();
         try {
           sql = await ports.openDatabase();
           await migrate(sql);
@@ -101,7 +98,10 @@ export function createSessions(ports: Ports, store: StoreApi<DeviceState>) {
       }),
 
     /** Ends all retries, as closing the app does. */
-    stop,
+    stop() {
+      close();
+      revoker?.stop();
+    },
 
     revokeNow: () => revoker?.request(),
 
