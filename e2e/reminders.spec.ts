@@ -47,9 +47,12 @@ test('a one-time reminder must lie ahead, and then switches itself off', async (
   await expect.poll(() => player.records('reminder')).toMatchObject([{ enabled: false }]);
 });
 
-test('a reminder is edited, deleted and brought back', async ({ newAccount, signIn }) => {
+test('a reminder that is off is edited, deleted and brought back', async ({
+  newAccount,
+  signIn,
+}) => {
   const player = await newAccount();
-  await player.seed('reminder', { type: 'food', time: '12:30', weekdays: [6] });
+  await player.seed('reminder', { type: 'food', time: '12:30', weekdays: [6], enabled: false });
   const page = await signIn(player);
   const row = page.getByRole('button', { name: /^Log food/ });
   await page.getByRole('button', { name: 'Reminders' }).click();
@@ -63,5 +66,7 @@ test('a reminder is edited, deleted and brought back', async ({ newAccount, sign
   await expect(page.getByText('No reminders yet')).toBeVisible();
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(row).toBeVisible();
-  await expect.poll(() => player.records('reminder')).toMatchObject([{ time: '19:15' }]);
+  await expect
+    .poll(() => player.records('reminder'))
+    .toMatchObject([{ time: '19:15', enabled: false }]);
 });

@@ -16,7 +16,7 @@ test('Acceptance check 5: Habit streak', async ({ newAccount, signIn }) => {
   await page.getByRole('checkbox', { name: 'Stretch done today' }).click();
   await expect(page.getByRole('group', { name: 'Streak: 2 days', exact: true })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Last 30 days: 100%' })).toBeVisible();
-  await expect(page.getByRole('img', { name: /, done$/ })).toHaveText(['9', '10']);
+  await expect(page.getByRole('button', { name: /, done$/ })).toHaveText(['9', '10']);
   await expect.poll(account.me).toMatchObject({ totalXp: 20, currentStreak: 2 });
 });
 
@@ -35,7 +35,11 @@ test('Acceptance check 6: Water goal', async ({ newAccount, signIn }) => {
   await expect.poll(() => account.records('waterEntry')).toHaveLength(3);
   expect(await account.records('xpEvent')).toMatchObject([{ source: 'water', amount: 20 }]);
 
+  await account.call('PATCH', '/me', { waterGoalMl: 3000 });
   await press(page, 'Undo last');
+  await expect(shown(page, 'Your new goal of 3,000 ml starts tomorrow.')).toBeVisible();
+  await expect(shown(page, 'Goal reached · +20 XP')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Streak: 1 day', exact: true })).toBeVisible();
   await expect(shown(page, '2,050 ml')).toBeVisible();
   await press(page, 'Undo last');
   await expect(shown(page, '200 ml to go')).toBeVisible();

@@ -50,6 +50,16 @@ test('Acceptance check 4: Personal record', async ({ newAccount, signIn }) => {
   expect(await account.records('personalRecord')).toEqual([]);
   await press(page, 'Undo');
   await expect.poll(account.me).toMatchObject({ totalXp: 85 });
+
+  await page.getByRole('button', { name: /Bench press.*1 record/ }).click();
+  await press(page, 'Edit workout');
+  await press(page, 'Set 1: 65 kg × 5');
+  await enterSet(page, { Weight: '56' }, 'Save set');
+  await press(page, 'Save workout');
+  await expect(shown(page, '+30 XP')).toBeVisible();
+  await expect(shown(page, '56 kg × 5')).toBeVisible();
+  expect(await account.me()).toMatchObject({ totalXp: 60 });
+  expect(await account.records('personalRecord')).toEqual([]);
 });
 
 test('a workout finished offline gets its record after the sync', async ({
@@ -103,7 +113,7 @@ test('a routine is followed in order, in pounds, through a restart', async ({
   await press(page, 'Finish');
   await press(page, 'Keep going');
   await enterSet(page, { Seconds: '30', Distance: '0.2' });
-  await expect(button(page, 'Set 1: 200 m in 2:30')).toBeVisible();
+  await expect(button(page, 'Set 1: 0.2 mi in 2:30')).toBeVisible();
   await press(page, 'Finish');
 
   await expect(shown(page, '+30 XP')).toBeVisible();
@@ -112,9 +122,16 @@ test('a routine is followed in order, in pounds, through a restart', async ({
   expect(await account.records('workout')).toMatchObject([
     {
       routineId: routine.id,
-      sets: [{ reps: 8 }, { reps: 8 }, { durationSec: 150, distanceM: 200 }],
+      sets: [{ reps: 8 }, { reps: 8 }, { durationSec: 150, distanceM: 322 }],
     },
   ]);
+
+  await press(page, 'Done');
+  await press(page, 'Edit Legs');
+  await field(page, 'Name').fill('Monday');
+  await press(page, 'Save routine');
+  await expect(button(page, 'Start Monday')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Legs.*3 sets/ })).toBeVisible();
 });
 
 test('a refused workout shows its reason on its row', async ({ newAccount, signIn }) => {

@@ -19,8 +19,10 @@ export const instantSchema = z.iso
 export const shiftDate = (date: LocalDate, days: number): LocalDate =>
   new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
+export const dayNumberOf = (date: LocalDate) => Date.parse(date) / DAY_MS;
+
 export const daysBetween = (earlier: LocalDate, later: LocalDate) =>
-  (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+  dayNumberOf(later) - dayNumberOf(earlier);
 
 /** 0 is Sunday. */
 export const weekdayOf = (date: LocalDate) => new Date(date).getUTCDay();

@@ -24,7 +24,13 @@ export const BADGE_TIERS = (Object.keys(BADGES) as BadgeId[]).flatMap((achieveme
     achievementId,
     tier,
     xp,
-    tierName: name,
+    name: `${name} ${BADGES[achievementId].name}`,
     threshold: BADGES[achievementId].thresholds[tier - 1] ?? Infinity,
   })),
 );
+
+/** A newer server may award a badge that this app has no name for. */
+export const badgeName = (badge: { achievementId: string; tier: number }) =>
+  BADGE_TIERS.find(
+    ({ achievementId, tier }) => achievementId === badge.achievementId && tier === badge.tier,
+  )?.name;

@@ -7,8 +7,9 @@ export interface Runs {
   best: number;
 }
 
-export function runsOf(dates: Iterable<LocalDate>): Runs {
-  const runs: Runs = { lastDate: null, lastLength: 0, best: 0 };
+/** `earlier` stands for dates before all of these. */
+export function runsOf(dates: Iterable<LocalDate>, earlier?: Runs): Runs {
+  const runs: Runs = { lastDate: null, lastLength: 0, best: 0, ...earlier };
   for (const date of [...new Set(dates)].sort()) {
     const continues = runs.lastDate !== null && daysBetween(runs.lastDate, date) === 1;
     runs.lastLength = continues ? runs.lastLength + 1 : 1;
@@ -21,8 +22,3 @@ export function runsOf(dates: Iterable<LocalDate>): Runs {
 /** A streak lives through today if yesterday was active, and is 0 once a whole day is missed. */
 export const streakOn = (today: LocalDate, lastDate: LocalDate | null, lastLength: number) =>
   lastDate !== null && daysBetween(lastDate, today) <= 1 ? lastLength : 0;
-
-export function streaksOf(dates: Iterable<LocalDate>, today: LocalDate) {
-  const { lastDate, lastLength, best } = runsOf(dates);
-  return { current: streakOn(today, lastDate, lastLength), best };
-}

@@ -42,7 +42,5 @@ export const habitCheckSchema = z.object({ habitId: idSchema, date: localDateSch
 export type HabitCheck = z.infer<typeof habitCheckSchema>;
 
 /** Yesterday can still be checked, by those who pass midnight first. */
-export const earliestCheckOn = (today: LocalDate) => shiftDate(today, -1);
-
 export const canCheckOn = (today: LocalDate, date: LocalDate) =>
-  earliestCheckOn(today) <= date && date <= today;
+  date === today || date === shiftDate(today, -1);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pastGoalOn, type PastGoal } from '../analytics/pastGoals';
 import { localDateSchema, type LocalDate } from '../dates';
 import { idSchema } from '../ids';
 import { wholeNumberBetween } from '../range';
@@ -9,15 +10,9 @@ export const waterEntrySchema = z.object({
   amountMl: wholeNumberBetween('Water', 1, 3000, 'ml'),
 });
 
-/** A goal that was replaced: it held on every day before `date`, back to the change before. */
-export interface PastWaterGoal {
-  date: LocalDate;
+export interface PastWaterGoal extends PastGoal {
   goalMl: number;
 }
 
-/** Each day keeps the goal it had. */
-export function waterGoalOn(date: LocalDate, goalNow: number, past: Iterable<PastWaterGoal>) {
-  let next: PastWaterGoal | undefined;
-  for (const goal of past) if (goal.date > date && (!next || goal.date < next.date)) next = goal;
-  return next?.goalMl ?? goalNow;
-}
+export const waterGoalOn = (date: LocalDate, goalNow: number, past: Iterable<PastWaterGoal>) =>
+  pastGoalOn(date, past)?.goalMl ?? goalNow;

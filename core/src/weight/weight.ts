@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { localDateSchema } from '../dates';
+import { formatQuantity } from '../format';
 import { idSchema } from '../ids';
 import { numberBetween } from '../range';
 
@@ -14,6 +15,9 @@ export const toKg = (weight: number, unit: WeightUnit) =>
 /** Kilograms are stored unrounded, so a weight typed to two decimals reads back as typed. */
 export const fromKg = (kg: number, unit: WeightUnit) =>
   Math.round((unit === 'kg' ? kg : kg / KG_PER_LB) * 100) / 100;
+
+export const weightText = (kg: number, unit: WeightUnit, decimals = 2) =>
+  formatQuantity(fromKg(kg, unit), unit, decimals);
 
 export const bodyWeightKgSchema = numberBetween('Weight', 20, 400, 'kg (44.1 to 881.8 lb)');
 

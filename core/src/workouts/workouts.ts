@@ -19,6 +19,8 @@ export const MOST_TARGET_SETS = 20;
 export const routineSchema = z.object({
   id: idSchema,
   name: textLine('Name', 60),
+  /** Its name before it was first renamed: what workouts saved with no name go by. */
+  firstName: textLine('Name', 60).optional(),
   items: z
     .array(
       z.object({
@@ -31,11 +33,16 @@ export const routineSchema = z.object({
 });
 export type Routine = z.infer<typeof routineSchema>;
 
+export const renamed = (routine: Routine, name: string): Routine =>
+  name === routine.name
+    ? routine
+    : { ...routine, name, firstName: routine.firstName ?? routine.name };
+
 export const SET_LIMITS = {
   weightKg: numberBetween('Weight', 0, 1000, 'kg (2,204.6 lb)'),
   reps: wholeNumberBetween('Reps', 1, 100),
   durationSec: wholeNumberBetween('Duration', 1, 172_800, 'seconds (48 hours)'),
-  distanceM: wholeNumberBetween('Distance', 1, 1_000_000, 'm (1,000 km)'),
+  distanceM: wholeNumberBetween('Distance', 1, 1_000_000, 'm (1,000 km or 621 mi)'),
 };
 
 const workoutSetSchema = z.object({
@@ -59,9 +66,16 @@ export function problemWithSet(set: WorkoutSet, { name, kind }: Exercise) {
     : `${name} needs a duration or a distance, and takes no weight or reps`;
 }
 
-/** Kilograms lifted in all. */
-export const volumeOf = (sets: readonly WorkoutSet[]) =>
-  sets.reduce((sum, { weightKg, reps }) => sum + (weightKg ?? 0) * (reps ?? 0), 0);
+export function totalsOf(sets: readonly WorkoutSet[]) {
+  const sumOf = (valueOf: (set: WorkoutSet) => number | null | undefined) =>
+    sets.reduce((sum, set) => sum + (valueOf(set) ?? 0), 0);
+  return {
+    kg: sumOf(({ weightKg, reps }) => weightKg && reps && weightKg * reps),
+    bodyWeightReps: sumOf(({ weightKg, reps }) => (weightKg ? 0 : reps)),
+    seconds: sumOf(({ durationSec }) => durationSec),
+    metres: sumOf(({ distanceM }) => distanceM),
+  };
+}
 
 export const workoutSetsSchema = z
   .array(workoutSetSchema)
@@ -73,6 +87,8 @@ export const workoutSchema = z
     startedAt: instantSchema,
     endedAt: instantSchema,
     routineId: idSchema.nullish(),
+    /** What the routine was called at the time. */
+    routineName: textLine('Name', 60).nullish(),
     sets: workoutSetsSchema,
   })
   .refine(
@@ -80,6 +96,9 @@ export const workoutSchema = z
     'A workout cannot end before it starts',
   );
 export type Workout = z.infer<typeof workoutSchema>;
+
+export const nameOf = ({ routineName }: Pick<Workout, 'routineName'>, routine?: Routine) =>
+  routineName ?? routine?.firstName ?? routine?.name;
 
 export interface PersonalRecord {
   id: string;

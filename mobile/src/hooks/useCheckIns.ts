@@ -3,15 +3,13 @@ import { checkInSchema, type CheckInRequest } from '@tracker/core/places/places'
 import { api } from '@/lib/api';
 import { haptics } from '@/lib/haptics';
 import { readAnswer } from '@/lib/httpClient';
-import { useRecordList } from '@/store/records';
+import { useRecordsOn } from '@/store/records';
 import { syncNow } from '@/store/sync';
 import { useToday } from './useToday';
 
-export function usePlacesVisitedToday() {
-  const today = useToday();
-  const checkIns = useRecordList('checkIn');
-  return new Set(checkIns.filter(({ date }) => date === today).map(({ placeId }) => placeId));
-}
+/** In the order of the visits. */
+export const usePlacesVisitedToday = () =>
+  new Set(useRecordsOn('checkIn', useToday()).map(({ placeId }) => placeId));
 
 export const useCheckIn = () =>
   useMutation({
@@ -21,3 +19,5 @@ export const useCheckIn = () =>
     // Also after a failure: the answer may have been lost, or another device was first.
     onSettled: () => void syncNow(),
   });
+
+export const deleteCheckIn = (id: string) => api.delete(`/checkins/${id}`).finally(syncNow);

@@ -1,5 +1,6 @@
 import { formatCount, formatQuantity } from '@tracker/core/format';
-import { fromKg, type WeightUnit } from '@tracker/core/weight/weight';
+import { weightText, type WeightUnit } from '@tracker/core/weight/weight';
+import { DISTANCE_UNITS, fromMetres } from '@tracker/core/workouts/distanceUnits';
 import type { PersonalRecord, Workout, WorkoutSet } from '@tracker/core/workouts/workouts';
 
 export const EXERCISE_KINDS = {
@@ -19,11 +20,10 @@ export function lengthText({ startedAt, endedAt }: Workout) {
   return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 }
 
-export const weightText = (kg: number, unit: WeightUnit, decimals = 2) =>
-  formatQuantity(fromKg(kg, unit), unit, decimals);
-
-export const distanceText = (metres: number) =>
-  metres < 1000 ? formatQuantity(metres, 'm') : formatQuantity(metres / 1000, 'km', 3);
+export const distanceText = (metres: number, unit: WeightUnit) =>
+  unit === 'kg' && metres < 1000
+    ? formatQuantity(metres, 'm')
+    : formatQuantity(fromMetres(metres, unit), DISTANCE_UNITS[unit].name, 3);
 
 /** `60 kg × 5`, `12 reps`, or `5 km in 27:30`. */
 export function describeSet(
@@ -31,13 +31,13 @@ export function describeSet(
   unit: WeightUnit,
 ) {
   if (reps) return weightKg ? `${weightText(weightKg, unit)} × ${reps}` : formatCount(reps, 'rep');
-  return [distanceM && distanceText(distanceM), durationSec && stopwatchText(durationSec)]
+  return [distanceM && distanceText(distanceM, unit), durationSec && stopwatchText(durationSec)]
     .filter(Boolean)
     .join(' in ');
 }
 
 export function describeRecord({ type, value }: PersonalRecord, unit: WeightUnit) {
-  if (type === 'longestDistance') return `Longest distance: ${distanceText(value)}`;
+  if (type === 'longestDistance') return `Longest distance: ${distanceText(value, unit)}`;
   return type === 'maxWeight'
     ? `Heaviest weight: ${weightText(value, unit)}`
     : `Estimated one-rep max: ${weightText(value, unit, 1)}`;
@@ -47,3 +47,9 @@ export function describeRecord({ type, value }: PersonalRecord, unit: WeightUnit
 export const exerciseIdsOf = (uses: readonly { exerciseId: string }[]) => [
   ...new Set(uses.map(({ exerciseId }) => exerciseId)),
 ];
+
+export const byExercise = (sets: readonly WorkoutSet[]) =>
+  exerciseIdsOf(sets).map((exerciseId) => ({
+    exerciseId,
+    sets: sets.filter((set) => set.exerciseId === exerciseId),
+  }));

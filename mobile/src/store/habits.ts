@@ -1,7 +1,13 @@
-import type { LocalDate } from '@tracker/core/dates';
+import {
+  hasRoomFor,
+  pausesSince,
+  TOO_MANY_HABITS,
+  type Habit,
+  type HabitCheck,
+} from '@tracker/core/habits/habits';
 import { localDateOf } from '@/lib/localDate';
 import type { IconName } from '@/theme/icons';
-import { derivedFrom, useRecordList } from './records';
+import { derivedFrom, put, recordsOf, saveRecords, type Saved } from './records';
 
 export const HABIT_ICONS = {
   'checkmark-done': 'General',
@@ -20,26 +26,36 @@ export const HABIT_ICONS = {
 export const habitIcon = (name: string) =>
   (Object.hasOwn(HABIT_ICONS, name) ? name : 'checkmark-done') as keyof typeof HABIT_ICONS;
 
-const useCheckedDates = derivedFrom('habitCheck', (checks) => {
-  const byHabit = new Map<string, Set<LocalDate>>();
-  for (const { habitId, date } of checks.values()) {
-    byHabit.set(habitId, (byHabit.get(habitId) ?? new Set<LocalDate>()).add(date));
-  }
-  return byHabit;
-});
+/** One archived with no date, as version 0.1.0 did it, was archived when it was last changed. */
+const pausesOf = (habit: Saved<'habit'>) => pausesSince(localDateOf(habit.changedAt), habit);
 
-const NEVER_CHECKED: ReadonlySet<LocalDate> = new Set();
-
-/** Every habit with its history, oldest first. */
-export function useHabits() {
-  const checkedDates = useCheckedDates();
-  return useRecordList('habit')
+/** Oldest first. */
+export const useHabits = derivedFrom('habit', (habits) =>
+  [...habits.values()]
     .map((habit) => ({
       ...habit,
       createdOn: localDateOf(habit.createdAt),
-      checked: checkedDates.get(habit.id) ?? NEVER_CHECKED,
+      pauses: pausesOf(habit),
     }))
-    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
-}
+    .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
+);
 
 export type TrackedHabit = ReturnType<typeof useHabits>[number];
+
+export const historiesOf = (habits: TrackedHabit[], checks: readonly HabitCheck[]) =>
+  habits.map((habit) => ({
+    ...habit,
+    checked: new Set(checks.filter(({ habitId }) => habitId === habit.id).map(({ date }) => date)),
+  }));
+
+/** Notes the day on which a habit is archived or restored, so that past days keep their figures. */
+export async function saveHabit(habit: Habit) {
+  const habits = recordsOf('habit');
+  if (!hasRoomFor(habit, [...habits.values()])) throw new Error(TOO_MANY_HABITS);
+  const before = habits.get(habit.id);
+  const pauses = pausesSince(localDateOf(Date.now()), {
+    ...habit,
+    pauses: before && pausesOf(before),
+  });
+  await saveRecords([put('habit', { ...habit, pauses })]);
+}

@@ -1,26 +1,16 @@
-import { workoutSetsSchema, type Routine, type WorkoutSet } from '@tracker/core/workouts/workouts';
+import {
+  finished,
+  setsIn,
+  withExercises,
+  type RunningExercise,
+  type RunningWorkout,
+} from '@tracker/core/workouts/running';
+import { workoutSetsSchema, type Routine, type Workout } from '@tracker/core/workouts/workouts';
 import { newId } from '@/lib/newId';
-import { draft, put, saveRecords, useDraft } from './records';
+import { draft, put, recordsOf, saveRecords, useDraft } from './records';
+import { showToast } from './toast';
 
 const DRAFT = 'workout';
-
-// A workout that was left running for longer than this ended at its last set.
-const LONGEST_REST_MS = 3_600_000;
-
-export interface RunningExercise {
-  exerciseId: string;
-  /** 0 for one that was added along the way. */
-  targetSets: number;
-  sets: WorkoutSet[];
-}
-
-export interface RunningWorkout {
-  id: string;
-  routineId: string | null;
-  startedAt: number;
-  changedAt: number;
-  exercises: RunningExercise[];
-}
 
 /** It is stored on the phone at every change, so it outlasts the app being closed. */
 export const useRunningWorkout = () => useDraft<RunningWorkout>(DRAFT);
@@ -37,30 +27,19 @@ export function beginWorkout(routine?: Routine) {
   return saveRecords([draft(DRAFT, workout)]);
 }
 
-export const setsIn = (exercises: RunningExercise[]) => exercises.flatMap(({ sets }) => sets);
+function putNamed(workout: Workout) {
+  const routine = recordsOf('routine').get(workout.routineId ?? '');
+  return put('workout', { ...workout, routineName: routine?.name });
+}
 
 export async function changeExercises(workout: RunningWorkout, exercises: RunningExercise[]) {
-  workoutSetsSchema.parse(setsIn(exercises));
-  await saveRecords([draft(DRAFT, { ...workout, exercises, changedAt: Date.now() })]);
+  const { running, earlier } = withExercises(workout, exercises, Date.now(), newId());
+  workoutSetsSchema.parse(setsIn(running.exercises));
+  await saveRecords([...(earlier ? [putNamed(earlier)] : []), draft(DRAFT, running)]);
+  if (earlier) showToast('Your earlier sets were saved as a workout of their own');
 }
 
 export const dropWorkout = () => saveRecords([draft(DRAFT, null)]);
 
-export function completeWorkout({
-  id,
-  routineId,
-  startedAt,
-  changedAt,
-  exercises,
-}: RunningWorkout) {
-  const endedAt = Date.now() - changedAt > LONGEST_REST_MS ? changedAt : Date.now();
-  const workout = {
-    id,
-    routineId,
-    startedAt: new Date(startedAt).toISOString(),
-    // The phone's clock may have been put back meanwhile.
-    endedAt: new Date(Math.max(startedAt, endedAt)).toISOString(),
-    sets: setsIn(exercises),
-  };
-  return saveRecords([put('workout', workout), draft(DRAFT, null)]);
-}
+export const completeWorkout = (workout: RunningWorkout) =>
+  saveRecords([putNamed(finished(workout, Date.now())), draft(DRAFT, null)]);

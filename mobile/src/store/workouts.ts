@@ -1,6 +1,12 @@
 import { byName } from '@tracker/core/text';
 import { BUILT_IN_EXERCISES } from '@tracker/core/workouts/builtInExercises';
-import type { Exercise, PersonalRecord } from '@tracker/core/workouts/workouts';
+import {
+  nameOf,
+  type Exercise,
+  type PersonalRecord,
+  type Workout,
+  type WorkoutSet,
+} from '@tracker/core/workouts/workouts';
 import { derivedFrom, useRecords } from './records';
 
 /** Newest first. */
@@ -10,6 +16,17 @@ export const useWorkoutHistory = derivedFrom('workout', (workouts) =>
     .sort((a, b) => b.startedAt - a.startedAt)
     .map(({ workout }) => workout),
 );
+
+/** The first set of the last workout with this exercise. */
+export function useSetFromLastTime(exerciseId: string | undefined) {
+  const isWanted = (set: WorkoutSet) => set.exerciseId === exerciseId;
+  return useWorkoutHistory()
+    .find(({ sets }) => sets.some(isWanted))
+    ?.sets.find(isWanted);
+}
+
+export const useWorkoutName = (workout: Workout) =>
+  nameOf(workout, useRecords('routine').get(workout.routineId ?? ''));
 
 export const useRecordsByWorkout = derivedFrom('personalRecord', (records) => {
   const byWorkout = new Map<string, PersonalRecord[]>();

@@ -13,19 +13,21 @@ async function drunkToday(player: LockedPlayer) {
 }
 
 /** A new goal starts today, unless it would raise one that today has reached. */
-async function changeWaterGoal(player: LockedPlayer, goalMl: number) {
+async function keepPastWaterGoal(player: LockedPlayer, goalMl: number) {
   const { user, today } = player;
   if (goalMl === user.water_goal_ml) return;
   const { past, goalOn } = await waterGoalsOf(player);
-  user.water_goal_ml = goalMl;
-  player.markChanged('waterEntry', today);
-  const hasPast = user.username !== null;
-  if (!hasPast) return;
-
   const keepsToday = goalMl > goalOn(today) && (await drunkToday(player)) >= goalOn(today);
   const start = keepsToday ? shiftDate(today, 1) : today;
   await player.put('pastWaterGoal', { date: start, goalMl: goalOn(shiftDate(start, -1)) });
   for (const { date } of past) if (date > start) await player.remove('pastWaterGoal', { date });
+  player.markChanged('waterEntry', today);
+}
+
+async function keepPastCalorieGoal(player: LockedPlayer, kcal: number) {
+  const { user, today } = player;
+  if (kcal === user.calorie_goal || (await player.get('pastCalorieGoal', today))) return;
+  await player.put('pastCalorieGoal', { id: today, date: today, kcal: user.calorie_goal });
 }
 
 export async function updateSettings(player: LockedPlayer, patch: UserPatch) {
@@ -34,7 +36,9 @@ export async function updateSettings(player: LockedPlayer, patch: UserPatch) {
     checkTimezone(patch.timezone, player.now);
     user.timezone = patch.timezone;
   }
-  if (patch.waterGoalMl !== undefined) await changeWaterGoal(player, patch.waterGoalMl);
+  const hasPast = user.username !== null;
+  if (hasPast && patch.waterGoalMl) await keepPastWaterGoal(player, patch.waterGoalMl);
+  if (hasPast && patch.calorieGoal) await keepPastCalorieGoal(player, patch.calorieGoal);
 
   // A macro goal set to its default goes back to following the calorie goal.
   const defaults = defaultMacroGoals(patch.calorieGoal ?? user.calorie_goal);
@@ -46,6 +50,7 @@ export async function updateSettings(player: LockedPlayer, patch: UserPatch) {
     protein_goal: macro('proteinGoal'),
     carb_goal: macro('carbGoal'),
     fat_goal: macro('fatGoal'),
+    water_goal_ml: patch.waterGoalMl,
     weight_unit: patch.weightUnit,
     goal_weight_kg: patch.goalWeightKg,
     push_token: patch.pushToken,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mondayOf, type LocalDate } from '@tracker/core/dates';
 import { ACTIVITY_XP, isActivity, type XpEvent } from '@tracker/core/game/xp';
 import type { LockedPlayer } from '../sync/lockedPlayer';
@@ -12,7 +11,7 @@ export const leaderboardWeekOf = (instant: number) =>
 /** The only way XP moves, so that the total always equals the ledger's sum. */
 async function append(player: LockedPlayer, entry: Omit<XpEvent, 'id'>) {
   const { user, now } = player;
-  const event = { id: randomUUID(), ...entry };
+  const event = { id: player.newId(), ...entry };
   await player.store('xpEvent', 'put', event, undefined, { created_at: now, day: event.date });
   user.total_xp += event.amount;
   user.total_reached_at = now;

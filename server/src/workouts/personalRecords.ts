@@ -20,7 +20,7 @@ import {
 
 // One back-dated workout can overturn years of records, and other players must not wait for that.
 // Judging a measure is one step, and so is storing or removing a record.
-const MOST_STEPS_AT_ONCE = 150;
+const MOST_STEPS_AT_ONCE = 80;
 const BESTS_READ_PER_STEP = 25;
 
 const staleMeasuresOf = (user: UserRow) =>

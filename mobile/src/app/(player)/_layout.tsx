@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
-import { LevelUpHost } from '@/components/game/LevelUpHost';
+import { GameNews } from '@/components/game/GameNews';
 import { NoticeBanner } from '@/components/notifications/NoticeBanner';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -22,7 +22,7 @@ export default function PlayerLayout() {
   const busy = useFirstPull();
   useEffect(() => noteMoved(false), []);
   return (
-    <ScreenStatus value={{ banners, busy }}>
+    <ScreenStatus value={{ banners, news: <GameNews />, busy }}>
       <Stack
         screenListeners={{ blur: () => noteMoved(true) }}
         screenOptions={({ route }) => ({
@@ -31,7 +31,6 @@ export default function PlayerLayout() {
         })}
       />
       <NotificationHost />
-      <LevelUpHost />
     </ScreenStatus>
   );
 }

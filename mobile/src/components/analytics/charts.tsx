@@ -1,135 +1,92 @@
 import { completionByDate, sumByDate } from '@tracker/core/analytics/daily';
-import { shiftDate, type LocalDate } from '@tracker/core/dates';
+import { pastGoalOn } from '@tracker/core/analytics/pastGoals';
+import { whole } from '@tracker/core/analytics/summaries';
 import { kcalOf } from '@tracker/core/food/nutrients';
-import { fromKg } from '@tracker/core/weight/weight';
-import { volumeOf } from '@tracker/core/workouts/workouts';
-import { router, type Href } from 'expo-router';
 import { ChartCard } from '@/components/charts/ChartCard';
-import { useWeightChart } from '@/components/weight/useWeightChart';
-import { useToday } from '@/hooks/useToday';
-import { localDateOf } from '@/lib/localDate';
-import { useHabits } from '@/store/habits';
-import { derivedFrom, useRecordList } from '@/store/records';
+import { WeightChart } from '@/components/weight/WeightChart';
+import { historiesOf, useHabits } from '@/store/habits';
+import { useRecordList } from '@/store/records';
 import { useMe } from '@/store/session';
-import { useWaterByDate } from '@/store/water';
-
-interface Period {
-  dates: LocalDate[];
-}
-
-const opening = (label: string, href: Href) => ({ label, onPress: () => router.navigate(href) });
-
-const useCaloriesByDate = derivedFrom('foodEntry', (entries) =>
-  sumByDate(entries.values(), ({ date }) => date, kcalOf),
-);
-
-const useXpByDate = derivedFrom('xpEvent', (events) => {
-  const net = sumByDate(
-    events.values(),
-    ({ date }) => date,
-    ({ amount }) => amount,
-  );
-  return new Map([...net].filter(([, xp]) => xp > 0));
-});
+import { useWaterGoals, waterByDate } from '@/store/water';
+import { opening, usePeriod, type Period } from '@/components/charts/period';
+import { WorkoutCharts } from './WorkoutCharts';
 
 function Calories({ dates }: Period) {
+  const { records, ...period } = usePeriod('foodEntry', dates);
+  const { calorieGoal } = useMe();
+  const past = useRecordList('pastCalorieGoal');
   return (
     <ChartCard
+      {...period}
       title="Calories"
-      unit="kcal"
+      unit={whole('kcal')}
       icon="restaurant"
       hue="good"
       look="bars"
-      dates={dates}
-      values={useCaloriesByDate()}
-      goal={useMe().calorieGoal}
+      values={sumByDate(records, ({ date }) => date, kcalOf)}
+      goalOn={(date) => pastGoalOn(date, past)?.kcal ?? calorieGoal}
       add={opening('Log food', '/food/search')}
     />
   );
 }
 
 function Water({ dates }: Period) {
+  const { records, ...period } = usePeriod('waterEntry', dates);
   return (
     <ChartCard
+      {...period}
       title="Water"
-      unit="ml"
+      unit={whole('ml')}
       icon="water"
       hue="accent"
       look="bars"
-      dates={dates}
-      values={useWaterByDate()}
-      goal={useMe().waterGoalMl}
+      values={waterByDate(records)}
+      goalOn={useWaterGoals()}
       add={opening('Log water', '/water')}
     />
   );
 }
 
-function Weight({ dates }: Period) {
-  return (
-    <ChartCard
-      {...useWeightChart()}
-      title="Weight"
-      dates={dates}
-      add={opening('Log weight', '/weight')}
-    />
-  );
-}
-
-function WorkoutVolume({ dates }: Period) {
-  const unit = useMe().weightUnit;
-  // A day's margin covers any time zone, and spares working out years of local dates.
-  const since = Date.parse(shiftDate(useToday(), -dates.length));
-  const lifted = useRecordList('workout')
-    .filter(({ startedAt }) => Date.parse(startedAt) >= since)
-    .map(({ startedAt, sets }) => ({ startedAt, kg: volumeOf(sets) }))
-    .filter(({ kg }) => kg > 0);
-  const values = sumByDate(
-    lifted,
-    ({ startedAt }) => localDateOf(startedAt),
-    ({ kg }) => fromKg(kg, unit),
-  );
-  return (
-    <ChartCard
-      title="Workout volume"
-      unit={unit}
-      icon="barbell"
-      hue="bad"
-      look="bars"
-      dates={dates}
-      values={values}
-      add={opening('Start a workout', '/workouts')}
-    />
-  );
-}
+const Weight = ({ dates }: Period) => (
+  <WeightChart title="Weight" dates={dates} add={opening('Log weight', '/weight')} />
+);
 
 function HabitCompletion({ dates }: Period) {
+  const { records, ...period } = usePeriod('habitCheck', dates);
   return (
     <ChartCard
+      {...period}
       title="Habit completion"
-      unit="%"
+      unit={whole('%')}
+      counted="day"
       icon="checkmark-done"
       hue="second"
       look="bars"
-      dates={dates}
-      values={completionByDate(useHabits(), dates)}
-      add={opening('Check a habit', '/habits')}
+      values={completionByDate(historiesOf(useHabits(), records), dates)}
+      add={opening('Add a habit', '/habits')}
     />
   );
 }
 
 function Xp({ dates }: Period) {
+  const { records, ...period } = usePeriod('xpEvent', dates);
+  const net = sumByDate(
+    records,
+    ({ date }) => date,
+    ({ amount }) => amount,
+  );
   return (
     <ChartCard
+      {...period}
       title="XP"
-      unit="XP"
+      unit={whole('XP')}
       icon="flash"
       hue="warn"
       look="bars"
-      dates={dates}
-      values={useXpByDate()}
+      values={new Map([...net].filter(([, xp]) => xp > 0))}
       add={opening('Log something', '/')}
     />
   );
 }
 
-export const CHARTS = [Calories, Water, Weight, WorkoutVolume, HabitCompletion, Xp];
+export const CHARTS = [Calories, Water, Weight, WorkoutCharts, HabitCompletion, Xp];

@@ -1,41 +1,34 @@
-import { formatCount, formatQuantity } from '@tracker/core/format';
+import { describeAverage, describeGoals, describeTrend } from '@tracker/core/analytics/summaries';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, type Action } from '@/components/ui/EmptyState';
+import { Spinner } from '@/components/ui/Spinner';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/theme/icons';
 import { DayChart, type DayChartProps } from './DayChart';
 
-export interface ChartCardProps extends Omit<DayChartProps, 'summary'> {
+interface ChartCardProps extends Omit<DayChartProps, 'summary'> {
   title: string;
-  unit: string;
   icon: IconName;
+  /** False while the period's records are still being read. */
+  isLoaded: boolean;
+  /** What the days that have a bar are called. */
+  counted?: string;
   /** Offered when there is nothing to draw. */
   add: Action;
 }
 
-function summarise(logged: number[], { look, unit, goal }: ChartCardProps) {
-  const sum = logged.reduce((total, value) => total + value, 0);
-  const change = (logged.at(-1) ?? 0) - (logged[0] ?? 0);
-  const parts =
-    look === 'bars'
-      ? [
-          `Average ${formatQuantity(sum / logged.length, unit, 0)} on ${formatCount(logged.length, 'logged day')}`,
-        ]
-      : [
-          `Latest ${formatQuantity(logged.at(-1), unit, 2)}`,
-          logged.length > 1 &&
-            `${change < 0 ? 'down' : 'up'} ${formatQuantity(Math.abs(change), unit, 2)}`,
-        ];
-  return [...parts, goal && `goal ${formatQuantity(goal, unit, 2)} (dashed)`]
-    .filter(Boolean)
-    .join(' · ');
-}
-
 export function ChartCard(props: ChartCardProps) {
-  const { title, icon, add, hue, dates, values } = props;
+  const { title, icon, isLoaded, counted = 'logged day', add } = props;
+  const { hue, dates, values, look, unit, goalOn } = props;
   const logged = dates.flatMap((date) => values.get(date) ?? []);
-  const summary = logged.length > 0 && summarise(logged, props);
+  const summary =
+    isLoaded &&
+    logged.length > 0 &&
+    [
+      look === 'bars' ? describeAverage(logged, unit, counted) : describeTrend(logged, unit),
+      ...(goalOn ? [describeGoals(dates.map(goalOn), unit)] : []),
+    ].join(' · ');
   return (
     <Card>
       <Column gap="xs">
@@ -48,9 +41,9 @@ export function ChartCard(props: ChartCardProps) {
           </Text>
         )}
       </Column>
-      {summary ? (
-        <DayChart {...props} summary={`${title} chart. ${summary}`} />
-      ) : (
+      {!isLoaded && <Spinner />}
+      {summary && <DayChart {...props} summary={`${title} chart. ${summary}`} />}
+      {isLoaded && !summary && (
         <EmptyState
           icon={icon}
           hue={hue}

@@ -24,7 +24,8 @@ export function Bars({ points, color, frame }: MarksProps) {
     <VictoryBar
       {...inChart}
       {...frame}
-      data={points}
+      // A rounded bar of no height would still leave a mark.
+      data={points.filter(({ y }) => y > 0)}
       barWidth={barWidth}
       cornerRadius={{ top: barWidth >= 16 ? 4 : 0 }}
       style={{ data: { fill: color } }}
@@ -47,6 +48,22 @@ export function Trend({ points, color, frame }: MarksProps) {
       )}
       {points.length <= MOST_DOTS && <Dots points={points} color={color} frame={frame} />}
     </>
+  );
+}
+
+/** Each day's goal across that day, stepping where it was changed. */
+export function Goals({ points, color, frame }: MarksProps) {
+  const steps = points.map(({ x, y }) => `V${topOf(y, frame)}H${leftOf(x + 0.5, frame)}`);
+  const d = `M0 ${topOf(points[0]?.y ?? 0, frame)}${steps.join('')}`;
+  return (
+    <Path
+      testID="goal-line"
+      d={d}
+      fill="none"
+      stroke={color}
+      strokeWidth={1.5}
+      strokeDasharray="8 4"
+    />
   );
 }
 

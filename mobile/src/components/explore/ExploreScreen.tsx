@@ -4,7 +4,9 @@ import {
   placeCategorySchema,
   type PlaceCategory,
 } from '@tracker/core/places/places';
+import { router } from 'expo-router';
 import { useState } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
 import { Spinner } from '@/components/ui/Spinner';
@@ -32,6 +34,14 @@ export function ExploreScreen() {
     <Screen
       title="Explore"
       subtitle={`Places within ${formatDistance(NEARBY_RADIUS_M, unit)}`}
+      action={
+        <IconButton
+          icon="time-outline"
+          tone="accent"
+          label="Your check-ins"
+          onPress={() => router.push('/check-ins')}
+        />
+      }
       pinned={
         here && (
           <Segmented label="Kind of place" options={FILTERS} value={filter} onChange={setFilter} />

@@ -3,7 +3,6 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { openLocationSettings } from '@/lib/location/watchLocation';
 import type { LocationTrouble } from '@/lib/location/whereabouts';
-import { showFailure } from '@/store/toast';
 
 const WHERE = openLocationSettings ? 'Settings' : "your browser's settings for this site";
 
@@ -30,13 +29,7 @@ export function LocationHelp({
     <Card role="alert">
       <EmptyState icon="location-outline" hue="warn" {...TROUBLES[trouble]} />
       <Button label="Try again" onPress={onRetry} />
-      {openSettings && (
-        <Button
-          label="Open Settings"
-          look="wash"
-          onPress={() => openSettings().catch(showFailure)}
-        />
-      )}
+      {openSettings && <Button label="Open Settings" look="wash" onPress={() => openSettings()} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
-import { ACTIVITY_XP } from '@tracker/core/game/xp';
+import { ACTIVITY_XP, PAID_PER_DAY } from '@tracker/core/game/xp';
 import { formatDistance, metresBetween, type Position } from '@tracker/core/places/distance';
 import { CHECK_IN_RANGE_M, type Place } from '@tracker/core/places/places';
+import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
@@ -20,7 +21,9 @@ interface PlaceSheetProps {
 export function PlaceSheet({ place, here, onClose }: PlaceSheetProps) {
   const unit = useMe().weightUnit;
   const checkIn = useCheckIn();
-  const isDone = usePlacesVisitedToday().has(place.providerId) || checkIn.isSuccess;
+  const visited = [...usePlacesVisitedToday()];
+  const isDone = visited.includes(place.providerId) || checkIn.isSuccess;
+  const isPaid = [...visited, place.providerId].indexOf(place.providerId) < PAID_PER_DAY.checkIn;
   const { icon, hue } = CATEGORIES[place.category];
   const metres = metresBetween(here, place);
   const isInRange = metres <= CHECK_IN_RANGE_M;
@@ -32,8 +35,8 @@ export function PlaceSheet({ place, here, onClose }: PlaceSheetProps) {
           <Text tone="muted">
             {isInRange
               ? 'You are close enough. Check in'
-              : `Get within ${formatDistance(CHECK_IN_RANGE_M, unit)} to check in`}{' '}
-            for {ACTIVITY_XP.checkIn} XP.
+              : `Get within ${formatDistance(CHECK_IN_RANGE_M, unit)} to check in`}
+            {isPaid && ` for ${ACTIVITY_XP.checkIn} XP`}.
           </Text>
         )}
       </Column>
@@ -42,9 +45,21 @@ export function PlaceSheet({ place, here, onClose }: PlaceSheetProps) {
           <Notice
             kind="success"
             title="Checked in today"
-            message={`You earned ${ACTIVITY_XP.checkIn} XP. Come back tomorrow for more.`}
+            message={
+              isPaid
+                ? `You earned ${ACTIVITY_XP.checkIn} XP. Come back tomorrow for more.`
+                : `Up to ${PAID_PER_DAY.checkIn} check-ins a day earn XP.`
+            }
           />
           <Button label="Done" look="wash" onPress={onClose} />
+          <Button
+            label="See or delete check-ins"
+            look="text"
+            onPress={() => {
+              onClose();
+              router.push('/check-ins');
+            }}
+          />
         </>
       ) : (
         <>

@@ -1,7 +1,6 @@
-import { BADGES, BADGE_TIERS } from '@tracker/core/game/badges';
+import { badgeName } from '@tracker/core/game/badges';
 import type { FeedEvent, FeedItem, FeedPage } from '@tracker/core/social/feed';
 import { BUILT_IN_EXERCISES } from '@tracker/core/workouts/builtInExercises';
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { CardList } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -9,8 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { ServerRead } from '@/components/ui/ServerRead';
 import { useToday } from '@/hooks/useToday';
-import { dayLabel } from '@/lib/dayLabel';
-import { localDateOf } from '@/lib/localDate';
+import { momentLabel } from '@/lib/dayLabel';
 import type { IconName } from '@/theme/icons';
 import { openPlayer, useSocialPages } from './socialCalls';
 
@@ -27,22 +25,14 @@ function describeEvent({ type, payload }: FeedEvent): [IconName, string] {
       const exercise = BUILT_IN_EXERCISES.get(payload.exerciseId);
       return ['trophy', `set a personal record${exercise ? `: ${exercise.name}` : ''}`];
     }
-    case 'badge': {
-      const badge = BADGE_TIERS.find(
-        ({ achievementId, tier }) =>
-          achievementId === payload.achievementId && tier === payload.tier,
-      );
-      return [
-        'ribbon',
-        `earned ${badge ? `${badge.tierName} ${BADGES[badge.achievementId].name}` : 'a badge'}`,
-      ];
-    }
+    case 'badge':
+      return ['ribbon', `earned ${badgeName(payload) ?? 'a badge'}`];
   }
 }
 
 function FeedRow({ item }: { item: FeedItem }) {
   const [icon, deed] = describeEvent(item);
-  const when = `${dayLabel(localDateOf(item.at), useToday())}, ${format(item.at, 'HH:mm')}`;
+  const when = momentLabel(item.at, useToday());
   return (
     <CardList>
       <ListRow

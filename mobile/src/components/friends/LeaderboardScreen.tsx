@@ -82,6 +82,7 @@ function StandingRow({ rank, id, username, level, xp }: Standing) {
             {formatNumber(rank)}
           </Text>
         }
+        unbroken
         title={name}
         detail={`Level ${level}`}
         value={formatQuantity(xp, 'XP')}

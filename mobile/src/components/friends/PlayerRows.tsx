@@ -17,6 +17,7 @@ export function PlayerRows({ title, players }: { title: string; players: PublicP
             <ListRow
               key={player.id}
               icon={isFriend ? 'person' : undefined}
+              unbroken
               title={player.username}
               detail={`Level ${player.level} · ${player.currentStreak}-day streak`}
               onPress={() => openPlayer(player.id)}

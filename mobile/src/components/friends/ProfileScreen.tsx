@@ -41,7 +41,7 @@ function ProfileBody(profile: Profile) {
       confirmLabel: 'Remove',
       destructive: true,
     });
-    if (isSure) await api.delete(`/friends/${id}`);
+    if (isSure) await api.delete(`/friends/${id}`, { params: { shown: relation } });
   });
   return (
     <>
@@ -52,7 +52,7 @@ function ProfileBody(profile: Profile) {
             {username}
           </Text>
         </Column>
-        <Row gap="sm">
+        <Row gap="sm" wrap>
           <StatTile label="Level" value={String(level)} />
           <StatTile label="XP" value={formatNumber(totalXp)} />
           <StatTile label="Streak" value={formatCount(currentStreak, 'day')} />

@@ -6,8 +6,8 @@ import { useSocialAction } from './socialCalls';
 
 /** What the player can do about someone who is not a friend yet. */
 export function RelationButtons({ id, username, relation }: PublicPlayer) {
-  const ask = useSocialAction(() => api.post('/friends/requests', { username }));
-  const end = useSocialAction(() => api.delete(`/friends/${id}`));
+  const ask = useSocialAction(() => api.post('/friends/requests', { username, shown: relation }));
+  const end = useSocialAction(() => api.delete(`/friends/${id}`, { params: { shown: relation } }));
   switch (relation) {
     case 'none':
       return (

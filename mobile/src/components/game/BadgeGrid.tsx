@@ -1,7 +1,8 @@
 import { formatNumber } from '@tracker/core/format';
-import { BADGES, BADGE_TIERS, type BadgeId } from '@tracker/core/game/badges';
-import { View } from 'react-native';
+import { BADGES, BADGE_TIERS, type BadgeId, type BadgeScores } from '@tracker/core/game/badges';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon, IconSquare } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/theme/icons';
@@ -20,41 +21,27 @@ const ICONS: Record<BadgeId, IconName> = {
 
 interface BadgeGridProps {
   earned: readonly { achievementId: string; tier: number }[];
-  withLocked?: boolean;
+  /** The player's own counts. With them locked tiers show too, the next one with its progress. */
+  scores?: BadgeScores;
 }
 
-export function BadgeGrid({ earned, withLocked }: BadgeGridProps) {
+export function BadgeGrid({ earned, scores }: BadgeGridProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  // With large text, a third of the screen is narrower than a badge's name.
+  const share = width / fontScale < 250 ? '50%' : '33.33%';
+  const has = (id: BadgeId, tier: number) =>
+    earned.some((badge) => badge.achievementId === id && badge.tier === tier);
   return (
     <Row wrap gap="none" align="stretch" style={styles.grid}>
-      {BADGE_TIERS.map(({ achievementId: id, tier, tierName, threshold }) => {
-        const isEarned = earned.some((badge) => badge.achievementId === id && badge.tier === tier);
-        if (!isEarned && !withLocked) return null;
-        const name = `${tierName} ${BADGES[id].name}`;
-        const needs = `${formatNumber(threshold)} ${BADGES[id].counts}`;
+      {BADGE_TIERS.map((badge) => {
+        const { achievementId: id, tier } = badge;
+        const isEarned = has(id, tier);
+        if (!isEarned && !scores) return null;
+        const isNext = !isEarned && (tier === 1 || has(id, tier - 1));
         return (
-          <View key={name} style={styles.cell}>
-            <View
-              accessible
-              role="img"
-              aria-label={`${name}, ${needs}, ${isEarned ? 'earned' : 'locked'}`}
-              style={[styles.badge, isEarned && styles.earned]}
-            >
-              <View style={!isEarned && styles.dimmed}>
-                <IconSquare name={ICONS[id]} />
-              </View>
-              <Text variant="label" tone={isEarned ? 'text' : 'muted'} center>
-                {name}
-              </Text>
-              <Text variant="note" tone="muted" center style={styles.needs}>
-                {needs}
-              </Text>
-              <Icon
-                name={isEarned ? 'checkmark-circle' : 'lock-closed-outline'}
-                size={16}
-                tone={isEarned ? 'good' : 'faint'}
-              />
-            </View>
+          <View key={badge.name} style={[styles.cell, { width: share }]}>
+            <Badge {...badge} isEarned={isEarned} score={isNext ? (scores?.[id] ?? 0) : null} />
           </View>
         );
       })}
@@ -62,21 +49,61 @@ export function BadgeGrid({ earned, withLocked }: BadgeGridProps) {
   );
 }
 
+type BadgeProps = (typeof BADGE_TIERS)[number] & { isEarned: boolean; score: number | null };
+
+function Badge({ achievementId: id, tier, name, threshold, isEarned, score }: BadgeProps) {
+  const styles = useStyles();
+  const goal = `${formatNumber(threshold)} ${BADGES[id].counts}`;
+  const needs = score === null ? goal : `${formatNumber(score)} of ${goal}`;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${name}, ${needs}, ${isEarned ? 'earned' : 'locked'}`}
+      style={[styles.badge, isEarned && styles.earned]}
+    >
+      <View style={[styles.emblem, !isEarned && styles.dimmed]}>
+        <IconSquare name={ICONS[id]} />
+        <Row gap="none">
+          {Array.from({ length: tier }, (_, star) => (
+            <Icon key={star} name="star" size={14} tone="warn" />
+          ))}
+        </Row>
+      </View>
+      <Text variant="label" tone={isEarned ? 'text' : 'muted'} center>
+        {name}
+      </Text>
+      <Text variant="note" tone="muted" center style={styles.needs}>
+        {needs}
+      </Text>
+      {score !== null && <ProgressBar label={name} value={score} max={threshold} height={6} />}
+      <View style={styles.state}>
+        <Icon
+          name={isEarned ? 'checkmark-circle' : 'lock-closed-outline'}
+          size={16}
+          tone={isEarned ? 'good' : 'faint'}
+        />
+      </View>
+    </View>
+  );
+}
+
 const useStyles = themedStyles((palette) => ({
   grid: { margin: -space.xs },
-  cell: { width: '33.33%', padding: space.xs },
+  cell: { padding: space.xs },
   badge: {
     flexGrow: 1,
-    alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.md,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: space.sm,
     borderRadius: radius.control,
     borderWidth: 1.5,
     borderColor: palette.outline,
-    backgroundColor: palette.inset,
+    backgroundColor: palette.card,
   },
-  earned: { borderColor: palette.solid, backgroundColor: palette.card },
-  dimmed: { opacity: 0.4 },
+  earned: { borderColor: palette.solid },
+  emblem: { alignItems: 'center', gap: space.xs },
+  dimmed: { opacity: 0.45 },
   needs: { flexGrow: 1 },
+  state: { position: 'absolute', top: space.xs, right: space.xs },
 }));

@@ -1,7 +1,9 @@
 import { BADGE_TIERS } from '@tracker/core/game/badges';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { useStreak } from '@/hooks/useStreak';
 import { useRecordList } from '@/store/records';
+import { useMe } from '@/store/session';
 import { BadgeGrid } from './BadgeGrid';
 import { ChallengeList } from './ChallengeList';
 import { useChallenges } from './useChallenges';
@@ -9,6 +11,7 @@ import { useChallenges } from './useChallenges';
 export function ChallengesScreen() {
   const challenges = useChallenges();
   const earned = useRecordList('userAchievement');
+  const scores = { ...useMe().awardCounts, streak: useStreak() };
   return (
     <Screen title="Challenges">
       <SectionHeading overline="New at midnight" title="Daily" />
@@ -19,7 +22,7 @@ export function ChallengesScreen() {
         overline={`${earned.length} of ${BADGE_TIERS.length} earned`}
         title="Badges"
       />
-      <BadgeGrid earned={earned} withLocked />
+      <BadgeGrid earned={earned} scores={scores} />
     </Screen>
   );
 }

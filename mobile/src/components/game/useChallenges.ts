@@ -1,6 +1,10 @@
+import { mondayOf } from '@tracker/core/dates';
 import { challengesOn } from '@tracker/core/game/challenges';
 import { useToday } from '@/hooks/useToday';
-import { useRecordList } from '@/store/records';
+import { useRecordsSince } from '@/store/records';
 
-export const useChallenges = () =>
-  challengesOn(useToday(), useRecordList('xpEvent'), useRecordList('challengeProgress'));
+export function useChallenges() {
+  const today = useToday();
+  const events = useRecordsSince('xpEvent', mondayOf(today));
+  return challengesOn(today, events, useRecordsSince('challengeProgress', mondayOf(today)));
+}

@@ -1,7 +1,8 @@
 import { recentCompletion } from '@tracker/core/analytics/daily';
-import { formatCount, formatNumber } from '@tracker/core/format';
-import { streaksOf } from '@tracker/core/game/streaks';
+import { formatNumber } from '@tracker/core/format';
+import { canCheckOn } from '@tracker/core/habits/habits';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { StreakTiles } from '@/components/game/StreakTiles';
 import { Button } from '@/components/ui/Button';
 import { Card, CardList } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -9,21 +10,21 @@ import { ListRow } from '@/components/ui/ListRow';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Row } from '@/components/ui/Stack';
 import { StatTile } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import { habitIcon, useHabits } from '@/store/habits';
-import { showFailure } from '@/store/toast';
+import { toggleCheck, useHabitChecks, useHabitStreak } from '@/store/habitChecks';
+import { habitIcon, saveHabit, useHabits } from '@/store/habits';
 import { HabitToggle } from './HabitToggle';
-import { saveHabit } from './saveHabit';
 
 export function HabitDetail() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const habit = useHabits().find((each) => each.id === id);
   const today = useToday();
+  const current = useHabitStreak(id, today);
+  const { checked, best } = useHabitChecks(id);
   if (!habit) return <Redirect href="/habits" />;
 
-  const { current, best } = streaksOf(habit.checked, today);
   const edit = () => router.push({ pathname: '/habits/edit', params: { id } });
   return (
     <Screen
@@ -41,21 +42,31 @@ export function HabitDetail() {
           trailing={!habit.archived && <HabitToggle habit={habit} />}
         />
       </CardList>
-      <Row gap="sm">
-        <StatTile label="Streak" value={formatCount(current, 'day')} />
-        <StatTile label="Best streak" value={formatCount(best, 'day')} />
+      <StreakTiles current={current} best={best}>
         <StatTile
           label="Last 30 days"
-          value={`${formatNumber(recentCompletion(habit, today), 0)}%`}
+          value={`${formatNumber(recentCompletion({ ...habit, checked }, today), 0)}%`}
         />
-      </Row>
+      </StreakTiles>
       <Card>
-        <MonthCalendar initialDate={today} maxDate={today} marked={habit.checked} markedAs="done" />
+        <MonthCalendar
+          initialDate={today}
+          maxDate={today}
+          marked={checked}
+          markedAs="done"
+          canPick={(date) => canCheckOn(today, date)}
+          onPick={habit.archived ? undefined : (date) => toggleCheck(id, date)}
+        />
+        {!habit.archived && (
+          <Text variant="note" tone="muted" center>
+            Tap yesterday to check it late. It counts for the streak, and earns no XP.
+          </Text>
+        )}
       </Card>
       <Button
         look="outline"
         label={habit.archived ? 'Restore habit' : 'Archive habit'}
-        onPress={() => saveHabit({ ...habit, archived: !habit.archived }).catch(showFailure)}
+        onPress={() => saveHabit({ ...habit, archived: !habit.archived })}
       />
     </Screen>
   );

@@ -6,9 +6,8 @@ import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
-import { HABIT_ICONS, habitIcon } from '@/store/habits';
+import { HABIT_ICONS, habitIcon, saveHabit } from '@/store/habits';
 import { useRecords } from '@/store/records';
-import { saveHabit } from './saveHabit';
 
 const habitForm = habitSchema.pick({ name: true, icon: true });
 

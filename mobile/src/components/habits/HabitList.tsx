@@ -1,10 +1,10 @@
-import { formatCount } from '@tracker/core/format';
-import { streaksOf } from '@tracker/core/game/streaks';
 import { router } from 'expo-router';
+import { inDays } from '@/components/game/StreakTiles';
 import { Card, CardList } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { useToday } from '@/hooks/useToday';
+import { useHabitStreak } from '@/store/habitChecks';
 import { habitIcon, type TrackedHabit } from '@/store/habits';
 import { HabitToggle } from './HabitToggle';
 
@@ -32,8 +32,8 @@ export function HabitList({ habits }: { habits: TrackedHabit[] }) {
 }
 
 function HabitRow({ habit }: { habit: TrackedHabit }) {
-  const { current } = streaksOf(habit.checked, useToday());
-  const streak = current > 0 ? `Streak: ${formatCount(current, 'day')}` : 'No streak yet';
+  const days = useHabitStreak(habit.id, useToday());
+  const streak = days === 0 ? 'No streak yet' : `Streak: ${inDays(days)}`;
   return (
     <ListRow
       icon={habitIcon(habit.icon)}

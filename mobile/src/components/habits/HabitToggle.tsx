@@ -2,28 +2,21 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
-import { haptics } from '@/lib/haptics';
 import { localDateOf } from '@/lib/localDate';
+import { toggleCheck } from '@/store/habitChecks';
 import type { TrackedHabit } from '@/store/habits';
-import { put, remove, saveRecords } from '@/store/records';
-import { showFailure } from '@/store/toast';
+import { useRecordsOn } from '@/store/records';
 import { MIN_TARGET } from '@/theme/tokens';
 
 export function HabitToggle({ habit }: { habit: TrackedHabit }) {
-  const isDone = habit.checked.has(useToday());
-  function toggle() {
-    const check = { habitId: habit.id, date: localDateOf(Date.now()) };
-    haptics.tick();
-    saveRecords([isDone ? remove('habitCheck', check) : put('habitCheck', check)]).catch(
-      showFailure,
-    );
-  }
+  const isDone =
+    useRecordsOn('habitCheck', useToday(), ({ habitId }) => habitId === habit.id).length > 0;
   return (
     <Touchable
       role="checkbox"
       aria-label={`${habit.name} done today`}
       aria-checked={isDone}
-      onPress={toggle}
+      onPress={() => toggleCheck(habit.id, localDateOf(Date.now()))}
       style={styles.toggle}
     >
       <Icon

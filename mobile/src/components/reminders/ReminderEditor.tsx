@@ -13,7 +13,7 @@ import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
 import { askForNotifications } from '@/lib/notifications/permission';
 import { put, recordsOf, saveRecords, useRecordList } from '@/store/records';
-import { showFailure, showToast } from '@/store/toast';
+import { showToast } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 import { fieldsOf, REMINDER_TYPES, reminderForm } from './reminderForm';
 import { WhenFields } from './WhenFields';
@@ -29,14 +29,16 @@ const newReminder = (): Reminder => ({
 });
 
 export function ReminderEditor() {
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const { id = '', turnOn } = useLocalSearchParams<{ id?: string; turnOn?: string }>();
   const [existing] = useState(() => recordsOf('reminder').get(id));
-  const [initial] = useState(() => existing ?? newReminder());
+  const [initial] = useState(() =>
+    existing ? { ...existing, enabled: existing.enabled || Boolean(turnOn) } : newReminder(),
+  );
   const [done, setDone] = useState(false);
   const form = useZodForm(reminderForm, fieldsOf(initial, useToday()), async (reminder) => {
     await saveRecords([put('reminder', reminder)]);
-    await askForNotifications();
-    showToast('Reminder saved');
+    if (reminder.enabled) await askForNotifications();
+    showToast(reminder.enabled ? 'Reminder saved' : 'Reminder saved. It is still off.');
     setDone(true);
   });
   const { control } = form;
@@ -61,10 +63,7 @@ export function ReminderEditor() {
             label="Delete reminder"
             tone="bad"
             onPress={() =>
-              deleteWithUndo('reminder', existing, 'Reminder').then(
-                () => setDone(true),
-                showFailure,
-              )
+              deleteWithUndo('reminder', existing, 'Reminder').then(() => setDone(true))
             }
           />
         )

@@ -19,7 +19,6 @@ import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useLocalMinute } from '@/hooks/useLocalMinute';
 import { put, saveRecords, useRecordList, useRecords } from '@/store/records';
-import { showFailure } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 import { REMINDER_TYPES } from './reminderForm';
 
@@ -63,14 +62,10 @@ function ReminderRow({ reminder, passed }: { reminder: Reminder; passed: boolean
   const habits = useRecords('habit');
   const { title } = messageOf(reminder, habits);
   const days = onceDate ? format(parseISO(onceDate), 'EEE d MMM') : describeWeekdays(weekdays);
-  const edit = () => router.push({ pathname: '/reminders/edit', params: { id } });
-  const setEnabled = (on: boolean) =>
-    saveRecords([put('reminder', { ...reminder, enabled: on })]).catch(showFailure);
+  const edit = (more = {}) => router.push({ pathname: '/reminders/edit', params: { id, ...more } });
+  const setEnabled = (on: boolean) => saveRecords([put('reminder', { ...reminder, enabled: on })]);
   return (
-    <SwipeToDelete
-      name={title}
-      onDelete={() => deleteWithUndo('reminder', reminder, 'Reminder').catch(showFailure)}
-    >
+    <SwipeToDelete name={title} onDelete={() => deleteWithUndo('reminder', reminder, 'Reminder')}>
       <SwitchRow
         icon={REMINDER_TYPES[type].icon}
         hue={REMINDER_TYPES[type].hue}
@@ -78,8 +73,8 @@ function ReminderRow({ reminder, passed }: { reminder: Reminder; passed: boolean
         detail={isPaused(reminder, habits) ? 'Paused: its habit is archived' : `${time} · ${days}`}
         value={enabled && !passed}
         // One that has fired needs a new date before it can be on again.
-        onChange={passed ? edit : setEnabled}
-        onPress={edit}
+        onChange={passed ? () => edit({ turnOn: 'yes' }) : setEnabled}
+        onPress={() => edit()}
       />
     </SwipeToDelete>
   );

@@ -19,6 +19,7 @@ const fields = z.object({
   repeats: z.enum(['weekly', 'once']),
   onceDate: z.string(),
   weekdays: z.array(z.number()),
+  enabled: z.boolean(),
 });
 
 /** The editor keeps every field; only those that the type and the repeat use are saved. */
@@ -46,4 +47,5 @@ export const fieldsOf = (reminder: Reminder, today: string): z.input<typeof fiel
   repeats: reminder.onceDate ? 'once' : 'weekly',
   onceDate: reminder.onceDate ?? today,
   weekdays: reminder.weekdays,
+  enabled: reminder.enabled,
 });

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { goBack } from '@/lib/navigation';
 import { updateMe, useMe } from '@/store/session';
+import { syncNow } from '@/store/sync';
 import { showToast } from '@/store/toast';
 
 const MACROS = [
@@ -36,6 +37,8 @@ export function GoalsScreen() {
   const [initial] = useState(() => fieldsOf(me));
   const [basis, setBasis] = useState(me.calorieGoal);
   const form = useZodForm(goalsForm, initial, async (goals) => {
+    // Whether a new water goal starts today depends on the water that the server knows of.
+    await syncNow();
     await updateMe(goals);
     showToast('Goals saved');
     goBack('/settings');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
+  /** For a title that must stay on one line, such as a username. */
+  unbroken?: boolean;
   detail?: string;
   icon?: IconName;
   hue?: Hue;
@@ -22,50 +24,66 @@ interface ListRowProps {
   'aria-label'?: string;
 }
 
+const ICON_ROOM = 52;
+/** Left less than this, the words take the line, and what is beside them goes below. */
+const LEAST_FOR_WORDS = 90;
+
 export function ListRow(props: ListRowProps) {
-  const { title, detail, icon, hue, leading, value, trailing, onPress } = props;
+  const { title, detail, icon, hue, leading, value, trailing, unbroken, onPress } = props;
+  const mark = leading ?? (icon && <IconSquare name={icon} hue={hue} />);
+  const roomWith = (more: number) =>
+    !unbroken && { flexBasis: more + LEAST_FOR_WORDS * PixelRatio.getFontScale() };
   const content = (
     <>
-      {leading ?? (icon && <IconSquare name={icon} hue={hue} />)}
-      <View style={styles.words}>
-        <Text variant="row">{title}</Text>
-        {!!detail && (
-          <Text variant="note" tone="muted">
-            {detail}
+      {mark}
+      <View style={styles.body}>
+        <View style={[styles.words, roomWith(0)]}>
+          <Text variant="row" numberOfLines={unbroken ? 1 : undefined}>
+            {title}
+          </Text>
+          {!!detail && (
+            <Text variant="note" tone="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {!!value && (
+          <Text variant="strong" tone="accent">
+            {value}
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text variant="strong" tone="accent">
-          {value}
-        </Text>
-      )}
       {onPress && !trailing && <Icon name="chevron-forward" size={18} tone="faint" />}
     </>
   );
+  const main = [styles.main, roomWith(mark ? ICON_ROOM : 0)];
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable aria-label={props['aria-label']} onPress={onPress} style={styles.main}>
+        <Touchable aria-label={props['aria-label']} onPress={onPress} style={main}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
-      {trailing}
+      {!!trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
 
+const line = { flexDirection: 'row', alignItems: 'center' } as const;
+const elastic = { flexGrow: 1, flexShrink: 1 };
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
-  main: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: 10,
+  row: {
+    ...line,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
   },
-  words: { flex: 1, gap: 2 },
+  main: { ...line, ...elastic, minHeight: 56, gap: space.md, paddingVertical: 10 },
+  body: { ...line, ...elastic, flexWrap: 'wrap', columnGap: space.md },
+  words: { ...elastic, gap: 2 },
+  trailing: { ...line, gap: space.sm, paddingVertical: 6 },
 });

@@ -18,11 +18,13 @@ interface MonthCalendarProps {
   initialDate: LocalDate;
   minDate?: LocalDate;
   maxDate?: LocalDate;
-  marked: ReadonlySet<LocalDate>;
+  marked: Pick<ReadonlySet<LocalDate>, 'has'>;
   /** Spoken after a marked date, such as "done". */
   markedAs: string;
   /** Without it the days are only shown. */
-  onPick?: (date: LocalDate) => void;
+  onPick?: (date: LocalDate) => unknown;
+  /** Days that fail this are only shown too. */
+  canPick?: (date: LocalDate) => boolean;
 }
 
 interface LibraryDay {
@@ -33,7 +35,7 @@ interface LibraryDay {
 
 /** The library lays out the month; the header and days are ours, for the theme and labels. */
 export function MonthCalendar(props: MonthCalendarProps) {
-  const { initialDate, minDate, maxDate, marked, markedAs, onPick } = props;
+  const { initialDate, minDate, maxDate, marked, markedAs, onPick, canPick = () => true } = props;
   return (
     <Calendar
       // The library's own `initialDate` renders the month twice, and its range is slow to test.
@@ -52,7 +54,7 @@ export function MonthCalendar(props: MonthCalendarProps) {
             isToday={state === 'today'}
             outOfRange={day < (minDate ?? day) || day > (maxDate ?? day)}
             mark={marked.has(day) ? markedAs : undefined}
-            onPress={onPick && (() => onPick(day))}
+            onPress={onPick && canPick(day) ? () => onPick(day) : undefined}
           />
         );
       }}
@@ -75,7 +77,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
           label="Previous month"
           onPress={() => addMonth(-1)}
         />
-        <Text aria-live="polite" variant="strong">
+        <Text aria-live="polite" variant="strong" center style={{ flex: 1 }}>
           {month.toString('MMMM yyyy')}
         </Text>
         <IconButton
@@ -87,7 +89,14 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
       </Row>
       <Row aria-hidden gap="none">
         {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="label" tone="muted" center style={{ flex: 1 }}>
+          <Text
+            key={weekday}
+            variant="label"
+            tone="muted"
+            center
+            maxFontSizeMultiplier={1.4}
+            style={{ flex: 1 }}
+          >
             {weekday}
           </Text>
         ))}
@@ -102,7 +111,7 @@ interface DayProps {
   isToday: boolean;
   outOfRange: boolean;
   mark?: string;
-  onPress?: () => void;
+  onPress?: () => unknown;
 }
 
 function Day({ number, name, isToday, outOfRange, mark, onPress }: DayProps) {
@@ -129,7 +138,7 @@ function Day({ number, name, isToday, outOfRange, mark, onPress }: DayProps) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  target: { width: '100%', alignItems: 'center' },
+  target: { width: '100%', minWidth: MIN_TARGET, alignItems: 'center' },
   disc: {
     width: DISC,
     paddingVertical: (DISC - typeScale.row.lineHeight) / 2,

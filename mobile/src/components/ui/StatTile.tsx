@@ -10,7 +10,7 @@ interface StatTileProps {
   hue?: Hue;
 }
 
-/** Tiles share a `Row` equally. */
+/** Tiles fill a `Row`, which wraps if their figures need the room. */
 export function StatTile({ label, value, hue = 'accent' }: StatTileProps) {
   const backgroundColor = washOf(usePalette(), hue);
   return (
@@ -31,5 +31,11 @@ export function StatTile({ label, value, hue = 'accent' }: StatTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', gap: 2, padding: space.md, borderRadius: radius.control },
+  tile: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    gap: 2,
+    padding: space.md,
+    borderRadius: radius.control,
+  },
 });

@@ -1,5 +1,4 @@
 import { formatQuantity } from '@tracker/core/format';
-import { format } from 'date-fns/format';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,15 +6,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { useToday } from '@/hooks/useToday';
+import { localTimeOf } from '@/lib/localDate';
 import { useRecordsOn, type Saved } from '@/store/records';
-import { showFailure } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 import { logWater } from '@/store/water';
 
 const amountOf = ({ amountMl }: Saved<'waterEntry'>) => formatQuantity(amountMl, 'ml');
 
 const takeBack = (entry: Saved<'waterEntry'>) =>
-  deleteWithUndo('waterEntry', entry, amountOf(entry)).catch(showFailure);
+  deleteWithUndo('waterEntry', entry, amountOf(entry));
 
 export function WaterLog() {
   const newestFirst = [...useRecordsOn('waterEntry', useToday())].reverse();
@@ -43,7 +42,7 @@ export function WaterLog() {
               <ListRow
                 icon="water"
                 title={amountOf(entry)}
-                detail={entry.refusal ?? format(entry.createdAt, 'HH:mm')}
+                detail={entry.refusal ?? localTimeOf(entry.createdAt)}
               />
             </SwipeToDelete>
           ))}
@@ -53,7 +52,7 @@ export function WaterLog() {
           icon="water"
           title="No water yet today"
           help="A glass is about 250 ml."
-          action={{ label: 'Add a glass', onPress: () => logWater(250).catch(showFailure) }}
+          action={{ label: 'Add a glass', onPress: () => logWater(250) }}
         />
       )}
     </>

@@ -1,21 +1,17 @@
 import { typedAmount } from '@tracker/core/amounts';
-import { waterGoalDates } from '@tracker/core/analytics/daily';
-import { formatCount, formatQuantity } from '@tracker/core/format';
-import { streaksOf } from '@tracker/core/game/streaks';
+import { formatQuantity } from '@tracker/core/format';
 import { waterEntrySchema } from '@tracker/core/water/water';
 import { z } from 'zod';
+import { StreakTiles } from '@/components/game/StreakTiles';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FormError, FormField, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
-import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
-import { useRecordList } from '@/store/records';
 import { useMe } from '@/store/session';
-import { showFailure } from '@/store/toast';
-import { logWater, useWaterByDate, useWaterXp } from '@/store/water';
+import { logWater, useWaterOn, useWaterStreaks, useWaterXp } from '@/store/water';
 import { WaterLog } from './WaterLog';
 import { WaterRing } from './WaterRing';
 
@@ -34,7 +30,8 @@ export function WaterScreen() {
             grow
             label={`+${ml} ml`}
             aria-label={`Add ${ml} ml`}
-            onPress={() => logWater(ml).catch(showFailure)}
+            repeatable
+            onPress={() => logWater(ml)}
           />
         ))}
       </Row>
@@ -73,10 +70,9 @@ function CustomAmount() {
 
 function WaterToday() {
   const today = useToday();
-  const byDate = useWaterByDate();
-  const goal = useMe().waterGoalMl;
-  const drunk = byDate.get(today) ?? 0;
-  const streak = streaksOf(waterGoalDates(byDate, goal, useRecordList('pastWaterGoal')), today);
+  const { drunk, goal } = useWaterOn(today);
+  const nextGoal = useMe().waterGoalMl;
+  const streaks = useWaterStreaks(today);
   const xp = useWaterXp(today);
   return (
     <Card>
@@ -94,10 +90,12 @@ function WaterToday() {
           </Text>
         </Column>
       </Row>
-      <Row>
-        <StatTile label="Streak" value={formatCount(streak.current, 'day')} />
-        <StatTile label="Best streak" value={formatCount(streak.best, 'day')} />
-      </Row>
+      {nextGoal !== goal && (
+        <Text variant="note" tone="muted">
+          Your new goal of {formatQuantity(nextGoal, 'ml')} starts tomorrow.
+        </Text>
+      )}
+      <StreakTiles {...streaks} />
     </Card>
   );
 }

@@ -5,10 +5,8 @@ import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useToday } from '@/hooks/useToday';
 import { remove } from '@/store/records';
-import { useMe } from '@/store/session';
-import { showFailure } from '@/store/toast';
 import { offerUndo } from '@/store/undo';
-import { logWater, useWaterByDate } from '@/store/water';
+import { logWater, useWaterOn } from '@/store/water';
 import { WaterRing } from './WaterRing';
 
 async function addGlass() {
@@ -16,8 +14,7 @@ async function addGlass() {
 }
 
 export function WaterSummary() {
-  const drunk = useWaterByDate().get(useToday()) ?? 0;
-  const goal = useMe().waterGoalMl;
+  const { drunk, goal } = useWaterOn(useToday());
   return (
     <CardList>
       <ListRow
@@ -32,7 +29,8 @@ export function WaterSummary() {
             look="wash"
             label="+250"
             aria-label="Add 250 ml of water"
-            onPress={() => addGlass().catch(showFailure)}
+            repeatable
+            onPress={addGlass}
           />
         }
       />

@@ -1,5 +1,5 @@
 import { datesUpTo, type LocalDate } from '@tracker/core/dates';
-import { formatQuantity } from '@tracker/core/format';
+import { weightText } from '@tracker/core/weight/weight';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -10,10 +10,11 @@ import { FormError, FormField } from '@/components/ui/Form';
 import { Row } from '@/components/ui/Stack';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
-import { ChartCard } from '@/components/charts/ChartCard';
+import { useRecordsOn } from '@/store/records';
+import { useMe } from '@/store/session';
 import { PeriodSwitcher } from '@/components/charts/PeriodSwitcher';
-import { useWeightChart } from './useWeightChart';
 import { useWeightForm } from './useWeightForm';
+import { WeightChart } from './WeightChart';
 
 /** The entry form above the trend that it feeds. */
 export function WeighIn() {
@@ -22,8 +23,8 @@ export function WeighIn() {
   const [isPicking, setIsPicking] = useState(false);
   const [days, setDays] = useState(30);
   const date = pickedDate ?? today;
-  const chart = useWeightChart();
-  const replaced = chart.values.get(date);
+  const unit = useMe().weightUnit;
+  const [replaced] = useRecordsOn('weightEntry', date);
   const { form, field } = useWeightForm(date, '', () => {
     setPickedDate(null);
     Keyboard.dismiss();
@@ -33,9 +34,7 @@ export function WeighIn() {
       <Card>
         <FormField
           {...field}
-          hint={
-            replaced ? `Replaces that day's ${formatQuantity(replaced, chart.unit, 2)}` : undefined
-          }
+          hint={replaced && `Replaces that day's ${weightText(replaced.weightKg, unit)}`}
         />
         <FormError control={form.control} />
         <Row>
@@ -55,8 +54,7 @@ export function WeighIn() {
         </Row>
       </Card>
       <PeriodSwitcher value={days} onChange={setDays} />
-      <ChartCard
-        {...chart}
+      <WeightChart
         title="Trend"
         dates={datesUpTo(today, days)}
         add={{ label: 'Add a weight', onPress: () => form.setFocus('weightKg') }}

@@ -1,5 +1,5 @@
-import { editableNumber, formatQuantity } from '@tracker/core/format';
-import { fromKg } from '@tracker/core/weight/weight';
+import { editableNumber } from '@tracker/core/format';
+import { fromKg, weightText } from '@tracker/core/weight/weight';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
@@ -14,15 +14,13 @@ import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { useRecordList, type Saved } from '@/store/records';
 import { useMe } from '@/store/session';
-import { showFailure } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 import { useWeightForm } from './useWeightForm';
 import { WeighIn } from './WeighIn';
 
 type Entry = Saved<'weightEntry'>;
 
-const deleteEntry = (entry: Entry) =>
-  deleteWithUndo('weightEntry', entry, 'Weight').catch(showFailure);
+const deleteEntry = (entry: Entry) => deleteWithUndo('weightEntry', entry, 'Weight');
 
 export function WeightScreen() {
   const today = useToday();
@@ -52,7 +50,7 @@ export function WeightScreen() {
               <ListRow
                 title={dayLabel(entry.date, today)}
                 detail={entry.refusal ?? undefined}
-                value={formatQuantity(fromKg(entry.weightKg, unit), unit, 2)}
+                value={weightText(entry.weightKg, unit)}
                 onPress={() => setEdited(entry)}
               />
             </CardList>

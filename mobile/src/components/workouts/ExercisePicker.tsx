@@ -13,7 +13,7 @@ import { space } from '@/theme/tokens';
 import { ExerciseForm } from './ExerciseForm';
 
 interface ExercisePickerProps {
-  onPick: (exercise: Exercise) => void;
+  onPick: (exercise: Exercise) => unknown;
   onClose: () => void;
 }
 
@@ -28,8 +28,8 @@ export function ExercisePicker({ onPick, onClose }: ExercisePickerProps) {
     .sort(byName);
 
   function pick(exercise: Exercise) {
-    onPick(exercise);
     onClose();
+    return onPick(exercise);
   }
 
   return (

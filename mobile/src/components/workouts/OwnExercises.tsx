@@ -9,8 +9,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { EXERCISE_KINDS } from '@/lib/workoutWords';
+import { useHasRecords } from '@/store/records';
 import { useRunningWorkout } from '@/store/runningWorkout';
-import { showFailure } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 import { useOwnExercises, useRoutines, useWorkoutHistory } from '@/store/workouts';
 import { ExerciseForm } from './ExerciseForm';
@@ -67,6 +67,7 @@ function DeleteExercise({ exercise, onDone }: { exercise: Exercise; onDone: () =
     ...useRoutines().flatMap(({ items }) => items),
     ...(useRunningWorkout()?.exercises ?? []),
   ].some(({ exerciseId }) => exerciseId === exercise.id);
+  if (!useHasRecords('workout')) return null;
   return isUsed ? (
     <Text variant="note" tone="muted" center>
       It cannot be deleted while a workout or routine uses it.
@@ -75,9 +76,7 @@ function DeleteExercise({ exercise, onDone }: { exercise: Exercise; onDone: () =
     <Button
       look="outline"
       label="Delete exercise"
-      onPress={() =>
-        deleteWithUndo('exercise', exercise, exercise.name).catch(showFailure).then(onDone)
-      }
+      onPress={() => deleteWithUndo('exercise', exercise, exercise.name).then(onDone)}
     />
   );
 }

@@ -1,4 +1,9 @@
-import { routineSchema, type Exercise, type Routine } from '@tracker/core/workouts/workouts';
+import {
+  renamed,
+  routineSchema,
+  type Exercise,
+  type Routine,
+} from '@tracker/core/workouts/workouts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -9,7 +14,6 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { FieldError } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
 import { put, saveRecords, useRecords } from '@/store/records';
@@ -19,7 +23,7 @@ import { useExerciseFinder } from '@/store/workouts';
 import { ExercisePicker } from './ExercisePicker';
 import { RoutineItem } from './RoutineItem';
 
-const routineForm = routineSchema.omit({ id: true });
+const routineForm = routineSchema.pick({ name: true, items: true });
 
 const USUAL_SETS = { strength: 3, cardio: 1 };
 
@@ -28,12 +32,12 @@ export function RoutineEditor() {
   const saved = useRecords('routine').get(id ?? '');
   const findExercise = useExerciseFinder();
   const [picking, setPicking] = useState(false);
-  const once = useOneAtATime();
   const form = useZodForm(
     routineForm,
     { name: saved?.name ?? '', items: saved?.items ?? [] },
-    async (typed) => {
-      await saveRecords([put('routine', { id: saved?.id ?? newId(), ...typed })]);
+    async ({ name, items }) => {
+      const routine = saved ? renamed(saved, name) : { id: newId(), name };
+      await saveRecords([put('routine', { ...routine, items })]);
       goBack('/workouts');
     },
   );
@@ -71,7 +75,7 @@ export function RoutineEditor() {
             icon="trash-outline"
             tone="bad"
             label="Delete routine"
-            onPress={() => once(() => remove(saved))}
+            onPress={() => remove(saved)}
           />
         )
       }

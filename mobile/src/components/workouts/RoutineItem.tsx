@@ -38,6 +38,7 @@ export function RoutineItem({
           <IconButton
             look="wash"
             icon="remove"
+            repeatable
             label={`Fewer sets of ${name}`}
             disabled={targetSets <= 1}
             onPress={() => onTargetSets(targetSets - 1)}
@@ -48,6 +49,7 @@ export function RoutineItem({
           <IconButton
             look="wash"
             icon="add"
+            repeatable
             label={`More sets of ${name}`}
             disabled={targetSets >= MOST_TARGET_SETS}
             onPress={() => onTargetSets(targetSets + 1)}

@@ -1,4 +1,5 @@
 import { formatCount } from '@tracker/core/format';
+import type { RunningExercise } from '@tracker/core/workouts/running';
 import type { Exercise } from '@tracker/core/workouts/workouts';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -8,7 +9,6 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { describeSet } from '@/lib/workoutWords';
-import type { RunningExercise } from '@/store/runningWorkout';
 import { useMe } from '@/store/session';
 import { washOf } from '@/theme/palettes';
 import { MIN_TARGET, radius, space } from '@/theme/tokens';
@@ -20,7 +20,7 @@ interface RunningExerciseCardProps extends RunningExercise {
   openSet: number | null;
   /** With no index, the next set. */
   onOpen: (index?: number) => void;
-  onRemove: () => void;
+  onRemove: () => Promise<void>;
 }
 
 export function RunningExerciseCard(props: RunningExerciseCardProps) {

@@ -1,3 +1,4 @@
+import { secondsRun, type RunningWorkout } from '@tracker/core/workouts/running';
 import { useEffect, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -5,12 +6,12 @@ import { stopwatchText } from '@/lib/workoutWords';
 
 interface RunningHeaderProps {
   title: string;
-  startedAt: number;
-  onFinish: () => void;
+  workout: RunningWorkout;
+  onFinish: () => Promise<void>;
 }
 
 /** Holds the clock, so that a tick draws the header alone. */
-export function RunningHeader({ title, startedAt, onFinish }: RunningHeaderProps) {
+export function RunningHeader({ title, workout, onFinish }: RunningHeaderProps) {
   const [now, setNow] = useState(() => Date.now());
   useEffect(() => {
     const ticking = setInterval(() => setNow(Date.now()), 1000);
@@ -19,7 +20,7 @@ export function RunningHeader({ title, startedAt, onFinish }: RunningHeaderProps
   return (
     <ScreenHeader
       title={title}
-      subtitle={stopwatchText(Math.max(0, Math.floor((now - startedAt) / 1000)))}
+      subtitle={stopwatchText(secondsRun(workout, now))}
       backTo="/workouts"
       action={<Button look="text" compact label="Finish" onPress={onFinish} />}
     />

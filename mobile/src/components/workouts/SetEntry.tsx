@@ -15,13 +15,13 @@ interface SetEntryProps {
   onType: () => void;
   onSave: (set: WorkoutSet) => Promise<void>;
   /** Given for a set that is already logged. */
-  onDelete?: () => void;
+  onDelete?: () => Promise<void>;
 }
 
 export function SetEntry({ exercise, number, like, onType, onSave, onDelete }: SetEntryProps) {
   const unit = useMe().weightUnit;
   const { fields, schema } =
-    exercise.kind === 'strength' ? strengthForm(unit, like) : cardioForm(like);
+    exercise.kind === 'strength' ? strengthForm(unit, like) : cardioForm(unit, like);
   const form = useZodForm(
     schema,
     Object.fromEntries(fields.map(({ name, text }) => [name, text])),

@@ -1,4 +1,5 @@
 import { formatCount } from '@tracker/core/format';
+import { setsIn } from '@tracker/core/workouts/running';
 import type { Routine } from '@tracker/core/workouts/workouts';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
@@ -8,8 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Column } from '@/components/ui/Stack';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { beginWorkout, setsIn, useRunningWorkout } from '@/store/runningWorkout';
+import { beginWorkout, useRunningWorkout } from '@/store/runningWorkout';
 import { useRoutines } from '@/store/workouts';
 import { Refusable } from './Refusable';
 
@@ -19,20 +19,18 @@ const openEditor = (id?: string) =>
 /** Starts a routine, or with none given an empty workout, unless one is running. */
 export function useStartWorkout() {
   const running = useRunningWorkout();
-  const once = useOneAtATime();
   const logged = setsIn(running?.exercises ?? []).length;
-  return (routine?: Routine) =>
-    once(async () => {
-      const question = {
-        title: 'Replace the running workout?',
-        message: `This deletes ${formatCount(logged, 'logged set')}. To keep your work, resume the workout and finish it.`,
-        confirmLabel: 'Replace workout',
-        destructive: true,
-      };
-      if (routine && logged > 0 && !(await confirm(question))) return;
-      if (routine || !running) await beginWorkout(routine);
-      router.navigate('/workout/active');
-    });
+  return async (routine?: Routine) => {
+    const question = {
+      title: 'Replace the running workout?',
+      message: `This deletes ${formatCount(logged, 'logged set')}. To keep your work, resume the workout and finish it.`,
+      confirmLabel: 'Replace workout',
+      destructive: true,
+    };
+    if (routine && logged > 0 && !(await confirm(question))) return;
+    if (routine || !running) await beginWorkout(routine);
+    router.navigate('/workout/active');
+  };
 }
 
 /** The ways to begin: empty, or from a routine. */
@@ -50,7 +48,9 @@ export function StartWorkout() {
       <Column gap="sm">
         <SectionHeading
           title="Routines"
-          action={<IconButton icon="add" tone="accent" label="New routine" onPress={openEditor} />}
+          action={
+            <IconButton icon="add" tone="accent" label="New routine" onPress={() => openEditor()} />
+          }
         />
         <CardList>
           {routines.length === 0 && (
@@ -58,7 +58,7 @@ export function StartWorkout() {
               icon="list"
               title="Create a routine"
               detail="Plan exercises and sets once, then start in one tap."
-              onPress={openEditor}
+              onPress={() => openEditor()}
             />
           )}
           {routines.map((routine) => (

@@ -1,97 +1,74 @@
-import { volumeOf } from '@tracker/core/workouts/workouts';
-import { format } from 'date-fns/format';
-import { useLocalSearchParams } from 'expo-router';
+import { weightText } from '@tracker/core/weight/weight';
+import { totalsOf } from '@tracker/core/workouts/workouts';
+import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useToday } from '@/hooks/useToday';
-import { dayLabel } from '@/lib/dayLabel';
-import { localDateOf } from '@/lib/localDate';
+import { momentLabel } from '@/lib/dayLabel';
 import { goBack } from '@/lib/navigation';
-import {
-  describeSet,
-  distanceText,
-  exerciseIdsOf,
-  lengthText,
-  weightText,
-} from '@/lib/workoutWords';
-import { useRecords } from '@/store/records';
+import { byExercise, describeSet, distanceText, lengthText } from '@/lib/workoutWords';
+import type { Saved } from '@/store/records';
 import { useMe } from '@/store/session';
 import { deleteWithUndo } from '@/store/undo';
-import { useExerciseFinder } from '@/store/workouts';
+import { useExerciseFinder, useWorkoutName } from '@/store/workouts';
+import { SavedWorkout } from './SavedWorkout';
 import { WorkoutRewards } from './WorkoutRewards';
 
 const leave = () => goBack('/workouts');
 
 /** A saved workout, from the history or straight after Finish. */
-export function WorkoutDetail() {
-  const { id, finished } = useLocalSearchParams<{ id: string; finished?: string }>();
-  const workout = useRecords('workout').get(id);
-  const routine = useRecords('routine').get(workout?.routineId ?? '');
+export const WorkoutDetail = () => <SavedWorkout screen={Detail} />;
+
+function Detail({ workout }: { workout: Saved<'workout'> }) {
+  const { id, sets, startedAt } = workout;
+  const { finished } = useLocalSearchParams<{ finished?: string }>();
+  const name = useWorkoutName(workout) ?? 'Workout';
   const findExercise = useExerciseFinder();
   const unit = useMe().weightUnit;
-  const today = useToday();
-  const once = useOneAtATime();
-  if (!workout) {
-    return (
-      <Screen title="Workout" backTo="/workouts">
-        <EmptyState
-          icon="barbell"
-          title="This workout is no longer here"
-          action={{ label: 'Back to workouts', onPress: leave }}
-        />
-      </Screen>
-    );
-  }
-
-  const { sets, startedAt } = workout;
-  const volume = volumeOf(sets);
-  const distance = sets.reduce((sum, { distanceM }) => sum + (distanceM ?? 0), 0);
+  const { kg, metres } = totalsOf(sets);
+  const edit = () => router.push({ pathname: '/workout/edit', params: { id } });
   return (
     <Screen
-      title={finished ? 'Workout finished' : (routine?.name ?? 'Workout')}
-      subtitle={`${dayLabel(localDateOf(startedAt), today)}, ${format(new Date(startedAt), 'HH:mm')}`}
+      title={finished ? 'Workout finished' : name}
+      subtitle={momentLabel(startedAt, useToday())}
       backTo="/workouts"
       action={
-        <IconButton
-          icon="trash-outline"
-          tone="bad"
-          label="Delete workout"
-          onPress={() => once(() => deleteWithUndo('workout', workout, 'Workout').then(leave))}
-        />
+        <IconButton icon="create-outline" tone="accent" label="Edit workout" onPress={edit} />
       }
       footer={finished && <Button label="Done" onPress={leave} />}
     >
       <WorkoutRewards workout={workout} />
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         <StatTile label="Time" value={lengthText(workout)} />
-        {(volume === 0 || distance === 0) && <StatTile label="Sets" value={String(sets.length)} />}
-        {volume > 0 && <StatTile label="Volume" value={weightText(volume, unit, 0)} />}
-        {distance > 0 && <StatTile label="Distance" value={distanceText(distance)} />}
+        {(kg === 0 || metres === 0) && <StatTile label="Sets" value={String(sets.length)} />}
+        {kg > 0 && <StatTile label="Volume" value={weightText(kg, unit, 0)} />}
+        {metres > 0 && <StatTile label="Distance" value={distanceText(metres, unit)} />}
       </Row>
-      {exerciseIdsOf(sets).map((exerciseId) => (
-        <Card key={exerciseId}>
+      {byExercise(sets).map((exercise) => (
+        <Card key={exercise.exerciseId}>
           <Text role="heading" variant="strong">
-            {findExercise(exerciseId).name}
+            {findExercise(exercise.exerciseId).name}
           </Text>
           <Column gap="sm">
-            {sets
-              .filter((set) => set.exerciseId === exerciseId)
-              .map((set, index) => (
-                <Row key={index} spread>
-                  <Text tone="muted">{`Set ${index + 1}`}</Text>
-                  <Text variant="row">{describeSet(set, unit)}</Text>
-                </Row>
-              ))}
+            {exercise.sets.map((set, index) => (
+              <Row key={index} spread wrap gap="xs">
+                <Text tone="muted">{`Set ${index + 1}`}</Text>
+                <Text variant="row">{describeSet(set, unit)}</Text>
+              </Row>
+            ))}
           </Column>
         </Card>
       ))}
+      <Button
+        look="outline"
+        label="Delete workout"
+        onPress={() => deleteWithUndo('workout', workout, 'Workout').then(leave)}
+      />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { useExerciseFinder, useRecordsByWorkout } from '@/store/workouts';
 export function WorkoutRewards({ workout }: { workout: Saved<'workout'> }) {
   const unit = useMe().weightUnit;
   const findExercise = useExerciseFinder();
-  const xpByRef = useXpByRef();
+  const xpByRef = useXpByRef(workout.createdAt);
   const records = useRecordsByWorkout().get(workout.id) ?? [];
   const offline = useSyncStatus((status) => status.offline);
   if (workout.refusal !== null)

@@ -6,19 +6,26 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Spinner } from '@/components/ui/Spinner';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { localDateOf } from '@/lib/localDate';
 import { EXERCISE_KINDS, exerciseIdsOf, lengthText } from '@/lib/workoutWords';
-import { useRecords, type Saved } from '@/store/records';
-import { useExerciseFinder, useRecordsByWorkout, useWorkoutHistory } from '@/store/workouts';
+import { useHasRecords, type Saved } from '@/store/records';
+import {
+  useExerciseFinder,
+  useRecordsByWorkout,
+  useWorkoutHistory,
+  useWorkoutName,
+} from '@/store/workouts';
 import { Refusable } from './Refusable';
 import { StartWorkout, useStartWorkout } from './StartWorkout';
 
 export function WorkoutsScreen() {
   const history = useWorkoutHistory();
+  const isLoaded = useHasRecords('workout');
   const today = useToday();
   const start = useStartWorkout();
   return (
@@ -47,12 +54,16 @@ export function WorkoutsScreen() {
           </Column>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="barbell"
-            title="No workouts yet"
-            help="Finished workouts show here, with the records they set."
-            action={{ label: 'Log a workout', onPress: () => start() }}
-          />
+          !isLoaded ? (
+            <Spinner />
+          ) : (
+            <EmptyState
+              icon="barbell"
+              title="No workouts yet"
+              help="Finished workouts show here, with the records they set."
+              action={{ label: 'Log a workout', onPress: () => start() }}
+            />
+          )
         }
         renderItem={({ item: workout, index }) => {
           const date = localDateOf(workout.startedAt);
@@ -74,9 +85,9 @@ export function WorkoutsScreen() {
 }
 
 function HistoryRow({ workout }: { workout: Saved<'workout'> }) {
-  const { id, sets, routineId } = workout;
+  const { id, sets } = workout;
   const findExercise = useExerciseFinder();
-  const routine = useRecords('routine').get(routineId ?? '');
+  const name = useWorkoutName(workout);
   const records = exerciseIdsOf(useRecordsByWorkout().get(id) ?? []).length;
   const [first, ...others] = exerciseIdsOf(sets).map(findExercise);
   const { icon, hue } =
@@ -91,7 +102,7 @@ function HistoryRow({ workout }: { workout: Saved<'workout'> }) {
         <ListRow
           icon={icon}
           hue={hue}
-          title={routine?.name ?? contents ?? 'Workout'}
+          title={name ?? contents ?? 'Workout'}
           detail={[
             formatCount(sets.length, 'set'),
             lengthText(workout),

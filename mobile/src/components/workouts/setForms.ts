@@ -2,6 +2,7 @@ import { optionalTypedAmount, typedAmount } from '@tracker/core/amounts';
 import { editableNumber } from '@tracker/core/format';
 import { numberBetween, wholeNumberBetween } from '@tracker/core/range';
 import { fromKg, toKg, type WeightUnit } from '@tracker/core/weight/weight';
+import { DISTANCE_UNITS, fromMetres, toMetres } from '@tracker/core/workouts/distanceUnits';
 import { SET_LIMITS, type WorkoutSet } from '@tracker/core/workouts/workouts';
 import { z } from 'zod';
 
@@ -30,7 +31,7 @@ export const strengthForm = (
   ],
   schema: z.object({
     weightKg: optionalTypedAmount(
-      // An unchanged weight keeps its kilograms, or rounding to pounds could make it a record.
+      // An unchanged weight keeps its kilograms, which rounding to pounds would alter.
       converted(
         (typed) => (weightKg && typed === fromKg(weightKg, unit) ? weightKg : toKg(typed, unit)),
         SET_LIMITS.weightKg,
@@ -40,22 +41,34 @@ export const strengthForm = (
   }),
 });
 
-const cardioSchema = z
-  .object({
-    minutes: optionalTypedAmount(numberBetween('Minutes', 0, 2880)),
-    seconds: optionalTypedAmount(wholeNumberBetween('Seconds', 0, 3600), { whole: true }),
-    distanceM: optionalTypedAmount(converted((km) => Math.round(km * 1000), SET_LIMITS.distanceM)),
-  })
-  .transform(({ minutes, seconds, distanceM }) => ({
-    durationSec: Math.round((minutes ?? 0) * 60 + (seconds ?? 0)) || null,
-    distanceM,
-  }))
-  .refine(({ durationSec, distanceM }) => durationSec ?? distanceM, {
-    path: ['minutes'],
-    message: 'Enter a time or a distance',
-  });
+const cardioSchema = (unit: WeightUnit, metresBefore?: number | null) =>
+  z
+    .object({
+      minutes: optionalTypedAmount(numberBetween('Minutes', 0, 2880)),
+      seconds: optionalTypedAmount(wholeNumberBetween('Seconds', 0, 3600), { whole: true }),
+      distanceM: optionalTypedAmount(
+        converted(
+          (typed) =>
+            metresBefore && typed === fromMetres(metresBefore, unit)
+              ? metresBefore
+              : toMetres(typed, unit),
+          SET_LIMITS.distanceM,
+        ),
+      ),
+    })
+    .transform(({ minutes, seconds, distanceM }) => ({
+      durationSec: Math.round((minutes ?? 0) * 60 + (seconds ?? 0)) || null,
+      distanceM,
+    }))
+    .refine(({ durationSec, distanceM }) => durationSec ?? distanceM, {
+      path: ['minutes'],
+      message: 'Enter a time or a distance',
+    });
 
-export const cardioForm = ({ durationSec, distanceM }: Measures = {}): SetFormShape => ({
+export const cardioForm = (
+  unit: WeightUnit,
+  { durationSec, distanceM }: Measures = {},
+): SetFormShape => ({
   fields: [
     {
       name: 'minutes',
@@ -71,9 +84,9 @@ export const cardioForm = ({ durationSec, distanceM }: Measures = {}): SetFormSh
     {
       name: 'distanceM',
       label: 'Distance',
-      suffix: 'km',
-      text: editableNumber(distanceM && distanceM / 1000, 3),
+      suffix: DISTANCE_UNITS[unit].name,
+      text: editableNumber(distanceM && fromMetres(distanceM, unit), 3),
     },
   ],
-  schema: cardioSchema,
+  schema: cardioSchema(unit, distanceM),
 });

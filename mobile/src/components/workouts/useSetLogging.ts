@@ -1,8 +1,8 @@
 import { formatCount } from '@tracker/core/format';
+import type { RunningExercise } from '@tracker/core/workouts/running';
 import type { WorkoutSet } from '@tracker/core/workouts/workouts';
 import { useState } from 'react';
 import { confirm } from '@/components/ui/Confirm';
-import { changeExercises, type RunningExercise, type RunningWorkout } from '@/store/runningWorkout';
 
 /** A logged set, or with no `set` the exercise's next one. */
 interface Pointer {
@@ -18,9 +18,11 @@ function nextUnfinished(exercises: RunningExercise[], start: number) {
   return unfinished.find((index) => index >= start) ?? unfinished[0] ?? start;
 }
 
-/** Which set the fields are for, and the changes that a running workout takes. */
-export function useSetLogging(workout: RunningWorkout) {
-  const { exercises } = workout;
+/** Which set the fields are for, and the changes that a workout's exercises take. */
+export function useSetLogging(
+  exercises: RunningExercise[],
+  store: (changed: RunningExercise[]) => Promise<void>,
+) {
   const [pointer, setPointer] = useState<Pointer>(() => ({
     exercise: nextUnfinished(
       exercises,
@@ -38,7 +40,7 @@ export function useSetLogging(workout: RunningWorkout) {
 
   async function storeSets(changed: WorkoutSet[]) {
     const after = exercises.map((each) => (each === current ? { ...each, sets: changed } : each));
-    await changeExercises(workout, after);
+    await store(after);
     const metTarget = changed.length > sets.length && changed.length === current?.targetSets;
     setHasTyped(false);
     setPointer({
@@ -47,6 +49,7 @@ export function useSetLogging(workout: RunningWorkout) {
   }
 
   return {
+    exercises,
     pointer,
     current,
     hasTyped,
@@ -62,8 +65,7 @@ export function useSetLogging(workout: RunningWorkout) {
 
     async addExercise(exerciseId: string) {
       const index = exercises.findIndex((each) => each.exerciseId === exerciseId);
-      if (index < 0)
-        await changeExercises(workout, [...exercises, { exerciseId, targetSets: 0, sets: [] }]);
+      if (index < 0) await store([...exercises, { exerciseId, targetSets: 0, sets: [] }]);
       open({ exercise: index < 0 ? exercises.length : index });
     },
 
@@ -76,10 +78,7 @@ export function useSetLogging(workout: RunningWorkout) {
         destructive: true,
       };
       if (logged > 0 && !(await confirm(question))) return;
-      await changeExercises(
-        workout,
-        exercises.filter((_, each) => each !== index),
-      );
+      await store(exercises.filter((_, each) => each !== index));
       if (index <= pointer.exercise) open({ exercise: Math.max(0, pointer.exercise - 1) });
     },
   };

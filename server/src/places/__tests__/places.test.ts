@@ -126,10 +126,6 @@ describe('POST /checkins', () => {
     expect(await awards(player)).toEqual([15, 15, 15]);
   });
 
-  const befriend = async (a, b) => {
-    await a.call('POST', '/friends/requests', { username: b.username });
-    await b.call('POST', '/friends/requests', { username: a.username });
-  };
   const placesInFeed = async (reader) =>
     (await reader.call('GET', '/feed')).body.items.flatMap(
       ({ payload }) => payload.placeName ?? [],
@@ -137,7 +133,7 @@ describe('POST /checkins', () => {
 
   test('deleting one takes its XP and its feed item, and only its owner can', async () => {
     const [player, friend] = [await server.newPlayer(), await server.newPlayer()];
-    await befriend(player, friend);
+    await player.befriend(friend);
     const { id } = (await checkIn(player)).body;
     await friend.call('DELETE', `/checkins/${id}`);
     expect(await placesInFeed(friend)).toEqual(['Bryant Park']);
@@ -149,7 +145,7 @@ describe('POST /checkins', () => {
 
   test('pays and posts 20 a day, and shows a new friend none from before', async () => {
     const [player, old, recent] = await Promise.all([1, 2, 3].map(() => server.newPlayer()));
-    await befriend(player, old);
+    await player.befriend(old);
     const gyms = Array.from({ length: 21 }, (_, n) => ({
       ...{ providerId: `node/gym-${n}`, name: `Gym ${n}`, category: 'gym' },
       ...{ lat: 10, lon: 10 },
@@ -164,7 +160,7 @@ describe('POST /checkins', () => {
     expect(await placesInFeed(old)).toHaveLength(20);
 
     server.pass({ minutes: 1 });
-    await befriend(player, recent);
+    await player.befriend(recent);
     await player.call('DELETE', `/checkins/${ids[0]}`);
     expect(await placesInFeed(old)).toContain('Gym 20');
     server.pass({ days: 1 });

@@ -28,5 +28,5 @@ it('claims the reward, accepts and nudges a friend, and shows boards and badges'
   go('/feed');
   await screen.findByText('Nothing here yet');
   go('/challenges');
-  await screen.findByLabelText('Bronze Steady, 7 days in a row, locked');
+  await screen.findByLabelText('Bronze Steady, 0 of 7 days in a row, locked');
 });

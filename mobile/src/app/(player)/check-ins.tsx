@@ -1,0 +1,1 @@
+export { CheckInsScreen as default } from '@/components/explore/CheckInsScreen';

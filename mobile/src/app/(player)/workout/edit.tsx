@@ -1,0 +1,1 @@
+export { WorkoutEditor as default } from '@/components/workouts/WorkoutEditor';
