@@ -6,6 +6,7 @@ import { verdictOn } from './judge';
 import type { LabelledFood } from './labels';
 
 const BEST_SEQUENCES = 40;
+const BEST_RIGHT_OPTIONS = 25;
 const HARM = { right: 0, wrong: 0, far: 1 };
 
 export const asLogged = ({ match: { food }, kcal }: Option) => ({
@@ -20,6 +21,7 @@ function bestSequences(line: Line, options: Option[], bonus: number): Option[][]
   line.tokens.forEach((_, at) => {
     const longer = options
       .filter(({ asked }) => asked.to === at)
+      .slice(0, 2 * BEST_SEQUENCES)
       .flatMap((last, rank) =>
         upTo[last.asked.from]!.slice(0, rank < 10 ? undefined : 4).map((before) => ({
           sum: before.sum + last.score + bonus,
@@ -50,10 +52,11 @@ export function answersTo(line: Line, stretches: Option[][], foods: LabelledFood
     }),
   );
 
+  const alone = [...options.slice(0, BEST_SEQUENCES), ...[...fitting].slice(0, BEST_RIGHT_OPTIONS)];
   const numbers = new Map(options.map((option, at) => [option, at]));
   const sequences = [
     ...bestSequences(line, options, 0),
-    ...(foods.length > 1 ? bestSequences(line, [...fitting], 5) : options.map((one) => [one])),
+    ...(foods.length > 1 ? bestSequences(line, [...fitting], 5) : alone.map((one) => [one])),
     [],
   ];
   const distinct = new Map(

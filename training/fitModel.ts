@@ -13,8 +13,8 @@ import { foodsAlone, type LabelledLine } from './labels';
 import { mistyped } from './mistyped';
 import { PRIOR } from './prior';
 
-/** Which readings are tried, and which agree, depends on the weights, so they are fitted again. */
-const ROUNDS = 2;
+/** Which readings are tried, and which agree, depends on the weights, so a rough fit comes first. */
+const EXAMPLES_PER_ROUND = [1 / 6, 1];
 /** The share of one-food lines that the risk alone asks about. */
 const ASKED_SHARE = 0.07;
 const FAR_WRONG_COUNTS_AS = 3;
@@ -28,9 +28,11 @@ export function fitModel(finder: LineFinder, foods: LabelledLine[], meals: Label
   });
 
   let score: Weights = PRIOR;
-  for (let round = 0; round < ROUNDS; round++) {
+  for (const share of EXAMPLES_PER_ROUND) {
     const fit = new Fit();
-    for (const each of examples) fit.add(answersTo(each.line, each.score(score), each.foods));
+    for (const each of examples.filter((_, at) => at % (1 / share) === 0)) {
+      fit.add(answersTo(each.line, each.score(score), each.foods));
+    }
     score = fit.solve({
       prior: PRIOR,
       pullOf: (feature) =>
