@@ -1,13 +1,13 @@
-// Serves the checkout: its own data folder, and real data beside it where there is some.
-import { existsSync } from 'node:fs';
+// Serves the checkout: its own data folder, and local copies of the open data where there are some.
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import './build';
+import { realData } from './sampleData';
 
 process.env.DATA_DIR ||= resolve('.data');
-const NEIGHBOURS = { FOOD_SOURCES: '../shared/food-data', PLACE_SOURCES: '../shared/places' };
-for (const [setting, folder] of Object.entries(NEIGHBOURS)) {
-  if (existsSync(folder)) process.env[setting] ||= resolve(folder);
+const SAMPLES = { FOOD_SOURCES: 'food-data', PLACE_SOURCES: 'places' };
+for (const [setting, folder] of Object.entries(SAMPLES)) {
+  process.env[setting] ||= realData(folder) ?? '';
 }
 
 // In this process, so that signals reach the server.

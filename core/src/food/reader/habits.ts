@@ -78,7 +78,8 @@ function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option)
 /** With no amount typed, the last one. A count never depends on it. */
 function withUsualAmount(option: Option, { last }: KnownFood) {
   const { quantity, unit, holder, size } = option.asked;
-  if (!last || quantity !== undefined || unit || holder || size) return;
+  const isOwnPortion = option.match.food.namedPortions?.some((own) => own === option.helping.measure);
+  if (!last || isOwnPortion || quantity !== undefined || unit || holder || size) return;
   option.helping = usualHelping(option.match.food, last);
   option.kcal = kcalIn(option.match.food, option.helping);
   option.fit = 'measured';

@@ -4,7 +4,7 @@ import { defaultHelping, itemFor, unitsOf, type Helping, type Measure } from '..
 import { describeAmount, weightText } from '../portionLabels';
 import type { AskedAmount } from './askedAmounts';
 import { HOLDERS, type Size, type Unit } from './measureWords';
-import { amountPerMl, portionFacts, type PortionFacts } from './portionFacts';
+import { amountPerMl, portionFacts, wordsOfOwn, type PortionFacts } from './portionFacts';
 import type { Line } from './senses';
 
 /** One way to measure out what was asked for, and what can be said of it. */
@@ -119,6 +119,8 @@ function byPortion(food: Loggable, asked: AskedAmount, typed: string[], want: st
     const { kind, count, isUsual } = portion;
     const isMeasuredOut = kind === 'volume' || kind === 'weight';
     if (isUsual && (count !== 1 || isMeasuredOut)) offer(portion, 'helping', 1);
+    // A serving is the usual amount, whatever else is listed.
+    if (holder?.word === 'serving' && (!isUsual || count !== 1)) continue;
     if (kind === 'item' || (count === 1 && !isMeasuredOut)) offer(portion, kind, 1 / count);
     else if (count === 1 && !isUsual && portion.unit?.name === 'cup') offer(portion, 'cup', 1);
   }
@@ -140,6 +142,17 @@ function byHolder(food: Loggable, { holder, size, quantity = 1 }: AskedAmount, l
   });
 }
 
+/** "My bowl", where the player has named such a portion of this food. */
+function byOwnPortion(food: Loggable, asked: AskedAmount, { tokens }: Line): HelpingOption[] {
+  const said = tokens.slice(asked.from, asked.to + 1).map(({ word }) => word);
+  const measure = food.namedPortions?.find((portion) =>
+    wordsOfOwn(portion).every((word) => said.includes(word)),
+  );
+  if (!measure || (asked.unit && !asked.unit.isHousehold)) return [];
+  const helping = { quantity: asked.quantity ?? 1, measure };
+  return [{ helping, facts: ['holder.same'], fit: 'measured' }];
+}
+
 /** Every way to give `food` the amount asked for; the default, marked so, if there is none. */
 export function helpingOptions(line: Line, food: Loggable, asked: AskedAmount): HelpingOption[] {
   const named = line.tokens.slice(asked.from, asked.to + 1).filter(({ role }) => role === 'name');
@@ -149,7 +162,8 @@ export function helpingOptions(line: Line, food: Loggable, asked: AskedAmount): 
     ? byUnit(food, asked.unit, asked.quantity ?? 1, line)
     : [...byPortion(food, asked, typed, wantOf(asked, isPlural)), ...byHolder(food, asked, line)];
 
-  const allowed = options.flatMap((option) => {
+  const own = food.namedPortions ? byOwnPortion(food, asked, line) : [];
+  const allowed = (own.length > 0 ? own : options).flatMap((option) => {
     const helping = savable(food, option.helping);
     return helping ? { ...option, helping } : [];
   });

@@ -3,6 +3,7 @@ import type { Food } from '../food';
 import type { KnownFood, KnownFoods } from '../knownFoods';
 import { rolesOf, type Nominee } from './nameMatch';
 import type { ParsedLine } from './parseLine';
+import { wordsOfOwn } from './portionFacts';
 import type { Candidate, Guess } from './reading';
 import { nameEnds, type Line } from './senses';
 
@@ -39,7 +40,8 @@ export function ownCompletions({ unfinished }: ParsedLine, known: KnownFoods): G
   const words = new Set<string>();
   for (const mine of known.all()) {
     for (const word of [...rolesOf(mine.food).keys(), ...aliasesOf(mine)]) {
-      if (word.startsWith(spelling) && word !== unfinished.word) words.add(word);
+      const goesOn = word.startsWith(spelling) || word.replace(/y$/, 'ies').startsWith(spelling);
+      if (goesOn && word !== unfinished.word) words.add(word);
     }
   }
   return [...words].map((word) => ({
@@ -73,12 +75,12 @@ export function withOwnNominees(line: Line, listed: Nominee[], known: KnownFoods
   const senses = line.senses.flat();
   for (const mine of known.all()) {
     const roles = rolesOf(mine.food);
-    const otherWords = aliasesOf(mine);
+    const { food = known.withOwnPortions(mine.food), spans } = current.get(mine) ?? {};
+    const otherWords = [...aliasesOf(mine), ...(food.namedPortions ?? []).flatMap(wordsOfOwn)];
     const has = (word: string) => roles.has(word) || otherWords.includes(word);
     const fitting = senses.filter(({ meant }) => meant.every(has));
     if (fitting.length === 0) continue;
     const places = new Set(fitting.flatMap((sense) => sense.places));
-    const { food = known.withOwnPortions(mine.food), spans } = current.get(mine) ?? {};
     for (const first of places) {
       for (const last of ends[first]!) {
         if (!places.has(last) || spans?.has(`${first} ${last}`)) continue;

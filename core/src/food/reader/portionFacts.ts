@@ -1,9 +1,10 @@
 import type { Loggable } from '../entries';
-import type { PortionKind } from '../food';
+import type { Portion, PortionKind } from '../food';
 import { hasUsualAmount, portionsOf, type Measure } from '../helpings';
 import { readPortionLabel } from '../portionLabels';
 import { searchWords } from '../words';
 import { HOLDERS, joinedMeasure, SIZES, UNITS, type Size, type Unit } from './measureWords';
+import { GRAMMAR_WORDS } from './wordLists';
 
 /** One of a food's portions, with what its label says. */
 export interface PortionFacts {
@@ -42,6 +43,13 @@ function readPortions(food: Loggable): PortionFacts[] {
     const size = sizeIn(words) ?? sizeInName;
     return { measure, kind, count, words, size, unit, isUsual: hasUsual && at === 0 };
   });
+}
+
+/** What must be typed to mean a portion that the player has named. */
+export function wordsOfOwn({ label }: Portion) {
+  const words = searchWords(readPortionLabel(label).noun);
+  const telling = words.filter((word) => !GRAMMAR_WORDS.has(word));
+  return telling.length > 0 ? telling : words;
 }
 
 const read = new WeakMap<Loggable, PortionFacts[]>();
