@@ -1,6 +1,7 @@
 import { EARTH_RADIUS_M, toRadians, type Position } from '@tracker/core/places/distance';
 import { NEARBY_RADIUS_M, type Place } from '@tracker/core/places/places';
 import Constants from 'expo-constants';
+import { Fragment } from 'react';
 import { Platform } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import { Card } from '@/components/ui/Card';
@@ -26,6 +27,9 @@ export function PlaceMap({ here, places, onOpen }: PlaceMapProps) {
   if (Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasAndroidMapKey) {
     return <PlacePlot here={here} places={places} />;
   }
+  // On Android a marker added or moved among others overwrites one (react-native-maps#5859).
+  // So they keep one order, and a change of places replaces them all.
+  const pins = [...places].sort((one, other) => (one.providerId < other.providerId ? -1 : 1));
   return (
     <Card flush>
       <MapView
@@ -40,15 +44,17 @@ export function PlaceMap({ here, places, onOpen }: PlaceMapProps) {
         toolbarEnabled={false}
         moveOnMarkerPress={false}
       >
-        {places.map((place) => (
-          <Marker
-            key={place.providerId}
-            coordinate={coordinateOf(place)}
-            title={place.name}
-            pinColor={fillOf(palette, CATEGORIES[place.category].hue)}
-            onPress={() => onOpen(place)}
-          />
-        ))}
+        <Fragment key={pins.map((place) => place.providerId).join()}>
+          {pins.map((place) => (
+            <Marker
+              key={place.providerId}
+              coordinate={coordinateOf(place)}
+              title={place.name}
+              pinColor={fillOf(palette, CATEGORIES[place.category].hue)}
+              onPress={() => onOpen(place)}
+            />
+          ))}
+        </Fragment>
       </MapView>
     </Card>
   );

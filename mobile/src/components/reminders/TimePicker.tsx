@@ -1,8 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { instantOf, localTimeOf } from '@/lib/localDate';
 
 export interface TimePickerProps {
   /** `HH:mm`. */
@@ -15,8 +14,8 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
   const picker = {
     mode: 'time',
     // A day on which no zone changes its clocks, so every minute of it exists.
-    value: parseISO(`2024-01-10T${value}`),
-    onValueChange: (_event: unknown, date: Date) => onChange(format(date, 'HH:mm')),
+    value: new Date(instantOf(`2024-01-10T${value}`)),
+    onValueChange: (_event: unknown, date: Date) => onChange(localTimeOf(date)),
   } as const;
   if (Platform.OS === 'ios') {
     return <DateTimePicker {...picker} accessibilityLabel="Time" display="compact" />;
