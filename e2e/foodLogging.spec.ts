@@ -167,7 +167,13 @@ test('manual entry takes a label as printed, and keeps an own food', async ({ pl
   await field(page, 'Name').fill('Miso soup');
   await button(page, 'Save').click();
   await button(page, /Miso soup.*42.1 kcal/).click();
+  await field(page, 'Brand').fill('Homemade');
   await button(page, 'Delete food').click();
+  await button(page, 'Keep editing').click();
+  await expect(button(page, 'Undo')).toHaveCount(0);
+  await expect.poll(() => player.records('ownFood')).toMatchObject([{ name: 'Miso soup' }]);
+  await button(page, 'Delete food').click();
+  await button(page, 'Delete').click();
   await expect(shown(page, 'No foods of your own yet')).toBeVisible();
   await button(page, 'Back').click();
   await expect(row(page, 'Miso broth')).toBeVisible();

@@ -1,13 +1,17 @@
 import { z } from 'zod';
+import { editableNumber } from './format';
 
 export type AmountReading = { value: number } | { problem: string };
 
-interface AmountOptions {
+export interface AmountOptions {
   /** For goals, millilitres and reps: `1,500` is then 1500, and `1.5` is refused. */
   whole?: boolean;
+  /** For kJ and grams, which run into thousands: `1.580` is then as ambiguous as `1,580`. */
+  thousands?: boolean;
 }
 
 const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
+const DIVISION = /^([^/]+)\/([^/]+)$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 /** Groups of three, then perhaps decimals after the other mark: `1,500`, `1 500`, `1.500,5`. */
 const GROUPED = /^([1-9]\d{0,2}([., ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
@@ -21,12 +25,22 @@ export const plainDigits = (text: string) =>
     .replace(/\s+/g, ' ')
     .trim();
 
-function readUnsigned(text: string, whole: boolean): AmountReading {
+function readUnsigned(text: string, options: AmountOptions): AmountReading {
   const fraction = FRACTION.exec(text);
   if (fraction && Number(fraction[3]) > 0) {
     return { value: Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]) };
   }
 
+  // A cook's share of a pack: 453.6/4.
+  const [, dividend = text, divisor = '1'] = DIVISION.exec(text) ?? [];
+  const above = readNumber(dividend, options);
+  const below = readNumber(divisor, options);
+  if ('problem' in above) return above;
+  if ('problem' in below) return below;
+  return below.value ? { value: above.value / below.value } : { problem: 'That divides by zero' };
+}
+
+function readNumber(text: string, { whole, thousands }: AmountOptions): AmountReading {
   const [, groups, mark, decimals = ''] = GROUPED.exec(text) ?? [];
   const digits = groups?.replace(/\D/g, '');
   if (digits && (whole || !DECIMAL.test(text))) return { value: Number(`${digits}.${decimals}`) };
@@ -37,21 +51,25 @@ function readUnsigned(text: string, whole: boolean): AmountReading {
   }
 
   const value = Number(text.replace(',', '.'));
-  // The app prints decimals with a point, so only the comma can be meant either way.
-  if (mark === ',') return { problem: `${text} is ambiguous. Type ${digits} or ${value}` };
+  // The app prints decimals with a point, so in a small number only the comma can mean either.
+  if (mark === ',' || (mark && thousands)) {
+    return {
+      problem: `${text} is ambiguous. Type ${digits} or ${editableNumber(value, thousands ? 2 : 3)}`,
+    };
+  }
   return { value };
 }
 
-/** Reads a number as people type it: `1,5`, `1.5`, `.5`, `3/4`, `1 1/2` or `1½`. */
-export function parseAmount(typed: string, { whole = false }: AmountOptions = {}): AmountReading {
+/** Reads a number as people type it: `1,5`, `1.5`, `.5`, `3/4`, `1 1/2`, `1½` or `453.6/4`. */
+export function parseAmount(typed: string, options: AmountOptions = {}): AmountReading {
   const text = plainDigits(typed);
   if (!text) return { problem: 'Enter a number' };
 
   const unsigned = text.replace(/^[-−] ?/, '');
-  const reading = readUnsigned(unsigned, whole);
+  const reading = readUnsigned(unsigned, options);
   if ('problem' in reading) return reading;
   if (!Number.isFinite(reading.value)) return { problem: 'That number is too large' };
-  if (whole && !Number.isInteger(reading.value)) return { problem: 'Enter a whole number' };
+  if (options.whole && !Number.isInteger(reading.value)) return { problem: 'Enter a whole number' };
   // A negative is read, so that the field's limits can say what is allowed.
   return unsigned === text ? reading : { value: 0 - reading.value };
 }

@@ -28,6 +28,8 @@ describe('parseAmount', () => {
     ['1,500,000', 1_500_000],
     ['１２', 12],
     ['-5', -5],
+    ['453.6/4', 113.4],
+    ['453,6 / 4', 113.4],
   ])('reads %j as %d', (text, value) => expect(parseAmount(text)).toEqual({ value }));
 
   it.each([
@@ -40,6 +42,8 @@ describe('parseAmount', () => {
     '0x10',
     '1/0',
     '1/',
+    '1/2/3',
+    '1,500/2',
     '1.2.3',
     '1 2',
     '2 g',
@@ -50,6 +54,13 @@ describe('parseAmount', () => {
     expect(parseAmount('1,500', { whole: true })).toEqual({ value: 1500 });
     expect(parseAmount('2.000', { whole: true })).toEqual({ value: 2000 });
     expect(parseAmount('1,500')).toEqual({ problem: '1,500 is ambiguous. Type 1500 or 1.5' });
+  });
+
+  it('calls 1.580 ambiguous only where thousands are usual', () => {
+    expect(parseAmount('1.580')).toEqual({ value: 1.58 });
+    expect(parseAmount('1.580', { thousands: true })).toEqual({
+      problem: '1.580 is ambiguous. Type 1580 or 1.58',
+    });
   });
 
   it('refuses a part of a whole number', () => {

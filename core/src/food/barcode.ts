@@ -5,7 +5,7 @@ const SHOP_LABEL = /^00?2/;
 const SHOP_LABEL_TAIL = 6;
 
 /** 14-digit keys, the likelier first. Only eight digits of an unknown type can give two. */
-export type BarcodeKeys = [string] | [string, string];
+type BarcodeKeys = [string] | [string, string];
 
 export type BarcodeReading =
   | { kind: 'product'; keys: BarcodeKeys }
@@ -81,3 +81,6 @@ export function isSameItem(code: string | null | undefined, other: string | null
 export const printedBarcode = (key: string): string =>
   // An EAN-8 that starts with 0 or 1 stays long, or it could be read back as a UPC-E.
   /^0{6}[2-9]/.test(key) ? key.slice(6) : key.replace(/^00?/, '');
+
+/** Eight digits that can be read two ways are kept as typed, so that either reading still holds. */
+export const typedBarcode = ([key, other]: BarcodeKeys) => other?.slice(-8) ?? printedBarcode(key);

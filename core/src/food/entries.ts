@@ -63,6 +63,7 @@ export const labelStyleSchema = z.object({
   energyUnit: z.enum(['kcal', 'kJ']),
   saltUnit: z.enum(['sodium', 'salt']),
 });
+export type LabelStyle = z.infer<typeof labelStyleSchema>;
 
 export const ownFoodSchema = snapshotSchema.extend({
   id: idSchema,

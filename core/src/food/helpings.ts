@@ -22,6 +22,8 @@ export interface Measure {
 export interface Helping {
   quantity: number;
   measure: Measure;
+  /** Only the 100 g that the figures are given for. The player must say how much they had. */
+  isPlaceholder?: boolean;
 }
 
 export interface FoodHelping {
@@ -30,7 +32,7 @@ export interface FoodHelping {
 }
 
 /** Given a food, the unit may be of the other sort, and is converted by the food's density. */
-export function unitMeasure(unit: WeighingUnit, food?: Loggable): Measure {
+export function unitMeasure(unit: WeighingUnit, food?: Loggable): Measure & { amount: number } {
   const isVolume = unit === 'ml' || unit === 'fl oz';
   const isOtherSort = food && isVolume !== (food.servingUnit === 'ml');
   const density = (isOtherSort && food.gramsPerMl) || 1;
@@ -42,7 +44,7 @@ const ownServing = (food: Loggable): Measure => ({
   amount: food.servingAmount ?? null,
 });
 
-function listedPortions(food: Loggable): Portion[] {
+export function listedPortions(food: Loggable): Portion[] {
   if (!food.servingAmount) return [];
   if (food.portions?.length) return food.portions;
   return food.weighedIn ? [] : [{ ...ownServing(food), amount: food.servingAmount }];
@@ -80,13 +82,13 @@ export function unitsOf(food: Loggable): Measure[] {
 }
 
 /** False where the default is only the 100 g that the figures are given for. */
-export const hasUsualAmount = (food: Loggable) => !defaultHelping(food).measure.unit;
+export const hasUsualAmount = (food: Loggable) => !defaultHelping(food).isPlaceholder;
 
 export function defaultHelping(food: Loggable): Helping {
   const [first] = listedPortions(food);
   if (!food.servingAmount) return { quantity: 1, measure: ownServing(food) };
   if (first && !isReferenceWeight(first)) return { quantity: 1, measure: first };
-  return { quantity: 100, measure: unitMeasure(food.servingUnit ?? 'g') };
+  return { quantity: 100, measure: unitMeasure(food.servingUnit ?? 'g'), isPlaceholder: true };
 }
 
 /** The amount that an item was saved with. */
@@ -99,35 +101,42 @@ export function helpingOf(item: MealItem): Helping {
   return { quantity: roundTo(quantity, 6), measure };
 }
 
+/** The food's own version of a measure: one of the same name, or else one that was only renamed. */
+export function likeMeasure(food: Loggable, { label, amount, unit }: Measure) {
+  const measures = unit ? unitsOf(food) : portionsOf(food);
+  const { text } = readPortionLabel(label);
+  return (
+    measures.find((measure) => measure.label === label) ??
+    measures.find((measure) => readPortionLabel(measure.label).text === text) ??
+    measures.find((measure) => measure.amount === amount)
+  );
+}
+
 /** The amount last used, as far as it still applies to a food that may have been edited since. */
 export function usualHelping(food: Loggable, last?: MealItem): Helping {
   if (!last) return defaultHelping(food);
   const { quantity, measure } = helpingOf(last);
-  const { text } = readPortionLabel(measure.label);
-  const alike = [...portionsOf(food), ...unitsOf(food)].filter(
-    ({ label }) => readPortionLabel(label).text === text,
-  );
-  const known = alike.find(({ label }) => label === measure.label) ?? alike[0];
+  const known = likeMeasure(food, measure);
   if (known) return { quantity, measure: known };
   const stillFits = food.source !== 'own' && food.servingUnit === last.servingUnit;
   return stillFits && measure.amount ? { quantity, measure } : defaultHelping(food);
 }
 
-const weighingLimits = (unit: WeighingUnit) =>
-  numberBetween('The amount', 0.1, Math.floor(5000 / UNIT_SIZES[unit]), unit);
+/** 0.1–50 of a portion, or as much of a unit as makes 0.1–5,000 of the food's own g or ml. */
+function quantityRange({ unit, amount }: Measure): [least: number, most: number] {
+  if (!unit || !amount) return [0.1, 50];
+  return [Math.ceil(1 / amount) / 10, Math.floor(5000 / amount)];
+}
 
-const LIMITS = {
-  g: weighingLimits('g'),
-  oz: weighingLimits('oz'),
-  ml: weighingLimits('ml'),
-  'fl oz': weighingLimits('fl oz'),
-};
+export const quantityLimits = (measure: Measure) =>
+  measure.unit
+    ? numberBetween('The amount', ...quantityRange(measure), measure.unit)
+    : servingsSchema;
 
-/** 0.1–50 of a portion, or 0.1–5,000 g or ml. */
-export const quantityLimits = ({ unit }: Measure) => (unit ? LIMITS[unit] : servingsSchema);
-
-export const isAllowed = ({ quantity, measure }: Helping) =>
-  quantityLimits(measure).safeParse(quantity).success;
+export function isAllowed({ quantity, measure }: Helping) {
+  const [least, most] = quantityRange(measure);
+  return quantity >= least && quantity <= most;
+}
 
 /** The snapshot to save. A weighed amount becomes one serving of that weight. */
 export function itemFor(
@@ -145,44 +154,4 @@ export function itemFor(
     servings: measure.unit ? 1 : quantity,
     ...(measure.unit && { weighedIn: measure.unit }),
   };
-}
-
-/** More portions than this are rarely meant. */
-const MANY_PORTIONS = 12;
-
-/** The quantity to show after a change of measure: 100 g becomes 2 eggs, never 100. */
-export function quantityIn(target: Measure, { quantity, measure }: Helping) {
-  if (!target.amount || !measure.amount) return 1;
-  const weight = quantity * measure.amount;
-  const converted = weight / target.amount;
-
-  if (target.unit) {
-    // "150" typed over "1 cup" and then "g" is a weight that was typed before its unit.
-    const typedFirst = !measure.unit && quantity > MANY_PORTIONS && weight > 300;
-    const inUnit = typedFirst ? quantity / target.amount : converted;
-    const rounded = roundTo(inUnit, inUnit < 10 || target.amount > 1 ? 1 : 0);
-    if (isAllowed({ quantity: rounded, measure: target })) return rounded;
-    return target.amount > 1 ? 1 : 100;
-  }
-
-  const ratio = target.amount / measure.amount;
-  if (!measure.unit && ratio > 0.5 && ratio < 2) {
-    return isAllowed({ quantity, measure: target }) ? quantity : 1;
-  }
-  const isSameAmount = measure.unit || Math.abs(converted - Math.round(converted)) < 0.01;
-  return isSameAmount && converted >= 1 && converted <= MANY_PORTIONS ? Math.round(converted) : 1;
-}
-
-function stepSize({ unit }: Measure, near: number) {
-  if (unit === 'g' || unit === 'ml') return near < 50 ? 5 : 10;
-  if (near < 0.5) return 0.25;
-  return near < 1 ? 0.5 : 1;
-}
-
-/** The next round quantity up or down; the same quantity at either limit. */
-export function stepQuantity({ quantity, measure }: Helping, direction: 1 | -1) {
-  const beside = quantity + direction * 1e-6;
-  const step = stepSize(measure, beside);
-  const next = (direction > 0 ? Math.ceil : Math.floor)(beside / step) * step;
-  return isAllowed({ quantity: next, measure }) ? next : quantity;
 }

@@ -1,35 +1,38 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
-import { BarcodeSession, type ScanOutcome, type ScanStatus } from '@/lib/barcodeSession';
+import { lookUpBarcode, type ScanOutcome } from '@/lib/barcodeLookUp';
+import { BarcodeSession, type ScanStatus } from '@/lib/barcodeSession';
 import { readKnownFoods } from './useKnownFoods';
 import { useSteadyCallback } from './useSteadyCallback';
 
 const SCANNING: ScanStatus = { kind: 'scanning' };
 
-/**
- * A fresh session each time the scanner comes to the front. It is held in a ref, because on the
- * web the camera keeps calling the first callback that it was given.
- */
-export function useBarcodeSession(justSaved: string | undefined, end: (how: ScanOutcome) => void) {
+interface ScanHandlers {
+  onOutcome: (outcome: ScanOutcome) => void;
+  /** Called even if the scanner has been left while the look-up hung. */
+  onFailure: (code: string) => void;
+}
+
+/** A fresh session each time the scanner comes to the front. */
+export function useBarcodeSession(justSaved: string | null | undefined, handlers: ScanHandlers) {
   const [status, setStatus] = useState(SCANNING);
   const session = useRef<BarcodeSession>(null);
-  const onOutcome = useSteadyCallback(end);
+  const onOutcome = useSteadyCallback(handlers.onOutcome);
+  const onStatus = useSteadyCallback((next: ScanStatus) => {
+    if (next.kind === 'failed') handlers.onFailure(next.code);
+    setStatus((was) => (was.kind === next.kind && next.kind !== 'failed' ? was : next));
+  });
 
   useFocusEffect(
     useCallback(() => {
-      const started = new BarcodeSession({
-        knownFoods: readKnownFoods,
-        justSaved,
-        onStatus: (next) =>
-          setStatus((was) => (was.kind === next.kind && next.kind !== 'failed' ? was : next)),
-        onOutcome,
-      });
+      const lookUp = (code: string) => lookUpBarcode(code, readKnownFoods());
+      const started = new BarcodeSession({ lookUp, justSaved, onStatus, onOutcome });
       session.current = started;
       return () => {
         started.end();
         setStatus(SCANNING);
       };
-    }, [justSaved, onOutcome]),
+    }, [justSaved, onStatus, onOutcome]),
   );
 
   return [status, session] as const;

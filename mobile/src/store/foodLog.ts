@@ -1,4 +1,4 @@
-import type { DiaryMeal, MealItem } from '@tracker/core/food/entries';
+import type { CodeToLookUp, DiaryMeal, MealItem } from '@tracker/core/food/entries';
 import { describeAmount } from '@tracker/core/food/portionLabels';
 import { formatCount } from '@tracker/core/format';
 import { dayLabel } from '@/lib/dayLabel';
@@ -7,6 +7,7 @@ import { itemsKcalText } from '@/lib/itemText';
 import { localDateOf } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
 import type { Edit } from '@/lib/sync/edits';
+import { waitingCode } from './codesToLookUp';
 import { turnDiaryTo } from './diary';
 import { put, remove, saveRecords } from './records';
 import { offerUndo } from './undo';
@@ -31,20 +32,28 @@ export interface LogOptions {
   alongside?: Edit[];
   /** The entries' ids, where saving again must not log again. */
   ids?: string[];
+  /** The waiting code that these take the place of. One in the same meal is found unasked. */
+  answers?: CodeToLookUp;
 }
 
 /** Saves new entries, all or none, and turns the diary to them. One Undo removes them. */
 export async function logItems(
   items: readonly MealItem[],
   { date, meal }: DiaryMeal,
-  { alongside = [], ids = [] }: LogOptions = {},
+  { alongside = [], ids = [], answers }: LogOptions = {},
 ) {
   const entries = items.map((item, index) => ({ ...item, date, meal, id: ids[index] ?? newId() }));
-  await saveRecords([...alongside, ...entries.map((entry) => put('foodEntry', entry))]);
+  const waiting = items.flatMap(({ barcode }) => waitingCode(barcode, { date, meal }) ?? []);
+  const answered = answers ? [answers] : [...new Set(waiting)];
+  await saveRecords([
+    ...alongside,
+    ...entries.map((entry) => put('foodEntry', entry)),
+    ...answered.map((code) => remove('codeToLookUp', code)),
+  ]);
   turnDiaryTo(date, entries.at(-1)?.id);
   haptics.success();
-  offerUndo(
-    addedMessage(items, { date, meal }),
-    entries.map(({ id }) => remove('foodEntry', { id })),
-  );
+  offerUndo(addedMessage(items, { date, meal }), [
+    ...entries.map(({ id }) => remove('foodEntry', { id })),
+    ...answered.map((code) => put('codeToLookUp', code)),
+  ]);
 }

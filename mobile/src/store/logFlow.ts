@@ -1,9 +1,19 @@
-import { mealAt, type DiaryMeal, type FoodEntry, type MealItem } from '@tracker/core/food/entries';
+import { isSameItem } from '@tracker/core/food/barcode';
+import {
+  mealAt,
+  type CodeToLookUp,
+  type Loggable,
+  type DiaryMeal,
+  type FoodEntry,
+  type MealItem,
+} from '@tracker/core/food/entries';
 import { helpingOf, type FoodHelping } from '@tracker/core/food/helpings';
 import { router, type Href } from 'expo-router';
 import { createStore } from 'zustand';
+import type { ScanOutcome } from '@/lib/barcodeLookUp';
 import { localMinuteOf } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
+import { waitingCode } from './codesToLookUp';
 import { logItems, type LogOptions } from './foodLog';
 import { saveRecords } from './records';
 import { onSignedOut } from './session';
@@ -20,13 +30,17 @@ interface FoodList {
 /** A list, or a meal on a day. Whichever of meal and day is left out follows the clock. */
 type Destination = Partial<DiaryMeal> & { list?: FoodList };
 
+export type WayIn = 'search' | 'scan';
+
 /** What the serving picker opens on. */
 export interface PickedFood extends FoodHelping {
   /** Why one tap was not enough: "How big?". */
   question?: string;
   alternatives?: readonly FoodHelping[];
+  /** The raw or cooked form that the player switched from. */
+  counterpart?: Loggable;
   /** Where "Save and add more" leads. */
-  from?: 'search' | 'scan';
+  from?: WayIn;
   /** The diary entry that is being changed, if it is not a new one. */
   entryId?: string;
 }
@@ -40,6 +54,8 @@ interface FlowState {
   picks: number;
   /** Set while the player comes back from saving this, for the next food. */
   justSaved?: MealItem;
+  /** The code last scanned, if it waits in the diary. Its food answers it in any meal. */
+  waiting?: CodeToLookUp;
 }
 
 type FlowScreen = Extract<Exclude<Href, string>['pathname'], `/${'food' | 'templates'}${string}`>;
@@ -90,15 +106,29 @@ class LogFlow {
     this.open('/food/serving');
   };
 
+  screenAfterScan = (outcome: ScanOutcome) => {
+    const { code } = outcome;
+    this.store.setState({ waiting: waitingCode(code, this.mealAt()) });
+    if (outcome.kind === 'found') {
+      this.pick({ ...outcome.offer, from: 'scan' });
+      return this.href('/food/serving');
+    }
+    if (outcome.kind === 'several') return this.href('/food/search', { q: code });
+    return this.href('/food/manual', { barcode: code, scanned: outcome.kind });
+  };
+
   log = async (items: readonly MealItem[], options: LogOptions = {}) => {
-    const { list } = this.store.getState().destination;
-    if (!list) return logItems(items, this.mealAt(), options);
+    const { destination, waiting } = this.store.getState();
+    const { list } = destination;
+    const isAnswered = items.some(({ barcode }) => isSameItem(barcode, waiting?.barcode));
+    const answers = isAnswered ? waiting : undefined;
+    if (!list) return logItems(items, this.mealAt(), { answers, ...options });
     if (options.alongside?.length) await saveRecords(options.alongside);
     list.add(items);
   };
 
   /** Goes on to the next food, by the way that the saved one came. */
-  logAnother = (from: 'search' | 'scan', justSaved: MealItem) => {
+  logAnother = (from: WayIn, justSaved: MealItem) => {
     this.store.setState({ justSaved });
     if (from === 'search') router.dismissTo(this.href('/food/search'));
     else router.replace(this.href('/food/scan'));

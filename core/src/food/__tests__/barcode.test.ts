@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { checkDigit, printedBarcode, readBarcode } from '../barcode';
+import { checkDigit, isSameItem, printedBarcode, readBarcode } from '../barcode';
 
 const product = (...keys) => ({ kind: 'product', keys });
 const seeded = { seed: 4, numRuns: 2000 };
@@ -106,4 +106,14 @@ it.each([
   ['00000050487066', '50487066'],
 ])('prints %s as %s', (key, printed) => {
   expect(printedBarcode(key)).toBe(printed);
+});
+
+it("knows a shop's item at another price, and no other item or product by part of its code", () => {
+  const label = (digits: string) => digits + checkDigit(digits);
+  expect(isSameItem('2406024003177', label('240602401250'))).toBe(true);
+  expect(isSameItem(label('21234500399'), label('21234571250'))).toBe(true);
+  expect(isSameItem('2406024003177', label('240602500317'))).toBe(false);
+  expect(isSameItem('4006381333931', label('400638100000'))).toBe(false);
+  expect(isSameItem('04963406', '0049000006346')).toBe(true);
+  expect(isSameItem(null, null)).toBe(false);
 });

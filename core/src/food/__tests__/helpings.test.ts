@@ -7,23 +7,27 @@ import {
   isAllowed,
   itemFor,
   portionsOf,
-  quantityIn,
-  stepQuantity,
   unitMeasure,
   unitsOf,
   usualHelping,
 } from '../helpings';
+import { withNamedPortions } from '../namedPortions';
 import { kcalOf, totalNutrients } from '../nutrients';
 import { describeAmount } from '../portionLabels';
-import { cola, cookies, dish, egg, oats, sampleFood, spread } from './sampleFoods';
+import {
+  cola,
+  cookies,
+  dish,
+  egg,
+  oats,
+  sampleFood,
+  spread,
+  measuresOf,
+  portions,
+  weighed,
+} from './sampleFoods';
 
-const measuresOf = (food: any) => [...portionsOf(food), ...unitsOf(food)];
 const labelsOf = (food: any) => measuresOf(food).map(({ label }) => label);
-const weighed = (quantity: number, unit: any = 'g') => ({ quantity, measure: unitMeasure(unit) });
-const portions = (quantity: number, food: any, index = 0) => ({
-  quantity,
-  measure: portionsOf(food)[index]!,
-});
 
 describe('amounts', () => {
   it('gives 1.6 times the nutrients for 200 g of a food whose serving is 125 g', () => {
@@ -48,9 +52,10 @@ describe('amounts', () => {
     expect(labelsOf(dish)).toEqual(['1 serving']);
   });
 
-  it('opens a food with no serving on 100 g', () => {
+  it('marks the 100 g of a food with no serving as a placeholder', () => {
     expect(labelsOf(spread)).toEqual(['g', 'oz']);
-    expect(defaultHelping(spread)).toEqual(weighed(100));
+    expect(defaultHelping(spread)).toEqual({ ...weighed(100), isPlaceholder: true });
+    expect(usualHelping(spread, itemFor(spread, weighed(100)))).toEqual(weighed(100));
   });
 
   it('keeps the amount and the food through a save, so an entry can be changed', () => {
@@ -73,49 +78,46 @@ describe('amounts', () => {
     );
   });
 
+  it('weighs a drink through its density, within what an entry can hold', () => {
+    const milk = { ...cola, gramsPerMl: 1.03 };
+    const saved = itemFor(milk, { quantity: 250, measure: unitMeasure('g', milk) });
+    expect(describeAmount(saved)).toBe('250 g');
+    expect(kcalOf(saved)).toBeCloseTo((250 / 1.03) * 0.42);
+    expect(helpingOf(saved).quantity).toBe(250);
+
+    for (const drink of [milk, { ...cola, gramsPerMl: 0.92 }]) {
+      for (const quantity of [0.1, 0.2, 4500, 5000]) {
+        const helping = { quantity, measure: unitMeasure('g', drink) };
+        expect(isAllowed(helping)).toBe(mealItemSchema.safeParse(itemFor(drink, helping)).success);
+      }
+    }
+  });
+
+  it('keeps the usual amount when a serving is only renamed', () => {
+    const renamed = sampleFood('Egg', 143, { '1 boiled one': 50 }, { source: 'own' });
+    expect(usualHelping(renamed, itemFor(egg, portions(3, egg)))).toEqual(portions(3, renamed));
+  });
+
+  it("lists a named portion with its food and the food's correction, and saves no copy", () => {
+    const named = [{ id: '', foodId: 'Oats', name: 'my bowl', amount: 320, unit: 'g' as const }];
+    const mine = withNamedPortions(
+      { ...oats, source: 'own', sourceId: 'x', corrects: 'Oats' },
+      named,
+    );
+    expect(labelsOf(withNamedPortions(oats, named))).toContain('my bowl (320 g)');
+    expect(labelsOf(withNamedPortions(egg, named))).toEqual(labelsOf(egg));
+
+    const saved = itemFor(mine, portions(2, mine, 2));
+    expect(kcalOf(saved)).toBeCloseTo(6.4 * 379);
+    expect(usualHelping(mine, saved)).toEqual(portions(2, mine, 2));
+    expect(labelsOf(saved)).toEqual(labelsOf(oats));
+  });
+
   it('forgets a portion that an own food no longer has', () => {
     const last = itemFor(egg, portions(2, egg));
     const edited = sampleFood('Egg', 143, { '1 omelette': 120 }, { source: 'own' });
     expect(usualHelping(edited, last)).toEqual(portions(1, edited));
   });
-});
-
-describe('changing the measure', () => {
-  it.each([
-    ['100 g to eggs', weighed(100), portionsOf(egg)[0], 2],
-    ['2 eggs to grams', portions(2, egg), unitMeasure('g'), 100],
-    ['100 g to ounces', weighed(100), unitMeasure('oz'), 3.5],
-    ['2 eggs to large ones', portions(2, egg), portionsOf(egg)[1], 2],
-    ['6 eggs to cups', portions(6, egg), portionsOf(egg)[2], 1],
-    ['a serving of 3 to single cookies', portions(1, cookies), portionsOf(cookies)[1], 3],
-    ['150, typed before its unit, to grams', portions(150, egg), unitMeasure('g'), 150],
-  ])('turns %s sensibly', (_, from, target, quantity) => {
-    expect(quantityIn(target!, from)).toBe(quantity);
-  });
-
-  it('never leaves the limits', () => {
-    const measure = fc.constantFrom(...measuresOf(egg), ...measuresOf(cookies));
-    const quantity = fc.double({ min: -5, max: 1e5, noNaN: true });
-    fc.assert(
-      fc.property(measure, measure, quantity, (from, to, typed) => {
-        const next = quantityIn(to, { quantity: typed, measure: from });
-        expect(isAllowed({ quantity: next, measure: to })).toBe(true);
-      }),
-      { seed: 4, numRuns: 1000 },
-    );
-  });
-});
-
-it.each([
-  [portions(1, egg), 0.5, 2],
-  [portions(0.5, egg), 0.25, 1],
-  [portions(0.25, egg), 0.25, 0.5],
-  [portions(1.5, egg), 1, 2],
-  [portions(50, egg), 49, 50],
-  [weighed(118), 110, 120],
-  [weighed(30), 25, 35],
-])('steps from %j down to %d and up to %d', (helping, down, up) => {
-  expect([stepQuantity(helping, -1), stepQuantity(helping, 1)]).toEqual([down, up]);
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import type { Loggable } from '../entries';
+import { portionsOf, unitMeasure, unitsOf } from '../helpings';
 
 const UNKNOWN = { protein: null, carbs: null, fat: null, fiber: null, sugar: null, sodium: null };
 
@@ -30,3 +31,13 @@ export const oats = sampleFood('Oats', 379, { '1/2 cup (40 g)': 40 });
 export const cookies = sampleFood('Oreo cookies', 470, { '3 cookies (34 g)': 34 });
 export const spread = sampleFood('Hazelnut spread', 539, { '100 g': 100 });
 export const dish: Loggable = { ...UNKNOWN, name: 'Pad thai', kcal: 800, source: 'own' };
+
+export const measuresOf = (food: Loggable) => [...portionsOf(food), ...unitsOf(food)];
+export const weighed = (quantity: number, unit: any = 'g') => ({
+  quantity,
+  measure: unitMeasure(unit),
+});
+export const portions = (quantity: number, food: Loggable, index = 0) => ({
+  quantity,
+  measure: portionsOf(food)[index]!,
+});

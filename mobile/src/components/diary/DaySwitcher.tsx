@@ -14,7 +14,7 @@ export function DaySwitcher({ date }: { date: LocalDate }) {
   const turn = (days: number) => turnDiaryTo(shiftDate(date, days));
   return (
     <Row gap="none">
-      <IconButton icon="chevron-back" label="Previous day" onPress={() => turn(-1)} />
+      <IconButton icon="chevron-back" label="Previous day" repeatable onPress={() => turn(-1)} />
       <Button
         label={label}
         aria-label={`Date: ${label}`}
@@ -25,7 +25,7 @@ export function DaySwitcher({ date }: { date: LocalDate }) {
         style={{ minWidth: 128 }}
         onPress={() => setPicking(true)}
       />
-      <IconButton icon="chevron-forward" label="Next day" onPress={() => turn(1)} />
+      <IconButton icon="chevron-forward" label="Next day" repeatable onPress={() => turn(1)} />
       <DatePickerSheet
         open={isPicking}
         value={date}

@@ -1,4 +1,5 @@
 import { shiftDate, type LocalDate } from '@tracker/core/dates';
+import { correctedItems } from '@tracker/core/food/corrections';
 import type { Meal } from '@tracker/core/food/entries';
 import { totalNutrients } from '@tracker/core/food/nutrients';
 import { useState, type Ref } from 'react';
@@ -9,14 +10,16 @@ import { CardList } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
+import { readKnownFoods } from '@/hooks/useKnownFoods';
 import { itemNames } from '@/lib/itemText';
 import { MEAL_NAMES } from '@/lib/mealNames';
 import { kcalText } from '@/lib/nutrientText';
+import { useCodesToLookUp } from '@/store/codesToLookUp';
 import { useDiaryView, useMealEntries } from '@/store/diary';
 import { logItems } from '@/store/foodLog';
 import { logTo } from '@/store/logFlow';
 import { space } from '@/theme/tokens';
+import { CodeRow } from './CodeRow';
 import { EntryRow } from './EntryRow';
 import { MealMenu } from './MealMenu';
 
@@ -33,9 +36,9 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
   const dayBefore = useMealEntries(shiftDate(date, -1), meal);
   const arrival = useDiaryView((view) => entries.find(({ id }) => id === view.arrival));
   const [isMenuOpen, setMenuOpen] = useState(false);
-  const once = useOneAtATime();
+  const codes = useCodesToLookUp(diaryMeal);
   const totals = totalNutrients(entries);
-  const copyDayBefore = () => once(() => logItems(dayBefore, diaryMeal));
+  const copyDayBefore = () => logItems(correctedItems(dayBefore, readKnownFoods()), diaryMeal);
 
   return (
     <View role="region" aria-label={MEAL_NAMES[meal]}>
@@ -56,6 +59,9 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
       <CardList>
         {entries.map((entry) => (
           <EntryRow key={entry.id} entry={entry} ref={entry === arrival ? arrivalRef : undefined} />
+        ))}
+        {codes.map((code) => (
+          <CodeRow key={code.id} code={code} />
         ))}
         {entries.length > 0 && (
           <View key="totals" style={styles.totals}>

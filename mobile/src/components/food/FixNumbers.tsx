@@ -1,42 +1,36 @@
 import { fromOwnFood } from '@tracker/core/food/entries';
-import { itemFor, usualHelping } from '@tracker/core/food/helpings';
-import { typedLabelOf, withPortionsOf } from '@tracker/core/food/packetLabel';
+import { withNamedPortions } from '@tracker/core/food/namedPortions';
+import { carryHelping } from '@tracker/core/food/remeasure';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
+import { LabelForm } from '@/components/label/LabelForm';
 import { Notice } from '@/components/ui/Notice';
 import { readKnownFoods } from '@/hooks/useKnownFoods';
 import { useLogFlow } from '@/hooks/useLogFlow';
 import { goBack } from '@/lib/navigation';
-import { newId } from '@/lib/newId';
-import { put, saveRecords, useRecords } from '@/store/records';
-import { LabelForm } from './LabelForm';
+import { recordsOf, saveRecords } from '@/store/records';
 
 /** Corrects the food in the picker: as the player's own copy, or in place if it is theirs. */
 export function FixNumbers() {
   const { flow } = useLogFlow();
   const [picked] = useState(() => flow.store.getState().picked);
-  const [ownId] = useState(() => picked && readKnownFoods().find(picked.food)?.food.sourceId);
-  const own = useRecords('ownFood').get(ownId ?? '');
+  const [own] = useState(
+    () =>
+      picked && recordsOf('ownFood').get(readKnownFoods().find(picked.food)?.food.sourceId ?? ''),
+  );
   if (!picked) return <Redirect href="/diary" />;
-  const original = own ? fromOwnFood(own) : picked.food;
 
   return (
     <LabelForm
       title="Fix these numbers"
-      initial={typedLabelOf(original, own?.labelStyle)}
+      start={own ? { own } : { copyOf: picked.food }}
       notice={
         !own && <Notice message="This makes your own copy, which search and scans will give you." />
       }
-      onSave={async (label) => {
-        const fixed = {
-          ...withPortionsOf(original, label),
-          id: own?.id ?? newId(),
-          corrects: own ? own.corrects : original.sourceId,
-        };
-        await saveRecords([put('ownFood', fixed)]);
-        const food = fromOwnFood(fixed);
-        const helping = usualHelping(food, itemFor(picked.food, picked.helping));
-        flow.pick({ ...picked, food, helping });
+      onSave={async ({ food: fixed, edits }) => {
+        await saveRecords(edits);
+        const food = withNamedPortions(fromOwnFood(fixed), recordsOf('namedPortion').values());
+        flow.pick({ ...picked, food, helping: carryHelping(picked.helping, picked.food, food) });
         goBack();
       }}
     />

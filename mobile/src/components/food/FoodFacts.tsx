@@ -1,5 +1,6 @@
 import type { Loggable } from '@tracker/core/food/entries';
 import { formatQuantity } from '@tracker/core/format';
+import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -10,9 +11,16 @@ const kcalPerHundredText = ({ kcal, servingAmount, servingUnit }: Loggable) =>
   servingAmount &&
   `${formatQuantity((100 * kcal) / servingAmount, 'kcal', 0)} per 100 ${servingUnit ?? 'g'}`;
 
+function warningAbout({ doubtful, menuYear, kcalEstimated }: Loggable) {
+  if (doubtful) return `These numbers look unusual: check the ${menuYear ? 'menu' : 'packet'}.`;
+  return kcalEstimated && 'Calories are estimated, not read from a label.';
+}
+
 /** What the picked food is, and how far its figures can be trusted. */
-export function FoodFacts({ food }: { food: Loggable }) {
-  const facts = [brandToShow(food), kcalPerHundredText(food)].filter(Boolean).join(' · ');
+export function FoodFacts({ food, children }: { food: Loggable; children?: ReactNode }) {
+  const maker = brandToShow(food);
+  const facts = [maker, kcalPerHundredText(food)].filter(Boolean).join(' · ');
+  const warning = warningAbout(food);
   return (
     <Card>
       <Column gap="xs">
@@ -24,12 +32,13 @@ export function FoodFacts({ food }: { food: Loggable }) {
             {facts}
           </Text>
         )}
-        {!!food.kcalEstimated && (
+        {!!warning && (
           <Text variant="note" tone="warn">
-            Calories are estimated from the protein, carbs and fat.
+            {warning}
           </Text>
         )}
       </Column>
+      {children}
     </Card>
   );
 }

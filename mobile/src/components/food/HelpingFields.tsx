@@ -1,6 +1,6 @@
 import type { Loggable } from '@tracker/core/food/entries';
-import { portionsOf, unitsOf, type Measure } from '@tracker/core/food/helpings';
-import { useState } from 'react';
+import { hasUsualAmount, portionsOf, unitsOf, type Measure } from '@tracker/core/food/helpings';
+import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
@@ -10,38 +10,57 @@ import { FRACTION_KEYPAD } from '@/lib/fractionKeypad';
 
 /** The rest wait behind "More", so that the quantity stays in view. */
 const PORTIONS_AT_FIRST = 3;
+const UNITS_AT_FIRST = { g: 2, ml: 3 };
 
 interface HelpingFieldsProps {
   food: Loggable;
   amount: HelpingState;
   onSubmit: () => void;
+  /** A last chip, after the measures. */
+  children?: ReactNode;
+}
+
+function hintFor(food: Loggable, measure: Measure | undefined) {
+  if (measure?.estimated) return '≈ This weight is estimated from similar foods.';
+  if (hasUsualAmount(food) || !measure?.unit) return undefined;
+  return 'No serving size is known. How much did you have?';
 }
 
 /** The measure chips, and the quantity with its stepper. */
-export function HelpingFields({ food, amount, onSubmit }: HelpingFieldsProps) {
-  const { measure } = amount.helping;
+export function HelpingFields({ food, amount, onSubmit, children }: HelpingFieldsProps) {
+  const { measure, quantity } = amount.helping;
   const [opening] = useState(measure);
   const [showsAll, setShowsAll] = useState(false);
 
   const portions = portionsOf(food);
-  const isShort = showsAll || portions.length <= PORTIONS_AT_FIRST + 1;
-  const listed = isShort ? portions : portions.slice(0, PORTIONS_AT_FIRST);
-  const isOpening = ({ label }: Measure) => label === opening.label;
-  const extra = opening.unit || listed.some(isOpening) ? [] : [opening];
+  const units = unitsOf(food);
+  const isListed = [...portions, ...units].some(({ label }) => label === opening.label);
+  const all = [...portions, ...(isListed ? [] : [opening]), ...units];
+  const leading = [
+    ...portions.slice(0, PORTIONS_AT_FIRST),
+    ...units.slice(0, UNITS_AT_FIRST[food.servingUnit ?? 'g']),
+    ...(food.namedPortions ?? []),
+    opening,
+    measure,
+  ].map(({ label }) => label);
+  const few = all.filter(({ label }) => leading.includes(label));
+  const choices = showsAll || all.length <= few.length + 1 ? all : few;
+  const chosen = all.find(({ label }) => label === measure.label);
 
   return (
     <Column>
       <Row role="radiogroup" aria-label="Serving" gap="sm" wrap>
-        {[...listed, ...extra, ...unitsOf(food)].map((choice) => (
+        {choices.map((choice) => (
           <Chip
             key={choice.label}
             role="radio"
-            label={choice.label}
-            selected={choice.label === measure.label}
+            label={choice.estimated ? `≈ ${choice.label}` : choice.label}
+            aria-label={choice.estimated ? `${choice.label}, estimated` : choice.label}
+            selected={choice === chosen}
             onPress={() => amount.measureIn(choice)}
           />
         ))}
-        {!isShort && (
+        {choices === few && (
           <Chip
             label="More"
             aria-label="More servings"
@@ -49,27 +68,34 @@ export function HelpingFields({ food, amount, onSubmit }: HelpingFieldsProps) {
             onPress={() => setShowsAll(true)}
           />
         )}
+        {children}
       </Row>
       <Row gap="sm" align="flex-start">
-        <IconButton icon="remove" look="card" label="Less" onPress={() => amount.step(-1)} />
+        <IconButton
+          icon="remove"
+          look="card"
+          label="Less"
+          repeatable
+          onPress={() => amount.step(-1)}
+        />
         <TextField
           label="Quantity"
           hideLabel
           grow
           value={amount.text}
           onChangeText={amount.type}
-          error={amount.error}
-          hint={
-            portions.length === 0 ? 'No serving size is known. How much did you have?' : undefined
-          }
-          suffix={measure.unit ?? (amount.helping.quantity > 1 ? 'servings' : 'serving')}
-          keyboardType={measure.unit ? 'decimal-pad' : FRACTION_KEYPAD}
+          placeholder="How much?"
+          autoFocus={!amount.text}
+          error={amount.text ? amount.error : undefined}
+          hint={hintFor(food, chosen)}
+          suffix={measure.unit ?? (quantity > 1 ? 'servings' : 'serving')}
+          keyboardType={FRACTION_KEYPAD}
           autoComplete="off"
           autoCorrect={false}
           selectTextOnFocus
-          onSubmitEditing={onSubmit}
+          onSubmitEditing={() => onSubmit()}
         />
-        <IconButton icon="add" look="card" label="More" onPress={() => amount.step(1)} />
+        <IconButton icon="add" look="card" label="More" repeatable onPress={() => amount.step(1)} />
       </Row>
     </Column>
   );

@@ -1,43 +1,43 @@
 import { BARCODE_MESSAGES, readBarcode } from '@tracker/core/food/barcode';
 import { fromOwnFood } from '@tracker/core/food/entries';
 import { itemFor } from '@tracker/core/food/helpings';
-import { BLANK_LABEL } from '@tracker/core/food/packetLabel';
 import { useLocalSearchParams } from 'expo-router';
+import { LabelForm } from '@/components/label/LabelForm';
 import { Notice } from '@/components/ui/Notice';
 import { useLogFlow } from '@/hooks/useLogFlow';
-import { newId } from '@/lib/newId';
-import { put } from '@/store/records';
-import { LabelForm } from './LabelForm';
 import { MealFields } from './MealFields';
 
 export function ManualEntry() {
-  const params = useLocalSearchParams<{ name?: string; barcode?: string; unknown?: string }>();
-  const { name = '', barcode = '' } = params;
+  const params = useLocalSearchParams<{ name?: string; barcode?: string; scanned?: string }>();
+  const { name = '', barcode = '', scanned } = params;
   const { flow, diaryMeal, list } = useLogFlow();
   const isShopLabel = readBarcode(barcode).kind === 'shopLabel';
 
   return (
     <LabelForm
       title="Manual entry"
-      initial={{ ...BLANK_LABEL, name: name.charAt(0).toUpperCase() + name.slice(1), barcode }}
+      start={{ typed: { name: name.charAt(0).toUpperCase() + name.slice(1), barcode } }}
       notice={
-        (isShopLabel || !!params.unknown) && (
+        (isShopLabel || scanned === 'unknown') && (
           <Notice
             title={isShopLabel ? 'A shop label' : 'A new product'}
             message={
               isShopLabel
-                ? `${BARCODE_MESSAGES.shopLabel}. Type in what it is.`
+                ? `${BARCODE_MESSAGES.shopLabel}. Type it in once, and it will scan at any price or weight.`
                 : 'This code is not in the catalogue. If it matches the pack, type the food in once and the next scan will know it.'
             }
           />
         )
       }
-      destination={<>{!list && <MealFields value={diaryMeal} onChange={flow.chooseMeal} />}</>}
-      onSave={async (food, eaten) => {
-        const own = { ...food, id: newId() };
-        const item = itemFor(fromOwnFood(own), eaten);
-        await flow.log([item], { alongside: [put('ownFood', own)] });
-        flow.finish();
+      logging={{
+        destination: !list && <MealFields value={diaryMeal} onChange={flow.chooseMeal} />,
+        next: scanned && !list ? 'scan' : undefined,
+      }}
+      onSave={async ({ food, edits, eaten, wantsNext }) => {
+        const item = itemFor(fromOwnFood(food), eaten);
+        await flow.log([item], { alongside: edits });
+        if (wantsNext) flow.logAnother('scan', item);
+        else flow.finish();
       }}
     />
   );

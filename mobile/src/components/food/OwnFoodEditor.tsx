@@ -1,15 +1,9 @@
-import { fromOwnFood } from '@tracker/core/food/entries';
-import { BLANK_LABEL, typedLabelOf, withPortionsOf } from '@tracker/core/food/packetLabel';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { IconButton } from '@/components/ui/IconButton';
+import { LabelForm } from '@/components/label/LabelForm';
 import { Notice } from '@/components/ui/Notice';
 import { goBack } from '@/lib/navigation';
-import { newId } from '@/lib/newId';
-import { put, recordsOf, saveRecords } from '@/store/records';
-import { showFailure } from '@/store/toast';
-import { deleteWithUndo } from '@/store/undo';
-import { LabelForm } from './LabelForm';
+import { recordsOf, saveRecords } from '@/store/records';
 
 const leave = () => goBack('/food/own');
 
@@ -19,23 +13,10 @@ export function OwnFoodEditor() {
   return (
     <LabelForm
       title={own ? 'Edit food' : 'New food'}
-      initial={own ? typedLabelOf(fromOwnFood(own), own.labelStyle) : BLANK_LABEL}
+      start={{ own }}
       notice={own && <Notice message="Entries already in your diary keep their numbers." />}
-      action={
-        own && (
-          <IconButton
-            icon="trash-outline"
-            tone="bad"
-            label="Delete food"
-            onPress={() => deleteWithUndo('ownFood', own, own.name).then(leave, showFailure)}
-          />
-        )
-      }
-      onSave={async (label) => {
-        const food = own ? { ...own, ...withPortionsOf(own, label) } : { ...label, id: newId() };
-        await saveRecords([put('ownFood', food)]);
-        leave();
-      }}
+      onSave={({ edits }) => saveRecords(edits).then(leave)}
+      onDeleted={leave}
     />
   );
 }

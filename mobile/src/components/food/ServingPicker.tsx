@@ -1,5 +1,7 @@
-import type { MealItem } from '@tracker/core/food/entries';
+import type { Loggable, MealItem } from '@tracker/core/food/entries';
 import type { FoodHelping } from '@tracker/core/food/helpings';
+import { withNamedPortions } from '@tracker/core/food/namedPortions';
+import { carryHelping } from '@tracker/core/food/remeasure';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -9,21 +11,23 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useSingleTap } from '@/components/ui/useSingleTap';
 import { useHelping } from '@/hooks/useHelping';
 import { useLogFlow } from '@/hooks/useLogFlow';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
-import { itemsKcalText } from '@/lib/itemText';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
 import { turnDiaryTo } from '@/store/diary';
 import type { PickedFood } from '@/store/logFlow';
-import { put, recordsOf, saveRecords } from '@/store/records';
-import { showFailure, showToast } from '@/store/toast';
+import { put, recordsOf, saveRecords, useRecordList } from '@/store/records';
+import { showToast } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 import { Alternatives } from './Alternatives';
 import { FoodFacts } from './FoodFacts';
 import { HelpingFields } from './HelpingFields';
 import { MealFields } from './MealFields';
+import { PortionNamer } from './PortionNamer';
+import { RawOrCooked } from './RawOrCooked';
+import { SaveButtons } from './SaveButtons';
 import { ServingPreview } from './ServingPreview';
 
 const SOURCE_CREDITS: Partial<Record<string, string>> = {
@@ -43,12 +47,12 @@ export function ServingPicker() {
 }
 
 function Picker({ picked }: { picked: PickedFood }) {
-  const { food, entryId, from, question, alternatives = [] } = picked;
+  const { entryId, from, question, counterpart, alternatives = [] } = picked;
+  const food = withNamedPortions(picked.food, useRecordList('namedPortion'));
   const { flow, diaryMeal, list, destinationLabel } = useLogFlow();
   const amount = useHelping(food, picked.helping);
   const { item } = amount;
-  const once = useOneAtATime();
-  const saveLabel = list ? 'Done' : 'Save';
+  const helping = item ? amount.helping : picked.helping;
 
   // One id for this visit: however often Save is pressed, there is one entry.
   const [id] = useState(() => entryId ?? newId());
@@ -62,20 +66,28 @@ function Picker({ picked }: { picked: PickedFood }) {
   function saveThen(leave: (saved: MealItem) => void) {
     // On a small phone the keyboard can hide the field's own message.
     if (!item) return showToast(`Not saved. ${amount.error}`, { kind: 'error' });
-    once(() => store(item).then(() => leave(item)));
+    return store(item).then(() => leave(item));
   }
-  const save = () => saveThen(flow.finish);
+  const save = useSingleTap(() => saveThen(flow.finish));
 
-  function deleteEntry() {
+  async function deleteEntry() {
     const entry = entryId && recordsOf('foodEntry').get(entryId);
-    if (entry) deleteWithUndo('foodEntry', entry, entry.name).catch(showFailure);
+    if (entry) await deleteWithUndo('foodEntry', entry, entry.name);
     goBack('/diary');
   }
 
   function fixNumbers() {
-    if (item) flow.pick({ ...picked, helping: amount.helping });
+    if (item) flow.pick({ ...picked, helping });
     flow.open('/food/fix');
   }
+
+  const switchTo = (other: Loggable) =>
+    flow.pick({
+      ...picked,
+      food: other,
+      helping: carryHelping(helping, food, other),
+      counterpart: food,
+    });
 
   const swapFor = (choice: FoodHelping) =>
     flow.pick({
@@ -95,28 +107,29 @@ function Picker({ picked }: { picked: PickedFood }) {
         )
       }
       footer={
-        <Row gap="sm" align="stretch">
-          {from && !list && (
-            <Button
-              label={from === 'scan' ? 'Save and scan next' : 'Save and add more'}
-              look="outline"
-              compact
-              grow
-              onPress={() => saveThen((saved) => flow.logAnother(from, saved))}
-            />
-          )}
-          <Button
-            label={item ? `${saveLabel} · ${itemsKcalText([item])}` : saveLabel}
-            aria-label={saveLabel}
-            grow
-            onPress={save}
-          />
-        </Row>
+        <SaveButtons
+          label={list ? 'Done' : 'Save'}
+          item={item}
+          next={list ? undefined : from}
+          onSave={save}
+          onSaveAndNext={() => saveThen((saved) => from && flow.logAnother(from, saved))}
+        />
       }
     >
       {!!question && <Notice message={question} />}
-      <FoodFacts food={food} />
-      <HelpingFields food={food} amount={amount} onSubmit={save} />
+      <FoodFacts food={food}>
+        {!!food.counterpartId && (
+          <RawOrCooked
+            food={food}
+            counterpartId={food.counterpartId}
+            counterpart={counterpart}
+            onSwitch={switchTo}
+          />
+        )}
+      </FoodFacts>
+      <HelpingFields food={food} amount={amount} onSubmit={save}>
+        <PortionNamer food={food} helping={amount.helping} onNamed={amount.settle} />
+      </HelpingFields>
       {alternatives.length > 0 && <Alternatives choices={alternatives} onChoose={swapFor} />}
       <ServingPreview item={item} date={list ? undefined : diaryMeal.date} entryId={id} />
       {!list && <MealFields value={diaryMeal} onChange={flow.chooseMeal} />}

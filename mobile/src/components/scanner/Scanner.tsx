@@ -1,3 +1,4 @@
+import { helpingOf } from '@tracker/core/food/helpings';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
@@ -5,44 +6,45 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
+import { ToastHost } from '@/components/ui/Toast';
 import { useBarcodeSession } from '@/hooks/useBarcodeSession';
 import { useLogFlow } from '@/hooks/useLogFlow';
-import type { ScanOutcome } from '@/lib/barcodeSession';
+import type { ScanOutcome } from '@/lib/barcodeLookUp';
 import { haptics } from '@/lib/haptics';
-import { ToastHost } from '@/components/ui/Toast';
+import { keepToLookUp, useCodesToLookUp } from '@/store/codesToLookUp';
+import { showFailure } from '@/store/toast';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { TypedCode } from './TypedCode';
 import { Viewfinder } from './Viewfinder';
 
 const HINTS = {
-  scanning: 'Hold the barcode inside the frame',
+  scanning: undefined,
   lookingUp: 'Looking it up…',
   justSaved: 'That one is saved. Show the next product',
-  failed: 'Products you have logged before still scan',
+  failed: 'You can go on to the next product',
 };
 
 export function Scanner() {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isInFront = useIsFocused();
-  const { flow, destinationLabel, justSaved } = useLogFlow();
+  const { flow, diaryMeal, list, destinationLabel, justSaved } = useLogFlow();
+  const kept = useCodesToLookUp(diaryMeal);
 
   // The next screen takes the scanner's place. Going back to a camera that still sees the
   // same code would only open that screen again.
   function moveOn(outcome: ScanOutcome) {
     haptics.tick();
     Keyboard.dismiss();
-    if (outcome.kind === 'found') {
-      flow.pick({ ...outcome.offer, from: 'scan' });
-      router.replace(flow.href('/food/serving'));
-    } else if (outcome.kind === 'several') {
-      router.replace(flow.href('/food/search', { q: outcome.code }));
-    } else {
-      router.replace(flow.href('/food/manual', { barcode: outcome.code, unknown: 'yes' }));
-    }
+    router.replace(flow.screenAfterScan(outcome));
   }
-  const [status, session] = useBarcodeSession(justSaved?.barcode ?? undefined, moveOn);
+  const [status, session] = useBarcodeSession(justSaved?.barcode, {
+    onOutcome: moveOn,
+    onFailure(code) {
+      if (!list) keepToLookUp(code, diaryMeal).then(haptics.tick, showFailure);
+    },
+  });
 
   return (
     <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
@@ -60,31 +62,41 @@ export function Scanner() {
               <Notice
                 kind="warning"
                 title={status.reason}
-                message={`${status.code} could not be looked up.`}
+                message={
+                  kept.some(({ barcode }) => barcode === status.code)
+                    ? `${status.code} is kept in ${diaryMeal.meal}, to look up later.`
+                    : `${status.code} could not be looked up.`
+                }
               />
               <Row gap="sm">
-                <Button label="Try again" compact grow onPress={() => session.current?.retry()} />
+                <Button
+                  label="Try again"
+                  compact
+                  grow
+                  onPress={() => session.current?.typed(status.code)}
+                />
                 <Button
                   label="Manual entry"
                   look="outline"
                   compact
                   grow
-                  onPress={() =>
-                    router.replace(flow.href('/food/manual', { barcode: status.code }))
-                  }
+                  onPress={() => moveOn({ kind: 'unchecked', code: status.code })}
                 />
               </Row>
             </>
           )}
-          {status.kind === 'justSaved' && (
+          {justSaved && status.kind !== 'failed' && (
             <Button
               label="Add the same again"
               look="outline"
               compact
-              onPress={() => session.current?.releaseSaved()}
+              onPress={() => {
+                const offer = { food: justSaved, helping: helpingOf(justSaved) };
+                moveOn({ kind: 'found', code: justSaved.barcode ?? '', offer });
+              }}
             />
           )}
-          <TypedCode onCode={(reading, text) => session.current?.typed(reading, text)} />
+          <TypedCode onCode={(code) => session.current?.typed(code)} />
         </View>
       </KeyboardAvoidingView>
     </View>

@@ -1,18 +1,20 @@
-import { BARCODE_MESSAGES, readBarcode } from '@tracker/core/food/barcode';
+import { BARCODE_MESSAGES, readBarcode, typedBarcode } from '@tracker/core/food/barcode';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import type { ValidReading } from '@/lib/barcodeSession';
 
-export function TypedCode({ onCode }: { onCode: (reading: ValidReading, text: string) => void }) {
+export function TypedCode({ onCode }: { onCode: (code: string) => Promise<void> | undefined }) {
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
+  const [isLookingUp, setLookingUp] = useState(false);
 
-  function submit() {
+  async function submit() {
     const reading = readBarcode(text);
-    if ('keys' in reading) onCode(reading, text);
-    else setError(BARCODE_MESSAGES[reading.kind]);
+    if (!('keys' in reading)) return setError(BARCODE_MESSAGES[reading.kind]);
+    setLookingUp(true);
+    await onCode(typedBarcode(reading.keys));
+    setLookingUp(false);
   }
 
   return (
@@ -27,13 +29,14 @@ export function TypedCode({ onCode }: { onCode: (reading: ValidReading, text: st
         autoComplete="off"
         value={text}
         error={error}
+        hint={isLookingUp ? 'Looking for this code…' : undefined}
         onChangeText={(typed) => {
           setText(typed);
           setError(undefined);
         }}
         onSubmitEditing={submit}
       />
-      <Button label="Look up" look="wash" onPress={submit} />
+      <Button label="Look up" look="wash" busy={isLookingUp} onPress={submit} />
     </Row>
   );
 }

@@ -1,6 +1,5 @@
-import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/Text';
@@ -8,16 +7,30 @@ import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { goBack } from '@/lib/navigation';
 import { darkPalette } from '@/theme/palettes';
 import { column, radius, space } from '@/theme/tokens';
+import { BarcodeCamera } from './BarcodeCamera';
 import { CameraButton } from './CameraButton';
 import { CameraTrouble } from './CameraTrouble';
 import { OVER_CAMERA } from './overCamera';
 
-const FOOD_CODES: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
+/** After this long with no read, the code is most likely too close to be in focus. */
+const PATIENCE_MS = 4000;
+
+function AimingHint() {
+  const [isSlow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow
+    ? 'Not reading? Move back until the bars are sharp'
+    : 'Hold the barcode inside the frame';
+}
 
 interface ViewfinderProps {
   /** Under the title: where the food will go. */
   subtitle: string;
-  hint: string;
+  /** In place of the help with aiming. */
+  hint?: string;
   onRead: (data: string, type: string) => void;
 }
 
@@ -38,13 +51,7 @@ export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
   return (
     <View style={styles.viewfinder}>
       {state === 'ready' && isInFront && (
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          enableTorch={isTorchOn}
-          barcodeScannerSettings={FOOD_CODES}
-          onBarcodeScanned={({ data, type }) => onRead(data, type)}
-          onMountError={() => setFailed(true)}
-        />
+        <BarcodeCamera isTorchOn={isTorchOn} onRead={onRead} onFailure={() => setFailed(true)} />
       )}
       <View style={[styles.bar, { paddingTop: top + space.sm }]}>
         <View style={styles.titles}>
@@ -70,7 +77,7 @@ export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
         <View style={styles.aim} onTouchStart={Keyboard.dismiss}>
           <View style={styles.frame} />
           <Text role="status" aria-live="polite" variant="field" center style={styles.hint}>
-            {state === 'ready' ? hint : 'Starting the camera…'}
+            {state === 'ready' ? (hint ?? <AimingHint />) : 'Starting the camera…'}
           </Text>
         </View>
       ) : (

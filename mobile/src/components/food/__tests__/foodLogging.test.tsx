@@ -1,15 +1,19 @@
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor, within } from '@testing-library/react-native';
+import { sampleFood, measuresOf } from '@tracker/core/food/__tests__/sampleFoods';
 import * as Camera from 'expo-camera';
 import { router } from 'expo-router';
 import { openDatabaseAsync } from 'expo-sqlite';
+import fc from 'fast-check';
 import { AppState, Linking, Platform } from 'react-native';
+import { useHelping } from '@/hooks/useHelping';
 import { api } from '@/lib/api';
+import { recordsOf } from '@/store/records';
 import { newAccount, openApp, pathname, setOffline, waitForPath } from '../../../../jest/app';
 
 const { fake } = Camera as any;
 const press = async (name: string, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label: string, text: string) =>
+const type = async (label: string | RegExp, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const inside = async (label: string) => within(await screen.findByLabelText(label));
 
@@ -59,6 +63,55 @@ it('shows a save that the phone could not store, and keeps the amount for anothe
   expect(await player.records('foodEntry')).toMatchObject([{ name: 'Banana', servings: 3 }]);
 });
 
+it('converts a settled amount, and gives a number just typed the unit chosen next', () => {
+  const food = sampleFood('Nuggets', 296, { '1 nugget': 16 });
+  const [nugget, g, oz] = measuresOf(food);
+  const { result } = renderHook(() => useHelping(food, { quantity: 20, measure: nugget! }));
+  const textIn = (measure: any) => (
+    act(() => result.current.measureIn(measure)),
+    result.current.text
+  );
+
+  expect(textIn(g)).toBe('320');
+  act(() => result.current.type('20'));
+  expect([textIn(oz), textIn(g)]).toEqual(['20', '567']);
+  act(() => result.current.type('453.6/4'));
+  expect(result.current.item?.servingAmount).toBe(113.4);
+});
+
+it('saves the same entry whatever order the label is filled in', async () => {
+  const steps = {
+    name: () => type('Name', 'Granola'),
+    basis: () => press('Per 100 g', 'radio'),
+    kJ: () => press('kJ', 'radio'),
+    energy: () => type(/^(Calories|Energy)$/, '1580'),
+    saltUnit: () => press('salt', 'radio'),
+    salt: () => type(/^(Sodium|Salt)$/, '1,1'),
+    amount: () => type('Amount eaten', '45'),
+    size: () => type('Serving size', '30'),
+    grams: async () => fireEvent.press((await inside('Amount eaten in')).getByLabelText('g')),
+  };
+  const names = Object.keys(steps) as (keyof typeof steps)[];
+  await openApp('/diary');
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(names, { minLength: names.length }), async (order) => {
+      act(() => router.push('/food/manual'));
+      for (const name of order) await steps[name]();
+      await press('Save');
+      await waitForPath('/diary');
+      for (const entry of recordsOf('foodEntry').values()) {
+        expect(entry).toMatchObject({
+          servings: 1,
+          kcal: expect.closeTo(169.9, 1),
+          sodium: expect.closeTo(198),
+        });
+      }
+    }),
+    { seed: 16, numRuns: 5, examples: [[names.slice(0, -1)]], endOnFailure: true },
+  );
+  expect([...recordsOf('foodEntry').values()]).toHaveLength(5);
+});
+
 // Printed code, and what each system's scanner calls it and delivers.
 const FORMS = [
   { code: '5901234123457', ios: ['ean13', '5901234123457'], android: ['ean13', '5901234123457'] },
@@ -103,12 +156,29 @@ it('looks an unknown code up once, and opens the form only after a second read',
   expect(lookUps()).toEqual(['/foods/barcode/04006381333931']);
 });
 
-it('never looks a shop label up', async () => {
+it('never looks a shop label up, knows its item at another price, and asks who keeps it', async () => {
   await openApp('/food/scan');
   const lookUps = watchLookUps();
   await show('ean13', '2406024003177', 2);
   await screen.findByText('A shop label');
+  await type('Name', 'Deli ham');
+  await type('Calories', '60');
+  await press('Save and scan next');
+  await type('Barcode digits', '2406024012506');
+  await press('Look up');
+  await screen.findByRole('heading', { name: 'Deli ham' });
   expect(lookUps()).toEqual([]);
+
+  const barcodes = () =>
+    [...recordsOf('ownFood').values()].map((food) => `${food.name} ${food.barcode}`).sort();
+  act(() => router.push('/food/manual?name=Cheddar&barcode=2406024012506'));
+  await type('Calories', '110');
+  await press('Save');
+  await screen.findByText(/It scans as your food “Deli ham”/);
+  expect(barcodes()).toEqual(['Deli ham 2406024003177']);
+  await press('Move the barcode');
+  await waitForPath('/diary');
+  expect(barcodes()).toEqual(['Cheddar 2406024012506', 'Deli ham null']);
 });
 
 it('links to Settings when the camera is denied, asks once, and scans once it is allowed', async () => {

@@ -1,20 +1,13 @@
-import type { manualEntrySchema } from '@tracker/core/food/packetLabel';
-import { useController, useWatch, type Control } from 'react-hook-form';
-import { View } from 'react-native';
-import type { z } from 'zod';
+import { figuresFollowWeight } from '@tracker/core/food/label/filledIn';
+import { use } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { FormField } from '@/components/ui/Form';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Segmented } from '@/components/ui/Segmented';
 import { Row } from '@/components/ui/Stack';
 import { NUTRIENT_NAMES } from '@/lib/nutrientText';
+import { FigureField, FilledFrom, UnitPills, type LabelControl } from './FigureField';
 
-export type LabelControl = Control<
-  z.input<typeof manualEntrySchema>,
-  unknown,
-  z.output<typeof manualEntrySchema>
->;
-
-const FIGURE = { inputMode: 'decimal', autoComplete: 'off', grow: true } as const;
 const NUTRIENT_ROWS = [
   ['protein', 'carbs', 'fat'],
   ['fiber', 'sugar'],
@@ -25,16 +18,11 @@ const UNIT_CHOICES = {
   servingUnit: { label: 'Serving unit', units: ['g', 'ml'] },
 };
 
-/** A pair of pills beside a field, level with its box. */
 function UnitSwitch({ control, name }: { control: LabelControl; name: keyof typeof UNIT_CHOICES }) {
   const { value, onChange } = useController({ control, name: `label.${name}` }).field;
   const { label, units } = UNIT_CHOICES[name];
   const options = units.map((unit) => ({ value: unit, label: unit }));
-  return (
-    <View style={{ flex: 1, paddingTop: 26 }}>
-      <Segmented label={label} options={options} value={value} onChange={onChange} />
-    </View>
-  );
+  return <UnitPills label={label} options={options} value={value} onChange={onChange} />;
 }
 
 const BASES = [
@@ -67,12 +55,11 @@ export function EssentialFields({ control }: { control: LabelControl }) {
       <FormField control={control} name="label.name" label="Name" autoComplete="off" />
       <BasisChoice control={control} />
       <Row align="flex-start">
-        <FormField
+        <FigureField
           control={control}
-          name="label.kcal"
+          figure="kcal"
           label={energyUnit === 'kJ' ? 'Energy' : 'Calories'}
           suffix={energyUnit}
-          {...FIGURE}
         />
         <UnitSwitch control={control} name="energyUnit" />
       </Row>
@@ -81,45 +68,45 @@ export function EssentialFields({ control }: { control: LabelControl }) {
 }
 
 export function OptionalFields({ control }: { control: LabelControl }) {
-  const [saltUnit, servingUnit] = useWatch({
+  const [basis, saltUnit, servingUnit] = useWatch({
     control,
-    name: ['label.saltUnit', 'label.servingUnit'],
+    name: ['label.basis', 'label.saltUnit', 'label.servingUnit'],
   });
+  const origin = use(FilledFrom);
+  const areFollowing = basis === 'serving' && origin && figuresFollowWeight(origin);
   const isSalt = saltUnit === 'salt';
   return (
     <>
       <SectionHeading overline="Optional" title="The rest of the label" />
       <Row align="flex-start">
-        <FormField
+        <FigureField
           control={control}
-          name="label.servingAmount"
+          figure="servingAmount"
+          hint={areFollowing ? 'Filled-in figures follow it' : undefined}
           label="Serving size"
           suffix={servingUnit}
-          {...FIGURE}
         />
         <UnitSwitch control={control} name="servingUnit" />
       </Row>
       {NUTRIENT_ROWS.map((keys) => (
         <Row key={keys[0]} align="flex-start">
           {keys.map((key) => (
-            <FormField
+            <FigureField
               key={key}
               control={control}
-              name={`label.${key}`}
+              figure={key}
               label={NUTRIENT_NAMES[key]}
               suffix="g"
-              {...FIGURE}
             />
           ))}
         </Row>
       ))}
       <Row align="flex-start">
-        <FormField
+        <FigureField
           control={control}
-          name="label.sodium"
+          figure="sodium"
           label={isSalt ? 'Salt' : 'Sodium'}
           suffix={isSalt ? 'g' : 'mg'}
-          {...FIGURE}
         />
         <UnitSwitch control={control} name="saltUnit" />
       </Row>
