@@ -95,6 +95,8 @@ export const foodSchema = nutrientsSchema.extend({
   /** Its figures do not fit its kind, and the packet should be checked. */
   doubtful: z.boolean().optional(),
   menuYear: z.int().min(1900).max(2200).optional(),
+  /** What a generic food is a variety of, where its name starts otherwise: brown rice of "Rice". */
+  family: textLine('The family', LONGEST_FOOD_NAME).optional(),
 });
 export type Food = z.infer<typeof foodSchema>;
 

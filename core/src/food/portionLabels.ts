@@ -1,5 +1,5 @@
 import { parseAmount, plainDigits } from '../amounts';
-import { formatNumber, formatQuantity } from '../format';
+import { formatNumber, formatQuantity, roundTo } from '../format';
 import type { MealItem } from './entries';
 import { singular } from './words';
 
@@ -14,6 +14,7 @@ export const CONTAINER_WORDS = (
 const UNCOUNTED = [...PORTION_SIZES, ...'big mini jumbo regular whole each thin thick'.split(' ')];
 const LEADING_SIZES = new RegExp(`^(?:(?:extra[ -])?(?:${UNCOUNTED.join('|')})(?: |$))*`, 'i');
 export const WEIGHT_NOTE = / ?\([\d.,]+ ?(?:g|ml)\)$/;
+const SIZE_OF_A_THING = /^(?:(?:fl )?oz|g|ml|inch|in|lb) [a-z]/i;
 const COUNTED = /^(\d+ \d+\/\d+|\d+\/\d+|\d*\.?\d+) ?([a-z].*)$/i;
 
 /** Splits "3 cookies (34 g)" into 3 and "cookies". A label with no number counts one. */
@@ -25,41 +26,75 @@ export function readPortionLabel(label: string) {
 }
 
 function pluralOf(word: string) {
-  if (singular(word) !== word || /(?:shrimp|fish)$/.test(word)) return word;
-  if (/(?:s|ch|sh|x|[at]to|go)$/.test(word)) return `${word}es`;
+  if (singular(word) !== word || /(?:shrimp|fish|[^w]i|size|each|whole)$/.test(word)) return word;
+  if (/(?:s|ch|sh|x|ato|go)$/.test(word)) return `${word}es`;
   if (/(?:lea|hal|loa)f$/.test(word)) return `${word.slice(0, -1)}ves`;
   return /[^aeiou]y$/.test(word) ? `${word.slice(0, -1)}ies` : `${word}s`;
 }
 
-/** Changes the number of the counted word, or gives null when it is unclear which word that is. */
-function inflect(noun: string, change: (word: string) => string) {
-  if (/^(?:fl oz|oz|tbsp|tsp|lb|g|ml)\b/.test(noun)) return noun;
-  if (noun.includes(' or ')) return null;
+/** Where the thing ends and what is said of it begins: "thigh with skin", "cup chopped". */
+const AFTER_THE_THING = /,| \(| (?:of|with|without|in|on|from|per|for)\b| [a-z]+[^e]ed$|$/i;
+
+/** Changes the number of the counted word: the "cup" of "cup rice", the "white" of "egg white". */
+function inflect(noun: string, change: (word: string) => string): string {
+  if (/^(?:fl oz|oz|tbsp|tsp|lb|g|ml)\b/i.test(noun)) return noun;
   const sizes = LEADING_SIZES.exec(noun)?.[0] ?? '';
-  const [, word, rest = ''] = /^([a-z]+)(.*)$/i.exec(noun.slice(sizes.length)) ?? [];
-  if (!word) return sizes ? noun : null;
-  const isCounted = /^(?:$|,| \(| of )/.test(rest) || CONTAINER_WORDS.includes(singular(word));
-  if (isCounted) return sizes + change(word) + rest;
-  // Of two plain words, as in "egg white", the second is the one counted.
-  const second = /^ ([a-z]+)$/.exec(rest)?.[1];
-  return second && !second.endsWith('ed') ? `${sizes}${word} ${change(second)}` : null;
+  const unsized = noun.slice(sizes.length);
+  const end = unsized.search(AFTER_THE_THING);
+  const words = unsized.slice(0, end).split(' ');
+  const leads = CONTAINER_WORDS.includes(singular(words[0] ?? ''));
+  const isCounted = (at: number) =>
+    leads ? at === 0 || words[at - 1] === 'or' : at === words.length - 1;
+  const thing = words.map((word, at) =>
+    isCounted(at) && /[a-z]$/.test(word) ? change(word) : word,
+  );
+  return sizes + thing.join(' ') + unsized.slice(end);
 }
 
+/** `noun` as it is said after `count`: "cookies" after 3, "cookie" after 1 or a half. */
+export const nounFor = (count: number, noun: string) =>
+  inflect(noun, count > 1 ? pluralOf : singular);
+
 /** "1 cookie" for "cookies". */
-export const labelForOne = (noun: string) =>
-  `1 ${inflect(noun, singular) ?? noun.replace(/[a-z]+$/i, singular)}`;
+export const labelForOne = (noun: string) => `1 ${nounFor(1, noun)}`;
+
+const FRACTIONS = Object.entries({
+  '⅛': 1 / 8,
+  '⅙': 1 / 6,
+  '¼': 1 / 4,
+  '⅓': 1 / 3,
+  '⅜': 3 / 8,
+  '½': 1 / 2,
+  '⅝': 5 / 8,
+  '⅔': 2 / 3,
+  '¾': 3 / 4,
+  '⅞': 7 / 8,
+});
+
+/** "1½" and "⅛" where a cook would say so, and otherwise a decimal. */
+export function spokenCount(count: number) {
+  const whole = Math.floor(count);
+  const [sign] = FRACTIONS.find(([, part]) => Math.abs(count - whole - part) < 0.006) ?? [];
+  return sign ? `${whole || ''}${sign}` : formatNumber(count, 2);
+}
 
 function countPortions(label: string, servings: number) {
   const { count, noun, text } = readPortionLabel(label);
-  if (servings === 1) return text;
-  const counted = count === 1 && (servings < 1 ? noun : inflect(noun, pluralOf));
-  return `${formatNumber(servings, 2)} ${counted || `× ${text}`}`;
+  const total = roundTo(count * servings, 3);
+  const isNumbered = noun !== text;
+  if (servings === 1 && (!isNumbered || spokenCount(total).includes('.'))) return text;
+  // The number of "12 oz can" or "6 inch sub" is its size, and "half a tin" has no count to scale.
+  if (/^(?:\d|(?:half|an?|my|our) )/i.test(noun) || (count > 1 && SIZE_OF_A_THING.test(noun))) {
+    return servings === 1 ? text : `${spokenCount(servings)} × ${text}`;
+  }
+  if (/^(?:g|ml|oz|fl oz)$/.test(noun)) return formatQuantity(total, noun, 2);
+  return `${spokenCount(total)} ${servings === 1 ? noun : nounFor(roundTo(total, 2), noun)}`;
 }
 
 export const weightText = (amount: number, unit: string) =>
   formatQuantity(amount, unit, amount < 10 ? 1 : 0);
 
-/** What was eaten, as a person would say it: "2 large eggs (100 g)", "0.5 cup (122 g)", "150 g". */
+/** What was eaten, as a person would say it: "2 large eggs (100 g)", "½ cup (122 g)", "150 g". */
 export function describeAmount(item: MealItem) {
   const amount = countPortions(item.servingLabel ?? '1 serving', item.servings);
   if (item.weighedIn || !item.servingAmount || !item.servingUnit) return amount;

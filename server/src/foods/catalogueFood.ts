@@ -1,4 +1,12 @@
-import type { CatalogueSource, Nutrients, Portion, ServingUnit } from '@tracker/core/food/food';
+import type {
+  CatalogueSource,
+  FoodState,
+  Nutrients,
+  Portion,
+  ServingUnit,
+} from '@tracker/core/food/food';
+import type { NameParts } from './clean/nameParts';
+import type { Measure } from './measures/measure';
 
 /** A cleaned food on its way into the catalogue file. */
 export interface CatalogueFood {
@@ -8,10 +16,18 @@ export interface CatalogueFood {
   brand: string | null;
   source: CatalogueSource;
   unit: ServingUnit;
+  /** For one item instead, where a menu gives no weight. */
   per100: Nutrients;
   kcalEstimated: boolean;
-  /** The default first. */
-  portions: [Portion, ...Portion[]];
+  /** The default first. A menu item of unknown weight has none, and an `itemLabel`. */
+  portions: Portion[];
+  itemLabel?: string;
+  gramsPerMl?: number;
+  state: FoodState;
+  counterpartKey?: string;
+  doubtful?: boolean;
+  menuYear?: number;
+  family?: string;
   /** Names that search should know it by, but that are not shown. */
   otherNames: string[];
   /** Foods and brands that its figures also serve for: a last resort in search. */
@@ -21,4 +37,12 @@ export interface CatalogueFood {
   english: boolean;
   /** How far up it starts in search, where one unasked-for word costs about 1. */
   standing: number;
+}
+
+/** A food whose measures are still being worked out. */
+export interface FoodDraft extends Omit<CatalogueFood, 'portions'> {
+  parts: NameParts;
+  /** What someone who names it and says no more has eaten; absent while that is unknown. */
+  usual?: Measure;
+  measures: Measure[];
 }

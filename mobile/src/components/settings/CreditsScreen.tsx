@@ -1,3 +1,4 @@
+import { FOOD_PUBLISHERS } from '@tracker/core/food/sources';
 import { Linking } from 'react-native';
 import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -6,19 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { showFailure } from '@/store/toast';
 
 const SOURCES = [
-  {
-    title: 'USDA FoodData Central',
-    detail:
-      'Foods: U.S. Department of Agriculture, Agricultural Research Service. Public domain (CC0).',
-    icon: 'nutrition',
-    url: 'https://fdc.nal.usda.gov',
-  },
-  {
-    title: 'Open Food Facts',
-    detail: 'Products: © Open Food Facts contributors, Open Database License.',
-    icon: 'barcode',
-    url: 'https://world.openfoodfacts.org',
-  },
+  ...FOOD_PUBLISHERS.map(({ name, covers, credit, url }) => ({
+    title: name,
+    detail: `${covers}. ${credit}.`,
+    icon: 'nutrition' as const,
+    url,
+  })),
   {
     title: 'OpenStreetMap',
     detail: 'Places: © OpenStreetMap contributors, Open Database License.',

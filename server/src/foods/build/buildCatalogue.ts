@@ -1,13 +1,14 @@
 import { join } from 'node:path';
-import { setImmediate as breathe } from 'node:timers/promises';
+import { setImmediate as handlePendingEvents } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import type { CatalogueFood } from '../catalogueFood';
+import { Lenders } from '../borrow/lenders';
 import { CatalogueWriter } from '../file/catalogueWriter';
 import type { SourceFile } from '../sources/locate';
 import { readSource } from '../sources/readSource';
-import { isProductRow, type SourceRow } from '../sources/sourceRow';
-import { starterFoods } from '../starter/starterFoods';
-import { genericFood } from './genericFood';
+import { isProductRow, type MenuRow, type ProductRow, type SourceRow } from '../sources/sourceRow';
+import { finishProduct, lendServing } from './finishProduct';
+import { GenericFoods } from './genericFoods';
+import { menuFoods } from './menuFoods';
 import { mergeProduct } from './mergeProduct';
 import { PackWords } from './packWords';
 import { productKeys } from './productKeys';
@@ -15,14 +16,16 @@ import { Staging } from './staging';
 import { counted, Tally } from './tally';
 
 const ROWS_PER_REPORT = 200_000;
-const FOODS_PER_BREATH = 2000;
+const PRODUCTS_BETWEEN_EVENTS = 2000;
+const PRODUCTS_READ_PER_TERM = 32;
 
 export type Report = (line: string) => void;
 
 class Build {
   readonly tally = new Tally();
   private readonly packWords = new PackWords();
-  private readonly generics = new Map<string, CatalogueFood>();
+  private readonly generics = new GenericFoods(this.tally);
+  private readonly menuRows: MenuRow[] = [];
 
   constructor(
     private readonly staging: Staging,
@@ -46,30 +49,40 @@ class Build {
       for (const key of productKeys(row, this.tally)) this.staging.add(key, row);
       return;
     }
-    const food = genericFood(row, this.tally);
-    if (!food) return;
-    this.generics.set(food.key, food);
-    if (food.generic) this.packWords.addFoodName(food.name.replace(/\(.*/, ''));
+    if (row.source === 'menustat') return void this.menuRows.push(row);
+    const food = this.generics.add(row);
+    if (food?.generic) this.packWords.addFoodName(food.name.replace(/\(.*/, ''));
+  }
+
+  private async eachProduct(
+    which: 'all' | 'served',
+    use: (key: string, rows: ProductRow[]) => void,
+  ) {
+    let products = 0;
+    for (const [key, rows] of this.staging.byKey(which)) {
+      use(key, rows);
+      if (++products % ROWS_PER_REPORT === 0) this.report(`  ${counted(products)} so far`);
+      // Lets a builder notice that its server has gone.
+      if (products % PRODUCTS_BETWEEN_EVENTS === 0) await handlePendingEvents();
+    }
   }
 
   async write(writer: CatalogueWriter): Promise<void> {
-    const starters = starterFoods();
-    for (const food of starters) {
-      const twin = this.generics.get(food.reference);
-      writer.add({ ...food, otherNames: twin?.otherNames ?? [], relatedNames: twin?.relatedNames });
-    }
-    const standIns = new Set(starters.map(({ reference }) => reference));
-    for (const food of this.generics.values()) if (!standIns.has(food.key)) writer.add(food);
+    const { tally } = this;
+    this.report('Learning servings from labels');
+    const labelled = new Lenders(PRODUCTS_READ_PER_TERM);
+    await this.eachProduct('served', (_key, rows) => lendServing(rows, labelled));
+
+    for (const food of this.generics.finish(labelled)) writer.add(food);
+    for (const food of menuFoods(this.menuRows, tally)) writer.add(food);
 
     this.report('Merging products');
-    let products = 0;
-    for (const [key, rows] of this.staging.byKey()) {
-      const food = mergeProduct(key, rows, this.packWords, this.tally);
+    const lenders = { labelled, generic: this.generics.lenders };
+    await this.eachProduct('all', (key, rows) => {
+      const product = mergeProduct(key, rows, this.packWords, tally);
+      const food = product && finishProduct(product, lenders, tally);
       if (food) writer.add(food);
-      if (++products % ROWS_PER_REPORT === 0) this.report(`  ${counted(products)} so far`);
-      // Lets a builder notice that its server has gone.
-      if (products % FOODS_PER_BREATH === 0) await breathe();
-    }
+    });
   }
 }
 

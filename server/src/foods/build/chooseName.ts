@@ -84,7 +84,9 @@ export function chooseName(rows: ProductRow[], packWords: PackWords): ChosenName
       name,
       words: rows.length > 1 ? searchWords(name) : [],
     }));
-  const owners = rows.map((row) => brandName(row.owner)).filter(Boolean);
+  const owners = rows
+    .map((row) => brandName(row.owner))
+    .filter((owner) => owner && !packWords.makesNoFood(owner));
   const onPack = [
     ...rows.map((row) => brandName(row.brand)),
     ...namings.map((naming) =>

@@ -1,7 +1,17 @@
-import type { CatalogueFood } from '../catalogueFood';
-import { agreeOnKcal, estimatedKcal, holdsOneServing, isPossible, scaled } from '../clean/figures';
-import { labelPortions, withFallbackPortion } from '../clean/portions';
-import { productName } from '../clean/productNames';
+import type { FoodDraft } from '../catalogueFood';
+import {
+  agreeOnKcal,
+  estimatedKcal,
+  holdsOneServing,
+  isOverfull,
+  isPossible,
+  scaled,
+} from '../clean/figures';
+import { nameParts } from '../clean/nameParts';
+import { brandName, FIRM_NUMBER, productName } from '../clean/productNames';
+import { stateOf } from '../clean/states';
+import { hasChildsServing, servingOf } from '../measures/labelMeasures';
+import { packOf, type Pack } from '../measures/packs';
 import { productStanding } from '../search/weights';
 import type { Figures, ProductRow } from '../sources/sourceRow';
 import { chooseName } from './chooseName';
@@ -26,6 +36,7 @@ function trustIn(row: ProductRow, key: string): number {
     (estimate === null ? 0 : 4) +
     (addsUp ? 3 : 0) +
     (contradictsItself ? -1 : 0) +
+    (isOverfull(row.figures) ? -6 : 0) +
     (row.source === 'usda-branded' ? 2 : 0) +
     (row.owner || row.servingText ? 1 : 0)
   );
@@ -64,13 +75,18 @@ function completed(best: Candidate, agreeing: Candidate[]): Figures {
   return isPossible(figures) ? figures : best.figures;
 }
 
+export interface Product {
+  food: FoodDraft;
+  pack: Pack | undefined;
+}
+
 /** Makes one food of all the rows for one barcode. */
 export function mergeProduct(
   key: string,
   rows: ProductRow[],
   packWords: PackWords,
   tally: Tally,
-): CatalogueFood | void {
+): Product | void {
   const candidates = rows
     .map((row) => candidate(row, rows, key, tally))
     .filter((kept) => kept !== undefined)
@@ -83,11 +99,8 @@ export function mergeProduct(
     .filter(({ kcal }) => !agreeOnKcal(kcal, best.kcal))
     .map(({ row }) => row);
   const trustedFirst = [...new Set([...candidates.map(({ row }) => row), ...rows])];
-  const naming =
-    chooseName(
-      trustedFirst.filter((row) => !others.includes(row)),
-      packWords,
-    ) ?? chooseName(others, packWords);
+  const sameProduct = trustedFirst.filter((row) => !others.includes(row));
+  const naming = chooseName(sameProduct, packWords) ?? chooseName(others, packWords);
   if (!naming) return tally.add('noName', candidates.length);
   tally.add('merged', candidates.length - 1);
 
@@ -95,33 +108,43 @@ export function mergeProduct(
     ({ row, kcal }) => row.source === best.row.source && agreeOnKcal(kcal, best.kcal),
   );
   const { unit, source } = best.row;
-  const servings = agreeing
-    .filter(({ row }) => row.unit === unit)
-    .map(({ row }) => labelPortions(row.servingText, row.servingAmount, unit))
-    .filter((portions) => portions.length > 0);
-  const portions = servings.find(([serving]) => serving?.label.endsWith(')')) ?? servings[0] ?? [];
-  const kcalEstimated = best.figures.kcal === null;
+  const parts = nameParts(naming.name, sameProduct.find((row) => row.category)?.category);
+  const labels = agreeing.map(({ row }) => row).filter((row) => row.unit === unit);
+  const serving = servingOf(labels, parts, unit);
+  if (!serving.usual && labels.some(hasChildsServing)) tally.add('childsServing');
+  const isWrongFirm = ({ owner }: ProductRow) =>
+    owner && (FIRM_NUMBER.test(owner) || packWords.makesNoFood(brandName(owner)));
+  tally.add('wrongBrand', rows.filter(isWrongFirm).length);
+  const kcalEstimated = best.figures.kcal === null || best.row.estimated;
+  const per100 = { ...completed(best, agreeing), kcal: best.kcal };
+  const text = `${naming.name}, ${best.row.servingText}`;
   const english = rows.some((row) => row.english);
 
-  return {
+  const food: FoodDraft = {
     key,
     name: naming.name,
     brand: naming.brand,
     otherNames: [...naming.otherNames, ...others.map(({ name }) => productName(name))],
     source,
     unit,
-    per100: { ...completed(best, agreeing), kcal: best.kcal },
+    per100,
     kcalEstimated,
-    portions: withFallbackPortion(portions, unit),
+    parts,
+    usual: serving.usual,
+    measures: serving.measures,
+    gramsPerMl: serving.gramsPerMl,
+    state: stateOf({ text, parts, figures: per100 }),
+    doubtful: false,
     generic: false,
     english,
     standing: productStanding({
       labelCalories: !kcalEstimated,
-      labelServing: portions.length > 0,
+      labelServing: serving.measures.length > 0,
       complete: best.trust >= 4,
       english,
       rows: rows.length,
       scans: Math.max(...rows.map((row) => row.scans)),
     }),
   };
+  return { food, pack: packOf(sameProduct) };
 }

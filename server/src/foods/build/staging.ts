@@ -8,14 +8,22 @@ const MOST_ROWS_PER_KEY = 50;
 const packed = (row: ProductRow, f = row.figures) =>
   [
     [row.source, row.code, row.name, row.brand, row.owner, row.english, row.published, row.scans],
-    [row.unit, row.servingAmount, row.servingText, row.alcohol],
+    [
+      row.unit,
+      row.servingAmount,
+      row.servingText,
+      row.alcohol,
+      row.category,
+      row.packText,
+      row.estimated,
+    ],
     [f.kcal, f.protein, f.carbs, f.fat, f.fiber, f.sugar, f.sodium],
   ] as const;
 type PackedRow = ReturnType<typeof packed>;
 
 function unpacked([product, serving, values]: PackedRow): ProductRow {
   const [source, code, name, brand, owner, english, published, scans] = product;
-  const [unit, servingAmount, servingText, alcohol] = serving;
+  const [unit, servingAmount, servingText, alcohol, category, packText, estimated] = serving;
   const [kcal, protein, carbs, fat, fiber, sugar, sodium] = values;
   const figures = { kcal, protein, carbs, fat, fiber, sugar, sodium };
   return {
@@ -24,11 +32,14 @@ function unpacked([product, serving, values]: PackedRow): ProductRow {
     name,
     brand,
     owner,
+    category,
     figures,
+    estimated,
     alcohol,
     unit,
     servingAmount,
     servingText,
+    packText,
     english,
     published,
     scans,
@@ -38,29 +49,31 @@ function unpacked([product, serving, values]: PackedRow): ProductRow {
 /** Product rows waiting on disk, so that sources of any size are grouped in bounded memory. */
 export class Staging {
   private readonly db: Database.Database;
-  private readonly insert: Database.Statement<[string, string]>;
+  private readonly insert: Database.Statement<[string, string, number]>;
 
   constructor(path: string) {
     this.db = new Database(path);
     this.db.exec(`
       PRAGMA synchronous = OFF;
       PRAGMA cache_size = -64000;
-      CREATE TABLE rows (key TEXT NOT NULL, row TEXT NOT NULL);
+      CREATE TABLE rows (key TEXT NOT NULL, row TEXT NOT NULL, served INTEGER NOT NULL);
       BEGIN;
     `);
-    this.insert = this.db.prepare('INSERT INTO rows VALUES (?, ?)');
+    this.insert = this.db.prepare('INSERT INTO rows VALUES (?, ?, ?)');
   }
 
   add(key: string, row: ProductRow): void {
-    this.insert.run(key, JSON.stringify(packed(row)));
+    this.insert.run(key, JSON.stringify(packed(row)), row.servingAmount ? 1 : 0);
   }
 
-  *byKey(): Generator<[key: string, rows: ProductRow[]]> {
-    this.db.exec('CREATE INDEX rows_by_key ON rows (key); COMMIT;');
-    const groups = this.db.prepare<[], string>(
-      `SELECT '["' || key || '",[' || group_concat(row) || ']]' FROM rows GROUP BY key ORDER BY key`,
+  /** The rows of each product, or of each that has a serving in one of them. */
+  *byKey(which: 'all' | 'served'): Generator<[key: string, rows: ProductRow[]]> {
+    if (this.db.inTransaction) this.db.exec('CREATE INDEX rows_by_key ON rows (key); COMMIT;');
+    const groups = this.db.prepare<[number], string>(
+      `SELECT '["' || key || '",[' || group_concat(row) || ']]' FROM rows
+       GROUP BY key HAVING max(served) >= ? ORDER BY key`,
     );
-    for (const json of groups.pluck().iterate()) {
+    for (const json of groups.pluck().iterate(which === 'served' ? 1 : 0)) {
       const [key, rows]: [string, PackedRow[]] = JSON.parse(json);
       yield [key, rows.slice(-MOST_ROWS_PER_KEY).map(unpacked)];
     }

@@ -1,6 +1,5 @@
 import { remembered } from './remembered';
-
-const wordSet = (words: string) => new Set(words.split(' '));
+import { wordSet } from './text';
 
 const SMALL_WORDS = wordSet('a and at by de for from in n of on or the to with');
 const INITIALS = wordSet(

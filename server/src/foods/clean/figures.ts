@@ -2,6 +2,8 @@ import type { Figures, ProductRow } from '../sources/sourceRow';
 
 const MOST_KCAL = 902;
 const MOST_MACROS = 105;
+const MOST_WITH_SALT = 115;
+const MG_SODIUM_PER_G_SALT = 400;
 const MOST_SODIUM_MG = 100_000;
 /** Labels round sugar and carbs apart, so sugar may come out a little above. */
 const ROUNDING_GRAMS = 1;
@@ -18,6 +20,22 @@ export function isPossible({ kcal, protein, carbs, fat, fiber, sugar, sodium }: 
     (protein ?? 0) + (carbs ?? 0) + (fat ?? 0) <= MOST_MACROS &&
     (carbs === null || within(sugar, carbs + ROUNDING_GRAMS))
   );
+}
+
+/** Whether its macros and salt together are more than 100 g could hold, rounding allowed for. */
+export const isOverfull = ({ protein, carbs, fat, sodium }: Figures) =>
+  (protein ?? 0) + (carbs ?? 0) + (fat ?? 0) + (sodium ?? 0) / MG_SODIUM_PER_G_SALT >
+  MOST_WITH_SALT;
+
+/**
+ * Whether the calories are far from what the macros give. Fiber and sweeteners count as carbs and
+ * give few calories, and alcohol gives many unseen, so only the surest misfits count.
+ */
+export function contradictsItself({ kcal, protein, carbs, fat, sugar }: Figures): boolean {
+  if (kcal === null || protein === null || carbs === null || fat === null) return false;
+  const least = 4 * protein + 4 * (sugar ?? 0) + 9 * fat;
+  const most = 4 * protein + 4 * carbs + 9 * fat;
+  return kcal < least / 2 - 20 || (protein + fat > 2 && kcal > 2 * most + 40);
 }
 
 /** Calories from the macros, or null if one is unknown. */

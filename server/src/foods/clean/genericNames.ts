@@ -6,7 +6,7 @@ import { plainText, shortened, tidied } from './text';
 
 const anyOf = (patterns: string[], flags = 'i') => new RegExp(`^(?:${patterns.join('|')})$`, flags);
 
-/** Parts of a USDA description that tell a diarist nothing. */
+/** Parts of a published description that tell a diarist nothing. */
 const JARGON = anyOf([
   'NFS',
   'NS .*',
@@ -32,6 +32,9 @@ const JARGON = anyOf([
   '(?:un)?enriched',
   'as ingredient.*',
   'with(?:out)? added (?:vitamin|ascorbic).*',
+  'average|retail|reheated|as purchased|whole contents|old|eating|infusion',
+  '(?:flesh|kernel) only|flesh and (?:skin|seeds|pips)',
+  '(?:un)?fortified|pasteurised|non-dairy alternative to milk',
 ]);
 
 const REWORDINGS: [RegExp, string][] = [
@@ -60,6 +63,16 @@ const REWORDINGS: [RegExp, string][] = [
   [/^Coffee, (?=(?:Iced )?(?:Latte|Cappuccino|Cafe|macchiato|espresso))/i, ''],
   [/^Cereals ready-to-eat/, 'Cereal'],
   [/^(Pork|Lamb), fresh,/, '$1,'],
+  [/ in unsalted water/, ''],
+  [/, dried, (?=boiled|cooked)/, ', '],
+  [/, dried, raw/, ', dry'],
+  [/^Breakfast cereal/, 'Cereal'],
+  [/^Eggs, chicken(?:, whole)?/, 'Eggs'],
+  [/^Cream, fresh,/, 'Cream,'],
+  [/^Soup, ([^,]+), cream of/, 'Soup, cream of $1'],
+  [/^Pakora\/bhajia, ([^,]+)/, '$1 pakora (bhaji)'],
+  // A curry with a name of its own: chicken korma.
+  [/^Curry, (?=(?:chicken|lamb|beef|prawn|fish) (?!and|with))/, ''],
   [/^Squash, (?:summer|winter), (?!all )/, 'Squash, '],
 ];
 
@@ -75,20 +88,27 @@ const SAID_LAST = anyOf([
   'beans|rice|flour|wine|mushrooms?|peppers?|lettuce|cabbage|squash|puddings?|gravy|sausage',
   'ice creams?|sugars?|salad dressing|bagels?|tortillas?|pickles|olives|doughnuts?|waffles?',
   'cereal|crisp|cobbler|strudel|chips|biscuits?|noodles|pancakes|souffle|dip|icing|frostings?',
+  'curry|bhaji|casserole|stew|risotto|pilau|lasagne|cannelloni|omelette|quiche|flan|tarts?|pasty',
+  'crumble|scones?|buns|bread rolls|sausages|burger|rissoles|samosas|fishcakes|chutney|dressing',
+  'mousse|roulade|sponge pudding',
 ]);
 
 /** Starts of parts that say how a food is, not which it is. */
 const STATE =
-  /^(?:raw|cooked|fresh|frozen|canned|dry|dried|baked|boiled|with|without|made|from|no|not|or|and|for|in|as|other|prepared|home|ready|regular|plain|reduced|low|fat|light|diet|instant|hot|iced|table|meatless)\b/i;
+  /^(?:raw|cooked|fresh|frozen|canned|dry|dried|baked|boiled|with|without|made|from|no|not|or|and|for|in|as|other|prepared|home|ready|regular|plain|reduced|low|fat|light|diet|instant|hot|iced|table|meatless|homemade|takeaway|grilled)\b/i;
 
 const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
+
+function offTheShelf(parts: string[]): string[] {
+  const [head = '', kind = ''] = parts;
+  const isShelved =
+    kind && SHELF.test(head) && !STATE.test(kind) && !/^(?:stick|white|cake|patty)/.test(kind);
+  return isShelved ? offTheShelf(parts.slice(1)) : parts;
+}
 
 function inSpokenOrder(parts: string[]): string[] {
   const [head = '', kind, ...rest] = parts;
   if (kind === undefined) return parts;
-  if (SHELF.test(head) && !STATE.test(kind) && !/^(?:stick|white|cake|patty)/.test(kind)) {
-    return inSpokenOrder([kind, ...rest]);
-  }
   if (
     !SAID_LAST.test(head) ||
     STATE.test(kind) ||
@@ -107,10 +127,19 @@ function inSpokenOrder(parts: string[]): string[] {
 const BRACKETED_MAKE =
   / \((?!Alaska|Navajo|Apache|Hopi|Northern|Shoshone|Southwest)([A-Z][^),]*)\)$/;
 
-const isMake = (part: string) => part.length > 2 && isShouted(part.replace(/^Mc|'s$/g, ''));
+const isMake = (part: string) =>
+  part.length > 2 && part !== 'UHT' && isShouted(part.replace(/^Mc|'s$/g, ''));
 
-/** A USDA description as a person would write it, and the brand that SR Legacy puts in capitals. */
-export function genericName(description: string): { name: string; brand: string | null } {
+interface GenericName {
+  name: string;
+  /** SR Legacy puts it in capitals. */
+  brand: string | null;
+  /** What the publisher files it under: the "Rice" of "Rice, brown". */
+  lead: string;
+}
+
+/** A food table's description as a person would write it. */
+export function genericName(description: string): GenericName {
   const reworded = REWORDINGS.reduce(
     (text, [pattern, wording]) => text.replace(pattern, wording),
     plainText(description),
@@ -123,13 +152,15 @@ export function genericName(description: string): { name: string; brand: string 
   const others = parts.filter((part) => part !== parts.find(isMake));
   const isNamed = others.some((part) => !SHELF.test(part));
   const make = bracketedMake ?? (isNamed ? parts.find(isMake) : undefined);
-  const name = inSpokenOrder(isNamed ? others : parts).join(', ');
+  const unshelved = offTheShelf(isNamed ? others : parts);
+  const name = inSpokenOrder(unshelved).join(', ');
   return {
     name: shortened(withoutShouting(name), LONGEST_FOOD_NAME),
     brand: (make && brandName(make)) || null,
+    lead: withoutShouting(unshelved[0] ?? ''),
   };
 }
 
 /** Whether a description names a make anywhere, as in "Candies, SNICKERS Bar". */
 export const namesAMake = (description: string) =>
-  /\b(?!NFS|BBQ|USDA)[A-Z][A-Z'&-]{2,}/.test(description);
+  /\b(?!NFS|BBQ|USDA|UHT|ABV)[A-Z][A-Z'&-]{2,}/.test(description);

@@ -47,12 +47,18 @@ const LEGAL_FORM =
   /[ ,]+(?:inc(?:orporated)?|l\.?l\.?c|l\.?l?\.?p|ltd|limited|corp(?:oration)?|co|company|gmbh|plc|pty|s\.?a\.?s?|s\.?p\.?a|s\.?r\.?l|[bn]\.?v|ag)(?![\p{L}'-]).*$/iu;
 const TRADE_WORDS =
   /[ ,]+(?:&|and|of|north america|america|u\.?s\.?a?\.?|sales|operations|brands|consumer|holdings?|group|enterprises|industries|international|products|stores|super ?markets?|food markets|division|div|distribut\w+|manufacturing|mfg)$/i;
+/** A GS1 location number after the name, or a firm that is known only by its number. */
+export const FIRM_NUMBER = /\d{7,}.*/;
 const NO_BRAND =
   /^(?:n\/?a|none|null|unknown|not a branded item|enriched macaroni product|no brand.*|gs1 .*)$/i;
 
 /** The name that people know a company by: "The Kroger Co." is Kroger. */
 export const brandName = remembered((published) => {
-  let brand = tidied(plainText(published).replace(/\(.*|\s\/.*/, ''));
+  let brand = tidied(
+    plainText(published)
+      .replace(/\(.*|\s\/.*/, '')
+      .replace(FIRM_NUMBER, ''),
+  );
   if (NO_BRAND.test(brand)) return '';
   brand = tidied(brand.replace(LEGAL_FORM, '').replace(/^the /i, ''));
   while (TRADE_WORDS.test(brand)) brand = brand.replace(TRADE_WORDS, '');

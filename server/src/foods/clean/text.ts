@@ -29,3 +29,5 @@ export const shortened = (text: string, longest: number): string =>
   text.length <= longest
     ? text
     : tidied(text.slice(0, longest).replace(/ \S*$|\p{Surrogate}$/u, ''));
+
+export const wordSet = (words: string) => new Set(words.trim().split(/\s+/));

@@ -1,11 +1,12 @@
 import { readBarcode } from '@tracker/core/food/barcode';
 import type { Food, FoodSearchAnswer } from '@tracker/core/food/food';
 import Database from 'better-sqlite3';
+import { GenericFoods } from '../build/genericFoods';
+import { Tally } from '../build/tally';
 import { FoodSearch } from '../search/foodSearch';
 import { loadIndex } from '../search/searchIndex';
-import { starterFoods } from '../starter/starterFoods';
 import { CatalogueWriter } from './catalogueWriter';
-import { FORMAT, loadFood } from './format';
+import { FORMAT, isBarcodeKey, keyOfId, loadFood } from './format';
 
 export class OtherFormat extends Error {
   constructor(readonly newer: boolean) {
@@ -18,6 +19,7 @@ export class CatalogueReader {
   readonly foods: number;
   readonly foodSearch: FoodSearch;
   private readonly select: Database.Statement<[number], string>;
+  private readonly selectRow: Database.Statement<[string], number>;
 
   private constructor(private readonly db: Database.Database) {
     const format = Number(db.pragma('user_version', { simple: true }));
@@ -28,6 +30,9 @@ export class CatalogueReader {
     this.foodSearch = new FoodSearch(loadIndex((name) => part.get(name)));
     this.foods = Number(db.prepare('SELECT foods FROM summary').pluck().get());
     this.select = db.prepare<[number], string>('SELECT food FROM foods WHERE row = ?').pluck();
+    this.selectRow = db
+      .prepare<[string], number>('SELECT row FROM rows_by_key WHERE key = ?')
+      .pluck();
   }
 
   static open(path: string): CatalogueReader {
@@ -47,7 +52,7 @@ export class CatalogueReader {
   static ofStarterFoods(): CatalogueReader {
     const db = new Database(':memory:');
     const writer = new CatalogueWriter(db);
-    for (const food of starterFoods()) writer.add(food);
+    for (const food of new GenericFoods(new Tally()).finish()) writer.add(food);
     writer.finish();
     return new CatalogueReader(db);
   }
@@ -57,6 +62,12 @@ export class CatalogueReader {
       .map((row) => this.select.get(row))
       .filter((stored) => stored !== undefined)
       .map(loadFood);
+  }
+
+  /** The foods with these ids, in their order. An unknown id is left out. */
+  withIds(ids: string[]): Food[] {
+    const rowOf = (key: string) => (isBarcodeKey(key) ? Number(key) : this.selectRow.get(key));
+    return this.foodsAt(ids.flatMap((id) => rowOf(keyOfId(id)) ?? []));
   }
 
   /** The foods for a barcode's keys, in their order. */

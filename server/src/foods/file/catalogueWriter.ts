@@ -7,17 +7,20 @@ import { FORMAT, isBarcodeKey, storeFood, TABLES } from './format';
 export class CatalogueWriter {
   private readonly index = new IndexBuilder();
   private readonly insert: Database.Statement<[number, string]>;
+  private readonly insertKey: Database.Statement<[string, number]>;
   private foods = 0;
 
   constructor(private readonly db: Database.Database) {
     db.exec(`BEGIN; ${TABLES} PRAGMA user_version = ${FORMAT};`);
     this.insert = db.prepare('INSERT INTO foods VALUES (?, ?)');
+    this.insertKey = db.prepare('INSERT INTO rows_by_key VALUES (?, ?)');
   }
 
   add(food: CatalogueFood): void {
     this.foods++;
     const row = isBarcodeKey(food.key) ? Number(food.key) : -this.foods;
     this.insert.run(row, storeFood(food));
+    if (row < 0) this.insertKey.run(food.key, row);
     this.index.add(food, row);
   }
 

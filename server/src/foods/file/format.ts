@@ -1,23 +1,38 @@
 import { printedBarcode } from '@tracker/core/food/barcode';
-import type { CatalogueSource, Food, ServingUnit } from '@tracker/core/food/food';
+import type {
+  CatalogueSource,
+  Food,
+  Portion,
+  PortionKind,
+  ServingUnit,
+} from '@tracker/core/food/food';
 import type { CatalogueFood } from '../catalogueFood';
 
 export const CATALOGUE_FILE = 'foods.sqlite';
 
 /** Raise it when the layout, the cleaning or the index changes: servers then build afresh. */
-export const FORMAT = 5;
+export const FORMAT = 6;
 
-// A food's row is its barcode as a number, or a negative number if it has none.
+// A food's row is its barcode as a number, or else a negative number that `rows_by_key` gives.
 export const TABLES = `
   CREATE TABLE foods (row INTEGER PRIMARY KEY, food TEXT NOT NULL);
+  CREATE TABLE rows_by_key (key TEXT PRIMARY KEY, row INTEGER NOT NULL) WITHOUT ROWID;
   CREATE TABLE search_index (part TEXT PRIMARY KEY, bytes BLOB NOT NULL);
   CREATE TABLE summary (foods INTEGER NOT NULL);
 `;
 
 export const isBarcodeKey = (key: string) => /^\d{14}$/.test(key);
 
+const ID_PREFIX = 'f_';
+
+export const keyOfId = (id: string) => (id.startsWith(ID_PREFIX) ? id.slice(ID_PREFIX.length) : '');
+
 type Amount = number | null;
-type StoredPortion = [label: string, amount: number];
+type StoredPortion = [label: string, amount: number, kind?: PortionKind, estimated?: true];
+type Extras = Pick<
+  Food,
+  'gramsPerMl' | 'state' | 'counterpartId' | 'doubtful' | 'menuYear' | 'family'
+> & { servingLabel?: string };
 type StoredFood = [
   key: string,
   name: string,
@@ -25,8 +40,10 @@ type StoredFood = [
   source: CatalogueSource,
   unit: ServingUnit,
   kcalEstimated: 0 | 1,
+  packaged: 0 | 1,
   perServing: [kcal: number, ...grams: [Amount, Amount, Amount, Amount, Amount], sodium: Amount],
-  portions: [StoredPortion, ...StoredPortion[]],
+  portions: StoredPortion[],
+  extras: Extras,
 ];
 
 function served(per100: number, amount: number): number {
@@ -37,10 +54,12 @@ function served(per100: number, amount: number): number {
 
 const known = (per100: Amount, amount: number) => (per100 === null ? null : served(per100, amount));
 
+const storePortion = ({ label, amount, kind, estimated }: Portion): StoredPortion =>
+  estimated ? [label, amount, kind, true] : kind ? [label, amount, kind] : [label, amount];
+
 /** A food without its field names, which would otherwise be half of the file. */
 export function storeFood(food: CatalogueFood): string {
-  const [serving, ...others] = food.portions;
-  const { amount } = serving;
+  const amount = food.portions[0]?.amount ?? 100;
   const { kcal, protein, carbs, fat, fiber, sugar, sodium } = food.per100;
   const stored: StoredFood = [
     food.key,
@@ -49,6 +68,7 @@ export function storeFood(food: CatalogueFood): string {
     food.source,
     food.unit,
     food.kcalEstimated ? 1 : 0,
+    food.generic ? 0 : 1,
     [
       served(kcal, amount),
       known(protein, amount),
@@ -58,26 +78,42 @@ export function storeFood(food: CatalogueFood): string {
       known(sugar, amount),
       known(sodium, amount),
     ],
-    [
-      [serving.label, serving.amount],
-      ...others.map(({ label, amount }): StoredPortion => [label, amount]),
-    ],
+    food.portions.map(storePortion),
+    // What is undefined is left out, here and in every answer.
+    {
+      servingLabel: food.itemLabel,
+      gramsPerMl: food.gramsPerMl && Math.round(food.gramsPerMl * 1000) / 1000,
+      state: food.state === 'ready' ? undefined : food.state,
+      counterpartId: food.counterpartKey && ID_PREFIX + food.counterpartKey,
+      doubtful: food.doubtful || undefined,
+      menuYear: food.menuYear,
+      family: food.family,
+    },
   ];
   return JSON.stringify(stored);
 }
 
 export function loadFood(json: string): Food {
-  const [key, name, brand, source, unit, estimated, figures, portions]: StoredFood =
-    JSON.parse(json);
+  const [
+    key,
+    name,
+    brand,
+    source,
+    unit,
+    estimated,
+    packaged,
+    figures,
+    portions,
+    extras,
+  ]: StoredFood = JSON.parse(json);
   const [kcal, protein, carbs, fat, fiber, sugar, sodium] = figures;
-  const [[servingLabel, servingAmount]] = portions;
-  return {
-    id: `f_${key}`,
+  const food: Food = {
+    id: ID_PREFIX + key,
     name,
     brand,
     barcode: isBarcodeKey(key) ? printedBarcode(key) : null,
-    servingLabel,
-    servingAmount,
+    servingLabel: portions[0]?.[0] ?? '',
+    servingAmount: portions[0]?.[1] ?? null,
     servingUnit: unit,
     kcal,
     protein,
@@ -86,8 +122,12 @@ export function loadFood(json: string): Food {
     fiber,
     sugar,
     sodium,
-    portions: portions.map(([label, amount]) => ({ label, amount })),
+    portions: portions.map(([label, amount, kind, estimated]) =>
+      estimated ? { label, amount, kind, estimated } : { label, amount, kind },
+    ),
     source,
     kcalEstimated: estimated === 1,
   };
+  if (packaged) food.packaged = true;
+  return Object.assign(food, extras);
 }

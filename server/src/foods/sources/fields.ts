@@ -12,3 +12,6 @@ const numeral = z
 export const optionalNumber = z.union([z.number(), numeral]).nullable().default(null).catch(null);
 
 export const codeField = z.union([z.string(), z.number().transform(String)]);
+
+/** It becomes part of the food's id. */
+export const foodCodeField = codeField.pipe(z.string().regex(/^[\w-]{1,20}$/));

@@ -14,8 +14,8 @@ const PUBLISHERS = new Map([
   ['openfoodfacts', ['https://static.openfoodfacts.org/data/openfoodfacts-products.jsonl.gz']],
 ]);
 
-const READABLE = /\.(?:zip|jsonl?(?:\.gz)?)$/i;
-const READABLE_KINDS = '.zip, .json, .jsonl or .jsonl.gz';
+const READABLE = /\.(?:zip|xlsx|csv|jsonl?(?:\.gz)?)$/i;
+const READABLE_KINDS = '.zip, .json, .jsonl, .jsonl.gz, .xlsx or .csv';
 
 export interface SourceFile {
   /** For messages: a URL's query may hold a secret, so only the file's own name is shown. */

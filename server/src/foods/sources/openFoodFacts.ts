@@ -7,10 +7,28 @@ import { codeField, optionalNumber, optionalText } from './fields';
 import type { Figures, ProductRow, TakeRow } from './sourceRow';
 
 const SALT_PER_SODIUM = 2.5;
+const GRAMS_IN: Record<string, number> = { mg: 1e-3, µg: 1e-6, mcg: 1e-6 };
+const ENERGY_AND_MACROS = /^(?:energy|proteins|carbohydrates|fat)/;
 const LONGEST_LINE = 20_000_000;
 
 const anyObject = z.custom<Record<string, unknown>>((value) => Object(value) === value);
-const aggregatedValue = z.object({ value: optionalNumber }).optional().catch(undefined);
+const nutrientSchema = z
+  .object({
+    value: optionalNumber,
+    unit: optionalText,
+    modifier: optionalText,
+    source: optionalText,
+  })
+  .optional()
+  .catch(undefined);
+const nutrientSetSchema = z.object({
+  per: optionalText,
+  per_quantity: optionalNumber,
+  preparation: optionalText,
+  source: optionalText,
+  nutrients: anyObject,
+});
+type NutrientSet = z.infer<typeof nutrientSetSchema>;
 
 const productSchema = z.object({
   code: codeField,
@@ -18,6 +36,7 @@ const productSchema = z.object({
   product_name_en: optionalText,
   brands: optionalText,
   lang: optionalText,
+  quantity: optionalText,
   serving_size: optionalText,
   serving_quantity: optionalNumber,
   serving_quantity_unit: optionalText,
@@ -26,7 +45,7 @@ const productSchema = z.object({
   last_modified_t: optionalNumber,
   nutriments: anyObject.catch({}),
   nutrition: z
-    .object({ aggregated_set: z.object({ per: optionalText, nutrients: anyObject }) })
+    .object({ aggregated_set: nutrientSetSchema, input_sets: z.array(z.unknown()).catch([]) })
     .optional()
     .catch(undefined),
 });
@@ -34,45 +53,82 @@ type Product = z.infer<typeof productSchema>;
 
 const times = (value: number | null, factor: number) => (value === null ? null : value * factor);
 
-/** Looks a nutrient up per 100, wherever this record's version of the export keeps it. */
-function nutrientReader({ nutrition, nutriments, serving_quantity: serving }: Product) {
-  const fromServing = (value: number | null) => (serving ? times(value, 100 / serving) : null);
+/** A newer record's figures. Its serving is of the product as sold, so that set is preferred. */
+function nutrientSetOf({ nutrition }: Product): NutrientSet | undefined {
+  if (nutrition?.aggregated_set.preparation !== 'prepared') return nutrition?.aggregated_set;
+  const asSold = nutrition.input_sets
+    .map((set) => nutrientSetSchema.safeParse(set).data)
+    .filter((set) => set?.preparation === 'as_sold');
+  return asSold.find((set) => set?.source !== 'estimate') ?? asSold[0] ?? nutrition.aggregated_set;
+}
+
+interface Reading {
+  per100: number | null;
+  isEstimate: boolean;
+}
+
+function readFromSet(set: NutrientSet, name: string, serving: number | null): Reading {
+  const {
+    value = null,
+    unit = '',
+    modifier,
+    source,
+  } = nutrientSchema.parse(set.nutrients[name]) ?? {};
+  const per = set.per_quantity ?? (set.per === 'serving' ? serving : 100);
+  return {
+    per100: per ? times(value, ((GRAMS_IN[unit] ?? 1) * 100) / per) : null,
+    isEstimate: modifier === '~' || (source || set.source) === 'estimate',
+  };
+}
+
+function readFromList({ nutriments, serving_quantity: serving }: Product, name: string): Reading {
   const listed = (field: string) => {
     const value = nutriments[field] ?? null;
     return value === null || typeof value === 'number' ? value : optionalNumber.parse(value);
   };
-  const aggregated = nutrition?.aggregated_set;
-
-  return (name: string): number | null => {
-    if (!aggregated) return listed(`${name}_100g`) ?? fromServing(listed(`${name}_serving`));
-    const amount = aggregatedValue.parse(aggregated.nutrients[name])?.value ?? null;
-    return aggregated.per === 'serving' ? fromServing(amount) : amount;
+  return {
+    per100:
+      listed(`${name}_100g`) ?? (serving ? times(listed(`${name}_serving`), 100 / serving) : null),
+    isEstimate: nutriments[`${name}_modifier`] === '~',
   };
 }
 
 function rowOf(product: Product): ProductRow {
-  const per100 = nutrientReader(product);
+  const set = nutrientSetOf(product);
+  let estimated = false;
+  const per100 = (name: string) => {
+    const reading = set
+      ? readFromSet(set, name, product.serving_quantity)
+      : readFromList(product, name);
+    estimated ||= reading.isEstimate && reading.per100 !== null && ENERGY_AND_MACROS.test(name);
+    return reading.per100;
+  };
   const figures: Figures = {
     kcal: per100('energy-kcal') ?? times(per100('energy-kj') ?? per100('energy'), 1 / KJ_PER_KCAL),
     protein: per100('proteins'),
-    carbs: per100('carbohydrates'),
+    carbs: per100('carbohydrates') ?? per100('carbohydrates-total'),
     fat: per100('fat'),
     fiber: per100('fiber'),
     sugar: per100('sugars'),
     sodium: times(per100('sodium') ?? times(per100('salt'), 1 / SALT_PER_SODIUM), 1000),
   };
   const unit = product.serving_quantity_unit || product.product_quantity_unit;
+  const name = product.product_name || product.product_name_en;
+  const isMadeUp = set?.preparation === 'prepared';
   return {
     source: 'openfoodfacts',
     code: product.code,
-    name: product.product_name || product.product_name_en,
+    name: name && isMadeUp ? `${name}, prepared` : name,
     brand: product.brands.split(',')[0] ?? '',
     owner: '',
+    category: '',
     figures,
+    estimated,
     alcohol: per100('alcohol') ?? 0,
-    unit: unit === 'ml' || product.nutrition?.aggregated_set.per === '100ml' ? 'ml' : 'g',
-    servingAmount: product.serving_quantity,
+    unit: unit === 'ml' || set?.per === '100ml' ? 'ml' : 'g',
+    servingAmount: isMadeUp ? null : product.serving_quantity,
     servingText: product.serving_size,
+    packText: product.quantity,
     english: ['', 'en'].includes(product.lang),
     published: (product.last_modified_t ?? 0) * 1000,
     scans: product.unique_scans_n ?? 0,

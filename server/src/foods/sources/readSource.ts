@@ -6,7 +6,9 @@ import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import { openPromise } from 'yauzl';
 import { messageOf } from '../errorMessage';
+import { readCofid } from './cofid';
 import type { SourceFile } from './locate';
+import { readMenuStat } from './menuStat';
 import { readOpenFoodFacts } from './openFoodFacts';
 import type { TakeRow } from './sourceRow';
 import { readUsda } from './usda';
@@ -18,8 +20,11 @@ async function openBytes(location: string | URL): Promise<Readable> {
   return Readable.from(response.body, { objectMode: false });
 }
 
-const readRecords = (name: string, bytes: Readable, take: TakeRow) =>
-  /\.jsonl(?:\.gz)?$/i.test(name) ? readOpenFoodFacts(bytes, take) : readUsda(bytes, take);
+function readRecords(name: string, bytes: Readable, take: TakeRow): Promise<void> {
+  if (/\.xlsx$/i.test(name)) return readCofid(bytes, take);
+  if (/\.csv$/i.test(name)) return readMenuStat(bytes, take);
+  return /\.jsonl(?:\.gz)?$/i.test(name) ? readOpenFoodFacts(bytes, take) : readUsda(bytes, take);
+}
 
 async function readZip(path: string, take: TakeRow): Promise<void> {
   const zip = await openPromise(path);

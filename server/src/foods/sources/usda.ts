@@ -1,13 +1,16 @@
 import { parseChunked } from '@discoveryjs/json-ext';
 import { z } from 'zod';
-import { codeField, optionalNumber, optionalText } from './fields';
+import { codeField, foodCodeField, optionalNumber, optionalText } from './fields';
 import type { Figures, GenericRow, ProductRow, SourceRow, TakeRow } from './sourceRow';
 
 const OTHER_NAMES_ATTRIBUTE = 1001;
 const USUAL_AMOUNT = 'Quantity not specified';
 
-// It becomes part of the food's id.
-const foodCodeField = codeField.pipe(z.string().regex(/^\w{1,20}$/));
+const categoryIn = (field: string) =>
+  z
+    .object({ [field]: optionalText })
+    .transform((category) => category[field] ?? '')
+    .catch('');
 
 const foodSchema = z.object({
   description: z.string(),
@@ -46,6 +49,7 @@ function figuresOf({ foodNutrients }: z.infer<typeof foodSchema>): Figures {
 const surveySchema = foodSchema
   .extend({
     foodCode: foodCodeField,
+    wweiaFoodCategory: categoryIn('wweiaFoodCategoryDescription'),
     foodPortions: portionsSchema,
     foodAttributes: z
       .array(z.object({ value: optionalText, foodAttributeType: z.object({ id: optionalNumber }) }))
@@ -63,6 +67,7 @@ const surveySchema = foodSchema
       otherNames: food.foodAttributes
         .filter(({ foodAttributeType }) => foodAttributeType.id === OTHER_NAMES_ATTRIBUTE)
         .map(({ value }) => value),
+      category: food.wweiaFoodCategory,
       figures: figuresOf(food),
       portions: portions.filter(({ label }) => label !== USUAL_AMOUNT),
       usualAmount: portions.find(({ label }) => label === USUAL_AMOUNT)?.amount || null,
@@ -70,12 +75,17 @@ const surveySchema = foodSchema
   });
 
 const legacySchema = foodSchema
-  .extend({ ndbNumber: foodCodeField, foodPortions: portionsSchema })
+  .extend({
+    ndbNumber: foodCodeField,
+    foodCategory: categoryIn('description'),
+    foodPortions: portionsSchema,
+  })
   .transform((food): GenericRow => ({
     source: 'usda-sr-legacy',
     code: food.ndbNumber,
     name: food.description,
     otherNames: [],
+    category: food.foodCategory,
     figures: figuresOf(food),
     portions: food.foodPortions.map((portion) => ({
       label: `${portion.amount ?? 1} ${portion.modifier}`,
@@ -89,6 +99,8 @@ const brandedSchema = foodSchema
     gtinUpc: codeField,
     brandName: optionalText,
     brandOwner: optionalText,
+    brandedFoodCategory: optionalText,
+    packageWeight: optionalText,
     servingSize: optionalNumber,
     servingSizeUnit: optionalText,
     householdServingFullText: optionalText,
@@ -101,11 +113,14 @@ const brandedSchema = foodSchema
     brand: food.brandName,
     owner: food.brandOwner,
     figures: figuresOf(food),
+    category: food.brandedFoodCategory,
+    estimated: false,
     alcohol: 0,
     // MG, IU and MC are slips for grams.
     unit: /^ml/i.test(food.servingSizeUnit) ? 'ml' : 'g',
     servingAmount: food.servingSize,
     servingText: food.householdServingFullText,
+    packText: food.packageWeight,
     english: true,
     published: Date.parse(food.publicationDate) || 0,
     scans: 0,

@@ -44,7 +44,7 @@ export const VEGETABLES = `
 *Carrot | 73101010 | g | 44 0.9 9.7 0.2 2.9 4.8 75 | 1 carrot=61; 1 cup, chopped=128; 1 baby carrot=10
 *Spinach | 72125100 | g | 27 2.9 2.4 0.6 1.6 0.4 111 | 1 cup=30; 1 handful=25
 *Tomato | 74101000 | g | 20 0.8 4 0.3 1.2 2.6 4 | 1 tomato=123; 1 slice=20; 1 cup, chopped=180
-Cherry tomatoes | 74101000 | g | 20 0.8 4 0.3 1.2 2.6 4 | 1 cup=149; 1 tomato=17
+Cherry tomatoes=13-519 | 74101000 | g | 20 0.8 4 0.3 1.2 2.6 4 | 1 cup=149; 1 tomato=17
 *Cucumber | 75111000 | g | 16 0.6 3 0.2 0.5 1.7 2 | 1 cup, sliced=120; 1 cucumber=200; 1 slice=10
 *Lettuce | 75113000 | g | 20 0.9 3.7 0.1 1.3 1.1 23 | 1 cup=35; 1 leaf=8
 Romaine lettuce | 72116000 | g | 21 1 4.1 0.1 1.8 1.2 23 | 1 cup=47; 1 leaf=10
@@ -62,7 +62,7 @@ Corn on the cob | 11168 | g | 96 3.4 21 1.5 2.4 4.5 1 | 1 ear=103
 *Onion | 75117020 | g | 38 0.9 8.5 0.1 1.7 5.8 1 | 1 onion=110; 1/2 cup, chopped=80; 1 slice=14
 Green onion | 11291 | g | 32 1.8 7.3 0.2 2.6 2.3 16 | 1 onion=15; 1 tbsp, chopped=6
 Garlic | 75111500 | g | 143 6.6 28.2 0.4 2.7 1 17 | 1 clove=3; 1 tsp=2.8
-Bell pepper | 75122200 | g | 31 0.9 6.7 0.1 1.2 4.2 0 | 1 pepper=119; 1 cup, chopped=149
+Bell pepper | 75122000 | g | 27 0.8 5.7 0.1 1 3.3 0 | 1 pepper=119; 1 cup, chopped=149
 Mushrooms | 75115000 | g | 31 2.9 4.1 0.4 1.7 2 6 | 1 cup=70; 1 mushroom=18
 Zucchini | 11477 | g | 17 1.2 3.1 0.3 1 2.5 8 | 1 zucchini=196; 1 cup, sliced=113
 Eggplant | 75111200 | g | 25 1 5.9 0.2 3 3.5 2 | 1 cup=82; 1 eggplant=458
@@ -94,19 +94,19 @@ Hummus | 41205070 | g | 243 7.4 14.9 17.1 5.4 0.3 438 | 2 tbsp=30; 1/4 cup=60
 `;
 
 const shapes = (state: string) =>
-  'Penne,Fusilli,Rigatoni,Macaroni,Farfalle,Rotini,Linguine,Fettuccine,Tagliatelle,Angel hair'
+  'Penne,Rigatoni,Macaroni,Farfalle,Rotini,Linguine,Fettuccine,Angel hair'
     .split(',')
     .map((shape) => `${shape}, ${state}`)
     .join('; ');
 
 export const GRAINS = `
-*White rice, cooked; Basmati rice, cooked; Jasmine rice, cooked | 56205008 | g | 129 2.7 28 0.3 0.4 0.1 245 | 1 cup=158; 1/2 cup=79
-White rice, dry; Basmati rice, dry; Jasmine rice, dry | 20044 | g | 365 7.1 80 0.7 1.3 0.1 5 | 1/4 cup=46; 1 cup=185
+*White rice, cooked; Basmati rice, cooked=11-858; Jasmine rice, cooked=11-875 | 56205008 | g | 129 2.7 28 0.3 0.4 0.1 245 | 1 cup=158; 1/2 cup=79
+White rice, dry; Basmati rice, dry=11-857; Jasmine rice, dry=11-874 | 20044 | g | 365 7.1 80 0.7 1.3 0.1 5 | 1/4 cup=46; 1 cup=185
 Brown rice, cooked | 56205018 | g | 123 2.4 25.8 1.1 1 0.2 201 | 1 cup=196; 1/2 cup=98
 Sticky rice, cooked; Sushi rice, cooked | 56205190 | g | 96 2 21 0.2 1 0.1 227 | 1 cup=174
-*Pasta, cooked; ${shapes('cooked')} | 56130000 | g | 157 5.8 30.7 0.9 1.8 0.6 232 | 1 cup=140
-Spaghetti, cooked | 56130000 | g | 157 5.8 30.7 0.9 1.8 0.6 232 | 1 cup=140
-Pasta, dry; Spaghetti, dry; ${shapes('dry')} | 20120 | g | 371 13 74.7 1.5 3.2 2.7 6 | 2 oz=57
+*Pasta, cooked; Fusilli, cooked=11-720; Tagliatelle, cooked=11-727; ${shapes('cooked')} | 56130000 | g | 157 5.8 30.7 0.9 1.8 0.6 232 | 1 cup=140
+Spaghetti, cooked=11-722 | 56130000 | g | 157 5.8 30.7 0.9 1.8 0.6 232 | 1 cup=140
+Pasta, dry; Spaghetti, dry; Fusilli, dry; Tagliatelle, dry; ${shapes('dry')} | 20120 | g | 371 13 74.7 1.5 3.2 2.7 6 | 2 oz=57
 Whole wheat pasta, cooked | 56132990 | g | 148 6 29.9 1.7 3.9 0.8 235 | 1 cup=140
 Noodles, cooked | 56112000 | g | 137 4.5 25 2.1 1.2 0.4 236 | 1 cup=160
 Quinoa, cooked | 56204005 | g | 120 4.4 21.2 1.9 2.8 0.9 163 | 1 cup=185; 1/2 cup=93

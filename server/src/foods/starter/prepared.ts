@@ -50,7 +50,7 @@ Milk chocolate | 19120 | g | 535 7.7 59.4 29.7 3.4 51.5 79 | 1 bar=44; 1 square=
 *Chocolate chip cookie | 53206000 | g | 492 5.1 65.4 24.7 2 32.9 311 | 1 cookie=30; 1 small=12
 Brownie | 53204010 | g | 405 4.8 63.9 16.3 2.1 36.6 286 | 1 brownie=56
 Donut | 53520000 | g | 426 5.5 49.5 22.9 1.8 23.5 378 | 1 donut=60
-Chocolate cake | 18140 | g | 379 3.2 55.4 17.8 1.5 39.2 310 | 1 slice=115
+Chocolate cake | 18096 | g | 389 3.5 52.8 20.1 2.2 40 348 | 1 slice=115
 Cake | 53100100 | g | 352 2.8 53.6 14.8 1 39.5 304 | 1 slice=175
 Cupcake | 53100100 | g | 352 2.8 53.6 14.8 1 39.5 304 | 1 cupcake=90
 Cheesecake | 53104500 | g | 399 5.3 34.8 26.5 0.5 26.6 277 | 1 slice=125
@@ -102,8 +102,8 @@ Coconut water | 42403010 | ml | 18 0.2 4.2 0 0 3.9 26 | 1 cup=240
 Diet cola | 92410320 | ml | 2 0.1 0.3 0 0 0 8 | 1 can=355; 1 bottle=591; 1 cup=240
 *Beer | 93101000 | ml | 43 0.5 3.6 0 0 0 4 | 1 can or bottle=355; 1 pint=473
 Light beer | 93102000 | ml | 29 0.2 1.6 0 0 0.1 4 | 1 can or bottle=355; 1 pint=473
-Red wine; Merlot; Cabernet sauvignon; Pinot noir; Chianti; Malbec; Shiraz; Rioja | 93401010 | ml | 85 0.1 2.6 0 0 0.6 4 | 1 glass=150; 1 bottle=750
-White wine; Chardonnay; Sauvignon blanc; Pinot grigio; Riesling | 93401020 | ml | 82 0.1 2.6 0 0 1 5 | 1 glass=150; 1 bottle=750
+Red wine; Merlot=14602; Cabernet sauvignon=14097; Pinot noir=14099; Chianti; Malbec; Shiraz=14100; Rioja | 93401010 | ml | 85 0.1 2.6 0 0 0.6 4 | 1 glass=150; 1 bottle=750
+White wine; Chardonnay=14160; Sauvignon blanc=14134; Pinot grigio=14113; Riesling=14132 | 93401020 | ml | 82 0.1 2.6 0 0 1 5 | 1 glass=150; 1 bottle=750
 Sports drink | 95321000 | ml | 27 0 6.6 0 0 5.4 40 | 1 bottle=591; 1 cup=240
 Energy drink | 95311000 | ml | 44 0.5 10.5 0 0 10.5 40 | 1 can=250; 1 large can=473
 Sparkling water | 92410210 | ml | 0 0 0 0 0 0 21 | 1 can=355; 1 glass=250

@@ -1,0 +1,40 @@
+import { distance } from '../measures/measure';
+import type { Lender, LikeFood } from './lenders';
+
+/** Amounts within this of each other, about 1.7 times, count as agreeing. */
+const AGREEING = 0.55;
+
+// Cubed, so that one near twin outvotes several distant cousins.
+const voteOf = ({ likeness }: LikeFood) => likeness * likeness * likeness;
+
+const votesOf = (likes: LikeFood[]) => likes.reduce((sum, like) => sum + voteOf(like), 0);
+
+/** The share of the like foods for which `holds`; 0 if there are none. */
+export const shareOf = (likes: LikeFood[], holds: (lender: Lender) => unknown) =>
+  votesOf(likes.filter(({ lender }) => holds(lender))) / votesOf(likes) || 0;
+
+/**
+ * The like food with the middle value, provided that `leastShare` of them have a value and that
+ * most of those are near it.
+ */
+export function middleLender(
+  likes: LikeFood[],
+  valueOf: (lender: Lender) => number | null | undefined,
+  leastShare: number,
+): Lender | undefined {
+  const voters: { lender: Lender; value: number; vote: number }[] = [];
+  let cast = 0;
+  for (const like of likes) {
+    const value = valueOf(like.lender);
+    if (!value) continue;
+    voters.push({ lender: like.lender, value, vote: voteOf(like) });
+    cast += voteOf(like);
+  }
+  if (cast === 0 || cast < leastShare * votesOf(likes)) return;
+
+  let below = 0;
+  voters.sort((a, b) => a.value - b.value);
+  const middle = voters.find(({ vote }) => (below += vote) >= cast / 2)!;
+  const agreeing = voters.filter(({ value }) => distance(value, middle.value) < AGREEING);
+  return agreeing.reduce((sum, { vote }) => sum + vote, 0) >= cast / 2 ? middle.lender : undefined;
+}

@@ -1,0 +1,76 @@
+import { searchWords } from '@tracker/core/food/words';
+import { borrowedUsual, borrowMeasures } from '../borrow/borrowMeasures';
+import { highest, Lenders } from '../borrow/lenders';
+import type { CatalogueFood, FoodDraft } from '../catalogueFood';
+import { liquidDensity } from '../measures/density';
+import { distance, withPortions } from '../measures/measure';
+import { leastBy } from '../measures/usualMeasure';
+import type { GenericRow } from '../sources/sourceRow';
+import { overlaid } from '../starter/overlay';
+import { starterFoods } from '../starter/starterFoods';
+import { pairCounterparts } from './counterparts';
+import { genericDraft } from './genericDraft';
+import type { Tally } from './tally';
+
+/** A label's serving is smaller than what people eat, so a like product counts for less. */
+const PRODUCT_DISCOUNT = 0.7;
+const FOODS_READ_PER_TERM = 300;
+const TYPICAL_HELPING = { kcal: 200, grams: 220 };
+
+/** Of a food's own measures, the one most like a helping. A whole roast or a sip is none. */
+function likeliestHelping({ measures, per100 }: FoodDraft) {
+  const wanted = Math.min(TYPICAL_HELPING.grams, (TYPICAL_HELPING.kcal / per100.kcal) * 100);
+  const helpings = measures.filter(({ amount, estimated }) => !estimated && amount < wanted * 2.5);
+  return leastBy(helpings, ({ amount }) => distance(amount, wanted));
+}
+
+const leadWords = (name: string) => searchWords(name.replace(/,.*/, '')).join(' ');
+
+/** The food tables' rows and the starter foods. They are few enough to finish in memory. */
+export class GenericFoods {
+  readonly lenders = new Lenders(FOODS_READ_PER_TERM);
+  private readonly published = new Map<string, FoodDraft>();
+
+  constructor(private readonly tally: Tally) {}
+
+  add(row: GenericRow): FoodDraft | void {
+    const food = genericDraft(row, this.tally);
+    if (food) this.published.set(food.key, food);
+    return food;
+  }
+
+  private borrowFor(food: FoodDraft, labelled?: Lenders): void {
+    // A like food's pieces are weighed without their bones or shells.
+    if (food.name.includes('weighed with')) return;
+    const { parts } = food;
+    const likeProducts = labelled?.like(parts, food.per100) ?? [];
+    for (const like of likeProducts) like.likeness *= PRODUCT_DISCOUNT;
+    const likes = highest(
+      [...this.lenders.like(parts, food.per100), ...likeProducts],
+      ({ likeness }) => likeness,
+    );
+    borrowMeasures(food, likes, ['whole', 'slice', 'piece', 'container']);
+    if (food.usual) return;
+    const borrowed = borrowedUsual(food, likes);
+    // An amount that none of the food's own measures comes near is another food's.
+    const fits = borrowed && borrowed.noun !== 'serving';
+    food.usual = fits ? borrowed : (likeliestHelping(food) ?? borrowed);
+  }
+
+  /** Every food with its portions, borrowing from each other and from `labelled` products. */
+  finish(labelled?: Lenders): CatalogueFood[] {
+    const starters = starterFoods().map((starter) => overlaid(starter, this.published));
+    const foods = [...starters, ...this.published.values()];
+    for (const food of foods) {
+      if (food.unit === 'ml') food.gramsPerMl ??= liquidDensity(food.name, food.per100);
+      if (food.family && leadWords(food.family) === leadWords(food.name)) delete food.family;
+      if (food.usual) this.lenders.add(food.parts, food.per100, food);
+    }
+    for (const food of foods) {
+      this.borrowFor(food, labelled);
+      this.tally.addServing(food.usual);
+    }
+    pairCounterparts(foods);
+    return foods.map(withPortions);
+  }
+}

@@ -1,0 +1,66 @@
+import { scaleNutrients } from '@tracker/core/food/nutrients';
+import type { Lender, Lenders } from '../borrow/lenders';
+import { shareOf } from '../borrow/votes';
+import { agreeOnKcal } from '../clean/figures';
+import { median } from '../search/median';
+import type { Product } from './mergeProduct';
+
+/** Sodium in mg per 100 g: what only seasonings pass, and what ordinary foods stay under. */
+const SODIUM = { ofSeasonings: 8000, ofFoods: 1500 };
+/** No soft drink has this many calories in 100 ml. */
+const TOO_RICH_TO_DRINK = 100;
+const FEWEST_NAMESAKES = 5;
+
+const isSoftDrink = ({ unit, kcal }: Lender) => unit === 'ml' && kcal < TOO_RICH_TO_DRINK;
+
+const shareOfDrinks = (lenders: Lender[]) => lenders.filter(isSoftDrink).length / lenders.length;
+
+/** Milligrams typed as grams: a seasoning's sodium, where the foods like it are no seasonings. */
+export function repairSalt({ food }: Product, labelled: Lenders): boolean {
+  const { sodium } = food.per100;
+  if (sodium === null || sodium < (food.unit === 'ml' ? SODIUM.ofFoods : SODIUM.ofSeasonings)) {
+    return false;
+  }
+  const likes = labelled.like(food.parts, { ...food.per100, sodium: null });
+  const isPlain = (like: Lender) => (like.sodium ?? 0) < Math.min(SODIUM.ofFoods, sodium / 30);
+  const saltyLikes = labelled.like(food.parts, food.per100);
+  const isSeasoning =
+    food.state === 'ingredient' ||
+    (food.usual?.amount ?? 100) < 20 ||
+    saltyLikes.some(({ lender }) => lender.sodium !== sodium);
+  if (isSeasoning || shareOf(likes, isPlain) < 0.9 || !likes.some((like) => like.sharesHead)) {
+    return false;
+  }
+  food.per100.sodium = sodium / 1000;
+  return true;
+}
+
+/**
+ * A bottle's figures typed as if per 100 ml. Such a row is nothing but sugar, and far too much of
+ * it for a name that only soft drinks bear. The size of its pack puts it right. Failing that, it
+ * takes the strength of its namesakes, and stays doubtful.
+ */
+export function repairDrink({ food, pack }: Product, labelled: Lenders): boolean {
+  const { kcal, protein, fat } = food.per100;
+  const isSugarWater = kcal >= TOO_RICH_TO_DRINK && (protein ?? 0) + (fat ?? 0) <= 2;
+  if (!isSugarWater || food.state !== 'ready' || (food.usual && food.usual.amount < 150)) {
+    return false;
+  }
+  const byWord = food.parts.words.map((word) => labelled.named(word));
+  if (!byWord.every((lenders) => shareOfDrinks(lenders) >= 0.1)) return false;
+  const namesakes = byWord.find(
+    (lenders) => lenders.length >= FEWEST_NAMESAKES && shareOfDrinks(lenders) >= 0.9,
+  );
+  const sugared = namesakes?.filter((one) => isSoftDrink(one) && one.kcal > 15) ?? [];
+  const typical = median(sugared.map((one) => one.kcal));
+  if (!typical || kcal < 2.2 * typical) return false;
+
+  const bottle = [pack, food.usual].find(
+    (size) => size && agreeOnKcal((kcal * 100) / size.amount, typical),
+  );
+  food.per100 = scaleNutrients(food.per100, bottle ? 100 / bottle.amount : typical / kcal);
+  food.unit = 'ml';
+  food.kcalEstimated ||= !bottle;
+  food.doubtful = !bottle;
+  return true;
+}
