@@ -75,7 +75,14 @@ const FRACTIONS = Object.entries({
 export function spokenCount(count: number) {
   const whole = Math.floor(count);
   const [sign] = FRACTIONS.find(([, part]) => Math.abs(count - whole - part) < 0.006) ?? [];
-  return sign ? `${whole || ''}${sign}` : formatNumber(count, 2);
+  if (sign) return `${whole || ''}${sign}`;
+  // The slices that cakes and pizzas are cut into.
+  const parts = [5, 9, 12, 16].find(
+    (one) => Math.abs(count * one - Math.round(count * one)) < 0.01,
+  );
+  return parts && count > 0.05 && count < 0.95
+    ? `${Math.round(count * parts)}/${parts}`
+    : formatNumber(count, 2);
 }
 
 function countPortions(label: string, servings: number) {

@@ -1,38 +1,12 @@
-import { join } from 'node:path';
 import { foodSchema } from '@tracker/core/food/food';
-import Database from 'better-sqlite3';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { replaceCatalogue } from '../catalogue';
-import { CATALOGUE_FILE, loadFood } from '../file/format';
-import {
-  brandedFood,
-  jsonLines,
-  openFood,
-  surveyFood,
-  temporaryFolders,
-  usdaZip,
-  withCheckDigit,
-  written,
-} from './support/sourceFiles';
+import { catalogueBuilder } from './support/builtFoods';
+import { brandedFood, openFood, surveyFood, withCheckDigit } from './support/sourceFiles';
 
-const newFolder = temporaryFolders();
+const built = catalogueBuilder();
 const CODE = withCheckDigit(88800000001);
 const OTHER_CODE = withCheckDigit(88800000002);
-
-/** Every food but the starters, and the build's report. */
-async function built({ branded = [], open = [], survey = [] }) {
-  const [source, folder] = [newFolder(), newFolder()];
-  if (branded.length > 0) written(source, 'branded.zip', usdaZip('BrandedFoods', branded));
-  if (survey.length > 0) written(source, 'survey.zip', usdaZip('SurveyFoods', survey));
-  if (open.length > 0) written(source, 'open.jsonl', jsonLines(open));
-  const lines = [];
-  await replaceCatalogue({ folder, sources: [source], report: (line) => lines.push(line.trim()) });
-  const db = new Database(join(folder, CATALOGUE_FILE));
-  const foods = db.prepare('SELECT food FROM foods').pluck().all().map(loadFood);
-  db.close();
-  return { foods: foods.filter(({ source }) => source !== 'starter'), report: lines.join('\n') };
-}
 
 it('reports what it kept, merged and dropped, and why', async () => {
   const { foods, report } = await built({
@@ -178,6 +152,28 @@ it('makes only foods that the phone can save, whatever the sources hold', async 
           openFood(gtin, name, values, { serving_quantity, serving_size, brands }),
         ),
     ),
+    menu: fc
+      .sample(
+        fc.tuple(text, text, serving, fc.constantFrom('g', 'oz', 'fl oz', ''), text, figures),
+        { seed: 11, numRuns: 300 },
+      )
+      .map(([chain, name, size, unit, household, values], at) =>
+        [
+          at,
+          2018,
+          chain,
+          name,
+          at % 2 ? 'Beverages' : '',
+          size,
+          unit,
+          household,
+          ...values.slice(0, 5),
+        ]
+          .map(
+            (cell) => `"${(typeof cell === 'object' ? '' : String(cell)).replaceAll('"', '""')}"`,
+          )
+          .join(),
+      ),
     survey: some(
       fc
         .tuple(code, text, figures, text, serving, serving)

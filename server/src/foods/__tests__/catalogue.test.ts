@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -9,7 +9,13 @@ import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { replaceCatalogue, openCatalogue } from '../catalogue';
 import { CATALOGUE_FILE, FORMAT } from '../file/format';
 import { startFoodServer } from './support/foodServer';
-import { jsonLines, openFood, temporaryFolders, written } from './support/sourceFiles';
+import {
+  jsonLines,
+  openFood,
+  temporaryFolders,
+  withCheckDigit,
+  written,
+} from './support/sourceFiles';
 
 const CODE = '4006381333931';
 const newFolder = temporaryFolders();
@@ -20,17 +26,21 @@ const sourceOf = (name) =>
 const opened = [];
 afterEach(() => Promise.all(opened.splice(0).map((catalogue) => catalogue.close())));
 
-function start(folder, ...sources) {
+function startWith(options) {
   const lines = [];
-  const catalogue = openCatalogue({ folder, sources, report: (line) => lines.push(line) });
+  const catalogue = openCatalogue({ ...options, report: (line) => lines.push(line) });
   opened.push(catalogue);
   return {
     state: () => catalogue.status().catalogue,
-    product: () => catalogue.reader.withBarcode([CODE])[0]?.name,
+    product: (code = CODE) => catalogue.reader.withBarcode([code])[0]?.name,
+    missing: () => catalogue.status().missingSources,
     said: () => lines.join('\n'),
     ready: () => eventually(() => expect(catalogue.status().catalogue).toBe('ready')),
   };
 }
+
+const start = (folder, ...sources) => startWith({ folder, sources });
+const startImpatiently = (folder, ...sources) => startWith({ folder, sources, firstPauseMs: 200 });
 
 async function imported(name, folder = newFolder()) {
   await replaceCatalogue({ folder, sources: [sourceOf(name)], report: () => {} });
@@ -126,6 +136,35 @@ it('picks up an import while it runs', async () => {
   await eventually(() => expect(server.product()).toBe('Wafers'));
 });
 
+it('notices one changed letter in the middle of its file, and builds again', async () => {
+  const folder = await imported('Rusks');
+  const server = startImpatiently(folder, sourceOf('Rusks'));
+  const bytes = readFileSync(join(folder, CATALOGUE_FILE));
+  bytes.write('T', bytes.indexOf('Rusks'));
+  writeFileSync(join(folder, CATALOGUE_FILE), bytes, { flag: 'r+' });
+  await eventually(() => expect(server.said()).toContain('it is damaged'));
+  await eventually(() => expect(server.product()).toBe('Rusks'));
+});
+
+it('refuses an import that would lose most foods, or any to a skipped file, unless told to', async () => {
+  const many = Array.from({ length: 500 }, (_, at) =>
+    openFood(withCheckDigit(400000000000 + at), `Food ${at}`, [1, 2, 3]),
+  );
+  const [folder, source, lines] = [newFolder(), newFolder(), []];
+  const run = (sources, replace) =>
+    replaceCatalogue({ folder, sources, replace, report: (line) => lines.push(line) });
+  written(source, 'many.jsonl', jsonLines(many));
+  written(source, 'README.md', '');
+  expect(await run([source, sourceOf('Rusks')])).toEqual({ skipped: [] });
+  expect(lines.join()).toContain('Skipped README.md: it is not a .zip');
+
+  await expect(run([sourceOf('Wafers')])).rejects.toThrow(/Not replacing \d+ foods.*--replace/);
+  await expect(run([source, join(source, 'gone.zip')])).rejects.toThrow('Not replacing');
+  expect(start(folder).product()).toBe('Rusks');
+  await run([sourceOf('Wafers')], true);
+  expect(start(folder).product()).toBe('Wafers');
+});
+
 it('makes a second build wait for the first', async () => {
   const [folder, download, lines] = [newFolder(), await stalledDownload(), []];
   const first = replaceCatalogue({ folder, sources: [download.url], report: () => {} });
@@ -145,14 +184,26 @@ describe('a build that fails', () => {
     const folder = await imported('Rusks');
     start(folder, sourceOf('Rusks'));
     const before = readFileSync(join(folder, CATALOGUE_FILE));
-    const sources = [sourceOf('Wafers'), written(newFolder(), 'cut.jsonl', '{"code":"40')];
+    const cut = written(newFolder(), 'cut.jsonl', '{"code":"40');
 
-    const server = start(folder, ...sources);
+    const server = start(folder, cut);
     await server.ready();
-    expect(server.said()).toMatch(/Could not read cut\.jsonl.*Still serving/s);
-    expect(server.product()).toBe('Rusks');
+    expect(server.said()).toMatch(/Skipped cut\.jsonl: it is cut short.*Still serving/s);
+    expect([server.product(), server.missing()]).toEqual(['Rusks', ['cut.jsonl']]);
     expect(readFileSync(join(folder, CATALOGUE_FILE)).equals(before)).toBe(true);
-    expect(start(folder, ...sources).state()).toBe('building');
+    expect(start(folder, cut).state()).toBe('building');
+  });
+
+  it('for one source keeps the others, and takes that one later with no restart', async () => {
+    const whole = jsonLines([openFood('3017620422003', 'Spread', [6, 57, 31])]);
+    const late = written(newFolder(), 'late.jsonl', `${whole}{"code":"40`);
+    const server = startImpatiently(newFolder(), sourceOf('Rusks'), late);
+    await eventually(() => expect(server.missing()).toEqual(['late.jsonl']));
+    expect([server.product(), server.product('3017620422003')]).toEqual(['Rusks', undefined]);
+
+    writeFileSync(late, whole);
+    await eventually(() => expect(server.missing()).toEqual([]));
+    expect([server.product(), server.product('3017620422003')]).toEqual(['Rusks', 'Spread']);
   });
 
   it.skipIf(process.platform === 'win32').each([

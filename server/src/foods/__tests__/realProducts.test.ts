@@ -12,8 +12,10 @@ import { temporaryFolders, written } from './support/sourceFiles';
 const data = realData('food-data');
 const newFolder = temporaryFolders();
 
-// The whole of the data takes over a minute to build, so only these products' rows are taken.
-const WANTED = /"0*(?:49000006346|4963406|41196133066|3017620422003|34500151290|44000032029)"/;
+// The whole of the data takes over a minute to build, so only some products are taken, with
+// the namesakes that they are checked against.
+const WANTED =
+  /"0*(?:4963406|41196133066|34500151290|44000032029|5449000000996)"|coca.cola|pepsi|sprite|nutella|cheerios|neutrogena|baconator|menu_item_id/i;
 
 async function wantedLines(input) {
   const lines = [];
@@ -40,7 +42,13 @@ describe.skipIf(!data)("the publishers' own rows", () => {
       createGunzip(),
     );
     written(source, 'open.jsonl', (await wantedLines(open)).join('\n'));
-    await replaceCatalogue({ folder, sources: [source], report: () => {} });
+    const menus = await wantedLines(createReadStream(join(data, 'menustat-2018.csv')));
+    written(source, 'menus.csv', menus.join('\n'));
+    await replaceCatalogue({
+      folder,
+      sources: [source, join(data, 'cofid-2021.xlsx')],
+      report: () => {},
+    });
     catalogue = openCatalogue({ folder, sources: [], report: () => {} });
   });
   afterAll(() => catalogue.close());
@@ -48,7 +56,7 @@ describe.skipIf(!data)("the publishers' own rows", () => {
   it.each([
     ['04963406', /^Coca-Cola$/, '1 can (355 ml)', 138, false],
     ['041196133066', /Lentil Soup$/, '1 cup (245 g)', 130, false],
-    ['3017620422003', /^Nutella$/, '100 g', 539, true],
+    ['3017620422003', /^Nutella$/, '2 tbsp (37 g)', 199, true],
     ['034500151290', /Butter/, '1 tbsp (14 g)', 100, false],
   ])('make the right food of %s', (code, name, servingLabel, kcal, kcalEstimated) => {
     expect(lookUp(code)).toMatchObject({
@@ -57,6 +65,36 @@ describe.skipIf(!data)("the publishers' own rows", () => {
       kcalEstimated,
     });
     expect(lookUp(code).kcal).toBeCloseTo(kcal, 0);
+  });
+
+  it.each(['012000001291', '5000112558234', '049000072792', '5449000000996'])(
+    'give %s the figures of a soft drink',
+    (code) => {
+      const { kcal, sodium, servingAmount, servingUnit } = lookUp(code);
+      expect(servingUnit).toBe('ml');
+      expect((100 * kcal) / servingAmount).toSatisfy((per100) => per100 > 30 && per100 < 55);
+      expect((100 * sodium) / servingAmount).toBeLessThan(50);
+    },
+  );
+
+  it("give a cereal its main serving, and crumpets no cosmetics firm's name", () => {
+    expect(lookUp('016000275287').servingAmount).toBeGreaterThan(25);
+    expect(lookUp('086800300021')).toMatchObject({ name: 'Crumpets', brand: null });
+  });
+
+  it("give a helping of a British dish, and a chain's item whole", () => {
+    const [korma] = catalogue.reader.search('chicken korma', 1).results;
+    expect(korma).toMatchObject({
+      source: 'cofid',
+      servingAmount: expect.toSatisfy((grams) => grams >= 200),
+    });
+    const [burger] = catalogue.reader.search('baconator', 1).results;
+    expect(burger).toMatchObject({
+      brand: "Wendy's",
+      kcal: 940,
+      servingAmount: null,
+      menuYear: 2018,
+    });
   });
 
   it('make one food of a product, which any of its names finds', () => {

@@ -3,9 +3,8 @@ import { setImmediate as handlePendingEvents } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { Lenders } from '../borrow/lenders';
 import { CatalogueWriter } from '../file/catalogueWriter';
-import type { SourceFile } from '../sources/locate';
 import { readSource } from '../sources/readSource';
-import { isProductRow, type MenuRow, type ProductRow, type SourceRow } from '../sources/sourceRow';
+import { isProductRow, type MenuRow, type ProductRow, type GenericRow } from '../sources/sourceRow';
 import { finishProduct, lendServing } from './finishProduct';
 import { GenericFoods } from './genericFoods';
 import { menuFoods } from './menuFoods';
@@ -21,34 +20,48 @@ const PRODUCTS_READ_PER_TERM = 32;
 
 export type Report = (line: string) => void;
 
-class Build {
-  readonly tally = new Tally();
+/** Builds a catalogue file inside the empty folder `scratch`: read each source, then write. */
+export class Build {
+  private readonly tally = new Tally();
   private readonly packWords = new PackWords();
   private readonly generics = new GenericFoods(this.tally);
   private readonly menuRows: MenuRow[] = [];
+  private readonly staging: Staging;
+  private readonly db: Database.Database;
 
   constructor(
-    private readonly staging: Staging,
+    scratch: string,
     private readonly report: Report,
-  ) {}
+  ) {
+    this.staging = new Staging(join(scratch, 'staging.sqlite'));
+    this.db = new Database(join(scratch, 'catalogue.sqlite'));
+  }
 
-  async read(file: SourceFile, scratch: string): Promise<void> {
-    this.report(`${typeof file.location === 'string' ? 'Reading' : 'Downloading'} ${file.name}`);
+  /** Takes all of a file's rows, or fails and takes none. */
+  async read(name: string, path: string): Promise<void> {
+    this.report(`Reading ${name}`);
+    const tally = new Tally();
+    const otherRows: (GenericRow | MenuRow)[] = [];
     let rows = 0;
-    await readSource(file, scratch, (row) => {
-      this.take(row);
-      if (++rows % ROWS_PER_REPORT === 0) this.report(`  ${counted(rows)} rows so far`);
-    });
+    await this.staging.allOrNone(() =>
+      readSource(name, path, (row) => {
+        if (!row) tally.add('notAFood');
+        else if (isProductRow(row)) this.takeProduct(row, tally);
+        else otherRows.push(row);
+        if (++rows % ROWS_PER_REPORT === 0) this.report(`  ${counted(rows)} rows so far`);
+      }),
+    );
+    this.tally.addAll(tally);
+    for (const row of otherRows) this.take(row);
     this.report(`  ${counted(rows)} rows in all`);
   }
 
-  private take(row: SourceRow | null): void {
-    if (!row) return this.tally.add('notAFood');
-    if (isProductRow(row)) {
-      this.packWords.addProduct(row);
-      for (const key of productKeys(row, this.tally)) this.staging.add(key, row);
-      return;
-    }
+  private takeProduct(row: ProductRow, tally: Tally): void {
+    this.packWords.addProduct(row);
+    for (const key of productKeys(row, tally)) this.staging.add(key, row);
+  }
+
+  private take(row: GenericRow | MenuRow): void {
     if (row.source === 'menustat') return void this.menuRows.push(row);
     const food = this.generics.add(row);
     if (food?.generic) this.packWords.addFoodName(food.name.replace(/\(.*/, ''));
@@ -67,8 +80,9 @@ class Build {
     }
   }
 
-  async write(writer: CatalogueWriter): Promise<void> {
+  async write(): Promise<{ path: string; foods: number }> {
     const { tally } = this;
+    const writer = new CatalogueWriter(this.db);
     this.report('Learning servings from labels');
     const labelled = new Lenders(PRODUCTS_READ_PER_TERM);
     await this.eachProduct('served', (_key, rows) => lendServing(rows, labelled));
@@ -83,30 +97,18 @@ class Build {
       const food = product && finishProduct(product, lenders, tally);
       if (food) writer.add(food);
     });
-  }
-}
 
-/** Builds a catalogue file from `files` inside the empty folder `scratch`, and gives its path. */
-export async function buildCatalogue(
-  files: SourceFile[],
-  scratch: string,
-  report: Report,
-): Promise<string> {
-  const path = join(scratch, 'catalogue.sqlite');
-  const staging = new Staging(join(scratch, 'staging.sqlite'));
-  const db = new Database(path);
-  try {
-    const build = new Build(staging, report);
-    for (const file of files) await build.read(file, scratch);
-    const writer = new CatalogueWriter(db);
-    await build.write(writer);
-    report('Indexing');
+    this.report('Indexing');
     const { foods, listed } = writer.finish();
-    report(`Kept ${counted(foods)} foods; search shows ${counted(listed)} and hides look-alikes.`);
-    build.tally.lines().forEach((line) => report(line));
-    return path;
-  } finally {
-    staging.close();
-    db.close();
+    this.report(
+      `Kept ${counted(foods)} foods; search shows ${counted(listed)} and hides look-alikes.`,
+    );
+    tally.lines().forEach((line) => this.report(line));
+    return { path: this.db.name, foods };
+  }
+
+  close(): void {
+    this.staging.close();
+    this.db.close();
   }
 }

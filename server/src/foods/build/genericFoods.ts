@@ -17,10 +17,13 @@ const PRODUCT_DISCOUNT = 0.7;
 const FOODS_READ_PER_TERM = 300;
 const TYPICAL_HELPING = { kcal: 200, grams: 220 };
 
-/** Of a food's own measures, the one most like a helping. A whole roast or a sip is none. */
+/** Of a food's own measures, the one most like a helping. A whole roast or an ounce of meat is none. */
 function likeliestHelping({ measures, per100 }: FoodDraft) {
   const wanted = Math.min(TYPICAL_HELPING.grams, (TYPICAL_HELPING.kcal / per100.kcal) * 100);
-  const helpings = measures.filter(({ amount, estimated }) => !estimated && amount < wanted * 2.5);
+  const helpings = measures.filter(
+    ({ amount, kind, estimated }) =>
+      !estimated && amount < wanted * 2.5 && (kind !== 'weight' || amount > wanted / 3),
+  );
   return leastBy(helpings, ({ amount }) => distance(amount, wanted));
 }
 

@@ -66,6 +66,15 @@ export class Staging {
     this.insert.run(key, JSON.stringify(packed(row)), row.servingAmount ? 1 : 0);
   }
 
+  /** Takes back the rows that `addRows` added, if it fails. */
+  async allOrNone(addRows: () => Promise<void>): Promise<void> {
+    const last = this.db.prepare('SELECT coalesce(max(rowid), 0) FROM rows').pluck().get();
+    await addRows().catch((error: unknown) => {
+      this.db.prepare('DELETE FROM rows WHERE rowid > ?').run(last);
+      throw error;
+    });
+  }
+
   /** The rows of each product, or of each that has a serving in one of them. */
   *byKey(which: 'all' | 'served'): Generator<[key: string, rows: ProductRow[]]> {
     if (this.db.inTransaction) this.db.exec('CREATE INDEX rows_by_key ON rows (key); COMMIT;');

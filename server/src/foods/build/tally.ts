@@ -35,6 +35,10 @@ export class Tally {
     this.counts.set(outcome, (this.counts.get(outcome) ?? 0) + rows);
   }
 
+  addAll({ counts }: Tally): void {
+    counts.forEach((rows, outcome) => this.add(outcome as Outcome, rows));
+  }
+
   addServing(usual: Measure | undefined): void {
     if (!usual) this.add('noServing');
     else if (usual.estimated) this.add('borrowedServing');

@@ -3,7 +3,7 @@ import { wordSet } from './text';
 
 const SMALL_WORDS = wordSet('a and at by de for from in n of on or the to with');
 const INITIALS = wordSet(
-  'bbq blt bj cvs dha heb iga ipa iqf kfc mct msg pb pbj tgi uk usa usda xl',
+  'abv bbq blt bj cvs dha heb iga ipa iqf kfc mct msg pb pbj tgi uht uk usa usda xl',
 );
 
 const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);

@@ -6,6 +6,7 @@ import { Tally } from '../build/tally';
 import { FoodSearch } from '../search/foodSearch';
 import { loadIndex } from '../search/searchIndex';
 import { CatalogueWriter } from './catalogueWriter';
+import { isIntact } from './checksum';
 import { FORMAT, isBarcodeKey, keyOfId, loadFood } from './format';
 
 export class OtherFormat extends Error {
@@ -18,12 +19,15 @@ export class OtherFormat extends Error {
 export class CatalogueReader {
   readonly foods: number;
   readonly foodSearch: FoodSearch;
+  /** A row could not be read, so the file may have been damaged since it was opened. */
+  hasFailed = false;
   private readonly select: Database.Statement<[number], string>;
   private readonly selectRow: Database.Statement<[string], number>;
 
   private constructor(private readonly db: Database.Database) {
     const format = Number(db.pragma('user_version', { simple: true }));
     if (format !== FORMAT) throw new OtherFormat(format > FORMAT);
+    if (!db.memory && !isIntact(db)) throw new Error('it is damaged');
     const part = db
       .prepare<[string], Buffer>('SELECT bytes FROM search_index WHERE part = ?')
       .pluck();
@@ -58,10 +62,15 @@ export class CatalogueReader {
   }
 
   foodsAt(rows: number[]): Food[] {
-    return rows
-      .map((row) => this.select.get(row))
-      .filter((stored) => stored !== undefined)
-      .map(loadFood);
+    try {
+      return rows
+        .map((row) => this.select.get(row))
+        .filter((stored) => stored !== undefined)
+        .map(loadFood);
+    } catch (error) {
+      this.hasFailed = true;
+      throw error;
+    }
   }
 
   /** The foods with these ids, in their order. An unknown id is left out. */

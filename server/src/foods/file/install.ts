@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
+import { seal } from './checksum';
 import { CATALOGUE_FILE } from './format';
 
 const LOCK_RETRY_MS = 250;
@@ -52,7 +53,9 @@ export async function install(
   try {
     tidyUp();
     mkdirSync(scratchIn(folder));
-    renameSync(await build(scratchIn(folder)), join(folder, CATALOGUE_FILE));
+    const built = await build(scratchIn(folder));
+    seal(built);
+    renameSync(built, join(folder, CATALOGUE_FILE));
   } finally {
     process.off('exit', tidyUp);
     tidyUp();

@@ -14,19 +14,14 @@ export function fileIdentity(folder: string): string | null {
   return file ? `${file.ino} ${file.size} ${file.mtimeMs}` : null;
 }
 
-const versionsOf = (files: SourceFile[]) =>
-  files
-    .map(({ version }) => version)
-    .sort()
-    .join('\n');
-
 export function noteSources(folder: string, files: SourceFile[]): void {
-  writeFileSync(noteIn(folder), `${fileIdentity(folder)}\n${versionsOf(files)}`);
+  const lines = [fileIdentity(folder), ...files.map(({ version }) => version)];
+  writeFileSync(noteIn(folder), lines.join('\n'));
 }
 
-export function compareSources(folder: string, files: SourceFile[]): 'same' | 'changed' | 'unmet' {
+/** The versions of the sources noted for the present file; null if it is new to the note. */
+export function notedVersions(folder: string): string[] | null {
   const note = existsSync(noteIn(folder)) ? readFileSync(noteIn(folder), 'utf8') : '';
   const [identity, ...versions] = note.split('\n');
-  if (identity !== fileIdentity(folder)) return 'unmet';
-  return versions.join('\n') === versionsOf(files) ? 'same' : 'changed';
+  return identity === fileIdentity(folder) ? versions : null;
 }

@@ -41,7 +41,7 @@ const NOUNS_OF_KIND: [PortionKind, Set<string>][] = [
 
 /** What publishers write for "one of it". */
 const ONE_OF_IT = wordSet(`
-  item fruit nut berry bean pod ear head melon link sausage fillet steak chop sandwich submarine sub bar clove
+  item fruit nut kernel seed berry bean pod ear head melon link sausage fillet steak chop sandwich submarine sub bar clove
   spear stalk fish bird`);
 
 const MEASURING_START = /^(?:(?:level|heaping|rounded) )?(fl oz|oz|lb|tsp|tbsp|cup|pint|quart)\b/;

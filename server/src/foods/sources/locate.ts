@@ -1,18 +1,6 @@
 import { readdirSync, statSync } from 'node:fs';
 import { basename, join, resolve } from 'node:path';
-
-const USDA = 'https://fdc.nal.usda.gov/fdc-datasets/FoodData_Central';
-const PUBLISHERS = new Map([
-  [
-    'usda',
-    [
-      `${USDA}_survey_food_json_2024-10-31.zip`,
-      `${USDA}_sr_legacy_food_json_2018-04.zip`,
-      `${USDA}_branded_food_json_2026-04-30.zip`,
-    ],
-  ],
-  ['openfoodfacts', ['https://static.openfoodfacts.org/data/openfoodfacts-products.jsonl.gz']],
-]);
+import { PUBLISHED_FILES } from './publishers';
 
 const READABLE = /\.(?:zip|xlsx|csv|jsonl?(?:\.gz)?)$/i;
 const READABLE_KINDS = '.zip, .json, .jsonl, .jsonl.gz, .xlsx or .csv';
@@ -23,33 +11,44 @@ export interface SourceFile {
   location: string | URL;
   /** Changes when the source does. */
   version: string;
+  /** Why it cannot be read, where that is plain without opening it. */
+  problem?: string;
+  /** It only lies in a folder of sources, like a README, and so is not missed. */
+  isStray?: boolean;
 }
 
+const kindProblem = (name: string) =>
+  READABLE.test(name) ? undefined : `it is not a ${READABLE_KINDS} file`;
+
 function localFile(path: string): SourceFile {
-  const { size, mtimeMs } = statSync(path);
+  const found = statSync(path, { throwIfNoEntry: false });
   const name = basename(path);
-  return { name, location: path, version: `${name} ${size} ${Math.floor(mtimeMs / 1000)}` };
+  const version = `${name} ${found?.size} ${Math.floor((found?.mtimeMs ?? 0) / 1000)}`;
+  const problem = found ? kindProblem(name) : `there is nothing at ${path}`;
+  return { name, location: path, version, problem };
+}
+
+function remoteFile(address: string, publisher?: string): SourceFile {
+  const url = new URL(address);
+  const name = (publisher ? `${publisher}/` : '') + basename(url.pathname);
+  return { name, location: url, version: url.origin + url.pathname, problem: kindProblem(name) };
 }
 
 function filesOf(source: string): SourceFile[] {
-  if (/^https?:\/\//i.test(source)) {
-    const url = new URL(source);
-    return [{ name: basename(url.pathname), location: url, version: url.origin + url.pathname }];
-  }
+  const published = PUBLISHED_FILES.get(source);
+  if (published) return published.map((address) => remoteFile(address, source));
+  if (/^https?:\/\//i.test(source) && URL.canParse(source)) return [remoteFile(source)];
   const path = resolve(source);
-  const found = statSync(path, { throwIfNoEntry: false });
-  if (!found) throw new Error(`There is no food source at ${path}`);
-  if (!found.isDirectory()) return [localFile(path)];
+  if (!statSync(path, { throwIfNoEntry: false })?.isDirectory()) return [localFile(path)];
 
-  const names = readdirSync(path).filter((name) => READABLE.test(name) && !name.startsWith('.'));
-  if (names.length === 0) throw new Error(`${path} holds no ${READABLE_KINDS} file`);
-  return names.sort().map((name) => localFile(join(path, name)));
+  const names = readdirSync(path).filter((name) => !name.startsWith('.'));
+  if (!names.some((name) => READABLE.test(name))) {
+    return [{ ...localFile(path), problem: `${path} holds no ${READABLE_KINDS} file` }];
+  }
+  return names
+    .sort()
+    .map((name) => ({ ...localFile(join(path, name)), isStray: !READABLE.test(name) }));
 }
 
 /** Expands publishers' names and folders into files, without reading or fetching any. */
-export function locateSources(sources: string[]): SourceFile[] {
-  const files = sources.flatMap((source) => PUBLISHERS.get(source) ?? source).flatMap(filesOf);
-  const unreadable = files.find(({ name }) => !READABLE.test(name));
-  if (unreadable) throw new Error(`${unreadable.name} is not a ${READABLE_KINDS} file`);
-  return files;
-}
+export const locateSources = (sources: string[]): SourceFile[] => sources.flatMap(filesOf);

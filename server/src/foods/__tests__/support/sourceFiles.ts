@@ -69,3 +69,60 @@ export function written(folder, name, content) {
   writeFileSync(join(folder, name), content);
   return join(folder, name);
 }
+
+export const legacyFood = (ndbNumber, description, figures, portions = {}) => ({
+  ndbNumber,
+  description,
+  foodNutrients: foodNutrients(figures),
+  foodPortions: Object.entries(portions).map(([label, gramWeight]) => {
+    const [, amount, modifier] = /^(\S+) (.*)/.exec(label);
+    return { amount, modifier, gramWeight };
+  }),
+});
+
+/** The least that makes an .xlsx file of `sheets`, each a list of rows. */
+export function workbook(sheets) {
+  const names = Object.keys(sheets);
+  const each = (items, write) => items.map(write).join('');
+  const cell = (row) => (value, at) => {
+    const place = `${String.fromCharCode(65 + at)}${row + 1}`;
+    return typeof value === 'number'
+      ? `<c r="${place}"><v>${value}</v></c>`
+      : `<c r="${place}" t="inlineStr"><is><t>${value}</t></is></c>`;
+  };
+  const relations = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const files = {
+    'xl/workbook.xml': `<workbook xmlns:r="${relations}"><sheets>${each(names, (name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="r${at}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each(names, (_, at) => `<Relationship Id="r${at}" Type="${relations}/worksheet" Target="worksheets/sheet${at + 1}.xml"/>`)}</Relationships>`,
+  };
+  names.forEach((name, at) => {
+    const rows = each(
+      sheets[name],
+      (cells, row) => `<row r="${row + 1}">${each(cells, cell(row))}</row>`,
+    );
+    files[`xl/worksheets/sheet${at + 1}.xml`] =
+      `<worksheet><sheetData>${rows}</sheetData></worksheet>`;
+  });
+  const entries = Object.entries(files).map(([path, xml]) => [path, strToU8(xml)]);
+  return Buffer.from(zipSync(Object.fromEntries(entries)));
+}
+
+/** A food is its code, name and group, then kcal, protein, carbs, fat, sugar and sodium. */
+export const cofidWorkbook = (foods) => {
+  const sheet = (tags, cellsOf) => [
+    ['Food Code', 'Food Name', 'Description', 'Group'],
+    ['', '', '', '', ...tags],
+    ['', '', '', '', ...tags.map((tag) => tag.toLowerCase())],
+    ...foods.map(([code, name, group, ...figures]) => [code, name, '', group, ...cellsOf(figures)]),
+  ];
+  return workbook({
+    '1.3 Proximates': sheet(['KCALS', 'PROT', 'CHO', 'FAT', 'TOTSUG'], (all) => all.slice(0, 5)),
+    '1.4 Inorganics': sheet(['NA'], (all) => all.slice(5)),
+  });
+};
+
+export const menuCsv = (lines) =>
+  [
+    'Menu_Item_ID,Year,restaurant,Item_Name,Food_Category,Serving_Size,Serving_Size_Unit,Serving_Size_household,Calories,Protein,Carbohydrates,Total_Fat,Protein_text',
+    ...lines,
+  ].join('\n');
