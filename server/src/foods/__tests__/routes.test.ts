@@ -140,8 +140,8 @@ describe('search', () => {
     const [first] = await search('zingos');
     expect(first.name).toMatch(/Corn Chips$/);
     expect(first.portions).toEqual([
-      { label: '12 chips (28 g)', amount: 28 },
-      { label: '1 chip (2.3 g)', amount: 2.3 },
+      { label: '12 chips (28 g)', amount: 28, kind: 'whole' },
+      { label: '1 chip (2.3 g)', amount: 2.3, kind: 'whole' },
     ]);
   });
 

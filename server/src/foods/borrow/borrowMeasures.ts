@@ -7,7 +7,7 @@ import { usualMeasure } from '../measures/usualMeasure';
 import type { Lender, LikeFood } from './lenders';
 import { middleLender, shareOf } from './votes';
 
-const GLASS: Measure = { count: 1, noun: 'glass', kind: 'container', amount: 250, estimated: true };
+const GLASS_ML = 250;
 /** A can or bottle up to this size is drunk at one go. */
 const LARGEST_SINGLE_DRINK = 600;
 
@@ -49,12 +49,17 @@ export function borrowMeasures(food: FoodDraft, likes: LikeFood[], kinds: Portio
 export function borrowedUsual(food: FoodDraft, likes: LikeFood[]): Measure | undefined {
   const amount = middleLender(likes, ({ usual }) => usual?.amount, 0.05)?.usual?.amount;
   const pack = food.measures.find(({ kind, estimated }) => kind === 'container' && !estimated);
-  const isDrink = food.unit === 'ml' && (amount ?? GLASS.amount) > 100;
+  const isDrink = food.unit === 'ml' && (amount ?? GLASS_ML) > 100;
   const largestSinglePack = isDrink ? LARGEST_SINGLE_DRINK : 1.7 * (amount ?? 0);
   if (pack && !food.generic && pack.amount <= largestSinglePack) return pack;
-  if (!amount) return isDrink ? GLASS : undefined;
+  if (!amount) return isDrink ? helpingOf(food, GLASS_ML) : undefined;
 
   const isSpooned = shareOf(likes, ({ usual }) => usual?.kind === 'volume') > 0.5;
+  return helpingOf(food, amount, isSpooned);
+}
+
+/** An amount in the food's own measure weighs what it says, so only any other is an estimate. */
+function helpingOf(food: FoodDraft, amount: number, isSpooned = false): Measure {
   const usual = usualMeasure(food, amount, isSpooned);
   const isOwn = food.measures.some(({ noun, estimated }) => noun === usual.noun && !estimated);
   return isOwn ? usual : { ...usual, estimated: true };

@@ -61,7 +61,7 @@ export function genericDraft(row: GenericRow, tally: Tally): FoodDraft | void {
     measures,
     gramsPerMl: density ?? measuredDensity(measures),
     state: stateOf({ text: row.name, parts, figures: row.figures }),
-    family: branded ? undefined : lead,
+    family: (!branded && lead) || undefined,
     otherNames: [row.name.replace(/\bNS as to[^,]*|\bNFS\b/g, '')],
     relatedNames: row.otherNames.filter((other) => !/^NS\b/.test(other)),
     generic: !branded,

@@ -18,19 +18,16 @@ const shareOfDrinks = (lenders: Lender[]) => lenders.filter(isSoftDrink).length 
 /** Milligrams typed as grams: a seasoning's sodium, where the foods like it are no seasonings. */
 export function repairSalt({ food }: Product, labelled: Lenders): boolean {
   const { sodium } = food.per100;
-  if (sodium === null || sodium < (food.unit === 'ml' ? SODIUM.ofFoods : SODIUM.ofSeasonings)) {
-    return false;
-  }
+  const least = food.unit === 'ml' ? SODIUM.ofFoods : SODIUM.ofSeasonings;
+  const mayBeSeasoning = food.state === 'ingredient' || (food.usual?.amount ?? 100) < 20;
+  if (sodium === null || sodium < least || mayBeSeasoning) return false;
+
   const likes = labelled.like(food.parts, { ...food.per100, sodium: null });
-  const isPlain = (like: Lender) => (like.sodium ?? 0) < Math.min(SODIUM.ofFoods, sodium / 30);
-  const saltyLikes = labelled.like(food.parts, food.per100);
-  const isSeasoning =
-    food.state === 'ingredient' ||
-    (food.usual?.amount ?? 100) < 20 ||
-    saltyLikes.some(({ lender }) => lender.sodium !== sodium);
-  if (isSeasoning || shareOf(likes, isPlain) < 0.9 || !likes.some((like) => like.sharesHead)) {
+  const isFarMilder = (like: Lender) => (like.sodium ?? 0) < Math.min(SODIUM.ofFoods, sodium / 30);
+  // A product with a serving is among the lenders itself.
+  const others = likes.filter(({ lender }) => lender.sodium !== sodium);
+  if (!others.some(({ sharesHead }) => sharesHead) || shareOf(others, isFarMilder) < 0.9)
     return false;
-  }
   food.per100.sodium = sodium / 1000;
   return true;
 }

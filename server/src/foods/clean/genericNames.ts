@@ -157,7 +157,7 @@ export function genericName(description: string): GenericName {
   return {
     name: shortened(withoutShouting(name), LONGEST_FOOD_NAME),
     brand: (make && brandName(make)) || null,
-    lead: withoutShouting(unshelved[0] ?? ''),
+    lead: shortened(withoutShouting(unshelved[0] ?? ''), LONGEST_FOOD_NAME),
   };
 }
 
