@@ -50,14 +50,13 @@ program
   .command('foods')
   .description('manage the food catalogue')
   .command('import')
-  .description("build the catalogue from USDA's JSON zips or Open Food Facts' JSONL")
-  .argument('<path...>', 'files, folders or URLs')
-  .action(async (sources: string[]) => {
-    await replaceCatalogue({
-      folder: catalogueFolder(settingsFromEnvironment()),
-      sources,
-      report: log,
-    });
+  .description('build the catalogue from USDA, CoFID, MenuStat or Open Food Facts files')
+  .argument('<source...>', 'usda, cofid, menustat, openfoodfacts, or files, folders or URLs')
+  .option('--replace', 'replace the catalogue even with one under half its size')
+  .action(async (sources: string[], { replace }: { replace?: boolean }) => {
+    const folder = catalogueFolder(settingsFromEnvironment());
+    const { skipped } = await replaceCatalogue({ folder, sources, report: log, replace });
+    if (skipped.length > 0) process.exitCode = 1;
   });
 
 program

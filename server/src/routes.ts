@@ -1,12 +1,11 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import { errorAnswerSchema } from '@tracker/core/errors';
 import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { signedInUserId } from './auth/sessions';
 import type { Context } from './context';
 import type { Availability } from './db/availability';
-import type { Catalogue } from './foods/catalogue';
+import { catalogueStatusSchema, type Catalogue } from './foods/catalogue';
 import { foodRoutes } from './foods/routes';
 import { gameRoutes } from './game/routes';
 import { accountsDown } from './http/errors';
@@ -21,8 +20,6 @@ export interface ApiParts {
   accounts: Availability;
   upkeep: Upkeep;
 }
-
-const healthSchema = z.object({ foods: z.int(), catalogue: z.enum(['ready', 'building']) });
 
 const routesOnAccounts: FastifyPluginAsyncZod<ApiParts> = async (app, parts) => {
   const { context, accounts, upkeep } = parts;
@@ -46,7 +43,10 @@ export const apiRoutes: FastifyPluginAsyncZod<ApiParts> = async (app, parts) => 
       config: { public: true },
       schema: {
         summary: 'Whether the server and its accounts database are up, and its food count',
-        response: { 200: healthSchema, 503: healthSchema.extend(errorAnswerSchema.shape) },
+        response: {
+          200: catalogueStatusSchema,
+          503: catalogueStatusSchema.extend(errorAnswerSchema.shape),
+        },
       },
     },
     async (_request, reply) => {

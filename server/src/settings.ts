@@ -47,7 +47,7 @@ const environmentSchema = z
       .regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL')
       .optional(),
     MAIL_FROM: z.string().default('Health Tracker <no-reply@localhost>'),
-    FOOD_SOURCES: list('usda'),
+    FOOD_SOURCES: list('usda,cofid,menustat'),
     PLACE_SOURCES: list(''),
     GOOGLE_CLIENT_IDS: list(''),
     APPLE_CLIENT_IDS: list(''),
