@@ -1,7 +1,6 @@
 import { resolve } from 'node:path';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { LARGEST_BODY_BYTES } from '@tracker/core/sync/protocol';
 import { compressAnswers } from './http/compression';
 import { answerError } from './http/errors';
 import { addGuards } from './http/guards';
@@ -10,10 +9,13 @@ import { endConnectionsOnClose } from './http/shutdown';
 import { screensToIndex, webApp } from './http/webApp';
 import { apiRoutes, type ApiParts } from './routes';
 
+// Only a sync needs more. Checking a long body that is wrong throughout would hold up others.
+const USUAL_BODY_LIMIT_BYTES = 32 * 1024;
+
 export async function createApp(parts: ApiParts) {
   const { settings, log } = parts.context;
   const app = Fastify({
-    bodyLimit: LARGEST_BODY_BYTES,
+    bodyLimit: USUAL_BODY_LIMIT_BYTES,
     requestTimeout: 60_000,
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     rewriteUrl: settings.WEB_DIR ? screensToIndex : undefined,

@@ -15,6 +15,14 @@ describe('sizes', () => {
     expect(await player.records('foodEntry')).toEqual([]);
   });
 
+  it('refuses a body over 32 KB on any other route', async () => {
+    const player = await server.newPlayer();
+    const { status, body } = await player.call('POST', '/inbox/seen', {
+      ids: Array(20_000).fill(0),
+    });
+    expect([status, body.error.message]).toEqual([413, 'This request can be up to 32 KB']);
+  });
+
   it('takes 500 writes in a sync, and refuses 501', async () => {
     const player = await server.newPlayer();
     await expect(player.sync(...entries(501))).rejects.toThrow(/400.*up to 500 writes/);
