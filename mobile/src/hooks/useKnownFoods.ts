@@ -1,21 +1,25 @@
-import { eatenFoodsOf } from '@tracker/core/food/eatenFoods';
+import { EATEN_FOODS } from '@tracker/core/food/eatenFoods';
 import { KnownFoods } from '@tracker/core/food/knownFoods';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import { localDateOf } from '@/lib/localDate';
-import { recordsOf } from '@/store/records';
+import { recallLoggedFoods, recordsOf } from '@/store/records';
 import { useSyncStatus } from '@/store/sync';
 
-const built = new WeakMap<object, { ownFoods: object; today: string; known: KnownFoods }>();
+const built = new WeakMap<object, { from: unknown[]; known: KnownFoods }>();
 
 export function readKnownFoods() {
   const entries = recordsOf('foodEntry');
   const ownFoods = recordsOf('ownFood');
+  const portions = recordsOf('namedPortion');
   const today = localDateOf(Date.now());
+  const from = [ownFoods, portions, today];
   const last = built.get(entries);
-  if (last?.ownFoods === ownFoods && last.today === today) return last.known;
-  const known = new KnownFoods(eatenFoodsOf(entries.values()), ownFoods.values(), today);
-  built.set(entries, { ownFoods, today, known });
+  if (last && shallow(last.from, from)) return last.known;
+  const eaten = entries.folded(EATEN_FOODS);
+  const known = new KnownFoods(eaten, ownFoods.values(), today, [...portions.values()]);
+  built.set(entries, { from, known });
   return known;
 }
 
@@ -28,7 +32,8 @@ export function useKnownFoods() {
   const [known, setKnown] = useState(readKnownFoods);
   useFocusEffect(
     useCallback(() => {
-      if (hasPulled) setKnown(readKnownFoods());
+      setKnown(readKnownFoods());
+      if (hasPulled) void recallLoggedFoods().then(() => setKnown(readKnownFoods()));
     }, [hasPulled]),
   );
   return [known, () => setKnown(readKnownFoods())] as const;

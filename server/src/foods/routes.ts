@@ -11,6 +11,10 @@ import { LineFinder } from './reading/lineFinder';
 
 const CACHE_SECONDS = 3600;
 
+const idListSchema = z
+  .string('Give the ids, separated by commas')
+  .regex(/^[^,]+(?:,[^,]+){0,49}$/, 'Give 1 to 50 ids, separated by commas');
+
 export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async (
   app,
   { catalogue },
@@ -53,6 +57,23 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
       const findings = finders.get(reader)!.find(q, options);
       allowCaching(reply, findings.candidates.length > 0 && !isBuilding());
       return findings;
+    },
+  );
+
+  app.get(
+    '/foods',
+    {
+      config: { public: true },
+      schema: {
+        summary: 'Foods by id, leaving out those that the catalogue lacks',
+        querystring: z.object({ ids: idListSchema }),
+        response: { 200: z.object({ foods: z.array(foodSchema) }), 400: errorAnswerSchema },
+      },
+    },
+    ({ query }, reply) => {
+      const foods = catalogue.reader.withIds(query.ids.split(','));
+      allowCaching(reply, foods.length > 0 && !isBuilding());
+      return { foods };
     },
   );
 

@@ -35,7 +35,9 @@ function isKindAskedFor({ match: { food, roles, asked } }: Option) {
   if (unasked.some(([word, role]) => role === ROLE.addition || CHANGING_WORDS.has(word))) {
     return false;
   }
-  const lead = namingWords(food.name.replace(/(?:,|\(| with | in ).*/i, ''));
+  const lead = namingWords(
+    ((food as { family?: string }).family ?? food.name).replace(/(?:,|\(| with | in ).*/i, ''),
+  );
   const needed = isPackaged(food) || food.source === 'own' ? lead.slice(-1) : lead;
   const telling = needed.filter((word) => !KIND_WORDS.has(word));
   const isVarietyAsked = unasked.every(
@@ -78,7 +80,9 @@ function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option)
 /** With no amount typed, the last one. A count never depends on it. */
 function withUsualAmount(option: Option, { last }: KnownFood) {
   const { quantity, unit, holder, size } = option.asked;
-  const isOwnPortion = option.match.food.namedPortions?.some((own) => own === option.helping.measure);
+  const isOwnPortion = option.match.food.namedPortions?.some(
+    (own) => own === option.helping.measure,
+  );
   if (!last || isOwnPortion || quantity !== undefined || unit || holder || size) return;
   option.helping = usualHelping(option.match.food, last);
   option.kcal = kcalIn(option.match.food, option.helping);

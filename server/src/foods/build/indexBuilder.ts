@@ -2,7 +2,7 @@ import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { SILENT_WORDS } from '@tracker/core/food/reader/wordLists';
 import type { CatalogueFood } from '../catalogueFood';
 import { roleOf, termOf, wordOf, type SearchIndex } from '../search/searchIndex';
-import { COST_UNASKED, FAMILIARITY } from '../search/weights';
+import { COST_UNASKED, FAMILIARITY, UNWEIGHED } from '../search/weights';
 import { Column } from './column';
 import { hashOf, listingsOf, type Namesake } from './lookAlikes';
 import { Vocabulary } from './vocabulary';
@@ -53,7 +53,7 @@ export class IndexBuilder {
     this.wordEnds.push(this.words.length);
     this.rows.push(row);
     this.standings.push(food.standing);
-    this.kcals.push(Math.round(food.per100.kcal));
+    this.kcals.push(food.portions.length > 0 ? Math.round(food.per100.kcal) : UNWEIGHED);
     // A product that is named only by its brand, such as Coca-Cola.
     this.names.push(name || brand);
     this.wordings.push(wording || brand);

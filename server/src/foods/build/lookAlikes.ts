@@ -1,5 +1,5 @@
 import { median } from '../search/median';
-import { bonusForPacks, costOfOddCalories, STANDING } from '../search/weights';
+import { bonusForPacks, costOfOddCalories, STANDING, UNWEIGHED } from '../search/weights';
 
 /** "Rice" and "Rice, cooked" are one food if their calories are this close. */
 const SAME_KCAL = 0.12;
@@ -39,7 +39,7 @@ export const hashOf = (wordNumber: number) =>
  */
 function withOddOnesLowered(namesakes: Namesake[], share: number) {
   // The lower middle, so that of raw and cooked rice the cooked one is typical.
-  const typical = -median(namesakes.map(({ kcal }) => -kcal));
+  const typical = -median(namesakes.flatMap(({ kcal }) => (kcal === UNWEIGHED ? [] : -kcal)));
   return namesakes.map((namesake) => ({
     ...namesake,
     standing:

@@ -1,7 +1,7 @@
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { median } from './median';
 import { firstProductIn, roleOf, termOf, type SearchIndex } from './searchIndex';
-import { COST_UNASKED, costOfOddCalories } from './weights';
+import { COST_UNASKED, costOfOddCalories, UNWEIGHED } from './weights';
 
 /** How many of the best products show what is typical. */
 const SAMPLE_SIZE = 30;
@@ -23,7 +23,8 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
   const products = hits.filter(({ food }) => food >= firstProduct);
   const weakest = (products[0]?.score ?? 0) - SAMPLE_MARGIN;
   const sample = products.slice(0, SAMPLE_SIZE).filter(({ score }) => score >= weakest);
-  const typicalKcal = median(sample.map(({ food }) => productKcals[food - firstProduct]!));
+  const kcals = sample.map(({ food }) => productKcals[food - firstProduct]!);
+  const typicalKcal = median(kcals.filter((kcal) => kcal !== UNWEIGHED));
 
   const uses = new Map<number, number>();
   for (const { food } of sample.length < SMALLEST_SAMPLE ? [] : sample) {

@@ -36,9 +36,12 @@ export function productStanding(product: {
 /** A product sold in many packs is a well-known one. */
 export const bonusForPacks = (packs: number) => Math.min(0.65, 0.15 * Math.log(packs));
 
+/** Stands for the calories in 100 g of a menu item that has no weight. */
+export const UNWEIGHED = -1;
+
 /** The cost of calories unlike those of comparable products: a slip, a powder or a diet version. */
 export const costOfOddCalories = (kcal: number, typical: number) =>
-  Math.min(1, 2.5 * Math.abs(Math.log((kcal + 15) / (typical + 15))));
+  kcal === UNWEIGHED ? 0.3 : Math.min(1, 2.5 * Math.abs(Math.log((kcal + 15) / (typical + 15))));
 
 function byRole(costs: Partial<Record<RoleName, number>>): Float64Array {
   return Float64Array.from(ROLE_NAMES, (name) => costs[name] ?? 0);

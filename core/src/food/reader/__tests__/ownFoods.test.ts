@@ -67,7 +67,13 @@ it.each([
 it('finds an own food by every spelling of its barcode', () => {
   const mine = { ...food('My cola'), barcode: '04963406' };
   const entries = [eaten({ ...cola, barcode: '049000006346' })];
-  for (const line of ['049000006346', '0049000006346', '00049000006346', '0 49000 00634 6', 'cola']) {
+  for (const line of [
+    '049000006346',
+    '0049000006346',
+    '00049000006346',
+    '0 49000 00634 6',
+    'cola',
+  ]) {
     expect(names(proposed(line, [mine], { entries }))).toEqual(['My cola']);
   }
 });
