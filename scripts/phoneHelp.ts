@@ -1,6 +1,6 @@
-import expo from 'expo/package.json' with { type: 'json' };
+import app from '../mobile/package.json' with { type: 'json' };
 
-const sdk = parseInt(expo.version);
+const sdk = /\d+/.exec(app.dependencies.expo)?.[0];
 
 export const PHONE_HELP = `
 This app needs Expo SDK ${sdk}. The Expo Go in the app stores is for another SDK and will not open it.

@@ -69,7 +69,7 @@ test("only Android links Google's sign-in", () => {
 });
 
 test('the phone command names the Expo Go that fits', () => {
-  const [sdk] = JSON.parse(read('package.json')).dependencies.expo.match(/\d+/);
+  const sdk = parseInt(JSON.parse(read('node_modules/expo/package.json')).version);
   expect(PHONE_HELP).toContain(`expo.dev/go?sdkVersion=${sdk}\n`);
 });
 
