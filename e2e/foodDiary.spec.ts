@@ -17,7 +17,7 @@ test.describe('in Los Angeles', () => {
     await searchFor(page, 'half an apple');
     await openRow(page, 'Apple');
     await button(page, 'Save').click();
-    await expect(row(region(page, 'Dinner'), 'Apple')).toContainText('0.5');
+    await expect(row(region(page, 'Dinner'), 'Apple')).toContainText('½');
 
     await button(page, 'Previous day').click();
     await button(page, 'Add to snack').click();

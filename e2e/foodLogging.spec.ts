@@ -132,7 +132,7 @@ test('the picker reads amounts as people type them, and can fix a food', async (
   await button(page, 'Save').click();
   await expect(preview).toContainText(/^55 kcal/);
   await button(page, 'Save').dblclick();
-  await expect(row(page, 'Vanilla skyr yogurt')).toContainText('0.5 pot (63 g)');
+  await expect(row(page, 'Vanilla skyr yogurt')).toContainText('½ pot (63 g)');
 
   await searchFor(page, 'vanilla skir');
   await expect(row(page, 'Vanilla skyr yogurt')).toContainText('55 kcal');
@@ -157,7 +157,12 @@ test('manual entry takes a label as printed, and keeps an own food', async ({ pl
   await button(page, 'Check them').click();
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  await field(page, 'Calories').fill('1760');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'No food has 1,760 kcal in 100 ml')).toBeVisible();
   await radio(page, 'kJ').click();
+  await expect(shown(page, 'No food has')).toHaveCount(0);
+  await field(page, 'Energy').fill('176');
   await button(page, 'Save').click();
   await expect(region(page, 'Day total')).toContainText(/^42.1 \/.*Sodium\s400 mg/s);
 

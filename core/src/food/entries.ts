@@ -39,6 +39,7 @@ const snapshotSchema = nutrientsSchema.extend({
     counterpartId: true,
     doubtful: true,
     menuYear: true,
+    family: true,
   }).shape,
 });
 

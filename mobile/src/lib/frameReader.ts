@@ -9,16 +9,17 @@ interface Treatment {
   binarizer?: ReaderOptions['binarizer'];
 }
 
-/** Each reads codes that the others miss: small, soft, shaded, glaring or badly blurred. */
+/** Each reads codes that the others miss: small, soft, shaded, dim, glaring or badly blurred. */
 const TREATMENTS: Treatment[] = [
   { stretch: 2 },
   { stretch: 2, sharpenOver: 3 },
   { stretch: 2, sharpenOver: 3, evenOutOver: 60, binarizer: 'FixedThreshold' },
-  { stretch: 2, binarizer: 'FixedThreshold' },
+  { stretch: 1, evenOutOver: 30, binarizer: 'FixedThreshold' },
+  { stretch: 3, binarizer: 'FixedThreshold' },
   { stretch: 0.75, sharpenOver: 2, evenOutOver: 22, binarizer: 'FixedThreshold' },
 ];
 /** In degrees, one for each round of the treatments. */
-const TILTS = [0, -5, 5, -12, 90, 12, 45, -45];
+const TILTS = [0, -5, 5, 90, -12, 12, 45, -45];
 /** How much of the picture's shorter side the band across the viewfinder takes. */
 const BAND = 0.6;
 /** Squeezing the bars' height averages the sensor's noise away. */
@@ -53,8 +54,8 @@ function enhance({ data }: ImageData, { sharpenOver = 0, evenOutOver }: Treatmen
   let average = PAPER;
   for (let at = 0; at < data.length; at += 4) {
     const sharp = 3 * redAt(at) - redAt(at - reach) - redAt(at + reach);
-    if (evenOutOver) average += (sharp - average) / evenOutOver;
-    data[at] = data[at + 1] = data[at + 2] = sharp - average + PAPER;
+    if (evenOutOver) average += (redAt(at) - average) / evenOutOver;
+    data[at] = data[at + 1] = data[at + 2] = (PAPER * sharp) / average;
   }
 }
 
@@ -65,7 +66,7 @@ export async function readFrame(video: HTMLVideoElement, turn: number) {
   // A round starts with the whole picture as it is.
   const treatment = TREATMENTS[(turn % roundLength) - 1];
   const picture = draw(video, tilt, treatment);
-  if (treatment?.sharpenOver) enhance(picture, treatment);
+  if (treatment?.sharpenOver || treatment?.evenOutOver) enhance(picture, treatment);
   const binarizer = treatment?.binarizer ?? 'LocalAverage';
   const [read] = await readBarcodes(picture, { ...FOOD_CODES, binarizer });
   // The decoder spells out UPC-A and UPC-E as EAN-13.

@@ -30,9 +30,9 @@ function nutrientsOn(label: Label, size: number | null, origin?: LabelOrigin) {
 
 /** What a label does not say, and so stays as the corrected food had it. */
 function inherited({ food }: LabelOrigin, label: Label) {
-  const { gramsPerMl, packaged, state, counterpartId } = food;
+  const { gramsPerMl, packaged, family, state, counterpartId } = food;
   const kcalEstimated = food.kcalEstimated && label.kcal === undefined;
-  return { gramsPerMl, packaged, state, counterpartId, kcalEstimated };
+  return { gramsPerMl, packaged, family, state, counterpartId, kcalEstimated };
 }
 
 /** Turns a label as printed into an own food, whose nutrients are per serving in kcal and sodium. */

@@ -1,4 +1,5 @@
 import type { Loggable } from '@tracker/core/food/entries';
+import { brandLine } from '@tracker/core/food/sources';
 import { formatQuantity } from '@tracker/core/format';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
@@ -18,7 +19,7 @@ function warningAbout({ doubtful, menuYear, kcalEstimated }: Loggable) {
 
 /** What the picked food is, and how far its figures can be trusted. */
 export function FoodFacts({ food, children }: { food: Loggable; children?: ReactNode }) {
-  const maker = brandToShow(food);
+  const maker = food.menuYear ? brandLine(food) : brandToShow(food);
   const facts = [maker, kcalPerHundredText(food)].filter(Boolean).join(' · ');
   const warning = warningAbout(food);
   return (

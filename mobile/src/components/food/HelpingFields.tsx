@@ -21,9 +21,9 @@ interface HelpingFieldsProps {
 }
 
 function hintFor(food: Loggable, measure: Measure | undefined) {
-  if (measure?.estimated) return '≈ This weight is estimated from similar foods.';
+  if (measure?.estimated) return '≈ This weight is estimated.';
   if (hasUsualAmount(food) || !measure?.unit) return undefined;
-  return 'No serving size is known. How much did you have?';
+  return 'No serving size is known.';
 }
 
 /** The measure chips, and the quantity with its stepper. */

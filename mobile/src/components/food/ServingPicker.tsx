@@ -2,6 +2,7 @@ import type { Loggable, MealItem } from '@tracker/core/food/entries';
 import type { FoodHelping } from '@tracker/core/food/helpings';
 import { withNamedPortions } from '@tracker/core/food/namedPortions';
 import { carryHelping } from '@tracker/core/food/remeasure';
+import { creditLine } from '@tracker/core/food/sources';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -29,16 +30,6 @@ import { PortionNamer } from './PortionNamer';
 import { RawOrCooked } from './RawOrCooked';
 import { SaveButtons } from './SaveButtons';
 import { ServingPreview } from './ServingPreview';
-
-const SOURCE_CREDITS: Partial<Record<string, string>> = {
-  own: 'Your own food',
-  starter: 'Built-in everyday foods',
-  'usda-survey': 'USDA FoodData Central, survey foods',
-  'usda-sr-legacy': 'USDA FoodData Central, standard reference',
-  'usda-branded': "USDA FoodData Central, from the maker's label",
-  openfoodfacts:
-    'Contains information from Open Food Facts, made available under the Open Database License',
-};
 
 export function ServingPicker() {
   const { picked, picks } = useStore(useLogFlow().flow.store);
@@ -76,9 +67,12 @@ function Picker({ picked }: { picked: PickedFood }) {
     goBack('/diary');
   }
 
+  const dish = useRecordList('ownFood').find((own) => own.id === food.sourceId && own.recipe);
+
   function fixNumbers() {
     if (item) flow.pick({ ...picked, helping });
-    flow.open('/food/fix');
+    if (dish) flow.open('/food/dish', { id: dish.id });
+    else flow.open('/food/fix');
   }
 
   const switchTo = (other: Loggable) =>
@@ -135,9 +129,14 @@ function Picker({ picked }: { picked: PickedFood }) {
       {!list && <MealFields value={diaryMeal} onChange={flow.chooseMeal} />}
       <Row gap="sm">
         <Text variant="note" tone="muted" style={{ flex: 1 }}>
-          {food.source && SOURCE_CREDITS[food.source]}
+          {food.source === 'own' ? 'Your own food' : creditLine(food)}
         </Text>
-        <Button label="Fix these numbers" look="text" compact onPress={fixNumbers} />
+        <Button
+          label={dish ? 'Edit this dish' : 'Fix these numbers'}
+          look="text"
+          compact
+          onPress={fixNumbers}
+        />
       </Row>
     </Screen>
   );

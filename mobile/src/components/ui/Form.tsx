@@ -46,10 +46,21 @@ export function useZodForm<Typed extends FieldValues, Parsed>(
   save: (values: Parsed, form: { reset(): void }) => unknown,
 ) {
   const form = useForm<Typed, unknown, Parsed>({ resolver: zodResolver(schema), defaultValues });
-  const { isSubmitting: busy, isDirty: dirty } = useFormState({ control: form.control });
+  const { isSubmitting: busy, isDirty: dirty, errors } = useFormState({ control: form.control });
   const nextDraw = useNextDraw();
   // The keyboard's own key can be pressed twice before `busy` has been drawn.
   const isSaving = useRef(false);
+
+  // Fields are checked against each other, so a change to one can mend the error of another.
+  const { subscribe, trigger } = form;
+  const hasErrors = Object.keys(errors).length > 0;
+  useEffect(() => {
+    if (!hasErrors) return;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => type === 'change' && void trigger(),
+    });
+  }, [hasErrors, subscribe, trigger]);
 
   // A leave guard must see `busy` for as long as the save may navigate, however quick it is.
   async function saveWhileBusy(values: Parsed) {

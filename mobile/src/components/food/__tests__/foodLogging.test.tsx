@@ -33,7 +33,7 @@ it('logs a searched food, from Home to the diary and its XP', async () => {
   const player = await openApp('/');
   await press('Search food');
   await type('Search foods', '2 eggs');
-  fireEvent.press(await screen.findByText('Egg'));
+  fireEvent.press((await screen.findAllByText('Egg'))[0]!);
   expect((await screen.findByLabelText('Quantity')).props.value).toBe('2');
   await type('Quantity', '1½');
   await press('Lunch', 'radio');
@@ -42,14 +42,14 @@ it('logs a searched food, from Home to the diary and its XP', async () => {
   await waitForPath('/diary');
   const lunch = await inside('Lunch');
   await lunch.findByText('+5 XP');
-  expect(lunch.getByText(/^1.5 .*eggs/)).toBeTruthy();
+  expect(lunch.getByText(/^1½ .*eggs/)).toBeTruthy();
   expect(await player.records('foodEntry')).toMatchObject([{ meal: 'lunch', servings: 1.5 }]);
 });
 
 it('shows a save that the phone could not store, and keeps the amount for another try', async () => {
   const player = await openApp('/food/search');
   await type('Search foods', 'banana');
-  fireEvent.press(await screen.findByText('Banana'));
+  fireEvent.press((await screen.findAllByText('Banana'))[0]!);
   await type('Quantity', '3');
   const database = await openDatabaseAsync('health-tracker.db');
   await database.execAsync('PRAGMA query_only = ON');
