@@ -1,4 +1,4 @@
-import { button, field, shown } from './support/controls';
+import { button, field, region, shown } from './support/controls';
 import { expect, row, searchFor, test } from './support/food';
 
 test('search puts a logged food first, treats any text as text, and undoes a quick add', async ({
@@ -31,6 +31,21 @@ test('search puts a logged food first, treats any text as text, and undoes a qui
   await expect(first).toContainText('· 150 g');
   await search.fill('0 49000 00634 6');
   await expect(first).toContainText('Classic cola');
+  await search.fill('bananna');
+  await expect(shown(page, '‘bananna’ read as ‘banana’')).toBeVisible();
+
+  // An unsure row cannot log, and its question costs one tap more.
+  await search.fill('zzqxv tofu');
+  const unsure = page.getByRole('group').filter({ hasText: 'No match for ‘zzqxv’' }).first();
+  await expect(unsure).toBeVisible();
+  await expect(button(unsure, /^Add /)).toHaveCount(0);
+  await button(unsure, /^Check /).click();
+  await expect(region(page, 'Or did you mean')).toBeVisible();
+  await button(page, 'Save and add more').click();
+  await expect
+    .poll(() => player.records('foodEntry'))
+    .toMatchObject([{ name: expect.stringMatching(/tofu/i) }]);
+
   await search.fill('zzqxv');
   await button(page, 'Enter it manually').click();
   await expect(field(page, 'Name')).toHaveValue('Zzqxv');
@@ -38,10 +53,11 @@ test('search puts a logged food first, treats any text as text, and undoes a qui
 
 test('a slow search can be cancelled, a late answer is dropped, and the list pages', async ({
   player,
+  faults,
 }) => {
   const { page } = player;
   const { promise: released, resolve: release } = held();
-  await page.route(/q=chi&/, async (route) => {
+  await page.route(/q=chi$/, async (route) => {
     await released;
     await route.continue();
   });
@@ -59,8 +75,27 @@ test('a slow search can be cancelled, a late answer is dropped, and the list pag
   await expect(page.getByRole('group', { name: /chips|chili/i })).toHaveCount(0);
   expect(await page.getByRole('group').first().innerText()).toBe(forChicken);
 
+  // Tapped in the same instant as the next key, the + of the earlier text does nothing.
+  await button(page.getByRole('group').first(), /^Add /).evaluate((add: HTMLElement) =>
+    addEventListener('input', () => setTimeout(() => add.click()), { once: true }),
+  );
+  const asked: (string | null)[] = [];
+  await page.route('**/foods/read?*', (route) => {
+    asked.push(new URL(route.request().url()).searchParams.get('q'));
+    return route.fulfill({ status: 500 });
+  });
+  await field(page, 'Search foods').pressSequentially(' noodle soup');
+  await expect.poll(() => asked.at(-1)).toBe('chicken noodle soup');
+  await expect(shown(page, 'The server is not working')).toBeVisible();
+  await expect(shown(page, 'Needs connection')).toHaveCount(0);
+  await expect(page.getByRole('group')).toHaveCount(0);
+  await expect(region(page, 'So far')).toContainText(' 0 kcal');
+  expect(asked.length).toBeLessThan(' noodle soup'.length);
+  await page.unrouteAll({ behavior: 'wait' });
+
   const secondPage = page.waitForResponse(/q=c&page=2/);
   await field(page, 'Search foods').fill('c');
+  await button(page, 'More results').click();
   const scrolling = setInterval(
     () =>
       page
@@ -71,6 +106,7 @@ test('a slow search can be cancelled, a late answer is dropped, and the list pag
     200,
   );
   await secondPage.finally(() => clearInterval(scrolling));
+  expect(faults.splice(0).filter((fault) => !fault.includes('status of 500'))).toEqual([]);
 });
 
 function held() {

@@ -1,4 +1,6 @@
 import type { DiaryMeal } from '@tracker/core/food/entries';
+import { useState } from 'react';
+import { CopyMeal } from '@/components/meal/CopyMeal';
 import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -16,10 +18,19 @@ interface MealMenuProps {
 }
 
 export function MealMenu({ diaryMeal, entries, dayBefore, onCopy, onClose }: MealMenuProps) {
+  const [isCopying, setCopying] = useState(false);
   const go = (pathname: '/food/scan' | '/templates' | '/templates/edit') => () => {
     onClose();
     logTo(diaryMeal).open(pathname);
   };
+
+  if (isCopying) {
+    return (
+      <Sheet title={`Copy ${diaryMeal.meal}`} icon="copy-outline" onClose={onClose}>
+        <CopyMeal from={diaryMeal} items={entries} onDone={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={MEAL_NAMES[diaryMeal.meal]} icon="restaurant-outline" onClose={onClose}>
       <CardList>
@@ -34,6 +45,14 @@ export function MealMenu({ diaryMeal, entries, dayBefore, onCopy, onClose }: Mea
               onClose();
               onCopy();
             }}
+          />
+        )}
+        {entries.length > 0 && (
+          <ListRow
+            title="Copy to another meal"
+            detail={itemsSummary(entries)}
+            icon="arrow-redo-outline"
+            onPress={() => setCopying(true)}
           />
         )}
         {entries.length > 0 && (

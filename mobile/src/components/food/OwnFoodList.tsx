@@ -1,11 +1,15 @@
+import { correctedDish } from '@tracker/core/food/dishes';
+import type { OwnFood } from '@tracker/core/food/entries';
 import { byName } from '@tracker/core/text';
 import { router } from 'expo-router';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { useKnownFoods } from '@/hooks/useKnownFoods';
 import { itemDetail } from '@/lib/itemText';
 import { kcalText } from '@/lib/nutrientText';
 import { useRecordList } from '@/store/records';
@@ -13,14 +17,28 @@ import { showFailure } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 
 const addFood = () => router.navigate('/food/edit');
+const addDish = () => router.navigate('/food/dish');
+const edit = ({ id, recipe }: OwnFood) =>
+  router.navigate({ pathname: recipe ? '/food/dish' : '/food/edit', params: { id } });
 
 export function OwnFoodList() {
-  const foods = [...useRecordList('ownFood')].sort(byName);
+  const [known] = useKnownFoods();
+  const foods = useRecordList('ownFood')
+    .map((food) => correctedDish(food, known))
+    .sort(byName);
   return (
     <Screen
       title="Your own foods"
       backTo="/diary"
       action={<IconButton icon="add" label="New food" onPress={addFood} />}
+      footer={
+        <Button
+          label="New dish from its ingredients"
+          icon="restaurant-outline"
+          look="outline"
+          onPress={addDish}
+        />
+      }
       scroll={false}
     >
       <ScreenList
@@ -36,7 +54,7 @@ export function OwnFoodList() {
                 title={food.name}
                 detail={itemDetail({ ...food, servings: 1 })}
                 value={kcalText(food.kcal)}
-                onPress={() => router.navigate({ pathname: '/food/edit', params: { id: food.id } })}
+                onPress={() => edit(food)}
               />
             </SwipeToDelete>
           </Card>

@@ -1,3 +1,4 @@
+import { correctedItems } from '@tracker/core/food/corrections';
 import { mealTemplateSchema, type MealItem } from '@tracker/core/food/entries';
 import { helpingOf } from '@tracker/core/food/helpings';
 import { kcalOf } from '@tracker/core/food/nutrients';
@@ -13,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { FieldError } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { useKnownFoods } from '@/hooks/useKnownFoods';
 import { useLogFlow } from '@/hooks/useLogFlow';
 import { itemDetail, itemsSummary } from '@/lib/itemText';
 import { kcalText } from '@/lib/nutrientText';
@@ -21,7 +23,7 @@ import { newId } from '@/lib/newId';
 import { useMealEntries } from '@/store/diary';
 import { logTo } from '@/store/logFlow';
 import { put, recordsOf, saveRecords } from '@/store/records';
-import { showFailure, showToast } from '@/store/toast';
+import { showToast } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 
 const leave = () => goBack('/templates');
@@ -38,10 +40,11 @@ export function TemplateEditor() {
     showToast(`${template.name} saved`);
     leave();
   });
-  useLeaveGuard(form.dirty && !form.busy);
+  const deleteAndLeave = useLeaveGuard(form.dirty && !form.busy);
 
   const { field, fieldState } = useController({ control: form.control, name: 'items' });
-  const items = field.value as MealItem[];
+  const [known] = useKnownFoods();
+  const items = correctedItems(field.value as MealItem[], known);
 
   /** A flow whose foods take the place of the item at `index`, or follow the last. */
   const logAt = (index: number) =>
@@ -66,7 +69,11 @@ export function TemplateEditor() {
             tone="bad"
             label="Delete template"
             onPress={() =>
-              deleteWithUndo('mealTemplate', saved, saved.name).then(leave, showFailure)
+              deleteAndLeave(
+                saved.name,
+                () => deleteWithUndo('mealTemplate', saved, saved.name),
+                leave,
+              )
             }
           />
         )

@@ -1,3 +1,4 @@
+import { correctedItems } from '@tracker/core/food/corrections';
 import type { MealTemplate } from '@tracker/core/food/entries';
 import { byName } from '@tracker/core/text';
 import { MealChooser } from '@/components/food/MealChooser';
@@ -7,20 +8,22 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useKnownFoods } from '@/hooks/useKnownFoods';
 import { useLogFlow } from '@/hooks/useLogFlow';
-import { useOneAtATime } from '@/hooks/useOneAtATime';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { itemNames, itemsSummary } from '@/lib/itemText';
 import { useRecordList } from '@/store/records';
 
 export function TemplateList() {
-  const templates = [...useRecordList('mealTemplate')].sort(byName);
+  const [known] = useKnownFoods();
+  const templates = useRecordList('mealTemplate')
+    .map((template) => ({ ...template, items: correctedItems(template.items, known) }))
+    .sort(byName);
   const { flow, diaryMeal } = useLogFlow();
   const today = useToday();
-  const once = useOneAtATime();
 
-  const apply = ({ items }: MealTemplate) => once(() => flow.log(items).then(flow.finish));
+  const apply = ({ items }: MealTemplate) => flow.log(items).then(flow.finish);
   const create = {
     label: 'New template',
     onPress: () => flow.open('/templates/edit'),

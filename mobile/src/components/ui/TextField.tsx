@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import { CONTROL_HEIGHT, radius, space } from '@/theme/tokens';
 import { typeScale } from '@/theme/typography';
@@ -28,8 +28,10 @@ export function TextField(props: TextFieldProps) {
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
+  // With large text, a row of fields wraps before they become too narrow.
+  const flexBasis = 70 * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.field, grow && styles.grow]}>
+    <View style={[styles.field, grow && [styles.grow, { flexBasis }]]}>
       {!hideLabel && (
         <Text aria-hidden variant="field">
           {label}
@@ -51,7 +53,7 @@ export function TextField(props: TextFieldProps) {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={styles.input}
+          style={[styles.input, input.multiline && styles.lines]}
         />
         {!!suffix && <Text tone="muted">{suffix}</Text>}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
@@ -78,7 +80,7 @@ export function FieldError({ message }: { message?: string }) {
 
 const useStyles = themedStyles((palette) => ({
   field: { gap: 6 },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   box: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
@@ -106,5 +108,7 @@ const useStyles = themedStyles((palette) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Grows to about four lines and then scrolls. Phones size it by themselves, and browsers on asking.
+  lines: { alignSelf: 'center', maxHeight: 104, paddingVertical: space.md, fieldSizing: 'content' },
   trailing: { marginRight: -space.md },
 }));

@@ -1,1 +1,1 @@
-export { FoodSearch as default } from '@/components/food/FoodSearch';
+export { FoodSearch as default } from '@/components/search/FoodSearch';

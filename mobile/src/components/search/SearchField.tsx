@@ -1,4 +1,3 @@
-import { LONGEST_QUERY } from '@tracker/core/food/food';
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,32 +6,31 @@ import { TextField } from '@/components/ui/TextField';
 interface SearchFieldProps {
   query: string;
   onChange: (query: string) => void;
-  onClear?: () => void;
-  grow?: boolean;
+  onClear: () => void;
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ query, onChange, onClear, ...rest }: SearchFieldProps) {
+export function SearchField({ query, onChange, onClear, ref }: SearchFieldProps) {
   function clear() {
     onChange('');
-    onClear?.();
+    onClear();
   }
 
   return (
     <TextField
-      {...rest}
+      ref={ref}
+      grow
       label="Search foods"
       hideLabel
       icon="search"
-      placeholder="Food, brand or “2 eggs”"
+      placeholder="A food, or a whole meal"
       value={query}
       onChangeText={onChange}
-      maxLength={LONGEST_QUERY}
+      multiline
       autoFocus
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      enterKeyHint="search"
       trailing={
         query !== '' && (
           <IconButton icon="close-circle" tone="faint" label="Clear search" onPress={clear} />

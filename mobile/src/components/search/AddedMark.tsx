@@ -1,5 +1,6 @@
 import type { DiaryMeal } from '@tracker/core/food/entries';
 import { foodKey } from '@tracker/core/food/knownFoods';
+import { kcalOf } from '@tracker/core/food/nutrients';
 import { formatCount } from '@tracker/core/format';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -11,16 +12,21 @@ import { themedStyles } from '@/theme/usePalette';
 interface AddedMarkProps extends DiaryMeal {
   /** The food's key. */
   food: string;
+  /** Tells apart rows of one food in different amounts. */
+  kcal?: number;
   since: number;
 }
 
 /** Says that a food went into this meal during this visit to the search. */
-export function AddedMark({ food, date, meal, since }: AddedMarkProps) {
+export function AddedMark({ food, kcal, date, meal, since }: AddedMarkProps) {
   const styles = useStyles();
   const times = useEntries(
     date,
     (entry) =>
-      entry.meal === meal && foodKey(entry) === food && Date.parse(entry.createdAt) >= since,
+      entry.meal === meal &&
+      foodKey(entry) === food &&
+      (kcal === undefined || kcalOf(entry) === kcal) &&
+      Date.parse(entry.createdAt) >= since,
   ).length;
   if (times === 0) return null;
   return (

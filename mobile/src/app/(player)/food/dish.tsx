@@ -1,0 +1,1 @@
+export { DishEditor as default } from '@/components/meal/DishEditor';

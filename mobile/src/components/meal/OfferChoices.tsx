@@ -1,0 +1,58 @@
+import type { Offer } from '@tracker/core/food/offers';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { dotted, offerText, wordsNote } from '@/lib/offerText';
+import { MIN_TARGET, space } from '@/theme/tokens';
+
+/** The reader makes this many of its proposals unlike each other. */
+export const ANSWERS_TO_A_QUESTION = 3;
+
+interface OfferChoicesProps {
+  offers: readonly Offer[];
+  onChoose: (offer: Offer) => void;
+}
+
+export function OfferChoices({ offers, onChoose }: OfferChoicesProps) {
+  return (
+    <Column gap="xs">
+      {offers.map((offer, at) => {
+        const { kcal, detail } = offerText(offer);
+        return (
+          <Card
+            key={at}
+            inset
+            flush
+            aria-label={`Choose ${offer.food.name}, ${detail}, ${kcal}`}
+            onPress={() => onChoose(offer)}
+            style={styles.choice}
+          >
+            <Column gap="none" grow>
+              <Text variant="field" numberOfLines={2}>
+                {offer.food.name}
+              </Text>
+              <Text variant="note" tone="muted">
+                {dotted(detail, wordsNote(offer))}
+              </Text>
+            </Column>
+            <Text variant="chip" tone="accent">
+              {kcal}
+            </Text>
+          </Card>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    minHeight: MIN_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+  },
+});
