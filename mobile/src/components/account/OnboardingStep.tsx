@@ -36,7 +36,7 @@ export function OnboardingStep(props: OnboardingStepProps) {
         </Row>
       }
       footer={
-        <Row spread>
+        <Row spread wrap>
           {step === 1 ? (
             <Button look="text" label="Sign out" onPress={signOut} />
           ) : (

@@ -1,7 +1,7 @@
 import { playerSearchSchema, type PlayerList, type Relation } from '@tracker/core/social/players';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -72,9 +72,19 @@ function Circle({ onAdd }: { onAdd: () => void }) {
   const { username } = useMe();
   return (
     <>
-      <Row>
-        <Button grow look="wash" label="Leaderboard" onPress={() => router.push('/leaderboard')} />
-        <Button grow look="wash" label="Activity" onPress={() => router.push('/feed')} />
+      <Row wrap>
+        <Button
+          style={styles.link}
+          look="wash"
+          label="Leaderboard"
+          onPress={() => router.push('/leaderboard')}
+        />
+        <Button
+          style={styles.link}
+          look="wash"
+          label="Activity"
+          onPress={() => router.push('/feed')}
+        />
       </Row>
       <ServerRead query={useSocialRead<PlayerList>('/friends')}>
         {({ players }) =>
@@ -99,3 +109,5 @@ function Circle({ onAdd }: { onAdd: () => void }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexGrow: 1, minWidth: '45%' } });

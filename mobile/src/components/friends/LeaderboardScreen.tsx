@@ -68,7 +68,7 @@ export function LeaderboardScreen() {
 }
 
 function StandingRow({ rank, id, username, level, xp }: Standing) {
-  const name = id === useMe().id ? `${username} (you)` : (username ?? '');
+  const you = id === useMe().id ? ' (you)' : '';
   return (
     <CardList>
       <ListRow
@@ -83,10 +83,10 @@ function StandingRow({ rank, id, username, level, xp }: Standing) {
           </Text>
         }
         unbroken
-        title={name}
-        detail={`Level ${level}`}
+        title={username ?? ''}
+        detail={`Level ${level}${you}`}
         value={formatQuantity(xp, 'XP')}
-        aria-label={`Rank ${rank}, ${name}, ${xp} XP`}
+        aria-label={`Rank ${rank}, ${username}${you}, ${xp} XP`}
         onPress={() => openPlayer(id)}
       />
     </CardList>

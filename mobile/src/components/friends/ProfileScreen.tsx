@@ -46,12 +46,12 @@ function ProfileBody(profile: Profile) {
   return (
     <>
       <Card>
-        <Column align="center" gap="sm">
+        <Column align="center">
           <IconSquare name="person" size={64} />
-          <Text role="heading" variant="heading" center>
-            {username}
-          </Text>
         </Column>
+        <Text role="heading" variant="heading" center>
+          {username}
+        </Text>
         <Row gap="sm" wrap>
           <StatTile label="Level" value={String(level)} />
           <StatTile label="XP" value={formatNumber(totalXp)} />
@@ -59,7 +59,7 @@ function ProfileBody(profile: Profile) {
         </Row>
         {relation === 'friends' && <Button icon="hand-left" label="Nudge" {...nudge} />}
         {relation !== 'friends' && relation !== 'self' && (
-          <Row style={{ justifyContent: 'center' }}>
+          <Row wrap style={{ justifyContent: 'center' }}>
             <RelationButtons {...profile} />
           </Row>
         )}

@@ -38,8 +38,9 @@ export function Tiles() {
   const styles = useStyles();
   const palette = usePalette();
   const { width, fontScale } = useWindowDimensions();
-  // On a narrow screen or with large text, the words need the tile's whole width.
-  const stacked = width / fontScale < 370;
+  // On a narrow screen the words need the tile's whole width, and with large text the screen's.
+  const room = width / fontScale;
+  const shape = room < 250 ? styles.wide : room < 370 && styles.stacked;
   return (
     <Row wrap align="stretch">
       {TILES.map(({ title, detail, icon, hue, href }) => (
@@ -48,7 +49,7 @@ export function Tiles() {
           flush
           aria-label={title}
           onPress={() => router.push(href)}
-          style={[styles.tile, stacked && styles.stacked]}
+          style={[styles.tile, shape]}
         >
           <View style={[styles.stripe, { backgroundColor: fillOf(palette, hue) }]} />
           <IconSquare name={icon} hue={hue} />
@@ -74,6 +75,7 @@ const useStyles = themedStyles(() => ({
     gap: 10,
     padding: space.md,
   },
+  wide: { flexBasis: '100%' },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   stripe: { position: 'absolute', left: 0, top: 18, bottom: 18, width: 3, borderRadius: 2 },
   words: { flexShrink: 1 },

@@ -1,6 +1,6 @@
 import type { Reminder } from '@tracker/core/reminders/reminders';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { PermissionNotice } from '@/components/notifications/PermissionNotice';
 import { Button } from '@/components/ui/Button';
@@ -28,18 +28,19 @@ const newReminder = (): Reminder => ({
   enabled: true,
 });
 
+const leave = () => goBack('/reminders');
+
 export function ReminderEditor() {
   const { id = '', turnOn } = useLocalSearchParams<{ id?: string; turnOn?: string }>();
   const [existing] = useState(() => recordsOf('reminder').get(id));
   const [initial] = useState(() =>
     existing ? { ...existing, enabled: existing.enabled || Boolean(turnOn) } : newReminder(),
   );
-  const [done, setDone] = useState(false);
   const form = useZodForm(reminderForm, fieldsOf(initial, useToday()), async (reminder) => {
     await saveRecords([put('reminder', reminder)]);
     if (reminder.enabled) await askForNotifications();
     showToast(reminder.enabled ? 'Reminder saved' : 'Reminder saved. It is still off.');
-    setDone(true);
+    leave();
   });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
@@ -47,10 +48,7 @@ export function ReminderEditor() {
     .filter((habit) => !habit.archived || habit.id === existing?.habitId)
     .map((habit) => ({ value: habit.id, label: habit.name }));
 
-  useLeaveGuard(form.dirty && !done);
-  useEffect(() => {
-    if (done) goBack('/reminders');
-  }, [done]);
+  const deleteAndLeave = useLeaveGuard(form.dirty && !form.busy);
 
   return (
     <Screen
@@ -63,7 +61,11 @@ export function ReminderEditor() {
             label="Delete reminder"
             tone="bad"
             onPress={() =>
-              deleteWithUndo('reminder', existing, 'Reminder').then(() => setDone(true))
+              deleteAndLeave(
+                'this reminder',
+                () => deleteWithUndo('reminder', existing, 'Reminder'),
+                leave,
+              )
             }
           />
         )

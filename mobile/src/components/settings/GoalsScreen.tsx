@@ -75,7 +75,7 @@ export function GoalsScreen() {
         suffix="kcal"
         onChangeText={followCalories}
       />
-      <Row gap="sm" align="flex-start">
+      <Row wrap gap="sm" align="flex-start">
         {MACROS.map((macro) => (
           <FormField key={macro.name} {...number} {...macro} suffix="g" grow />
         ))}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
@@ -30,9 +30,9 @@ const LEAST_FOR_WORDS = 90;
 
 export function ListRow(props: ListRowProps) {
   const { title, detail, icon, hue, leading, value, trailing, unbroken, onPress } = props;
+  const { fontScale } = useWindowDimensions();
   const mark = leading ?? (icon && <IconSquare name={icon} hue={hue} />);
-  const roomWith = (more: number) =>
-    !unbroken && { flexBasis: more + LEAST_FOR_WORDS * PixelRatio.getFontScale() };
+  const roomWith = (more: number) => !unbroken && { flexBasis: more + LEAST_FOR_WORDS * fontScale };
   const content = (
     <>
       {mark}

@@ -94,7 +94,7 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps) {
             variant="label"
             tone="muted"
             center
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={1.2}
             style={{ flex: 1 }}
           >
             {weekday}

@@ -1,6 +1,7 @@
 import { typedAmount } from '@tracker/core/amounts';
 import { formatQuantity } from '@tracker/core/format';
 import { waterEntrySchema } from '@tracker/core/water/water';
+import { useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 import { StreakTiles } from '@/components/game/StreakTiles';
 import { Button } from '@/components/ui/Button';
@@ -73,12 +74,13 @@ function WaterToday() {
   const { drunk, goal } = useWaterOn(today);
   const nextGoal = useMe().waterGoalMl;
   const streaks = useWaterStreaks(today);
+  const { fontScale } = useWindowDimensions();
   const xp = useWaterXp(today);
   return (
     <Card>
-      <Row gap="lg">
+      <Row gap="lg" wrap>
         <WaterRing drunk={drunk} goal={goal} size={104} />
-        <Column gap="xs" grow>
+        <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 120 * fontScale }}>
           <Text variant="figure" tone="accent">
             {formatQuantity(drunk, 'ml')}
           </Text>

@@ -27,6 +27,8 @@ const routineForm = routineSchema.pick({ name: true, items: true });
 
 const USUAL_SETS = { strength: 3, cardio: 1 };
 
+const leave = () => goBack('/workouts');
+
 export function RoutineEditor() {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const saved = useRecords('routine').get(id ?? '');
@@ -38,13 +40,12 @@ export function RoutineEditor() {
     async ({ name, items }) => {
       const routine = saved ? renamed(saved, name) : { id: newId(), name };
       await saveRecords([put('routine', { ...routine, items })]);
-      goBack('/workouts');
+      leave();
     },
   );
   const { field, fieldState } = useController({ control: form.control, name: 'items' });
   const { value: items, onChange: setItems } = field;
-  const wasDeleted = id !== undefined && !saved;
-  useLeaveGuard(form.dirty && !form.busy && !wasDeleted);
+  const deleteAndLeave = useLeaveGuard(form.dirty && !form.busy);
 
   function add({ id: exerciseId, name, kind }: Exercise) {
     if (items.some((item) => item.exerciseId === exerciseId))
@@ -60,10 +61,8 @@ export function RoutineEditor() {
           )
       : undefined;
 
-  async function remove(routine: Routine) {
-    await deleteWithUndo('routine', routine, routine.name);
-    goBack('/workouts');
-  }
+  const remove = (routine: Routine) =>
+    deleteAndLeave(routine.name, () => deleteWithUndo('routine', routine, routine.name), leave);
 
   return (
     <Screen

@@ -35,7 +35,7 @@ export function SetEntry({ exercise, number, like, onType, onSave, onDelete }: S
       <Text variant="strong" numberOfLines={1} aria-live="polite">
         {`Set ${number} · ${exercise.name}`}
       </Text>
-      <Row gap="sm" align="flex-start">
+      <Row wrap gap="sm" align="flex-start">
         {fields.map(({ name, label, suffix, whole }) => (
           <FormField
             key={name}
