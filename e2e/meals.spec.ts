@@ -21,7 +21,7 @@ test('a line of foods becomes one card, changed in place, saved and undone as on
     page.on('request', (sent) => sent.url().includes('/foods') && calls.push(sent.url()));
     await searchFor(page, '2 eggs, a banana, 150g rice, an apple and 10 almonds last night');
     await expect(card.getByRole('group')).toHaveCount(5);
-    await expect(row(card, '2 eggs')).toContainText(/Egg2 .*eggs.*143 kcal/);
+    await expect(row(card, '2 eggs')).toContainText(/Egg143 kcal.*2 .*eggs/);
     await expect(card).toContainText('to Dinner · Yesterday');
     await button(page, 'Add all').click();
     await expect(region(page, 'Dinner').getByRole('group')).toHaveCount(5);
@@ -56,6 +56,8 @@ test('a line of foods becomes one card, changed in place, saved and undone as on
     await expect(row(card, 'zzqxv')).toContainText('No match');
     await expect(row(card, '2 eggs')).toContainText(/3 .*eggs/);
     await expect(button(page, 'Put back an apple')).toBeVisible();
+    await button(page, 'Back').click();
+    await button(page, 'Keep editing').click();
   });
 
   await test.step('words with no food are never dropped unasked', async () => {

@@ -24,7 +24,9 @@ export interface ReadingContext {
  * What typed text says was eaten. For a moment after each key the reading of the earlier text
  * stays, marked `isStale`. If the catalogue takes longer, the player's own foods answer alone.
  */
-export function useLineReading(typed: string, { known, meal, recipe }: ReadingContext) {
+export function useLineReading(fieldText: string, { known, meal, recipe }: ReadingContext) {
+  // Return is often pressed to mean "search", and must not change the answer.
+  const typed = fieldText.replace(/\n$/, '');
   const british = BRITISH_REGIONS.includes(useLocales()[0].regionCode ?? '');
   const offline = useSyncStatus((status) => status.offline);
   const queryKey = ['foodLine', typed, british, recipe];

@@ -5,7 +5,7 @@ import { describeFailure } from '@/lib/failures';
 /** A spinner sooner than this would flicker on every keystroke. */
 const SLOW_MS = 450;
 
-export const SEARCH_CACHING = { staleTime: 60_000, gcTime: 60_000, refetchOnWindowFocus: false };
+export const SEARCH_CACHING = { staleTime: 60_000, refetchOnWindowFocus: false };
 
 interface Call {
   isEnabled: boolean;

@@ -20,7 +20,6 @@ export function useSuggestions(known: KnownFoods, meal: Meal, isWanted: boolean)
     enabled: isWanted && ids.length > 0,
     placeholderData: keepPreviousData,
     staleTime: HOUR_MS,
-    gcTime: HOUR_MS,
   });
 
   function offer(mine: KnownFood) {

@@ -127,7 +127,7 @@ export function DishEditor() {
       {saved && <Notice message="Entries already in your diary keep their numbers." />}
       <FormField control={form.control} name="name" label="Name" autoFocus={!saved} />
       <Column gap="sm">
-        <Row align="flex-start">
+        <Row align="flex-start" wrap>
           <FormField
             control={form.control}
             name="servings"

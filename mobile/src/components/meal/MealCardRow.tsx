@@ -1,10 +1,9 @@
 import type { MealRow } from '@tracker/core/food/mealRows';
-import type { Offer } from '@tracker/core/food/offers';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { dotted, offerText, wordsNote } from '@/lib/offerText';
@@ -51,15 +50,7 @@ export function MealCardRow({ row, noFood, ...surroundings }: MealCardRowProps) 
     <View role="group" aria-label={label}>
       <Row gap="none" style={styles.row}>
         <Touchable aria-expanded={isOpen} onPress={toggle} style={styles.summary}>
-          {offer && (isOpen || !offer.question) ? (
-            <ChosenFood offer={offer} words={words} />
-          ) : (
-            <Column gap="none" grow>
-              <Text variant="row">{`“${label}”`}</Text>
-              <Question text={offer?.question ?? noFood} />
-            </Column>
-          )}
-          <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} tone="faint" />
+          <RowSummary row={row} noFood={noFood} isOpen={isOpen} />
         </Touchable>
         <IconButton
           icon="close"
@@ -84,37 +75,38 @@ export function MealCardRow({ row, noFood, ...surroundings }: MealCardRowProps) 
   );
 }
 
-function ChosenFood({ offer, words }: { offer: Offer; words: string }) {
-  const { kcal, detail } = offerText(offer);
+function RowSummary({ row, noFood, isOpen }: { row: MealRow; noFood: string; isOpen: boolean }) {
+  const { offer, words } = row;
+  // A guess is the first of the answers below its question, and is not shown twice.
+  const shown = offer && (isOpen || !offer.question || !words) ? offer : undefined;
+  const { kcal, detail } = shown ? offerText(shown) : {};
+  const question = offer ? offer.question : noFood;
   return (
     <>
-      <Column gap="none" grow>
-        <Text variant="row" numberOfLines={2}>
-          {offer.food.name}
+      <Row gap="xs">
+        <Text variant="row" numberOfLines={2} style={styles.name}>
+          {shown?.food.name ?? `“${words}”`}
         </Text>
+        <Text variant="chip" tone="accent">
+          {kcal}
+        </Text>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} tone="faint" />
+      </Row>
+      {shown && (
         <Text variant="note" tone="muted">
-          {dotted(detail, wordsNote(offer))}
+          {dotted(detail, wordsNote(shown))}
           {!!words && <Text variant="note" tone="faint">{` · “${words}”`}</Text>}
         </Text>
-        {!!offer.question && <Question text={offer.question} />}
-      </Column>
-      <Text variant="chip" tone="accent">
-        {kcal}
-      </Text>
+      )}
+      {!!question && <Question text={question} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingLeft: space.lg, paddingRight: space.xs },
-  summary: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingVertical: space.sm,
-  },
+  summary: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingVertical: space.sm },
+  name: { flex: 1 },
   removed: { flex: 1, textDecorationLine: 'line-through' },
   unfolded: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -1,7 +1,7 @@
 import { shiftDate } from '@tracker/core/dates';
 import type { MealItem } from '@tracker/core/food/entries';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { MealChooser } from '@/components/food/MealChooser';
 import { Inert } from '@/components/meal/Inert';
@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useFoodSearch } from '@/hooks/useFoodSearch';
 import { useLogFlow } from '@/hooks/useLogFlow';
 import { useMealRows } from '@/hooks/useMealRows';
@@ -17,6 +18,7 @@ import { dayLabel } from '@/lib/dayLabel';
 import { itemsKcalText } from '@/lib/itemText';
 import type { Listing } from '@/lib/searchSections';
 import { selectAllText } from '@/lib/selectAllText';
+import { showFailure } from '@/store/toast';
 import { FoundMeal } from './FoundMeal';
 import { MealSoFar } from './MealSoFar';
 import { SearchField } from './SearchField';
@@ -35,6 +37,8 @@ export function FoodSearch() {
   const today = useToday();
   const isInFront = useIsFocused();
   const field = useRef<TextInput>(null);
+  const [isAddingAll, setAddingAll] = useState(false);
+  useLeaveGuard(isMeal && card.changes.size > 0 && isInFront && !isAddingAll);
 
   const { meal, daysAgo } = search.occasion;
   useEffect(() => {
@@ -65,10 +69,11 @@ export function FoodSearch() {
 
   async function addAll() {
     Keyboard.dismiss();
+    setAddingAll(true);
     const items = await card.settle();
-    if (!items?.length) return;
-    await flow.log(items);
-    flow.finish();
+    const isSaved = items?.length && (await flow.log(items).then(() => true, showFailure));
+    if (isSaved) flow.finish();
+    else setAddingAll(false);
   }
 
   return (
