@@ -7,5 +7,7 @@ export const compressAnswers = (app: FastifyInstance) =>
   app.register(compress, {
     globalDecompression: false,
     encodings: ['br', 'gzip'],
+    // For a page of foods, a stream would cost several times what compressing does.
+    syncThreshold: 32 * 1024,
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
   });
