@@ -1,10 +1,10 @@
 // Builds what the package ships into dist/, skipping each part whose sources have not changed.
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
 import { buildSync } from 'esbuild';
 import { filesIn } from './files';
 import { EXPO_QUIET, run } from './run';
+import { finishWebApp } from './web/finish';
 
 const SHARED_SOURCES = ['core/src', 'package.json', 'package-lock.json', 'scripts/build.ts'];
 
@@ -19,18 +19,18 @@ function fingerprint(sources: string[]) {
   return hash.digest('hex');
 }
 
-function buildIfStale(name: string, output: string, sources: string[], build: () => void) {
+async function buildIfStale(name: string, output: string, sources: string[], build: () => unknown) {
   const stamp = `.cache/${name}.sha256`;
   const current = fingerprint(sources);
   if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
   console.error(`Building the ${name}.`);
   rmSync(stamp, { force: true });
-  build();
+  await build();
   mkdirSync('.cache', { recursive: true });
   writeFileSync(stamp, current);
 }
 
-buildIfStale('server', 'dist/cli.js', ['server/src'], () =>
+await buildIfStale('server', 'dist/cli.js', ['server/src'], () =>
   buildSync({
     entryPoints: ['server/src/cli.ts', 'server/src/foods/builderProcess.ts'],
     entryNames: '[name]',
@@ -47,12 +47,18 @@ buildIfStale('server', 'dist/cli.js', ['server/src'], () =>
   }),
 );
 
-buildIfStale('web-app', 'dist/web', ['mobile/src', 'mobile/assets', 'mobile/app.config.ts'], () => {
+const WEB_SOURCES = [
+  'mobile/src',
+  'mobile/assets',
+  'mobile/app.config.ts',
+  'mobile/metro.config.js',
+  'scripts/web',
+];
+
+await buildIfStale('web-app', 'dist/web', WEB_SOURCES, () => {
   // On standard error, because `npm pack` prints the tarball's name on standard output.
   run('npx expo export --platform web 1>&2', { cwd: 'mobile', env: EXPO_QUIET });
   rmSync('dist/web', { recursive: true, force: true });
   cpSync('mobile/dist', 'dist/web', { recursive: true });
-  for (const file of filesIn('dist/web').filter((path) => /\.(js|wasm|ttf)$/.test(path))) {
-    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
-  }
+  return finishWebApp('dist/web');
 });
