@@ -1,4 +1,4 @@
-import { button, field, heading, radio, region } from './support/controls';
+import { button, field, heading, radio, region, shown } from './support/controls';
 import { entry, expect, openRow, row, searchFor, test } from './support/food';
 
 test('Back from the picker leads through search to Home, with nothing logged', async ({

@@ -94,7 +94,7 @@ test('the picker keeps a named portion, switches to raw, and says what it does n
     grade: 'A',
   });
   await expect(shown(page, 'check the packet')).toBeVisible();
-  await radio(page, '1 cup, estimated').click();
+  await radio(page, '1 cup (90 g), estimated').click();
   await expect(shown(page, 'weight is estimated')).toBeVisible();
   await radio(page, 'g').click();
   await radio(page, 'Cooked').click();

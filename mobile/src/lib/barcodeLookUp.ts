@@ -1,7 +1,7 @@
 import { readBarcode } from '@tracker/core/food/barcode';
 import type { FoodHelping } from '@tracker/core/food/helpings';
 import type { KnownFoods } from '@tracker/core/food/knownFoods';
-import { usualOffer, withHistory } from '@tracker/core/food/offers';
+import { usualOrAsking, withHistory } from '@tracker/core/food/offers';
 import { productWithBarcode } from './foodCatalogue';
 
 /** What a code turned out to be. `unchecked` is one that could not be looked up. */
@@ -13,11 +13,11 @@ export type ScanOutcome = { code: string } & (
 export async function lookUpBarcode(code: string, known: KnownFoods): Promise<ScanOutcome> {
   const reading = readBarcode(code);
   const mine = 'keys' in reading && known.withBarcode(reading.keys);
-  if (mine) return { kind: 'found', code, offer: usualOffer(mine) };
+  if (mine) return { kind: 'found', code, offer: usualOrAsking(mine, known) };
   if (reading.kind !== 'product') return { kind: 'unknown', code };
 
   const products = await Promise.all(reading.keys.map(productWithBarcode));
   const [product, other] = products.filter((found) => found !== null);
   if (other || !product) return { kind: other ? 'several' : 'unknown', code };
-  return { kind: 'found', code, offer: usualOffer(withHistory(product, known)) };
+  return { kind: 'found', code, offer: usualOrAsking(withHistory(product, known), known) };
 }

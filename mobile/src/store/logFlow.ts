@@ -35,7 +35,7 @@ export type WayIn = 'search' | 'scan';
 /** What the serving picker opens on. */
 export interface PickedFood extends FoodHelping {
   /** Why one tap was not enough: "How big?". */
-  question?: string;
+  question?: string | null;
   alternatives?: readonly FoodHelping[];
   /** The raw or cooked form that the player switched from. */
   counterpart?: Loggable;

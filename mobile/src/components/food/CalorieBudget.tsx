@@ -1,5 +1,6 @@
 import type { NutrientTotals } from '@tracker/core/food/nutrients';
 import { formatNumber } from '@tracker/core/format';
+import { useWindowDimensions } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -16,6 +17,7 @@ const MACROS = [
 /** A day's calories and macros against the player's goals. */
 export function CalorieBudget({ totals }: { totals: NutrientTotals }) {
   const me = useMe();
+  const macroColumn = { flexGrow: 1, flexBasis: 70 * useWindowDimensions().fontScale };
   const left = me.calorieGoal - totals.kcal;
   return (
     <Column gap="sm">
@@ -29,9 +31,9 @@ export function CalorieBudget({ totals }: { totals: NutrientTotals }) {
         </Text>
       </Row>
       <ProgressBar label="Calories" value={totals.kcal} max={me.calorieGoal} />
-      <Row align="flex-end">
+      <Row align="flex-end" wrap>
         {MACROS.map(({ key, goal, hue }) => (
-          <Column key={key} gap="xs" grow>
+          <Column key={key} gap="xs" style={macroColumn}>
             <Text variant="label" tone="muted">
               {`${NUTRIENT_NAMES[key]}\n`}
               <Text variant="chip">{nutrientFigure(totals, key)}</Text>

@@ -1,5 +1,12 @@
 import type { Loggable } from '@tracker/core/food/entries';
-import { hasUsualAmount, portionsOf, unitsOf, type Measure } from '@tracker/core/food/helpings';
+import {
+  hasUsualAmount,
+  itemFor,
+  portionsOf,
+  unitsOf,
+  type Measure,
+} from '@tracker/core/food/helpings';
+import { describeAmount } from '@tracker/core/food/portionLabels';
 import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,6 +25,13 @@ interface HelpingFieldsProps {
   onSubmit: () => void;
   /** A last chip, after the measures. */
   children?: ReactNode;
+}
+
+function chipLabels(food: Loggable, measure: Measure) {
+  const label = measure.unit ?? describeAmount(itemFor(food, { quantity: 1, measure }));
+  return measure.estimated
+    ? { label: `≈ ${label}`, 'aria-label': `${label}, estimated` }
+    : { label };
 }
 
 function hintFor(food: Loggable, measure: Measure | undefined) {
@@ -54,8 +68,7 @@ export function HelpingFields({ food, amount, onSubmit, children }: HelpingField
           <Chip
             key={choice.label}
             role="radio"
-            label={choice.estimated ? `≈ ${choice.label}` : choice.label}
-            aria-label={choice.estimated ? `${choice.label}, estimated` : choice.label}
+            {...chipLabels(food, choice)}
             selected={choice === chosen}
             onPress={() => amount.measureIn(choice)}
           />
