@@ -4,19 +4,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { expect, it, onTestFinished } from 'vitest';
-import { put, remove } from '../mobile/src/lib/sync/edits';
+import { draft, put, remove } from '../mobile/src/lib/sync/edits';
 import { emptyDatabase } from '../server/src/__tests__/support/database';
-import { startTestServer } from '../server/src/__tests__/support/testServer';
+import { startForTest } from '../server/src/__tests__/support/testServer';
+import { userIdForEmail } from '../server/src/account/users';
 import { openSession } from '../server/src/auth/sessions';
 import { connectedPhone, namesOf } from './support/connected';
 
-async function startForTest(environment) {
-  const server = await startTestServer(environment);
-  onTestFinished(() => server.close());
-  return server;
-}
-
-/** Each backs a running server up as docs/operations.md says, and starts another on the copy. */
+/** Each backs a running server up by hand, and starts another on the copy. */
 const BACKUPS = {
   async SQLite({ DATA_DIR }) {
     const folder = mkdtempSync(join(tmpdir(), 'health-tracker-backup-'));
@@ -54,6 +49,7 @@ it.each(databases)('phones give back what a restored %s lacks', async (database)
   await phone.device.syncNow();
   const tablet = await connectedPhone(server, await openSession(server.context, player.id));
   await tablet.log('From a newer sign-in');
+  await tablet.device.updateMe({ calorieGoal: 1850 });
   await tablet.device.syncNow();
 
   phone.link.server = tablet.link.server = restored;
@@ -69,7 +65,52 @@ it.each(databases)('phones give back what a restored %s lacks', async (database)
   const newPhone = await connectedPhone(restored, player);
   for (const each of [phone, tablet, newPhone]) {
     expect(each.foods()).toEqual(all);
-    expect(each.state()).toMatchObject({ unsentCount: 0, refused: [], me: { totalXp: 25 } });
+    expect(each.state()).toMatchObject({ unsentCount: 0, refused: [], me: { totalXp: 25, calorieGoal: 1850 } });
   }
   expect(namesOf(await player.records('foodEntry'))).not.toContain('After the restore');
+});
+
+it('a phone gives back its settings although no record has changed', async () => {
+  const server = await startForTest({ DATABASE_URL: '' });
+  const player = await server.newPlayer();
+  const phone = await connectedPhone(server, player);
+  const restored = await BACKUPS.SQLite(server.context.settings);
+  await phone.device.updateMe({ weightUnit: 'lb' });
+  await phone.device.syncNow();
+  phone.link.server = restored;
+  await phone.device.syncNow();
+  expect((await restored.call('GET', '/me', { token: player.token })).body.weightUnit).toBe('lb');
+});
+
+it('a phone offers the records of a lost account to the same email alone', async () => {
+  const [server, emptied] = [await startForTest(), await startForTest()];
+  const player = await server.newPlayer({ calorieGoal: 1850 });
+  const phone = await connectedPhone(server, player);
+  async function signInAs(email) {
+    await phone.device.signOut();
+    const id = await userIdForEmail(emptied.context, email);
+    await phone.device.signInWith((await openSession(emptied.context, id)).token);
+    await phone.device.syncNow();
+  }
+  await phone.log('Synced');
+  await phone.device.save([draft('workout', 'Squats')]);
+  await phone.device.syncNow();
+  phone.link.server = emptied;
+  await phone.log('Unsent');
+  await phone.device.syncNow();
+  expect(phone.state()).toMatchObject({ status: 'signedOut', records: {} });
+  await phone.restart();
+
+  await signInAs('someone.else@example.com');
+  expect([phone.state().lostAccount, phone.foods()]).toEqual([null, []]);
+  await signInAs(player.email);
+  const { lostAccount } = phone.state();
+  expect([lostAccount.records, phone.foods()]).toEqual([2, []]);
+
+  await phone.device.settleLostAccount(lostAccount.me, 'bringIn');
+  await phone.device.syncNow();
+  expect(phone.state()).toMatchObject({ lostAccount: null, drafts: { workout: 'Squats' } });
+  const tablet = await connectedPhone(emptied, { token: phone.token() });
+  expect(tablet.foods()).toEqual(['Synced', 'Unsent']);
+  expect(tablet.state().me).toMatchObject({ calorieGoal: 1850, username: player.username });
 });

@@ -2,10 +2,12 @@ import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { Overlay } from '../mobile/src/lib/sync/overlay';
 import { Replica } from '../mobile/src/lib/sync/replica';
+import * as settings from '../mobile/src/lib/sync/settings';
 import * as database from '../mobile/src/storage/database';
 import * as records from '../mobile/src/storage/recordsTable';
 import * as tables from '../mobile/src/storage/tables';
 import { LockedPlayer } from '../server/src/sync/lockedPlayer';
+import * as pull from '../server/src/sync/pull';
 import { EVENTS } from './support/events';
 import { simulate } from './support/run';
 import { startSimulatedServer } from './support/server';
@@ -32,6 +34,9 @@ it(`loses, doubles and misdirects no write in ${RUNS} runs`, { timeout: 300_000 
       "a proxy's answer",
       'answer 401 not_signed_in',
       'answer 401 session_lost',
+      'answer 401 account_lost',
+      'answer 401 account_deleted',
+      'first of several pages',
       'answer 409 unknown_cursor',
       'answer 422 cannot_store',
     ]),
@@ -76,6 +81,13 @@ const BREAKAGES = {
       nextBatch(...limits).map((write) => ({ ...write, replaces: null })),
     ),
   'sends nothing again after a restore': () => spoil(records, 'readAll', async () => []),
+  'takes the settings of a restored server': () =>
+    spoil(settings, 'keepingNewerSettings', (keep, answered) => answered),
+  'counts the first page as the whole': () =>
+    spoil(pull, 'pullChanges', async (pullChanges, db, user, ...rest) => ({
+      ...(await pullChanges(db, user, ...rest)),
+      cursor: user.cursor,
+    })),
   'hides a refusal': () =>
     spoil(Replica.prototype, 'absorb', (absorb, answer) =>
       absorb({ ...answer, results: answer.results.map(({ id }) => ({ id, status: 'applied' })) }),

@@ -17,6 +17,8 @@ export async function connectedPhone(server, { token }, options = {}) {
   await phone.device.syncNow();
   return Object.assign(phone, {
     link,
+    goOffline: () => void (link.answer = () => null),
+    goOnline: () => void (link.answer = (request, forward) => forward()),
     log: (...names) =>
       phone.device.save(names.map((name) => put('foodEntry', foodEntry({ name })))),
     foods: () => namesOf([...(phone.state().records.foodEntry?.values() ?? [])]),

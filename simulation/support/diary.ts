@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
+import { DEFAULT_GOALS } from '@tracker/core/account/user';
 import { schemaOfWrite } from '@tracker/core/sync/kinds';
 import { addressOf } from '../../mobile/src/lib/sync/overlay';
 
@@ -9,6 +10,8 @@ export const withoutState = ({ createdAt, changedAt, pending, refusal, ...record
 export class Diary {
   /** Every saved version of each record, oldest first. A delete's value is null. */
   versions = new Map();
+  /** The last goal that a phone said was saved, and any that were tried since. */
+  calorieGoals = [DEFAULT_GOALS.calorieGoal];
 
   note(phone, { kind, op, record }, { shown, day, isBad }) {
     const address = addressOf({ kind, record });

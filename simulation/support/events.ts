@@ -1,3 +1,4 @@
+import { backUp } from '../../server/src/__tests__/support/restoreInPlace';
 import { chooseBadEdit, chooseEdits } from './edits';
 import { EMAILS } from './world';
 
@@ -10,6 +11,8 @@ const always = () => true;
 const signedIn = (world, phone) => phone.userId() !== null;
 // A restore loses for good what no phone still holds, so copies are cleared only before a backup.
 const mayLeave = (world, phone) => signedIn(world, phone) && !world.backup;
+const backedUp = (world) => world.backup;
+const lostAccount = (world, phone) => phone.state().lostAccount;
 const refusal = (world, phone) => world.random.pick(phone.state().refused);
 
 /** Each is [weight, when it can happen, what happens]. */
@@ -35,6 +38,7 @@ export const EVENTS = {
   request: [45, ({ network }) => !network.isIdle(), ({ network }) => network.moveRequest(0.35)],
   timer: [12, (world, phone) => phone.timers.size > 0, (world, phone) => phone.fireTimers()],
   poll: [6, signedIn, (world, phone) => void phone.device.syncNow()],
+  'settings change': [2, signedIn, (world, phone) => world.setCalorieGoal(phone)],
   'hours pass': [2, always, ({ server, random }) => server.pass({ hours: 1 + random.below(20) })],
   'zone change': [2, always, ({ random }, phone) => (phone.zone = random.pick(ZONES))],
   'wrong clock': [
@@ -52,6 +56,7 @@ export const EVENTS = {
   'phone disk freed': [5, always, (world, phone) => phone.setDiskFull(false)],
   'server restart': [1, always, ({ network }) => network.dropRequests()],
   'sign-out': [2, mayLeave, (world, phone) => void phone.device.signOut()],
+  'sign-out everywhere': [1, mayLeave, (world, phone) => void phone.device.signOutEverywhere().catch(ignore)],
   'sign-in': [
     25,
     (world, phone) => phone.state().status === 'signedOut' && !phone.isSigningIn,
@@ -72,16 +77,19 @@ export const EVENTS = {
     (world) => !world.backup,
     async (world) => {
       await world.calm();
-      for (const email of EMAILS) await world.accountOf(email);
-      world.backup = await world.server.backUp();
+      // Only clocks can order the edits of a lost account and of its successor.
+      const kept = world.clocksWereRight ? [] : EMAILS;
+      for (const email of kept) await world.accountOf(email);
+      world.backup = await backUp(world.server);
     },
   ],
-  restore: [
-    3,
-    (world) => world.backup,
-    (world) => {
-      world.wasRestored = true;
-      return world.server.restore(world.backup);
-    },
+  'restore by hand': [1, backedUp, (world) => world.restore('byHand')],
+  'restore over a readable database': [1, backedUp, (world) => world.restore('readable')],
+  'restore over a ruined database': [1, backedUp, (world) => world.restore('unreadable')],
+  'lost account brought in': [
+    10,
+    lostAccount,
+    (world, phone) =>
+      void phone.device.settleLostAccount(lostAccount(world, phone).me, 'bringIn').catch(ignore),
   ],
 };

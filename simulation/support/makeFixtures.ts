@@ -55,7 +55,7 @@ const identity = { provider: 'google', subject: '1', user_id: player.id } as con
 await db.insertInto('identities').values(identity).execute();
 await phone.device.syncNow();
 
-phone.link.answer = () => null;
+phone.goOffline();
 await phone.log('Not sent yet');
 
 const folder = fileURLToPath(new URL(`../fixtures/${version}/`, import.meta.url));

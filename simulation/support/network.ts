@@ -19,13 +19,19 @@ export const adapterFor = (answerTo) => async (config) => {
   return asAxiosAnswer(config, answer);
 };
 
+export const withPagesOf = (pageBytes, request) =>
+  request.url === '/sync'
+    ? { ...request, data: JSON.stringify({ ...JSON.parse(request.data), pageBytes }) }
+    : request;
+
 const STRAY_ANSWERS = [
   ...[408, 429, 500, 502, 503].map((status) => ({ status, data: 'Try later' })),
-  { status: 200, data: '<html>Sign in to this Wi-Fi</html>' },
+  ...[200, 401].map((status) => ({ status, data: '<html>Sign in to this Wi-Fi</html>' })),
 ];
 
 /** Holds each request and each answer until the simulation decides its fate. */
 export function createNetwork(app, random, count) {
+  const pageBytes = random.pick([null, 1500, 4000]);
   const requests = [];
   const answers = [];
   const take = (list) => list.splice(random.below(list.length), 1)[0];
@@ -33,6 +39,7 @@ export function createNetwork(app, random, count) {
   async function deliver({ config, reply }) {
     const answer = await serve(app, config);
     count(`answer ${answer.status} ${/^{"error":{"code":"(\w+)/.exec(answer.data)?.[1] ?? 'ok'}`);
+    if (answer.data.includes('"preview"')) count('first of several pages');
     answers.push(() => reply(answer));
   }
 
@@ -63,7 +70,10 @@ export function createNetwork(app, random, count) {
   };
 
   return {
-    adapter: adapterFor((config) => new Promise((reply) => requests.push({ config, reply }))),
+    adapter: adapterFor((asked) => {
+      const config = pageBytes ? withPagesOf(pageBytes, asked) : asked;
+      return new Promise((reply) => requests.push({ config, reply }));
+    }),
     isIdle: () => requests.length + answers.length === 0,
     async moveRequest(faultShare) {
       if (requests.length === 0) return;

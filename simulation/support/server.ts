@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { backUp, restore } from '../../server/src/__tests__/support/restoreInPlace';
 import { startTestServer } from '../../server/src/__tests__/support/testServer';
 
 /** A food of this name makes the database throw, as a fault in the server would. */
@@ -14,22 +15,6 @@ export async function startSimulatedServer() {
        BEGIN SELECT raise(ABORT, 'poison'); END`,
     )
     .execute(db);
-  const tables = await db.introspection.getTables();
-  const ofPlayers = tables.filter(({ columns }) => columns.some(({ name }) => name === 'user_id'));
-  const names = ['users', ...ofPlayers.map(({ name }) => name)];
-
-  return Object.assign(server, {
-    async backUp() {
-      const backup = [];
-      for (const name of names)
-        backup.push([name, await db.selectFrom(name).selectAll().execute()]);
-      return backup;
-    },
-    async restore(backup) {
-      await db.deleteFrom('users').execute();
-      for (const [name, rows] of backup) {
-        if (rows.length > 0) await db.insertInto(name).values(rows).execute();
-      }
-    },
-  });
+  const empty = await backUp(server);
+  return Object.assign(server, { reset: () => restore(server, empty, 'byHand') });
 }

@@ -17,6 +17,10 @@ async function drain(world, phone, user) {
     await world.calm();
   }
   assert.equal(phone.userId(), user.id, 'the player cannot sign in');
+  while (phone.state().lostAccount) {
+    await phone.device.settleLostAccount(phone.state().lostAccount.me, 'bringIn');
+    await sync(world, phone);
+  }
   const { unsentCount, refused, syncFailure, offline } = phone.state();
   assert.equal(unsentCount, 0, `the queue is blocked: ${offline ? 'offline' : syncFailure}`);
   const refusedAddresses = new Set(refused.map(({ write }) => addressOf(write)));
@@ -70,8 +74,7 @@ export async function judge(world) {
   }
   await world.calm();
 
-  const users = await db.selectFrom('users').select(['id', 'email']).orderBy('email').execute();
-  for (const user of users) {
+  for (const user of await world.accounts()) {
     const diary = world.diaries.get(user.id);
     if (diary.versions.size === 0) continue;
     for (const phone of world.phones) await drain(world, phone, user);
@@ -97,6 +100,9 @@ export async function judge(world) {
       "a phone's disk differs from the server",
     );
     checkXp(world, user.id, rows, held);
+    // Each phone brings in the settings that it had of a lost account.
+    const isGoalKept = diary.calorieGoals.includes(phone.state().me.calorieGoal);
+    assert(isGoalKept || world.lostDiaries.has(user.email), 'a setting went back');
     await world.calm();
   }
   const strays = db

@@ -3,6 +3,7 @@ import { setImmediate as settle } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { keyOf } from '@tracker/core/sync/kinds';
 import { addressOf } from '../../mobile/src/lib/sync/overlay';
+import { backUp, restore } from '../../server/src/__tests__/support/restoreInPlace';
 import { START } from '../../server/src/__tests__/support/testServer';
 import { userIdForEmail } from '../../server/src/account/users';
 import { openSession } from '../../server/src/auth/sessions';
@@ -18,6 +19,8 @@ export const EMAILS = ['ann@example.com', 'bob@example.com'];
 /** Two phones, two players, one server and the network between them. */
 export class World {
   diaries = new Map();
+  /** The diaries of accounts that a restore lost, by email. The next account carries one on. */
+  lostDiaries = new Map();
   backup = null;
   wasRestored = false;
   clocksWereRight = true;
@@ -52,7 +55,9 @@ export class World {
 
   async begin() {
     this.server.setClock(START);
-    await this.server.restore([]);
+    await this.server.reset();
+    // A backup from before any account was made, so that a restore can lose them all.
+    if (this.clocksWereRight && this.random.chance(0.25)) this.backup = await backUp(this.server);
     for (const phone of this.phones) {
       await phone.restart();
       await this.signIn(phone, EMAILS[0]);
@@ -62,8 +67,38 @@ export class World {
 
   async accountOf(email) {
     const userId = await userIdForEmail(this.server.context, email);
-    if (!this.diaries.has(userId)) this.diaries.set(userId, new Diary());
+    if (!this.diaries.has(userId)) {
+      this.diaries.set(userId, this.lostDiaries.get(email) ?? new Diary());
+    }
     return userId;
+  }
+
+  accounts() {
+    const users = this.server.context.db.selectFrom('users').where('email', 'is not', null);
+    return users.select(['id', 'email']).orderBy('email').execute();
+  }
+
+  async restore(how) {
+    this.wasRestored = true;
+    const before = await this.accounts();
+    await restore(this.server, this.backup, how);
+    const after = await this.accounts();
+    for (const { id, email } of before) {
+      if (!after.some((user) => user.id === id)) this.lostDiaries.set(email, this.diaries.get(id));
+    }
+  }
+
+  /** Changes a setting with nothing else under way, so that it is the newest. */
+  async setCalorieGoal(phone) {
+    await this.calm();
+    const goals = this.diaries.get(phone.userId())?.calorieGoals ?? [];
+    const calorieGoal = 1000 + ++this.serial;
+    goals.push(calorieGoal);
+    phone.device.updateMe({ calorieGoal }).then(
+      () => goals.splice(0, goals.indexOf(calorieGoal)),
+      () => {},
+    );
+    await this.calm();
   }
 
   async signIn(phone, email) {

@@ -9,7 +9,7 @@ import type { Database, UserRow } from '../db/tables';
 import { readInbox } from '../social/push';
 import { jsonBytesOf, previewDay, pullChanges } from './pull';
 
-const PREVIEW_BYTES = 64_000;
+const LARGEST_PREVIEW_BYTES = 64_000;
 /** The cursor, `more`, and the names of the fields that a page adds. */
 const FRAME_BYTES = 100;
 
@@ -29,10 +29,11 @@ export async function answerSync(
     inbox: results.length === 0 ? await readInbox(db, user.id) : undefined,
     serverTime: new Date(now).toISOString(),
   };
-  const taken = jsonBytesOf(answer) + FRAME_BYTES + (previewOf ? PREVIEW_BYTES : 0);
+  const previewBytes = previewOf ? Math.min(pageBytes, LARGEST_PREVIEW_BYTES) : 0;
+  const taken = jsonBytesOf(answer) + FRAME_BYTES + previewBytes;
   const bytes = Math.min(pageBytes, LARGEST_ANSWER_BYTES - taken);
   const page = await pullChanges(db, user, cursor, bytes);
   const preview =
-    page.more && previewOf ? await previewDay(db, user.id, previewOf, PREVIEW_BYTES) : undefined;
+    page.more && previewOf ? await previewDay(db, user.id, previewOf, previewBytes) : undefined;
   return { ...answer, ...page, preview };
 }

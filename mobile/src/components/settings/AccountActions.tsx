@@ -24,7 +24,7 @@ export function AccountActions() {
         : 'Your data stays in your account. Reminders stop on this device until you sign in again.',
       confirmLabel: 'Sign out',
     });
-    if (agreed) await signOut().catch(showFailure);
+    if (agreed) await signOut();
   }
 
   async function askToSignOutEverywhere() {

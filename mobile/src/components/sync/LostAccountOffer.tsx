@@ -4,8 +4,7 @@ import { confirm } from '@/components/ui/Confirm';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
 import type { FormerPlayer } from '@/storage/formerPlayers';
-import { bringInLostAccount, discardLostAccount } from '@/store/sync';
-import { showFailure } from '@/store/toast';
+import { settleLostAccount } from '@/store/sync';
 
 export function LostAccountOffer({ me, records }: FormerPlayer) {
   const kept = records > 0 ? `its settings and ${formatCount(records, 'record')}` : 'its settings';
@@ -17,7 +16,7 @@ export function LostAccountOffer({ me, records }: FormerPlayer) {
       confirmLabel: 'Discard records',
       destructive: true,
     });
-    if (agreed) await discardLostAccount(me).catch(showFailure);
+    if (agreed) await settleLostAccount(me, 'discard');
   }
 
   return (
@@ -31,7 +30,7 @@ export function LostAccountOffer({ me, records }: FormerPlayer) {
           grow
           compact
           label="Bring them in"
-          onPress={() => bringInLostAccount(me).catch(showFailure)}
+          onPress={() => settleLostAccount(me, 'bringIn')}
         />
         <Button grow compact look="outline" label="Discard" onPress={discard} />
       </Row>

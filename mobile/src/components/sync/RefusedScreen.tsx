@@ -12,7 +12,6 @@ import { dayLabel } from '@/lib/dayLabel';
 import { localDateOf, localTimeOf } from '@/lib/localDate';
 import { goBack } from '@/lib/navigation';
 import { discardRefused, retryRefused, useSyncStatus } from '@/store/sync';
-import { showFailure } from '@/store/toast';
 
 const KIND_NAMES: Record<string, string> = {
   ownFood: 'Own food',
@@ -42,7 +41,7 @@ async function discard(write: Write) {
     confirmLabel: 'Discard change',
     destructive: true,
   });
-  if (agreed) await discardRefused(write.id).catch(showFailure);
+  if (agreed) await discardRefused(write.id);
 }
 
 /** Writes of any kind that the server refused, each with its reason. */
@@ -78,7 +77,7 @@ export function RefusedScreen() {
                 compact
                 look="wash"
                 label="Try again"
-                onPress={() => retryRefused(write.id).catch(showFailure)}
+                onPress={() => retryRefused(write.id)}
               />
               <Button grow compact look="outline" label="Discard" onPress={() => discard(write)} />
             </Row>

@@ -44,14 +44,14 @@ export const createAccountActions = (ports: Ports, sessions: Sessions) => ({
     await sessions.leave(session, ACCOUNT_DELETED);
   },
 
-  async bringInLostAccount(lost: User) {
+  async settleLostAccount(lost: User, choice: 'bringIn' | 'discard') {
     const { session, syncer } = sessions.required();
-    await session.update((replica) => replica.inherit(lost), { lostAccount: null });
+    await session.update(
+      (replica) => (choice === 'bringIn' ? replica.inherit(lost) : erasePlayer(session.sql, lost.id)),
+      { lostAccount: null },
+    );
+    // A server can lose more than one.
+    session.hasSoughtLostAccount = false;
     void syncer.request();
-  },
-
-  async discardLostAccount(lost: User) {
-    const { session } = sessions.required();
-    await session.update(() => erasePlayer(session.sql, lost.id), { lostAccount: null });
   },
 });

@@ -4,14 +4,19 @@ import { fateOfAccount } from './calls';
 import type { Ports } from './ports';
 import type { Session } from './session';
 
-/** Offers what this phone holds of an earlier account of the same email, unless that was deleted. */
+/** The accounts that this player's email had before, of which something is left on this phone. */
+export async function earlierAccounts({ sql, replica }: Session) {
+  const { id, email } = replica.me;
+  const players = await readFormerPlayers(sql);
+  return players.filter(({ me }) => !!email && me.email === email && me.id !== id);
+}
+
+/** Offers the first earlier account that the server lost, and erases those that were deleted. */
 export async function findLostAccount(ports: Ports, session: Session) {
-  const { id, email } = session.replica.me;
-  for (const former of await session.inTurn(() => readFormerPlayers(session.sql))) {
-    if (!email || former.me.email !== email || former.me.id === id) continue;
-    const fate = await fateOfAccount(ports, former.me.id);
-    if (fate === ACCOUNT_LOST) return session.report({ lostAccount: former });
-    if (fate === ACCOUNT_DELETED)
-      await session.update(() => erasePlayer(session.sql, former.me.id));
+  for (const earlier of await session.inTurn(() => earlierAccounts(session))) {
+    const { id } = earlier.me;
+    const fate = await fateOfAccount(ports, id);
+    if (fate === ACCOUNT_LOST) return session.report({ lostAccount: earlier });
+    if (fate === ACCOUNT_DELETED) await session.update(() => erasePlayer(session.sql, id));
   }
 }

@@ -10,6 +10,7 @@ export const signedOut = () => new Error('You are signed out. Sign in to go on.'
 /** One sign-in's hold on the database and the screen. Once closed, its late work reaches neither. */
 export class Session {
   isOpen = true;
+  hasSoughtLostAccount = false;
 
   constructor(
     readonly token: string,

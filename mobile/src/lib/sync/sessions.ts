@@ -9,6 +9,7 @@ import { StorageError } from '../failures';
 import { asPlayer, readAnswer } from '../httpClient';
 import { takeTurns } from '../turns';
 import { createHistory } from './history';
+import { earlierAccounts } from './lostAccount';
 import type { Ports } from './ports';
 import { Replica } from './replica';
 import type { Scheduler } from './scheduler';
@@ -56,9 +57,13 @@ export function createSessions(ports: Ports, store: StoreApi<DeviceState>) {
   }
 
   /** Settles what stays on the phone of a player who leaves. */
-  async function packUp({ replica }: Session, cause?: string) {
-    if (cause === ACCOUNT_DELETED) await former.erasePlayer(sql, replica.me.id);
-    else if (cause === SESSION_LOST || cause === ACCOUNT_LOST) {
+  async function packUp(session: Session, cause?: string) {
+    const { replica } = session;
+    if (cause === ACCOUNT_DELETED) {
+      for (const { me } of [replica, ...(await earlierAccounts(session))]) {
+        await former.erasePlayer(sql, me.id);
+      }
+    } else if (cause === SESSION_LOST || cause === ACCOUNT_LOST) {
       // A restored server may lack what this phone holds, so that waits in the queue.
       await replica.startOver();
       await former.rememberPlayer(sql, replica.me);

@@ -27,7 +27,6 @@ function daysAheadOf(serverTime: string, sent: Date, answered: Date) {
 export function createSyncer(ports: Ports, session: Session) {
   const { replica, token } = session;
   const pace = new Pace();
-  let hasSoughtLostAccount = false;
 
   async function send(cursor: number, writes: Write[], isLaterPage: boolean) {
     if (!session.isOpen) throw signedOut();
@@ -59,8 +58,9 @@ export function createSyncer(ports: Ports, session: Session) {
       const restored = await patchMe(ports, token, settingsOf(replica.me));
       await session.update(() => replica.setMe(restored));
     }
-    if (!hasSoughtLostAccount) await findLostAccount(ports, session);
-    hasSoughtLostAccount = true;
+    if (session.hasSoughtLostAccount) return;
+    await findLostAccount(ports, session);
+    session.hasSoughtLostAccount = true;
   }
 
   async function attempt() {
