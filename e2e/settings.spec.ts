@@ -65,7 +65,7 @@ test('an unsent change outlasts signing out', async ({ player, signIn }) => {
   await expect(page.getByText('Offline. 1 change will sync later.')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await expect(page.getByRole('dialog')).toContainText('keeps 1 unsent change');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page).toHaveURL('/sign-in');

@@ -9,6 +9,7 @@ import { draft, put, remove } from '../../mobile/src/lib/sync/edits';
 import { version } from '../../package.json';
 import { oneOfEveryKind } from '../../server/src/__tests__/support/everyKind';
 import { startTestServer } from '../../server/src/__tests__/support/testServer';
+import { openSession } from '../../server/src/auth/sessions';
 import { connectedPhone } from './connected';
 import { contentsOf } from './contents';
 
@@ -16,7 +17,13 @@ const server = await startTestServer({ DATABASE_URL: ':memory:', RATE_LIMITS: 'o
 const { db } = server.context;
 const player = await server.newPlayer({ email: 'player@example.com', username: 'player' });
 const friend = await server.newPlayer({ email: 'friend@example.com', username: 'friend' });
-const phone = await connectedPhone(server, player);
+// The friend has used this phone too, and left a write on it.
+const phone = await connectedPhone(server, await openSession(server.context, friend.id));
+phone.goOffline();
+await phone.log("A friend's snack");
+await phone.device.signOut();
+phone.goOnline();
+await phone.device.signInWith(player.token);
 
 async function succeed(caller, method, url, body?) {
   const answer = await caller.call(method, url, body);
@@ -38,7 +45,7 @@ await phone.device.save([
   put('habitCheck', { habitId: randomUUID(), date: '2027-01-13' }),
   draft('note', { text: 'Unfinished' }),
 ]);
-await phone.device.updateMe({ waterGoalMl: 2500, goalWeightKg: 70.5, proteinGoal: 130 });
+await phone.device.updateMe({ calorieGoal: 1900, waterGoalMl: 2500, goalWeightKg: 70.5, proteinGoal: 130 });
 
 const { challenges } = await succeed(player, 'GET', '/challenges');
 const { id } = challenges.find(({ status }) => status === 'completed');
@@ -53,6 +60,10 @@ await succeed(friend, 'POST', '/nudges', { toId: player.id });
 await succeed(player, 'POST', '/auth/email/request', { email: 'new@example.com' });
 const identity = { provider: 'google', subject: '1', user_id: player.id } as const;
 await db.insertInto('identities').values(identity).execute();
+await succeed(await server.newPlayer({ email: 'gone@example.com' }), 'DELETE', '/me');
+// These take Apple or Google to make, or last only a moment.
+const usedToken = { token_hash: 'used', expires_at: Date.parse('2100-01-01') };
+await db.insertInto('used_id_tokens').values(usedToken).execute();
 await phone.device.syncNow();
 
 phone.goOffline();

@@ -21,6 +21,12 @@ export function createPhone(options: Options) {
   let credentials = signedInAs ? JSON.stringify(signedInAs) : null;
   let life = { stepsLeft: Infinity };
   const timers = new Map<() => void, number>();
+  const statements = new Map<string, Sqlite.Statement>();
+
+  function prepared(source: string) {
+    if (!statements.has(source)) statements.set(source, disk.prepare(source));
+    return statements.get(source)!;
+  }
 
   function install() {
     const thisLife = life;
@@ -38,9 +44,9 @@ export function createPhone(options: Options) {
     return createDevice({
       openDatabase: async () => ({
         execAsync: (source) => step(() => void disk.exec(source)),
-        runAsync: (source, values) => step(() => disk.prepare(source).run(values)),
+        runAsync: (source, values) => step(() => prepared(source).run(values)),
         getAllAsync: <Row>(source: string, values: unknown[]) =>
-          step(() => disk.prepare<unknown[], Row>(source).all(values)),
+          step(() => prepared(source).all(values) as Row[]),
       }),
       vault: {
         read: () => step(() => credentials),

@@ -108,7 +108,7 @@ const selectXpByRef = oncePerChange('xpEvent', (events) => ({
 }));
 
 /** Net XP by the `refId` that earned it, for the records that were made around `createdAt`. */
-export function useXpByRef(createdAt = new Date().toISOString()) {
+export function useXpByRef(createdAt: string) {
   useRecallAround('xpEvent', createdAt.slice(0, 10));
   return useDevice(selectXpByRef);
 }

@@ -39,6 +39,8 @@ export function createSessions(ports: Ports, store: StoreApi<DeviceState>) {
   let running: Running | undefined;
   let revoker: Scheduler | undefined;
 
+  const showSignedOut = () => store.setState({ ...NO_PLAYER, status: 'signedOut' });
+
   async function open({ token, userId, signedInAt }: Credentials) {
     const account = await tables.readAccount(sql, userId);
     if (!account) return;
@@ -60,9 +62,11 @@ export function createSessions(ports: Ports, store: StoreApi<DeviceState>) {
   async function packUp(session: Session, cause?: string) {
     const { replica } = session;
     if (cause === ACCOUNT_DELETED) {
-      for (const { me } of [replica, ...(await earlierAccounts(session))]) {
-        await former.erasePlayer(sql, me.id);
-      }
+      const accounts = [replica, ...(await earlierAccounts(session))];
+      await inTransaction(sql, async () => {
+        for (const { me } of accounts) await former.erasePlayer(sql, me.id);
+        await tables.clearCopy(sql);
+      });
     } else if (cause === SESSION_LOST || cause === ACCOUNT_LOST) {
       // A restored server may lack what this phone holds, so that waits in the queue.
       await replica.startOver();
@@ -88,15 +92,17 @@ export function createSessions(ports: Ports, store: StoreApi<DeviceState>) {
         if (running) return;
         revoker?.stop();
         try {
+          const credentials = await tokens.signedIn();
+          // Signing in can begin while the database opens.
+          if (!credentials) showSignedOut();
           sql = await ports.openDatabase();
           await migrate(sql);
-          const credentials = await tokens.signedIn();
           if (credentials) await open(credentials);
           revoker = tokens.createRevoker();
           void revoker.request();
           if (running) return;
           await tables.clearCopy(sql);
-          store.setState({ ...NO_PLAYER, status: 'signedOut' });
+          showSignedOut();
         } catch (startFailure) {
           store.setState({ status: 'failed', startFailure });
         }
@@ -136,7 +142,7 @@ export function createSessions(ports: Ports, store: StoreApi<DeviceState>) {
         await packUp(session, cause).catch(StorageError.rethrow);
         await tokens.drop(cause === SIGNED_OUT_HERE ? [session.token] : []);
         close();
-        store.setState({ ...NO_PLAYER, status: 'signedOut' });
+        showSignedOut();
         void revoker?.request();
         // If this fails, the next start or sign-in clears the copy.
         await tables.clearCopy(sql).catch(ignore);

@@ -6,7 +6,9 @@ export function oneOfEveryKind(name, date = '2027-01-06') {
   const [habitId, exerciseId, routineId] = [randomUUID(), randomUUID(), randomUUID()];
   return {
     ownFood: { id: randomUUID(), name, kcal: 210, barcode: '4006381333931' },
+    namedPortion: { id: randomUUID(), foodId: 'starter:rice', name, amount: 320, unit: 'g' },
     foodEntry: foodEntry({ name, date }),
+    codeToLookUp: { id: randomUUID(), date, meal: 'lunch', barcode: '96385074' },
     mealTemplate: { id: randomUUID(), name, items: [{ name, kcal: 90, servings: 2 }] },
     waterEntry: { id: randomUUID(), date, amountMl: 2345 },
     weightEntry: { date, weightKg: 73.519 },
