@@ -59,7 +59,10 @@ it('revokes the token of an offline sign-out on reconnecting, even after a resta
   await phone.device.signOut();
   await phone.restart();
   await phone.device.syncNow();
-  expect([phone.state().status, (await player.call('GET', '/me')).status]).toEqual(['signedOut', 200]);
+  expect([phone.state().status, (await player.call('GET', '/me')).status]).toEqual([
+    'signedOut',
+    200,
+  ]);
   phone.goOnline();
   await phone.device.syncNow();
   expect([(await player.call('GET', '/me')).status, phone.timers.size]).toEqual([401, 0]);

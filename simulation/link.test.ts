@@ -42,7 +42,7 @@ describe('a slow link', () => {
     expect([phone.foods().length, phone.state().records.mealTemplate.size]).toEqual([200, 1]);
   });
 
-  it("shows today first, sends what is logged, and resumes a first pull after a restart", async () => {
+  it('shows today first, sends what is logged, and resumes a first pull after a restart', async () => {
     const { player, phone } = await setUp();
     const old = manyNames(30).map((name) => foodEntry({ name, date: '2027-01-01' }));
     await phone.device.save(old.map((entry) => put('foodEntry', entry)));
@@ -50,7 +50,8 @@ describe('a slow link', () => {
     await phone.log('Breakfast');
     await phone.device.syncNow();
     let callsLeft = 2;
-    phone.link.answer = (request) => callsLeft-- > 0 && serve(server.app, withPagesOf(1000, request));
+    phone.link.answer = (request) =>
+      callsLeft-- > 0 && serve(server.app, withPagesOf(1000, request));
 
     await phone.device.signInWith(player.token);
     await phone.device.syncNow();
@@ -93,18 +94,21 @@ it('an idle app makes one call a period, stores nothing, and rests in the backgr
   expect([phone.link.sent.length, phone.timers.size]).toEqual([3, 0]);
 });
 
-it.each([200, 302, 401, 511])('a Wi-Fi login page that answers %s is no connection', async (status) => {
-  const { player, phone } = await setUp();
-  phone.link.answer = () => ({ status, data: '<h1>Welcome</h1>' });
-  await phone.log('Soup');
-  await phone.device.syncNow();
-  expect(phone.state()).toMatchObject({ offline: true, syncFailure: null, unsentCount: 1 });
-  const failure = await phone.device.updateMe({ calorieGoal: 1800 }).catch(describeFailure);
-  expect(failure).toBe('Needs connection');
-  await expect(phone.device.deleteAccount()).rejects.toThrow('Needs connection');
-  await phone.restart();
-  expect(phone.state()).toMatchObject({ status: 'signedIn', me: { id: player.id } });
-});
+it.each([200, 302, 401, 511])(
+  'a Wi-Fi login page that answers %s is no connection',
+  async (status) => {
+    const { player, phone } = await setUp();
+    phone.link.answer = () => ({ status, data: '<h1>Welcome</h1>' });
+    await phone.log('Soup');
+    await phone.device.syncNow();
+    expect(phone.state()).toMatchObject({ offline: true, syncFailure: null, unsentCount: 1 });
+    const failure = await phone.device.updateMe({ calorieGoal: 1800 }).catch(describeFailure);
+    expect(failure).toBe('Needs connection');
+    await expect(phone.device.deleteAccount()).rejects.toThrow('Needs connection');
+    await phone.restart();
+    expect(phone.state()).toMatchObject({ status: 'signedIn', me: { id: player.id } });
+  },
+);
 
 it.each([500, 502, 503])('a %s is a fault of the server, and not being offline', async (status) => {
   const { phone } = await setUp();

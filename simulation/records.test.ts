@@ -82,7 +82,9 @@ describe('old records', () => {
     const phone = await reopenedWith([weigh(60)]);
     await phone.device.save([weigh(61)]);
     await phone.device.syncNow();
-    const [first, second] = phone.link.sent.flatMap(({ data }) => JSON.parse(data ?? '{}').writes ?? []);
+    const [first, second] = phone.link.sent.flatMap(
+      ({ data }) => JSON.parse(data ?? '{}').writes ?? [],
+    );
     expect(second.replaces).toBe(first.id);
   });
 });
@@ -116,17 +118,20 @@ describe('an undo', () => {
     expect(weightOn(phone)).toBe(61);
   });
 
-  it.each(['before', 'after'])("loses to another device's change that arrives %s it", async (when) => {
-    const { phone, tablet, undo } = await deleteWeight();
-    if (when === 'after') tablet.goOffline();
-    await tablet.device.save([weigh(61)]);
-    await tablet.device.syncNow();
-    server.pass({ minutes: 1 });
-    await undo();
-    tablet.goOnline();
-    for (const each of [phone, tablet, phone]) await each.device.syncNow();
-    expect([phone, tablet].map(weightOn)).toEqual([61, 61]);
-  });
+  it.each(['before', 'after'])(
+    "loses to another device's change that arrives %s it",
+    async (when) => {
+      const { phone, tablet, undo } = await deleteWeight();
+      if (when === 'after') tablet.goOffline();
+      await tablet.device.save([weigh(61)]);
+      await tablet.device.syncNow();
+      server.pass({ minutes: 1 });
+      await undo();
+      tablet.goOnline();
+      for (const each of [phone, tablet, phone]) await each.device.syncNow();
+      expect([phone, tablet].map(weightOn)).toEqual([61, 61]);
+    },
+  );
 });
 
 it('keeps every record of a kind that it does not know, and gives them back', async () => {

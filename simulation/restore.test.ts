@@ -65,7 +65,11 @@ it.each(databases)('phones give back what a restored %s lacks', async (database)
   const newPhone = await connectedPhone(restored, player);
   for (const each of [phone, tablet, newPhone]) {
     expect(each.foods()).toEqual(all);
-    expect(each.state()).toMatchObject({ unsentCount: 0, refused: [], me: { totalXp: 25, calorieGoal: 1850 } });
+    expect(each.state()).toMatchObject({
+      unsentCount: 0,
+      refused: [],
+      me: { totalXp: 25, calorieGoal: 1850 },
+    });
   }
   expect(namesOf(await player.records('foodEntry'))).not.toContain('After the restore');
 });

@@ -56,7 +56,11 @@ export const EVENTS = {
   'phone disk freed': [5, always, (world, phone) => phone.setDiskFull(false)],
   'server restart': [1, always, ({ network }) => network.dropRequests()],
   'sign-out': [2, mayLeave, (world, phone) => void phone.device.signOut()],
-  'sign-out everywhere': [1, mayLeave, (world, phone) => void phone.device.signOutEverywhere().catch(ignore)],
+  'sign-out everywhere': [
+    1,
+    mayLeave,
+    (world, phone) => void phone.device.signOutEverywhere().catch(ignore),
+  ],
   'sign-in': [
     25,
     (world, phone) => phone.state().status === 'signedOut' && !phone.isSigningIn,

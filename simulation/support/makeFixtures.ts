@@ -45,7 +45,12 @@ await phone.device.save([
   put('habitCheck', { habitId: randomUUID(), date: '2027-01-13' }),
   draft('note', { text: 'Unfinished' }),
 ]);
-await phone.device.updateMe({ calorieGoal: 1900, waterGoalMl: 2500, goalWeightKg: 70.5, proteinGoal: 130 });
+await phone.device.updateMe({
+  calorieGoal: 1900,
+  waterGoalMl: 2500,
+  goalWeightKg: 70.5,
+  proteinGoal: 130,
+});
 
 const { challenges } = await succeed(player, 'GET', '/challenges');
 const { id } = challenges.find(({ status }) => status === 'completed');
@@ -61,9 +66,11 @@ await succeed(player, 'POST', '/auth/email/request', { email: 'new@example.com' 
 const identity = { provider: 'google', subject: '1', user_id: player.id } as const;
 await db.insertInto('identities').values(identity).execute();
 await succeed(await server.newPlayer({ email: 'gone@example.com' }), 'DELETE', '/me');
-// These take Apple or Google to make, or last only a moment.
+// These take Apple or Google to make.
 const usedToken = { token_hash: 'used', expires_at: Date.parse('2100-01-01') };
 await db.insertInto('used_id_tokens').values(usedToken).execute();
+const grant = { key_hash: 'grant', user_id: player.id, client_id: 'app', refresh_token: 'none' };
+await db.insertInto('apple_grants').values(grant).execute();
 await phone.device.syncNow();
 
 phone.goOffline();

@@ -45,7 +45,8 @@ export const syncRequestSchema = z.object({
     .int()
     .min(1)
     .optional()
-    .describe('The most JSON to send as `changes`, though never less than one change.'),
+    .describe('The most JSON to send as the page, though never less than one change.'),
+  inColumns: z.boolean().optional().describe('Asks for `columns` in place of `changes`.'),
   previewOf: localDateSchema.optional().describe('The day to show while a long pull goes on.'),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
@@ -70,9 +71,24 @@ const changeSchema = z.object({
 });
 export type Change = z.infer<typeof changeSchema>;
 
+const columnsSchema = z.object({
+  order: z.array(z.int()).describe('For each change in turn, the table whose next row it is.'),
+  tables: z.array(
+    changeSchema.pick({ kind: true, op: true }).extend({
+      timezone: z.string().nullable(),
+      fields: z.array(z.string()),
+      columns: z
+        .array(z.array(z.unknown()))
+        .describe("`key`, `createdAt`, the write's `id`, its `at` if that differs, then `fields`."),
+    }),
+  ),
+});
+export type Columns = z.infer<typeof columnsSchema>;
+
 export const syncAnswerSchema = z.object({
   results: z.array(writeResultSchema),
   changes: z.array(changeSchema),
+  columns: columnsSchema.optional(),
   cursor: z.int(),
   more: z.boolean(),
   total: z.int().describe('How many records the player has, to show the progress of a first pull.'),

@@ -6,8 +6,7 @@ import { device, useDevice } from './device';
 
 export const useSyncStatus = <Slice>(select: (status: SyncStatus) => Slice) => useDevice(select);
 
-export const { syncNow, retryRefused, discardRefused, settleLostAccount } =
-  device;
+export const { syncNow, retryRefused, discardRefused, settleLostAccount } = device;
 
 /** Syncs on reconnecting and on returning to the app. Returns its undoing. */
 export function keepInSync() {

@@ -11,16 +11,17 @@ import { jsonBytesOf, previewDay, pullChanges } from './pull';
 
 const LARGEST_PREVIEW_BYTES = 64_000;
 /** The cursor, `more`, and the names of the fields that a page adds. */
-const FRAME_BYTES = 100;
+const FRAME_BYTES = 200;
 
 /** The results, and as many of the changes as there is room for. It only reads. */
 export async function answerSync(
   db: Database,
   user: UserRow,
-  { cursor, pageBytes = Infinity, previewOf }: SyncRequest,
+  call: SyncRequest,
   results: WriteResult[],
   now: number,
 ): Promise<SyncAnswer> {
+  const { pageBytes = Infinity, previewOf } = call;
   const counts = Object.values<number>(JSON.parse(user.record_counts));
   const answer = {
     results,
@@ -32,7 +33,7 @@ export async function answerSync(
   const previewBytes = previewOf ? Math.min(pageBytes, LARGEST_PREVIEW_BYTES) : 0;
   const taken = jsonBytesOf(answer) + FRAME_BYTES + previewBytes;
   const bytes = Math.min(pageBytes, LARGEST_ANSWER_BYTES - taken);
-  const page = await pullChanges(db, user, cursor, bytes);
+  const page = await pullChanges(db, user, call, bytes);
   const preview =
     page.more && previewOf ? await previewDay(db, user.id, previewOf, previewBytes) : undefined;
   return { ...answer, ...page, preview };

@@ -1,33 +1,8 @@
 import type { LocalDate } from '@tracker/core/dates';
-import { UNKNOWN_CURSOR, type Change } from '@tracker/core/sync/protocol';
+import { headOf, rowOf, toColumns } from '@tracker/core/sync/columns';
+import type { Change, SyncRequest } from '@tracker/core/sync/protocol';
 import type { Database, RecordRow, UserRow } from '../db/tables';
-import { Refusal } from '../http/refusal';
 import { ROWS_A_READ, selectChanges, selectDated, selectHabits } from './pullQueries';
-
-async function wasGivenOut(db: Database, user: UserRow, cursor: number) {
-  if (cursor === 0 || cursor === user.cursor) return true;
-  const range = await db
-    .selectFrom('cursor_ranges')
-    .select('first_seq')
-    .where('user_id', '=', user.id)
-    .where('last_seq', '>=', cursor)
-    .orderBy('last_seq')
-    .limit(1)
-    .executeTakeFirst();
-  if (range && range.first_seq <= cursor) return true;
-  // Old ranges are pruned, and the pages of a first pull still end within them.
-  const record = db.selectFrom('records').select('seq').where('user_id', '=', user.id);
-  return (await record.where('seq', '=', cursor).executeTakeFirst()) !== undefined;
-}
-
-export async function checkCursor(db: Database, user: UserRow, cursor: number) {
-  if (await wasGivenOut(db, user, cursor)) return;
-  throw new Refusal(
-    409,
-    UNKNOWN_CURSOR,
-    'This server never gave out that cursor. Send what you hold again, from cursor 0.',
-  );
-}
 
 const instant = (milliseconds: number) => new Date(milliseconds).toISOString();
 
@@ -48,15 +23,31 @@ function describeChange(row: RecordRow): Change {
 
 export const jsonBytesOf = (value: unknown) => Buffer.byteLength(JSON.stringify(value));
 
+/** Makes a function that gives no less than the bytes that each further change adds to columns. */
+function columnSizer() {
+  const heads = new Set<string>();
+  return (change: Change) => {
+    const [head, row] = [headOf(change), rowOf(change)];
+    const tablesBefore = heads.size;
+    heads.add(JSON.stringify(head));
+    const table = heads.size > tablesBefore ? [{ ...head, columns: row.map(() => []) }] : [];
+    return jsonBytesOf([...table, ...row, heads.size]);
+  };
+}
+
 /** Reads rows until `room` bytes are used up, though never fewer than one. */
-async function fill(room: number, readAfter: (last?: RecordRow) => Promise<RecordRow[]>) {
+async function fill(
+  room: number,
+  readAfter: (last?: RecordRow) => Promise<RecordRow[]>,
+  sizeOf: (change: Change) => number = (change) => jsonBytesOf(change) + 1,
+) {
   const changes: Change[] = [];
   let last: RecordRow | undefined;
   for (;;) {
     const rows = await readAfter(last);
     for (const row of rows) {
       const change = describeChange(row);
-      room -= jsonBytesOf(change) + 1;
+      room -= sizeOf(change);
       if (room < 0 && last) return { changes, last, more: true };
       changes.push(change);
       last = row;
@@ -66,12 +57,16 @@ async function fill(room: number, readAfter: (last?: RecordRow) => Promise<Recor
 }
 
 /** One page of what changed after `cursor`. */
-export async function pullChanges(db: Database, user: UserRow, cursor: number, bytes: number) {
+export async function pullChanges(db: Database, user: UserRow, call: SyncRequest, bytes: number) {
+  const { cursor, inColumns } = call;
   if (cursor === user.cursor) return { changes: [], cursor, more: false };
-  const { last, ...page } = await fill(bytes, (after) =>
-    selectChanges(db, { user_id: user.id, seq: after?.seq ?? cursor }),
+  const { changes, last, more } = await fill(
+    bytes,
+    (after) => selectChanges(db, { user_id: user.id, seq: after?.seq ?? cursor }),
+    inColumns ? columnSizer() : undefined,
   );
-  return { ...page, cursor: last?.seq ?? cursor };
+  const page = inColumns ? { changes: [], columns: toColumns(changes) } : { changes };
+  return { ...page, cursor: last?.seq ?? cursor, more };
 }
 
 /** What Home and the diary show of one day. */

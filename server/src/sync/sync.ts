@@ -6,7 +6,7 @@ import { transact } from '../db/transact';
 import { answerSync } from './answer';
 import { applyWrites } from './applyWrites';
 import { changePlayerIn } from './changePlayer';
-import { checkCursor } from './pull';
+import { checkCursor } from './cursors';
 import { selectUser } from './queries';
 
 /** How long one transaction goes on applying writes. Other players' calls run between two. */

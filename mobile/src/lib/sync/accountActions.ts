@@ -47,7 +47,8 @@ export const createAccountActions = (ports: Ports, sessions: Sessions) => ({
   async settleLostAccount(lost: User, choice: 'bringIn' | 'discard') {
     const { session, syncer } = sessions.required();
     await session.update(
-      (replica) => (choice === 'bringIn' ? replica.inherit(lost) : erasePlayer(session.sql, lost.id)),
+      (replica) =>
+        choice === 'bringIn' ? replica.inherit(lost) : erasePlayer(session.sql, lost.id),
       { lostAccount: null },
     );
     // A server can lose more than one.

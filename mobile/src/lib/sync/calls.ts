@@ -1,4 +1,5 @@
 import { userSchema, type UserPatch } from '@tracker/core/account/user';
+import { fromColumns } from '@tracker/core/sync/columns';
 import { UNKNOWN_TIMEZONE, syncAnswerSchema, type SyncRequest } from '@tracker/core/sync/protocol';
 import { format } from 'date-fns/format';
 import { problemOf, refusalOf } from '../failures';
@@ -12,7 +13,11 @@ type Call = Pick<SyncRequest, 'cursor' | 'writes' | 'previewOf'>;
 export async function postSync(ports: Ports, token: string, pace: Pace, call: Call) {
   const options = { ...asPlayer(token), timeout: pace.timeoutMs };
   const post = (timezone: string) =>
-    ports.http.post('/sync', { ...call, timezone, pageBytes: pace.pageBytes }, options);
+    ports.http.post(
+      '/sync',
+      { ...call, timezone, pageBytes: pace.pageBytes, inColumns: true },
+      options,
+    );
   const sentAt = ports.now().getTime();
   try {
     const { data, config } = await post(ports.timezone()).catch((error: unknown) => {
@@ -20,12 +25,12 @@ export async function postSync(ports: Ports, token: string, pace: Pace, call: Ca
       // A phone can know a zone that the server does not; its offset gives the same dates.
       return post(format(ports.now(), 'xxx'));
     });
-    const answer = readAnswer(syncAnswerSchema, data);
+    const { columns, ...answer } = readAnswer(syncAnswerSchema, data);
     pace.answered(ports.now().getTime() - sentAt, {
       page: answer.more,
       batch: String(config.data).length > pace.batchLength / 2,
     });
-    return answer;
+    return columns ? { ...answer, changes: fromColumns(columns) } : answer;
   } catch (error) {
     pace.failed(error);
     throw error;

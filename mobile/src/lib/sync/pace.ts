@@ -16,7 +16,7 @@ const scaled = (size: number, factor: number, largest: number) =>
 
 /** Fits the size of calls to the link. Both start small enough for 50 kbit/s. */
 export class Pace {
-  /** Before compression, which makes a page about an eighth of this. */
+  /** Before compression, which makes a page about a sixth of this. */
   pageBytes = 128_000;
   batchLength = 32_000;
   timeoutMs = TIMEOUT_MS;

@@ -39,7 +39,9 @@ it('keeps every answer under 1 MB, however large the records', async () => {
   const items = Array(50).fill(foodEntry({ name: '納'.repeat(200) }));
   const template = () => put('mealTemplate', { id: randomUUID(), name: 'Feast', items });
   await player.sync(...Array.from({ length: 30 }, template));
-  await player.sync(...Array.from({ length: 100 }, () => put('foodEntry', { ...items[0], id: randomUUID() })));
+  await player.sync(
+    ...Array.from({ length: 100 }, () => put('foodEntry', { ...items[0], id: randomUUID() })),
+  );
   const asked = { cursor: 0, timezone: 'UTC', pageBytes: 9e6, previewOf: '2027-01-06' };
   const { body } = await player.call('POST', '/sync', asked);
   expect([body.more, body.preview[0].kind]).toEqual([true, 'foodEntry']);
@@ -55,12 +57,25 @@ it('refuses only what would grow a full account', async () => {
   const [kept, ...others] = entries;
   const longAgo = { at: '2026-01-01T00:00:00Z' };
   await player.sync(...entries.map((entry) => put('foodEntry', entry, longAgo)));
-  const rows = await db.selectFrom('records').select('data').where('user_id', '=', player.id).execute();
+  const rows = await db
+    .selectFrom('records')
+    .select('data')
+    .where('user_id', '=', player.id)
+    .execute();
   const [user] = await db.selectFrom('users').selectAll().where('id', '=', player.id).execute();
-  expect(user.stored_bytes).toBe(rows.reduce((sum, row) => sum + storedBytesOf(row), 9 * WRITE_BYTES));
+  expect(user.stored_bytes).toBe(
+    rows.reduce((sum, row) => sum + storedBytesOf(row), 9 * WRITE_BYTES),
+  );
 
-  await db.updateTable('users').set({ stored_bytes: QUOTA_BYTES }).where('id', '=', player.id).execute();
-  const full = await player.sync(put('foodEntry', foodEntry()), put('foodEntry', { ...kept, kcal: 151 }));
+  await db
+    .updateTable('users')
+    .set({ stored_bytes: QUOTA_BYTES })
+    .where('id', '=', player.id)
+    .execute();
+  const full = await player.sync(
+    put('foodEntry', foodEntry()),
+    put('foodEntry', { ...kept, kcal: 151 }),
+  );
   expect(outcomes(full)).toEqual(['account_full', 'applied']);
   expect(full.results[0].error.message).toMatch(/up to 2 GB/);
   expect(await player.records('foodEntry')).toHaveLength(9);

@@ -1,8 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { fromColumns } from '@tracker/core/sync/columns';
+import { oneOfEveryKind } from '../../__tests__/support/everyKind';
 import { withTestServer } from '../../__tests__/support/testServer';
-import { foodEntry, put, remove } from '../../__tests__/support/writes';
+import { foodEntry, put, putAll, remove } from '../../__tests__/support/writes';
 
 const server = withTestServer();
+const IN_COLUMNS = { cursor: 0, timezone: 'UTC', inColumns: true };
 const names = async (player) => (await player.records('foodEntry')).map(({ name }) => name);
 
 describe('pushing', () => {
@@ -57,6 +60,19 @@ describe('pulling', () => {
     expect((await tablet.sync()).changes).toEqual([]);
   });
 
+  it('gives the same changes in columns', async () => {
+    const player = await server.newPlayer();
+    const records = oneOfEveryKind('Crème 🍮');
+    await player.sync(...putAll(records), put('foodEntry', foodEntry({ brand: 'Acme' })));
+    server.pass({ minutes: 1 });
+    await player.sync(
+      put('foodEntry', records.foodEntry),
+      remove('habitCheck', records.habitCheck),
+    );
+    const { body } = await player.call('POST', '/sync', IN_COLUMNS);
+    expect(fromColumns(body.columns)).toEqual((await player.anotherDevice().sync()).changes);
+  });
+
   it('pages a long history', async () => {
     const player = await server.newPlayer();
     for (let batch = 0; batch < 7; batch++) {
@@ -67,6 +83,9 @@ describe('pulling', () => {
     expect(JSON.stringify(firstPage).length).toBeGreaterThan(999_000);
     expect(JSON.stringify(firstPage).length).toBeLessThanOrEqual(1_000_000);
     expect(await names(player)).toHaveLength(3150);
+    const { body } = await player.call('POST', '/sync', { ...IN_COLUMNS, pageBytes: 100_000 });
+    expect(JSON.stringify(body.columns).length).toBeGreaterThan(98_000);
+    expect(JSON.stringify(body.columns).length).toBeLessThanOrEqual(100_000);
   });
 
   it('refuses a cursor that it never gave out, and applies nothing', async () => {
