@@ -9,7 +9,7 @@ import type { Database, UserRow } from '../db/tables';
 import { readInbox } from '../social/push';
 import { jsonBytesOf, previewDay, pullChanges } from './pull';
 
-const LARGEST_PREVIEW_BYTES = 64_000;
+const LARGEST_PREVIEW_BYTES = 100_000;
 /** The cursor, `more`, and the names of the fields that a page adds. */
 const FRAME_BYTES = 200;
 

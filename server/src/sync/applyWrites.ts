@@ -25,15 +25,13 @@ function parse<Value>(schema: z.ZodType<Value>, value: unknown) {
   throw new Refusal(400, 'invalid', error.issues[0]?.message ?? 'The write is not valid');
 }
 
-type Call = Pick<SyncRequest, 'cursor' | 'writes'>;
-
-function hadSeen(write: Write, row: RecordRow, { cursor, writes }: Call) {
+function hadSeen(write: Write, row: RecordRow, { cursor, writes }: SyncRequest) {
   if (write.replaces !== undefined) return write.replaces === row.write_id;
   return row.seq <= cursor || writes.some(({ id }) => id === row.write_id);
 }
 
 /** Throws a refusal only before it has changed anything. */
-async function applyWrite(player: LockedPlayer, write: Write, call: Call) {
+async function applyWrite(player: LockedPlayer, write: Write, call: SyncRequest) {
   const { kind, op } = write;
   const { now, user } = player;
   if (!isWritable(kind))
@@ -93,7 +91,7 @@ async function wasOvertaken(player: LockedPlayer, sent: object) {
 }
 
 /** A write that was answered before does nothing, and gets the same result. */
-async function applyOnce(player: LockedPlayer, write: { id: string }, call: Call) {
+async function applyOnce(player: LockedPlayer, write: { id: string }, call: SyncRequest) {
   const apply = () => problemWith(async () => applyWrite(player, parse(writeSchema, write), call));
   if (!idSchema.safeParse(write.id).success) return apply();
 
@@ -113,7 +111,7 @@ async function applyOnce(player: LockedPlayer, write: { id: string }, call: Call
 /** Applies the call's writes from an index on, and stops early once `until` has passed. */
 export async function applyWrites(
   player: LockedPlayer,
-  call: Call,
+  call: SyncRequest,
   { from = 0, until = Infinity } = {},
 ) {
   const results: WriteResult[] = [];

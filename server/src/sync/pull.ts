@@ -2,7 +2,7 @@ import type { LocalDate } from '@tracker/core/dates';
 import { headOf, rowOf, toColumns } from '@tracker/core/sync/columns';
 import type { Change, SyncRequest } from '@tracker/core/sync/protocol';
 import type { Database, RecordRow, UserRow } from '../db/tables';
-import { ROWS_A_READ, selectChanges, selectDated, selectHabits } from './pullQueries';
+import { ROWS_A_READ, selectChanges, selectEarned, selectHabits, selectLogged } from './pullQueries';
 
 const instant = (milliseconds: number) => new Date(milliseconds).toISOString();
 
@@ -74,8 +74,11 @@ export async function previewDay(db: Database, user_id: string, date: LocalDate,
   const habits = await fill(bytes / 4, (after) =>
     selectHabits(db, { user_id, key: after?.key ?? '' }),
   );
-  const dated = await fill(bytes - bytes / 4, (after) =>
-    selectDated(db, { user_id, date, seq: after?.seq ?? 0 }),
+  const logged = await fill(bytes / 2, (after) =>
+    selectLogged(db, { user_id, date, seq: after?.seq ?? 0 }),
   );
-  return [...habits.changes, ...dated.changes];
+  const earned = await fill(bytes / 4, (after) =>
+    selectEarned(db, { user_id, date, seq: after?.first_seq ?? 0 }),
+  );
+  return [habits, logged, earned].flatMap(({ changes }) => changes);
 }

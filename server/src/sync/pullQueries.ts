@@ -17,11 +17,27 @@ export const selectHabits = prepared((db, { user_id, key }: { user_id: string; k
   rowsOf(db, user_id).where('kind', '=', 'habit').where('key', '>', key).orderBy('key'),
 );
 
-export const selectDated = prepared((db, input: { user_id: string; date: string; seq: number }) =>
+interface OfDate {
+  user_id: string;
+  date: string;
+  seq: number;
+}
+
+export const selectLogged = prepared((db, input: OfDate) =>
   rowsOf(db, input.user_id)
     // Spelled as in the index `records_by_date`.
     .where(hasRowLocks(db) ? sql`(data::json ->> 'date')` : sql`(data ->> 'date')`, '=', input.date)
     .where('deleted', '=', sql.lit(0))
+    .where('kind', '!=', sql.lit('xpEvent'))
     .where('seq', '>', input.seq)
     .orderBy('seq'),
+);
+
+export const selectEarned = prepared((db, input: OfDate) =>
+  rowsOf(db, input.user_id)
+    .where('kind', '=', 'xpEvent')
+    .where('day', '=', input.date)
+    .where('deleted', '=', sql.lit(0))
+    .where('first_seq', '>', input.seq)
+    .orderBy('first_seq'),
 );

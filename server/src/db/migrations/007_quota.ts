@@ -14,6 +14,7 @@ export async function up(db: Kysely<unknown>) {
   const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
   const date = isPostgres ? sql`(data::json ->> 'date')` : sql`(data ->> 'date')`;
   await sql`
-    CREATE INDEX records_by_date ON records (user_id, ${date}, seq) WHERE deleted = 0
+    CREATE INDEX records_by_date ON records (user_id, ${date}, seq)
+    WHERE deleted = 0 AND kind != 'xpEvent'
   `.execute(db);
 }
