@@ -1,19 +1,38 @@
-import type { Option } from '@tracker/core/food/reader/options';
+import { ROLE } from '@tracker/core/food/reader/nameRoles';
+import { isBrandAsked } from '@tracker/core/food/reader/nameEvidence';
+import { isPackaged } from '@tracker/core/food/reader/nameMatch';
+import { bestFirst, type Option } from '@tracker/core/food/reader/option';
 import type { Line } from '@tracker/core/food/reader/senses';
 import { isArticle } from '@tracker/core/food/reader/tokens';
 import type { Answer } from './fit';
 import { verdictOn } from './judge';
 import type { LabelledFood } from './labels';
 
-const BEST_SEQUENCES = 40;
-const BEST_RIGHT_OPTIONS = 25;
-const HARM = { right: 0, wrong: 0, far: 1 };
+const BEST_SEQUENCES = 30;
+const LEEWAY = +(process.env.LW ?? 1);
+/** A right answer that is far-fetched hardly needs to lose. */
+const HARM = { right: +(process.env.HR ?? -1.5), wrong: 0, far: 1 };
 
 export const asLogged = ({ match: { food }, kcal }: Option) => ({
   name: food.name,
   brand: food.brand,
   kcal,
 });
+
+export const foodsUnder = ({ tokens }: Line, { match }: Option, foods: LabelledFood[]) =>
+  foods.filter(
+    ({ start, end }) => tokens[match.first]!.start < end && tokens[match.last]!.end > start,
+  );
+
+/** In words: those that the food adds, less those that it accounts for. */
+function howFarFetched(line: Line, { match }: Option) {
+  const added = [...match.roles].filter(
+    ([word, role]) => role < ROLE.plain && !match.asked.has(word),
+  );
+  const explained = [...match.explained.keys()].filter((at) => line.kinds[at]).length;
+  const isNamesake = isPackaged(match.food) && !isBrandAsked(line, match);
+  return 2 * Math.log1p(added.length) - 2 * explained + (isNamesake ? 2.5 : 0);
+}
 
 /** The best ways to cut a line, where the reader itself wants only the very best. */
 function bestSequences(line: Line, options: Option[], bonus: number): Option[][] {
@@ -41,24 +60,41 @@ function bestSequences(line: Line, options: Option[], bonus: number): Option[][]
 export function answersTo(line: Line, stretches: Option[][], foods: LabelledFood[]): Answer[] {
   const { tokens } = line;
   const options = stretches.flat().sort((a, b) => b.score - a.score);
-  const foodsOf = ({ match }: Option) =>
-    foods.filter(
-      ({ start, end }) => tokens[match.first]!.start < end && tokens[match.last]!.end > start,
-    );
+  const foodsOf = (option: Option) => foodsUnder(line, option, foods);
+  const allRight = options.filter((option) => {
+    const covered = foodsOf(option);
+    return covered.length > 0 && verdictOn(covered, [asLogged(option)]) === 'right';
+  });
+  // Labels accept many foods, of which people expect the plainest.
+  const least = new Map<string, number>();
+  const keyOf = (option: Option) =>
+    foodsOf(option)
+      .map(({ start }) => start)
+      .join();
+  const farFetched = new Map(allRight.map((option) => [option, howFarFetched(line, option)]));
+  for (const [option, by] of farFetched) {
+    least.set(keyOf(option), Math.min(by, least.get(keyOf(option)) ?? Infinity));
+  }
   const fitting = new Set(
-    options.filter((option) => {
-      const covered = foodsOf(option);
-      return covered.length > 0 && verdictOn(covered, [asLogged(option)]) === 'right';
-    }),
+    allRight.filter((one) => farFetched.get(one)! <= least.get(keyOf(one))! + LEEWAY),
   );
 
-  const alone = [...options.slice(0, BEST_SEQUENCES), ...[...fitting].slice(0, BEST_RIGHT_OPTIONS)];
+  // Other ways to cut the line, and other foods and amounts for each part of the right way.
+  const leaders = stretches.map(([best]) => best!).sort(bestFirst);
+  const [right = []] = foods.length > 1 ? bestSequences(line, [...fitting], 8) : [];
+  const swaps = (right.length > 0 ? right : [undefined]).flatMap((_, at) => {
+    const [before, after] = [right.slice(0, at), right.slice(at + 1)];
+    const between = options.filter(
+      ({ asked }) =>
+        asked.from > (before.at(-1)?.asked.to ?? -1) &&
+        asked.to < (after[0]?.asked.from ?? Infinity),
+    );
+    const likeliest = (some: Option[]) => some.slice(0, BEST_SEQUENCES / foods.length);
+    const tried = [...likeliest(between), ...likeliest(between.filter((one) => fitting.has(one)))];
+    return [[], ...tried.map((one) => [one])].map((swap) => [...before, ...swap, ...after]);
+  });
+  const sequences = [...[0, 4].flatMap((bonus) => bestSequences(line, leaders, bonus)), ...swaps];
   const numbers = new Map(options.map((option, at) => [option, at]));
-  const sequences = [
-    ...bestSequences(line, options, 0),
-    ...(foods.length > 1 ? bestSequences(line, [...fitting], 5) : alone.map((one) => [one])),
-    [],
-  ];
   const distinct = new Map(
     sequences.map((all) => [all.map((one) => numbers.get(one)).join(), all]),
   );
@@ -75,18 +111,24 @@ export function answersTo(line: Line, stretches: Option[][], foods: LabelledFood
   const judged = [...distinct.values()].map((sequence) => {
     const covered = sequence.flatMap(foodsOf);
     const verdict = verdictOn(foods, sequence.map(asLogged));
-    const isRight = verdict === 'right' && usesEveryAmount(sequence);
+    const isNamed = foods.length === 1 || sequence.every((option) => farFetched.has(option));
+    const isRight = verdict === 'right' && isNamed && usesEveryAmount(sequence);
     const isCutRight =
       covered.length === foods.length &&
       new Set(covered).size === foods.length &&
       sequence.every((option) => fitting.has(option));
     const evidence = sequence.flatMap((option) => option.evidence);
-    return { evidence, isRight, isCutRight, harm: HARM[verdict] };
+    return {
+      evidence,
+      isRight,
+      isCutRight,
+      harm: HARM[isRight || verdict !== 'right' ? verdict : 'wrong'],
+    };
   });
   // A total that is right by luck counts only where no reading has each food right.
   const canBeCutRight = judged.some(({ isRight, isCutRight }) => isRight && isCutRight);
-  return judged.map(({ isCutRight, isRight, ...answer }) => ({
-    ...answer,
-    isRight: isRight && (isCutRight || (!canBeCutRight && foods.length === 1)),
-  }));
+  return judged.map(({ isCutRight, ...answer }) => {
+    const isRight = answer.isRight && (isCutRight || (!canBeCutRight && foods.length === 1));
+    return { ...answer, isRight, harm: isRight ? 0 : answer.harm };
+  });
 }

@@ -16,13 +16,13 @@ interface Settings {
   prior: Weights;
   /** How strongly. */
   pullOf(feature: string): number;
+  ceilingOf?(feature: string): number;
   /** A feature met in fewer questions than this keeps its prior. */
   fewestUses: number;
 }
 
 const SEED = 1;
 const PASSES = 12;
-const STEP = 0.12;
 
 /** Fits weights under which the right answers are likeliest: a log-linear model, by AdaGrad. */
 export class Fit {
@@ -60,10 +60,12 @@ export class Fit {
     return this.numbers.get(name)!;
   }
 
-  solve({ prior, pullOf, fewestUses }: Settings): Weights {
+  solve({ prior, pullOf, fewestUses, ceilingOf = () => Infinity }: Settings): Weights {
     const names = [...this.numbers.keys()];
     const start = Float64Array.from(names, (name) => prior.get(name) ?? 0);
     const pulls = Float64Array.from(names, (name, at) => pullOf(name) / this.uses[at]!);
+    const STEP = +(process.env.ST ?? 0.1);
+    const ceilings = Float64Array.from(names, ceilingOf);
     const weights = start.slice();
     const slopes = new Float64Array(names.length);
     const travelled = new Float64Array(names.length).fill(0.05);
@@ -91,7 +93,8 @@ export class Fit {
       for (const at of distinct) {
         if (this.uses[at]! < fewestUses) continue;
         travelled[at]! += slopes[at]! ** 2;
-        weights[at]! += (STEP * slopes[at]!) / Math.sqrt(travelled[at]!);
+        const moved = weights[at]! + (STEP * slopes[at]!) / Math.sqrt(travelled[at]!);
+        weights[at] = Math.min(moved, ceilings[at]!);
       }
     }
     const rounded = names.map((name, at) => [name, Math.round(weights[at]! * 100) / 100] as const);

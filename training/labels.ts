@@ -60,11 +60,3 @@ export const readLabels = (name: string): LabelledLine[] =>
     .trim()
     .split('\n')
     .map(readRow);
-
-/** Each food of a meal as a line of its own. */
-export const foodsAlone = ({ line, foods }: LabelledLine): LabelledLine[] =>
-  foods.map((food) => ({
-    line: line.slice(food.start, food.end),
-    foods: [{ ...food, start: 0, end: food.end - food.start }],
-    group: 'part',
-  }));

@@ -6,7 +6,7 @@ export function mistyped(lines: LabelledLine[]): LabelledLine[] {
   const random = seededRandom(2);
   return lines.flatMap((labelled) => {
     const word = /[a-z]{6,}$/.exec(labelled.line)?.[0];
-    if (!word || !random.chance(0.2)) return [];
+    if (!word || !random.chance(0.08)) return [];
     const at = 2 + random.below(word.length - 3);
     const slips = [
       word.slice(0, Math.max(4, at)),

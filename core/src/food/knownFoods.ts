@@ -90,12 +90,6 @@ export class KnownFoods {
     return this.corrections.get(key) ?? (own || this.byKey.get(key));
   }
 
-  matching(terms: string, meal: Meal) {
-    return [...this.all()]
-      .filter(({ food }) => food.name.toLowerCase().includes(terms.toLowerCase()))
-      .sort((a, b) => this.habitOf(b, meal) - this.habitOf(a, meal));
-  }
-
   withOwnPortions(food: Loggable): Loggable {
     return withNamedPortions(food, this.namedPortions);
   }

@@ -22,8 +22,8 @@ export interface AskedAmount {
 }
 
 const MOST_WORDS_BETWEEN = 6;
-const isLink = (token?: Token) =>
-  token?.word === 'of' || token?.word === 'x' || token?.word === '-';
+const isLink = (token?: Token) => token?.word === 'of' || token?.word === 'x';
+const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
 
 /** Whether `token` and the one after it can belong to one amount, as in "half of a 12 oz can". */
 function goTogether(tokens: Token[], at: number) {
@@ -38,36 +38,40 @@ function goTogether(tokens: Token[], at: number) {
 }
 
 /** Where the amount before a name may start: at the name itself only if another food could use it. */
-function startsBefore({ tokens, text }: Line, first: number): number[] {
+function startsBefore(line: Line, first: number): number[] {
+  const { tokens, text, kinds } = line;
   let at = first - 1;
-  const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
   while (isWordy(tokens[at]) && first - at <= MOST_WORDS_BETWEEN) at--;
   if (!isAmountWord(tokens[at])) return [first];
 
   const starts = [first];
-  const isApart = tokens.slice(at + 1, first).some(({ role }) => role === 'name');
+  const isApart = kinds.slice(at + 1, first).some((kind) => kind && kind !== 'describing');
   for (; ; at--) {
     const isBracketed = text[tokens[at]!.start - 1] === '(' && isAmountWord(tokens[at - 1]);
     if (isBracketed || goTogether(tokens, at - 1)) {
       if (tokens[at - 1]!.role !== 'number' && isAmountWord(tokens[at])) starts.push(at);
-    } else if (tokens[at]!.role !== 'number' && isDescribedCount(tokens, at - 2)) at--;
-    else break;
+      continue;
+    }
+    const between = wordsWithinAmount(line, at);
+    if (between === 0) break;
+    at -= between;
   }
   while (!isAmountWord(tokens[at])) at++;
-  if (tokens[at - 1]?.role === 'name') return [...new Set([...starts, at])];
+  if (kinds[at - 1] && !line.isProse) return [...new Set([...starts, at])];
   return isApart ? [first, at] : [at];
 }
 
-/** The "two heaped" of "two heaped spoons". */
-const isDescribedCount = (tokens: Token[], at: number) =>
-  tokens[at]?.role === 'number' &&
-  tokens[at + 1]?.role === 'name' &&
-  tokens[at + 1]!.word === tokens[at + 1]!.spelling;
+/** How many words before a measure only describe it: one in "two heaped spoons". */
+function wordsWithinAmount({ tokens, kinds }: Line, measure: number) {
+  let at = measure - 1;
+  while (kinds[at] === 'describing' || kinds[at] === 'ordinary') at--;
+  const isCounted = tokens[at]?.role === 'number' || tokens[at]?.role === 'size';
+  return isCounted && tokens[measure]!.role !== 'number' ? measure - 1 - at : 0;
+}
 
 /** Where the amount after a name may end, as in "rice 150 g", "eggs x2" or "salmon, 150 g". */
 function endsAfter({ tokens }: Line, last: number): number[] {
   let at = last + 1;
-  const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
   while (isWordy(tokens[at]) && at - last <= MOST_WORDS_BETWEEN) at++;
   const hasComma = tokens[at]?.role === 'comma';
   if (hasComma) at++;
@@ -105,8 +109,10 @@ function readAmount(line: Line, match: NameMatch, from: number, to: number): Ask
   let isEach = tokens[to + 1]?.word === 'each';
   for (let at = from; at <= to; at++) {
     const { role, word, value = 1 } = tokens[at]!;
-    const next = tokens[tokens[at + 1]?.word === '-' ? at + 2 : at + 1];
-    if (role === 'holder') asked.holder ??= { ...HOLDERS.get(word)!, word };
+    const next = tokens[at + 1];
+    // A "single serving bag" is a bag.
+    if (role === 'holder' && (asked.holder?.family ?? 'serving') === 'serving')
+      asked.holder = { ...HOLDERS.get(word)!, word };
     if (match.explained.has(at)) continue;
     if (role === 'size') asked.size ??= SIZES.get(word);
     if (role === 'unit' && !asked.unit) asked.unit = UNITS.get(word);

@@ -1,4 +1,4 @@
-import { bestFirst, type Option } from './options';
+import { bestFirst, type Option } from './option';
 import type { Line } from './senses';
 
 /** The option chosen for one food, and all that could take its place. */

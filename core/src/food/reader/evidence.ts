@@ -15,3 +15,22 @@ export class Evidence {
     this.score += Number(value) * (this.weights.get(feature) ?? 0);
   }
 }
+
+interface Names extends Map<unknown, Names> {
+  name?: string;
+}
+const names: Names = new Map();
+
+function within(names: Names, key: unknown) {
+  let found = names.get(key);
+  if (!found) names.set(key, (found = new Map()));
+  return found;
+}
+
+/** Spells each feature's name once: making and hashing them took a third of a reading. */
+export function fact(words: TemplateStringsArray, one?: string, two?: string, three?: string) {
+  let found = within(within(names, words), one);
+  if (words.length > 2) found = within(found, two);
+  if (words.length > 3) found = within(found, three);
+  return (found.name ??= String.raw({ raw: words }, one, two, three));
+}

@@ -2,17 +2,15 @@ import type { Loggable } from '../entries';
 import { usualHelping } from '../helpings';
 import type { KnownFood } from '../knownFoods';
 import { kcalIn } from './helpingOptions';
-import { isPackaged } from './nameMatch';
-import { namingWords, ROLE } from './nameRoles';
-import { bestFirst, bestOfEachFood, type Option } from './options';
+import { isPackaged, wordsOf } from './nameMatch';
+import { ROLE } from './nameRoles';
+import { bestFirst, bestOfEachFood, isGuessed, isInWrongState, type Option } from './option';
 import { wordsFor } from './proposals';
 import type { Line } from './senses';
-import { KIND_WORDS, wordSet } from './wordLists';
+import { KIND_WORDS, PROCESSING_WORDS } from './wordLists';
 
 /** Grams of protein, carbs and fat in 100 g by which two kinds of one food may differ in all. */
 const MOST_DIFFERENCE = { atLeast: 14, share: 0.55 };
-/** These make another food of it, and not a kind. */
-const CHANGING_WORDS = wordSet('dried fried candied pickled');
 
 const isUncooked = ({ state }: Loggable) => state !== undefined && state !== 'ready';
 
@@ -32,12 +30,10 @@ function isMadeAlike(one: Loggable, other: Loggable) {
 function isKindAskedFor({ match: { food, roles, asked } }: Option) {
   const unasked = [...roles].filter(([word, role]) => role < ROLE.plain && !asked.has(word));
   if (unasked.length === 0) return true;
-  if (unasked.some(([word, role]) => role === ROLE.addition || CHANGING_WORDS.has(word))) {
+  if (unasked.some(([word, role]) => role === ROLE.addition || PROCESSING_WORDS.has(word))) {
     return false;
   }
-  const lead = namingWords(
-    ((food as { family?: string }).family ?? food.name).replace(/(?:,|\(| with | in ).*/i, ''),
-  );
+  const lead = wordsOf(food).family;
   const needed = isPackaged(food) || food.source === 'own' ? lead.slice(-1) : lead;
   const telling = needed.filter((word) => !KIND_WORDS.has(word));
   const isVarietyAsked = unasked.every(
@@ -49,9 +45,6 @@ function isKindAskedFor({ match: { food, roles, asked } }: Option) {
   );
 }
 
-const isGuessed = ({ match }: Option, how: string) =>
-  [...match.explained.values()].some(({ sense }) => sense.how === how);
-
 /** Whether a food of the player's is what they mean, where the catalogue would give `expected`. */
 function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option) {
   const { food, explained, first, last } = option.match;
@@ -60,9 +53,7 @@ function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option)
     .slice(first, last + 1)
     .some((kind, at) => kind && !explained.has(first + at));
   const isOtherState = option.asked.state
-    ? option.asked.state === 'cooked'
-      ? isUncooked(food)
-      : !isUncooked(food) && food.counterpartId !== undefined
+    ? isInWrongState(option)
     : isUncooked(food) && !(expected && isUncooked(expected.match.food));
   if (skips || (option.fit !== 'measured' && expected?.fit === 'measured')) return false;
   if (isGuessed(option, 'respelt') && !(expected && isGuessed(expected, 'respelt'))) return false;
@@ -95,10 +86,11 @@ export function withHabitsFirst(
   rivals: Option[],
   habitOf: (mine: KnownFood) => number,
 ) {
-  const expected = rivals.find(({ match }) => match.isListed);
+  const expected = rivals.find(({ match }) => match.nominee.listed);
   const toBeat = Math.max(rivals[0]!.score, 2 * rivals[0]!.match.explained.size);
   for (const option of bestOfEachFood(rivals)) {
-    const { mine, explained } = option.match;
+    const { nominee, explained } = option.match;
+    const { mine } = nominee;
     if (!mine) continue;
     withUsualAmount(option, mine);
     if (!isMeant(line, option, mine, expected)) continue;

@@ -1,9 +1,12 @@
-import { formatQuantity, roundTo } from '../../format';
+import { formatQuantity } from '../../format';
 import type { Loggable } from '../entries';
+import { LONGEST_SERVING_LABEL } from '../food';
 import { defaultHelping, itemFor, unitsOf, type Helping, type Measure } from '../helpings';
 import { describeAmount, weightText } from '../portionLabels';
 import type { AskedAmount } from './askedAmounts';
-import { HOLDERS, type Size, type Unit } from './measureWords';
+import { fact } from './evidence';
+import { HOLDERS, SIZES, UNITS, type Size, type Unit } from './measureWords';
+import { wordsOf } from './nameMatch';
 import { amountPerMl, portionFacts, wordsOfOwn, type PortionFacts } from './portionFacts';
 import type { Line } from './senses';
 
@@ -15,9 +18,8 @@ export interface HelpingOption {
   fit: 'measured' | 'guessed' | 'unknown';
 }
 
-const SERVINGS = { least: 0.1, most: 50 };
-const AMOUNTS = { least: 0.1, most: 5000 };
-const within = (value: number, { least, most }: typeof AMOUNTS) => value >= least && value <= most;
+const MOST_SERVINGS = 50;
+const isAmount = (amount: number) => amount >= 0.1 && amount <= 5000;
 
 const madeUp = (food: Loggable, label: string, amount: number, kind: Measure['kind']): Measure => ({
   label: `${label} (${weightText(amount, food.servingUnit ?? 'g')})`,
@@ -28,22 +30,22 @@ const madeUp = (food: Loggable, label: string, amount: number, kind: Measure['ki
 
 /** A helping within an entry's limits: 60 almonds are one serving of 60. */
 function savable(food: Loggable, { quantity, measure }: Helping): Helping | undefined {
-  const helping = { quantity: roundTo(quantity, 3), measure };
-  if (!measure.amount) return within(helping.quantity, SERVINGS) ? helping : undefined;
+  const helping = { quantity: Math.round(quantity * 1000) / 1000, measure };
+  const isServings = helping.quantity >= 0.1 && helping.quantity <= MOST_SERVINGS;
+  if (!measure.amount) return isServings ? helping : undefined;
   const amount = helping.quantity * measure.amount;
-  if (!within(amount, AMOUNTS)) return undefined;
-  if (measure.unit) {
-    const most = Math.floor(AMOUNTS.most / (measure.unit.endsWith('oz') ? 30 : 1));
-    return within(helping.quantity, { ...AMOUNTS, most }) ? helping : undefined;
-  }
-  if (within(helping.quantity, SERVINGS) && within(measure.amount, AMOUNTS)) return helping;
-  const label = describeAmount(itemFor(food, helping)).slice(0, 100);
+  if (!isAmount(amount)) return undefined;
+  if (measure.unit) return helping.quantity >= 0.1 ? helping : undefined;
+  if (isServings && isAmount(measure.amount)) return helping;
+  const label = describeAmount(itemFor(food, helping)).slice(0, LONGEST_SERVING_LABEL);
   return { quantity: 1, measure: { ...measure, label, amount } };
 }
 
 function byUnit(food: Loggable, unit: Unit, quantity: number, line: Line): HelpingOption[] {
-  const option = (fact: string, count: number, measure?: Measure): HelpingOption[] =>
-    measure ? [{ helping: { quantity: count, measure }, facts: [fact], fit: 'measured' }] : [];
+  const option = (how: string, count: number, measure?: Measure): HelpingOption[] =>
+    measure
+      ? [{ helping: { quantity: count, measure }, facts: [fact`unit.${how}`], fit: 'measured' }]
+      : [];
   const scale = (name: string) => unitsOf(food).find((measure) => measure.unit === name);
   if (unit.name === 'oz') {
     return option('weighed', quantity, scale(food.servingUnit === 'ml' ? 'fl oz' : 'oz'));
@@ -53,11 +55,11 @@ function byUnit(food: Loggable, unit: Unit, quantity: number, line: Line): Helpi
   const ml = (line.british && unit.britishMl) || unit.ml!;
   const perMl = amountPerMl(food);
   if (!unit.isHousehold) {
-    const fact = food.servingUnit === 'ml' ? 'poured' : 'poured.solid';
-    if (scale(unit.name)) return option(fact, quantity, scale(unit.name));
-    if (scale('ml') || !perMl) return option(fact, quantity * ml, scale('ml'));
+    const how = food.servingUnit === 'ml' ? 'poured' : 'poured.solid';
+    if (scale(unit.name)) return option(how, quantity, scale(unit.name));
+    if (scale('ml') || !perMl) return option(how, quantity * ml, scale('ml'));
     const label = formatQuantity(quantity, unit.name, 2);
-    return option(fact, 1, madeUp(food, label, quantity * ml * perMl, 'volume'));
+    return option(how, 1, madeUp(food, label, quantity * ml * perMl, 'volume'));
   }
   const listed = portionFacts(food).filter((portion) => portion.unit === unit && ml === unit.ml);
   const own = listed.find(({ count }) => count === 1) ?? listed[0];
@@ -74,55 +76,75 @@ function wantOf({ quantity, holder, size }: AskedAmount, isPlural: boolean) {
   return quantity <= 3 ? 'few' : 'many';
 }
 
-/** How much larger than the portion the typed size is, and the fact to note. */
-function resized(asked: Size | undefined, own: Size | undefined): [number, string] {
-  if (!asked) return [1, `size.unasked.${own?.name ?? 'none'}`];
-  if (asked === own) return [1, 'size.same'];
-  return [asked.factor / (own?.factor ?? 1), `size.scaled.${own?.name ?? 'none'}`];
-}
-
 const isCountable = ({ kind }: PortionFacts) =>
   kind === 'whole' || kind === 'piece' || kind === 'slice' || kind === 'item';
 
+/** A size that the food does not list is worked out from one that it does. */
+function resized(food: Loggable, portion: PortionFacts, quantity: number, size?: Size): Helping {
+  const { measure, words } = portion;
+  if (!size || size === portion.size) return { quantity, measure };
+  const factor = size.factor / (portion.size?.factor ?? 1);
+  if (!measure.amount) return { quantity: quantity * factor, measure };
+  const thing = portion.count === 1 && !portion.unit ? words : ['serving'];
+  const label = ['1', size.name, ...thing.filter((word) => !SIZES.has(word)).slice(0, 1)].join(' ');
+  return { quantity, measure: madeUp(food, label, measure.amount * factor, measure.kind) };
+}
+
 function byPortion(food: Loggable, asked: AskedAmount, typed: string[], want: string) {
-  const { holder, quantity = 1 } = asked;
+  const { holder, size, quantity = 1 } = asked;
+  const portions = portionFacts(food);
+  const { roles } = wordsOf(food);
+  const kindsOffered = new Set<string>();
   const options: HelpingOption[] = [];
+
   function offer(portion: PortionFacts, kind: string, each: number) {
     const { words, isUsual, measure } = portion;
-    const [factor, sizeFact] = resized(asked.size, portion.size);
-    const isOne = kind !== 'helping';
+    const isOne = kind === portion.kind;
     const isSame = isOne && holder !== undefined && words.includes(holder.word);
-    const isAlike = holder && words.some((word) => HOLDERS.get(word)?.family === holder.family);
-    const facts = [`${want}.${kind}`, sizeFact];
-    const note = (fact: string, holds: unknown) => holds && facts.push(fact);
-    note(`${want}.usual`, isUsual);
-    note(`${holder?.word}.usual`, holder && isUsual && !isSame);
-    note('holder.same', isSame);
-    note(`${want}.same`, isSame);
-    note('holder.alike', isAlike && !isSame);
-    note(`${want}.named`, isOne && !isSame && words.some((word) => typed.includes(word)));
-    note('portion.counted', isOne && words.includes(asked.counted ?? '') && !isSame);
-    note('portion.estimated', measure.estimated);
-    note(
-      'portion.firstOfItsKind',
-      options.every(({ facts }) => facts[0] !== `${want}.${kind}`),
-    );
+    const isAlike =
+      (want === 'piece' && kind === 'slice') ||
+      words.some((word) => HOLDERS.get(word)?.family === want);
+    const sizing = !size ? 'unasked' : size === portion.size ? 'same' : 'scaled';
+    const ownSize = sizing === 'same' ? 'size' : (portion.size?.name ?? 'none');
+    const facts = [fact`${want}.${kind}`, fact`${sizing}.${ownSize}`];
+    if (isUsual) facts.push(fact`${want}.usual`, fact`usual.${kind}`);
+    else if (words.at(-1) === portions[0]!.words.at(-1)) facts.push(fact`${want}.likeUsual`);
+    if (isSame) facts.push('holder.same', fact`${want}.same`);
+    else {
+      if (holder && isUsual) facts.push(fact`${holder.word}.asUsual`);
+      if (isAlike) facts.push(fact`${want}.alike`);
+      if (isOne && words.some((word) => typed.includes(word))) facts.push(fact`${want}.named`);
+      if (isOne && words.includes(asked.counted ?? '')) facts.push('portion.counted');
+    }
+    const isKnown = (word: string) =>
+      roles.has(word) || HOLDERS.has(word) || SIZES.has(word) || UNITS.has(word);
+    if (words.length > 1 && !words.every(isKnown)) facts.push('portion.particular');
+    if (measure.estimated) facts.push(isUsual ? 'portion.estimatedUsual' : 'portion.estimated');
+    if (kindsOffered.size < kindsOffered.add(kind).size) facts.push('portion.firstOfItsKind');
+
     const isCounted = isOne && isCountable(portion);
     const fits = holder
       ? isSame || isAlike || want === 'serving' || (want === 'piece' && isCounted)
       : isCounted || quantity <= 3;
-    const helping = { quantity: quantity * factor * each, measure };
+    const helping = resized(food, portion, quantity * each, size);
     options.push({ helping, facts, fit: fits ? 'measured' : 'guessed' });
   }
 
-  for (const portion of portionFacts(food)) {
+  for (const portion of portions) {
     const { kind, count, isUsual } = portion;
     const isMeasuredOut = kind === 'volume' || kind === 'weight';
-    if (isUsual && (count !== 1 || isMeasuredOut)) offer(portion, 'helping', 1);
+    if (isUsual && isMeasuredOut) offer(portion, kind === 'volume' ? 'spooned' : 'weighed', 1);
+    else if (isUsual && count !== 1) offer(portion, count > 1 ? 'several' : 'fraction', 1);
     // A serving is the usual amount, whatever else is listed.
     if (holder?.word === 'serving' && (!isUsual || count !== 1)) continue;
     if (kind === 'item' || (count === 1 && !isMeasuredOut)) offer(portion, kind, 1 / count);
-    else if (count === 1 && !isUsual && portion.unit?.name === 'cup') offer(portion, 'cup', 1);
+    else if (
+      portion.unit?.name === 'cup' &&
+      !kindsOffered.has('cup') &&
+      !(isUsual && count === 1)
+    ) {
+      offer(portion, 'cup', 1 / count);
+    }
   }
   return options;
 }
@@ -132,12 +154,15 @@ function byHolder(food: Loggable, { holder, size, quantity = 1 }: AskedAmount, l
   if (!holder || !food.servingAmount) return [];
   const ml = (line.british && holder.britishMl) || holder.ml;
   const sort = food.servingUnit === 'ml' ? 'drink' : 'volume';
-  const amounts = { [sort]: ml && ml * (amountPerMl(food) ?? 0), weight: holder.g };
+  const amounts = {
+    [sort]: ml && ml * (amountPerMl(food) ?? 0),
+    weight: sort === 'drink' && holder.family !== 'dab' ? 0 : holder.g,
+  };
   return Object.entries(amounts).flatMap(([by, amount]): HelpingOption[] => {
     if (!amount) return [];
     const label = ['1', size?.name, holder.word].filter(Boolean).join(' ');
     const measure = madeUp(food, label, amount * (size?.factor ?? 1), 'container');
-    const facts = [`${holder.family}.typical.${by}`, `${holder.word}.typical.${by}`];
+    const facts = [fact`${holder.family}.typical.${by}`, fact`${holder.word}.asTypical.${by}`];
     return [{ helping: { quantity, measure }, facts, fit: 'measured' }];
   });
 }
@@ -168,7 +193,7 @@ export function helpingOptions(line: Line, food: Loggable, asked: AskedAmount): 
     return helping ? { ...option, helping } : [];
   });
   if (allowed.length > 0) return allowed;
-  return [{ helping: defaultHelping(food), facts: ['unmeasured'], fit: 'unknown' }];
+  return [{ helping: defaultHelping(food), facts: [], fit: 'unknown' }];
 }
 
 /** Without making the whole entry, since every option is asked. */

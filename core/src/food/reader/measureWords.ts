@@ -46,12 +46,11 @@ export interface Holder {
 }
 
 export const HOLDERS = bySpelling<Holder>([
-  ['slice rasher strip wedge sliver', { family: 'slice' }],
+  ['slice rasher strip wedge sliver', { family: 'slice', g: 30 }],
   ['piece pc pcs link spear stalk floret fillet filet ear leaf sheet', { family: 'piece' }],
   ['clove segment head bunch sprig stick bar ball loaf rack slab', { family: 'piece' }],
   ['square cube chunk', { family: 'piece', g: 10 }],
-  ['pack package packet bag pouch box', { family: 'pack' }],
-  ['sachet', { family: 'pack' }],
+  ['pack package packet bag pouch box sachet', { family: 'pack' }],
   ['pot tub container', { family: 'pack', g: 150 }],
   ['block', { family: 'pack', g: 350 }],
   ['jar', { family: 'pack', g: 400 }],
@@ -83,6 +82,7 @@ export interface Size {
 
 export const SIZES = bySpelling<Size>([
   ['mini miniature tiny funsize bitesize snacksize', { name: 'mini', factor: 0.35 }],
+  ['personal', { name: 'personal', factor: 0.5 }],
   ['small sm little tall thin', { name: 'small', factor: 0.7 }],
   ['medium med grande', { name: 'medium', factor: 1 }],
   ['large lg lrg big venti thick', { name: 'large', factor: 1.35 }],

@@ -1,100 +1,127 @@
-import type { Evidence } from './evidence';
-import { isPackaged, type NameMatch } from './nameMatch';
+import { fact, type Evidence } from './evidence';
+import { makerOf, wordsOf, type NameMatch } from './nameMatch';
 import { ROLE, ROLE_NAMES } from './nameRoles';
 import type { Line } from './senses';
 import { isBoundary } from './tokens';
+import { COOKING_WORDS, PROCESSING_WORDS, VARIANT_WORDS } from './wordLists';
 
 const JOINS_FOODS = / (?:and|&|'?n'?|with|on|in) /i;
+
+const isOfBrand = (role: number) => role >= ROLE.brand && role <= ROLE.chain;
+
+/** "Pizza" does not ask for Pizza Hut, but "hut" and "taco bell" ask for theirs. */
+export function isBrandAsked({ kinds }: Line, { explained, roles, asked }: NameMatch) {
+  const places = [...explained].filter(([, { role }]) => isOfBrand(role)).map(([at]) => at);
+  if (places.some((at) => kinds[at] === 'rare' || kinds[at] === 'ordinary')) return true;
+  return (
+    places.length > 1 ||
+    (places.length > 0 && [...roles].every(([word, role]) => !isOfBrand(role) || asked.has(word)))
+  );
+}
 
 /** What the food makes of each typed word. */
 function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, maker: string) {
   const { tokens, kinds } = line;
+  const style = line.isProse ? 'prose' : 'list';
   let namesAFood = false;
+  let isOnlyBrand = true;
   for (let at = match.first; at <= match.last; at++) {
     const token = tokens[at]!;
     const kind = kinds[at] ?? token.role;
     const { sense, role } = match.explained.get(at) ?? {};
     if (!sense || role === undefined) {
-      if (token.role === 'joiner') {
-        const joiner = token.word === 'and' || token.word === 'with' ? token.word : 'other';
-        evidence.add(`crosses.${joiner}`, 1);
-        evidence.add(
-          `crosses.${maker}.${JOINS_FOODS.test(match.food.name) ? 'alike' : 'unlike'}`,
-          1,
-        );
-      } else evidence.add(`skips.${kind}`, 1);
-      evidence.add('prose.crosses', line.isProse && isBoundary(token));
+      const joiner = token.word === 'and' || token.word === 'with' ? token.word : kind;
+      evidence.add(fact`${style}.skips.${joiner}`, 1);
+      if (token.role !== 'joiner') continue;
+      const name = JOINS_FOODS.test(match.food.name) ? 'joinedToo' : 'unjoined';
+      evidence.add(fact`${maker}.${name}`, 1);
       continue;
     }
     namesAFood ||= kind === 'food' || kind === 'rare';
-    evidence.add(`explains.${kind}`, 1);
-    evidence.add(`explains.${kind}.packaged`, maker !== 'generic');
-    evidence.add(`as.${ROLE_NAMES[role]}`, 1);
-    evidence.add(`as.${ROLE_NAMES[role]}.${kind}`, role >= ROLE.brand);
-    evidence.add('deniesWrongly', Boolean(token.isDenied) !== (role === ROLE.denied));
+    isOnlyBrand &&= role === ROLE.maker || role === ROLE.chain || !kinds[at];
+    evidence.add(fact`explains.${kind}`, 1);
+    evidence.add(fact`${maker}.explains.${kind}`, 1);
+    evidence.add(fact`prose.explains.${kind}`, line.isProse);
+    evidence.add(fact`as.${ROLE_NAMES[role]}`, 1);
+    if (role >= ROLE.brand) evidence.add(fact`as.${ROLE_NAMES[role]}.${kind}`, 1);
+    evidence.add('name.deniesWrongly', Boolean(token.isDenied) !== (role === ROLE.denied));
     if (sense.how === 'typed') continue;
-    evidence.add(`by.${sense.how}`, 1 / sense.places.length);
-    evidence.add(`by.${sense.how}.${kind}`, 1);
-    evidence.add(`by.${sense.how}.cost`, sense.cost / sense.places.length);
+    evidence.add(fact`by.${sense.how}`, 1 / sense.places.length);
+    evidence.add(fact`by.${sense.how}.${kind}`, 1);
+    evidence.add(fact`by.${sense.how}.${maker}`, 1);
+    evidence.add(fact`by.${sense.how}.cost`, sense.cost / sense.places.length);
   }
-  evidence.add(line.isProse ? 'prose.noFoodWord' : 'noFoodWord', !namesAFood);
-  evidence.add(`follows.${kinds[match.first - 1]}`, Boolean(kinds[match.first - 1]));
-  evidence.add(`precedes.${kinds[match.last + 1]}`, Boolean(kinds[match.last + 1]));
+  const [before, after] = [kinds[match.first - 1], kinds[match.last + 1]];
+  evidence.add(fact`${style}.noFoodWord`, !namesAFood);
+  evidence.add(fact`${maker}.onlyBrand`, isOnlyBrand);
+  if (before) evidence.add(fact`${style}.follows.${before}`, 1);
+  // Plantain chips may be chips, but they are not tortilla chips.
+  const replaces = before && wordsOf(match.food).lead.some((word) => !match.asked.has(word));
+  evidence.add('name.replacesAWord', Boolean(replaces));
+  if (after) evidence.add(fact`${style}.precedes.${after}`, 1);
+  evidence.add(fact`${maker}.precedesAName`, after === 'food' || after === 'describing');
 }
 
 /** What the food's name says that was not asked for. */
-function addUnaskedWords(evidence: Evidence, { roles, asked }: NameMatch, maker: string) {
+function addUnaskedWords(evidence: Evidence, { food, roles, asked }: NameMatch, maker: string) {
   let unasked = 0;
-  let brandWords = 0;
-  let brandAsked = 0;
   for (const [word, role] of roles) {
-    if (role >= ROLE.brand && role <= ROLE.chain) {
-      brandWords++;
-      brandAsked += Number(asked.has(word));
-    }
     if (asked.has(word) || role >= ROLE.brand) continue;
-    evidence.add(`unasked.${ROLE_NAMES[role]}`, 1);
-    evidence.add(`unasked word ${word}`, role !== ROLE.denied);
+    evidence.add(fact`unasked.${ROLE_NAMES[role]}`, 1);
+    if (role === ROLE.denied) continue;
+    evidence.add('unasked.variant', VARIANT_WORDS.has(word));
+    evidence.add('unasked.processing', PROCESSING_WORDS.has(word));
+    evidence.add('name.saysHowCooked', COOKING_WORDS.has(word));
     if (role < ROLE.plain) unasked++;
   }
-  evidence.add(`${maker}.exact`, unasked === 0);
-  evidence.add(`${maker}.unasked`, Math.log1p(unasked));
-  evidence.add(`${maker}.brandAsked`, brandAsked > 0);
-  evidence.add(`${maker}.wholeBrandAsked`, brandAsked > 0 && brandAsked === brandWords);
+  const { family } = wordsOf(food);
+  evidence.add(fact`${maker}.exact`, unasked === 0);
+  evidence.add(fact`${maker}.unasked`, Math.log1p(unasked));
+  evidence.add(
+    fact`${maker}.familyAsked`,
+    family.every((word) => asked.has(word)),
+  );
+  evidence.add(fact`${maker}.familyUnasked`, !family.some((word) => asked.has(word)));
 }
 
 /** An English name ends in what the food is: chocolate milk is not milk chocolate. */
 function addWordOrder(evidence: Evidence, line: Line, match: NameMatch, maker: string) {
-  const words = [...match.roles].filter(([, role]) => role < ROLE.plain).map(([word]) => word);
+  const { inOrder, lead } = wordsOf(match.food);
   let before = -1;
-  let typedHead: string | undefined;
+  let typedHead = '';
   let isLead = true;
   for (let at = match.first; at <= match.last; at++) {
     const token = line.tokens[at]!;
     isLead &&= !isBoundary(token) || token.word === 'and';
     const word = match.explained.get(at)?.sense.meant.at(-1);
-    const place = word ? words.indexOf(word) : -1;
-    if (word && isLead && line.kinds[at] !== 'describing') typedHead = word;
+    if (word && isLead && (line.kinds[at] !== 'describing' || !typedHead)) typedHead = word;
+    const place = word ? inOrder.indexOf(word) : -1;
     if (place < 0) continue;
-    evidence.add(`${maker}.inOrder`, before >= 0 && place === before + 1);
-    evidence.add(`${maker}.outOfOrder`, place < before);
+    evidence.add(fact`${maker}.inOrder`, before >= 0 && place === before + 1);
+    evidence.add(fact`${maker}.outOfOrder`, place < before);
     before = place;
   }
-  const role = typedHead && match.roles.get(typedHead);
-  if (typeof role === 'number') evidence.add(`endsOn.${ROLE_NAMES[role]}`, 1);
-  evidence.add(`${maker}.endsAlike`, typedHead !== undefined && typedHead === words.at(-1));
+  evidence.add(fact`endsOn.${ROLE_NAMES[match.roles.get(typedHead) ?? ROLE.related]}`, 1);
+  evidence.add(fact`${maker}.endsAlike`, typedHead === lead.at(-1));
+  evidence.add(fact`${maker}.endAsked`, match.asked.has(lead.at(-1) ?? ''));
+  evidence.add(fact`${maker}.inLead`, lead.includes(typedHead));
 }
 
 export function addNameEvidence(evidence: Evidence, line: Line, match: NameMatch): void {
-  const { food, standing } = match;
-  const maker = food.source === 'menustat' ? 'menu' : isPackaged(food) ? 'product' : 'generic';
-  evidence.add('food', 1);
-  evidence.add(maker, 1);
-  evidence.add(`prose.${maker}`, line.isProse);
-  evidence.add(`${maker}.standing`, standing);
-  evidence.add(`generic.everyday`, maker === 'generic' && Math.max(0, standing));
-  evidence.add(`source.${food.source}`, 1);
-  evidence.add('doubtful', food.doubtful);
+  const { food } = match;
+  const { standing = 0, oddness, strayFood } = match.nominee.listed ?? {};
+  const maker = makerOf(food);
+  evidence.add('any.food', 1);
+  evidence.add(fact`any.${maker}`, 1);
+  evidence.add(fact`prose.${maker}`, line.isProse);
+  evidence.add(fact`${maker}.standing`, standing);
+  evidence.add(fact`${maker}.oddness`, oddness);
+  evidence.add(fact`${maker}.strayFood`, strayFood);
+  evidence.add('generic.everyday', maker === 'generic' && Math.max(0, standing));
+  evidence.add(fact`source.${food.source}`, 1);
+  evidence.add('figures.doubtful', food.doubtful);
+  evidence.add('figures.none', food.kcal === 0 && food.servingUnit === 'g');
+  evidence.add('british.cofid', line.british && food.source === 'cofid');
   addTypedWords(evidence, line, match, maker);
   addUnaskedWords(evidence, match, maker);
   addWordOrder(evidence, line, match, maker);

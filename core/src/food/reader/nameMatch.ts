@@ -1,6 +1,7 @@
 import type { Loggable } from '../entries';
 import type { KnownFood } from '../knownFoods';
-import { nameRoles, ROLE, type Role, type Roles } from './nameRoles';
+import { nameRoles, namingWords, ROLE, type Role, type Roles } from './nameRoles';
+import type { Candidate } from './reading';
 import type { Line, Sense } from './senses';
 
 /** A food put forward for the tokens from `first` to `last`. */
@@ -8,15 +9,14 @@ export interface Nominee {
   food: Loggable;
   first: number;
   last: number;
-  standing: number;
-  otherWords: readonly string[];
-  relatedWords: readonly string[];
-  /** The catalogue put it forward. */
-  isListed?: boolean;
+  otherWords: string[];
+  /** What the catalogue says of it, if it put the food forward. */
+  listed?: Candidate;
   mine?: KnownFood;
 }
 
-export interface NameMatch extends Nominee {
+export interface NameMatch extends Pick<Nominee, 'food' | 'first' | 'last'> {
+  nominee: Nominee;
   roles: Roles;
   /** How each token is accounted for, by its place. */
   explained: Map<number, { sense: Sense; role: Role }>;
@@ -27,23 +27,49 @@ export interface NameMatch extends Nominee {
 /** Entries saved by release 0.1.0 do not say. */
 export const isPackaged = (food: Loggable) => food.packaged ?? Boolean(food.brand || food.barcode);
 
-const analysed = new WeakMap<Loggable, Roles>();
+export const makerOf = (food: Loggable) =>
+  food.source === 'menustat' ? 'menu' : isPackaged(food) ? 'product' : 'generic';
 
-export function rolesOf(food: Loggable): Roles {
-  const { name, brand, source, state } = food;
-  const roles =
-    analysed.get(food) ?? nameRoles({ name, brand, source, state, generic: !isPackaged(food) });
-  analysed.set(food, roles);
-  return roles;
+const leadOf = (name: string) => namingWords(name.replace(/(?:[,(]| (?:with|in|on|from) ).*/i, ''));
+
+function analyse(food: Loggable) {
+  const { name, brand, source, state, family } = food;
+  const roles = nameRoles({ name, brand, source, state, generic: !isPackaged(food) });
+  const lead = leadOf(name);
+  return {
+    roles,
+    inOrder: [...roles.keys()],
+    /** What the food is, before anything is said about it. */
+    lead,
+    /** What it is a variety of. */
+    family: family ? leadOf(family) : lead,
+  };
+}
+
+const analysed = new WeakMap<Loggable, ReturnType<typeof analyse>>();
+
+export function wordsOf(food: Loggable) {
+  if (!analysed.has(food)) analysed.set(food, analyse(food));
+  return analysed.get(food)!;
 }
 
 /** Pairs typed words with the food's, the most direct first. Both ends must find one. */
 export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
-  const { first, last, otherWords, relatedWords } = nominee;
-  const roles = rolesOf(nominee.food);
+  const { first, last, otherWords, listed } = nominee;
+  const { roles, inOrder } = wordsOf(nominee.food);
+  // "Pot pie" and "7 up" start with an amount's word, but "slice bread" is not "Bread slices".
+  if (!line.kinds[first] && nominee.food.source !== 'menustat') {
+    const place = inOrder.indexOf(line.tokens[first]!.word);
+    const next = line.tokens[first + 1];
+    if (place >= 0 && !inOrder[place + 1]?.startsWith(next?.word ?? '')) return undefined;
+  }
   const roleOf = (word: string) =>
     roles.get(word) ??
-    (otherWords.includes(word) ? ROLE.otherName : relatedWords.includes(word) ? ROLE.related : NaN);
+    (otherWords.includes(word)
+      ? ROLE.otherName
+      : listed?.relatedWords.includes(word)
+        ? ROLE.related
+        : NaN);
 
   const fitting = [];
   for (let at = first; at <= last; at++) {
@@ -63,6 +89,6 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
     for (const word of meant) asked.add(word);
   }
   return explained.has(first) && explained.has(last)
-    ? { ...nominee, roles, explained, asked }
+    ? { nominee, food: nominee.food, first, last, roles, explained, asked }
     : undefined;
 }

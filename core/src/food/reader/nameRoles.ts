@@ -70,6 +70,7 @@ function giveGenericRoles(roles: Roles, part: string, words: string[], isLead: b
   const roleAt = (word: string, at: number) => {
     denying ||= DENYING_WORDS.has(word);
     if (DENYING_WORDS.has(word) || PLAIN_WORDS.has(word)) return ROLE.plain;
+    if (!isLead && /^\d/.test(word)) return ROLE.plain;
     if (denying) return ROLE.denied;
     if (!isLead) return aside;
     if (KIND_WORDS.has(word) && words.length > 1) return ROLE.detail;
@@ -81,7 +82,7 @@ function giveGenericRoles(roles: Roles, part: string, words: string[], isLead: b
 export function nameRoles(
   food: Named,
   wordsOf = namingWords,
-  isFoodWord: (word: string) => boolean = () => false,
+  isFoodWord?: (word: string) => boolean,
 ): Roles {
   const roles: Roles = new Map();
   const brandWords = food.brand ? wordsOf(food.brand) : [];
@@ -90,10 +91,13 @@ export function nameRoles(
       .split(AFTER_THE_HEAD)
       .forEach((part, at) => giveGenericRoles(roles, part, wordsOf(part), at === 0));
   } else {
+    let isLeading = food.source !== 'menustat';
     food.name.split(/ with /i).forEach((part, at) => {
       for (const word of wordsOf(part)) {
         // "Chocolate" is part of the name even if the maker's has it too.
-        if (brandWords.includes(word) && !isFoodWord(word)) giveRole(roles, [word], ROLE.brand);
+        isLeading &&= brandWords.includes(word);
+        const isBrand = isFoodWord ? brandWords.includes(word) && !isFoodWord(word) : isLeading;
+        if (isBrand) giveRole(roles, [word], ROLE.brand);
         // What comes with a product makes it another one: a spread "with Breadsticks".
         else if (at > 0 || VARIANT_WORDS.has(word)) giveRole(roles, [word], ROLE.modifier);
         else giveRole(roles, [word], PLAIN_WORDS.has(word) ? ROLE.plain : ROLE.product);

@@ -1,14 +1,11 @@
 import { fromCatalogue, type Loggable } from '../entries';
 import type { Food } from '../food';
 import type { KnownFood, KnownFoods } from '../knownFoods';
-import { rolesOf, type Nominee } from './nameMatch';
+import { wordsOf, type Nominee } from './nameMatch';
 import type { ParsedLine } from './parseLine';
 import { wordsOfOwn } from './portionFacts';
 import type { Candidate, Guess } from './reading';
 import { nameEnds, type Line } from './senses';
-
-/** About that of an ordinary generic food. */
-const STANDING_OF_OWN = 0;
 
 const loggables = new WeakMap<Food, Loggable>();
 
@@ -23,11 +20,12 @@ export function catalogueNominees({ tokens }: Line, candidates: Candidate[]): No
   const starts = new Map(tokens.map(({ start }, at) => [start, at]));
   const ends = new Map(tokens.map(({ end }, at) => [end, at]));
   const foods = new Map<string, Loggable>();
-  return candidates.flatMap(({ food, start, end, ...rest }) => {
+  return candidates.flatMap((candidate) => {
+    const { food, start, end, otherWords } = candidate;
     const [first, last] = [starts.get(start), ends.get(end)];
     if (first === undefined || last === undefined) return [];
     if (!foods.has(food.id)) foods.set(food.id, loggableOf(food));
-    return { ...rest, food: foods.get(food.id)!, first, last, isListed: true };
+    return { food: foods.get(food.id)!, first, last, otherWords, listed: candidate };
   });
 }
 
@@ -39,7 +37,7 @@ export function ownCompletions({ unfinished }: ParsedLine, known: KnownFoods): G
   const { spelling } = unfinished;
   const words = new Set<string>();
   for (const mine of known.all()) {
-    for (const word of [...rolesOf(mine.food).keys(), ...aliasesOf(mine)]) {
+    for (const word of [...wordsOf(mine.food).roles.keys(), ...aliasesOf(mine)]) {
       const goesOn = word.startsWith(spelling) || word.replace(/y$/, 'ies').startsWith(spelling);
       if (goesOn && word !== unfinished.word) words.add(word);
     }
@@ -67,14 +65,14 @@ export function withOwnNominees(line: Line, listed: Nominee[], known: KnownFoods
     };
     current.set(mine, { food, spans: spans.add(`${nominee.first} ${nominee.last}`) });
     // A correction answers to the name of the food that it stands in for.
-    const otherWords = [...nominee.otherWords, ...rolesOf(nominee.food).keys()];
+    const otherWords = [...nominee.otherWords, ...wordsOf(nominee.food).roles.keys()];
     return { ...nominee, food, mine, otherWords };
   });
 
   const ends = line.tokens.map((_, first) => nameEnds(line, first));
   const senses = line.senses.flat();
   for (const mine of known.all()) {
-    const roles = rolesOf(mine.food);
+    const roles = wordsOf(mine.food).roles;
     const { food = known.withOwnPortions(mine.food), spans } = current.get(mine) ?? {};
     const otherWords = [...aliasesOf(mine), ...(food.namedPortions ?? []).flatMap(wordsOfOwn)];
     const has = (word: string) => roles.has(word) || otherWords.includes(word);
@@ -84,8 +82,7 @@ export function withOwnNominees(line: Line, listed: Nominee[], known: KnownFoods
     for (const first of places) {
       for (const last of ends[first]!) {
         if (!places.has(last) || spans?.has(`${first} ${last}`)) continue;
-        const standing = STANDING_OF_OWN;
-        nominees.push({ food, first, last, standing, otherWords, relatedWords: [], mine });
+        nominees.push({ food, first, last, otherWords, mine });
       }
     }
   }

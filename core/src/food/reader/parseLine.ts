@@ -1,6 +1,7 @@
 import { withWholeNumbers } from './numbers';
 import { takeOccasion } from './occasion';
 import type { LineOptions, Occasion } from './reading';
+import { dropRecipeNotes } from './recipeNotes';
 import { isAmountWord, isBoundary, tokensOf, type Token, type TokenRole } from './tokens';
 import { DENYING_WORDS, NAMED_AFTER_A_NUMBER, wordSet } from './wordLists';
 
@@ -70,6 +71,7 @@ function startsAName(tokens: Token[], last: Token) {
 
 export function parseLine(text: string, options: LineOptions = {}): ParsedLine {
   const tokens = withWholeNumbers(withoutEchoes(tokensOf(text)));
+  if (options.recipe) dropRecipeNotes(text, tokens);
   const occasion = takeOccasion(tokens);
   tokens.forEach((token, at) => {
     const before = tokens[at - 1];

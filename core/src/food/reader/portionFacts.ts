@@ -1,21 +1,25 @@
 import type { Loggable } from '../entries';
 import type { Portion, PortionKind } from '../food';
 import { hasUsualAmount, portionsOf, type Measure } from '../helpings';
-import { readPortionLabel } from '../portionLabels';
+import { readPortionLabel, WEIGHT_NOTE } from '../portionLabels';
 import { searchWords } from '../words';
 import { HOLDERS, joinedMeasure, SIZES, UNITS, type Size, type Unit } from './measureWords';
 import { GRAMMAR_WORDS } from './wordLists';
 
-/** One of a food's portions, with what its label says. */
-export interface PortionFacts {
-  measure: Measure;
-  /** `item` is a serving of unknown weight. */
-  kind: PortionKind | 'item';
+interface LabelFacts {
   /** How many it holds: 3 for "3 cookies". */
   count: number;
+  noun: string;
   words: string[];
   size?: Size;
   unit?: Unit;
+}
+
+/** One of a food's portions, with what its label says. */
+export interface PortionFacts extends LabelFacts {
+  measure: Measure;
+  /** `item` is a serving of unknown weight. */
+  kind: PortionKind | 'item';
   isUsual: boolean;
 }
 
@@ -24,8 +28,23 @@ const measureWordsOf = (text: string) =>
 
 const sizeIn = (words: string[]) => SIZES.get(words.find((word) => SIZES.has(word)) ?? '');
 
+/** The same few labels serve most foods. */
+const labels = new Map<string, LabelFacts>();
+const MOST_LABELS_KEPT = 5000;
+
+function labelFacts(label: string): LabelFacts {
+  const text = label.replace(WEIGHT_NOTE, '');
+  if (!labels.has(text)) {
+    if (labels.size === MOST_LABELS_KEPT) labels.clear();
+    const { count, noun } = readPortionLabel(text);
+    const words = measureWordsOf(noun.replace(/\(.*/, ''));
+    labels.set(text, { count, noun, words, size: sizeIn(words), unit: UNITS.get(words[0] ?? '') });
+  }
+  return labels.get(text)!;
+}
+
 /** For portions that a player typed, which have only a label. */
-function kindOfTyped(words: string[], unit?: Unit): PortionKind {
+function kindOfTyped({ words, unit }: LabelFacts): PortionKind {
   if (unit) return unit.g ? 'weight' : 'volume';
   const family = HOLDERS.get(words.find((word) => HOLDERS.has(word)) ?? '')?.family;
   if (!family) return 'whole';
@@ -35,35 +54,36 @@ function kindOfTyped(words: string[], unit?: Unit): PortionKind {
 function readPortions(food: Loggable): PortionFacts[] {
   const hasUsual = hasUsualAmount(food);
   const sizeInName = food.source === 'menustat' ? sizeIn(measureWordsOf(food.name)) : undefined;
-  return portionsOf(food).map((measure, at) => {
-    const { count, noun } = readPortionLabel(measure.label);
-    const words = measureWordsOf(noun.replace(/\(.*/, ''));
-    const unit = UNITS.get(words[0] ?? '');
-    const kind = measure.amount ? (measure.kind ?? kindOfTyped(words, unit)) : 'item';
-    const size = sizeIn(words) ?? sizeInName;
-    return { measure, kind, count, words, size, unit, isUsual: hasUsual && at === 0 };
+  // The catalogue lists "1 cookie" beside "3 cookies" itself.
+  const isComplete = hasUsual && food.source !== 'own' && food.portions?.[0]?.kind;
+  return (isComplete ? food.portions! : portionsOf(food)).map((measure, at) => {
+    const label = labelFacts(measure.label);
+    const { count, noun, words, unit, size = sizeInName } = label;
+    const kind = measure.amount ? (measure.kind ?? kindOfTyped(label)) : 'item';
+    return { count, noun, words, unit, size, measure, kind, isUsual: hasUsual && at === 0 };
   });
-}
-
-/** What must be typed to mean a portion that the player has named. */
-export function wordsOfOwn({ label }: Portion) {
-  const words = searchWords(readPortionLabel(label).noun);
-  const telling = words.filter((word) => !GRAMMAR_WORDS.has(word));
-  return telling.length > 0 ? telling : words;
 }
 
 const read = new WeakMap<Loggable, PortionFacts[]>();
 
 export function portionFacts(food: Loggable): PortionFacts[] {
-  const facts = read.get(food) ?? readPortions(food);
-  read.set(food, facts);
-  return facts;
+  if (!read.has(food)) read.set(food, readPortions(food));
+  return read.get(food)!;
+}
+
+/** What must be typed to mean a portion that the player has named. */
+export function wordsOfOwn({ label }: Portion) {
+  const { words } = labelFacts(label);
+  const telling = words.filter((word) => !GRAMMAR_WORDS.has(word));
+  return telling.length > 0 ? telling : words;
 }
 
 /** A millilitre in the food's own unit, by its density or by a portion such as "1 cup". */
 export function amountPerMl(food: Loggable): number | undefined {
   if (!food.servingAmount) return undefined;
-  if (food.servingUnit === 'ml') return 1;
+  if (food.servingUnit === 'ml' || food.gramsPerMl) {
+    return food.servingUnit === 'ml' ? 1 : food.gramsPerMl;
+  }
   const poured = portionFacts(food).find(({ kind, unit }) => kind === 'volume' && unit?.ml);
-  return food.gramsPerMl ?? (poured && poured.measure.amount! / poured.count / poured.unit!.ml!);
+  return poured && poured.measure.amount! / poured.count / poured.unit!.ml!;
 }

@@ -6,7 +6,7 @@ import { withHabitsFirst } from './habits';
 import { foodlikePhrases, phraseAround } from './leftOver';
 import { MODEL, type Model } from './model';
 import { catalogueNominees, ownCompletions, withOwnNominees } from './nominees';
-import { scoredOptions } from './options';
+import { scoredOptions } from './scoredOptions';
 import { parseLine, textOf } from './parseLine';
 import { proposalsFor } from './proposals';
 import { takeQuickCalories } from './quickCalories';
@@ -35,6 +35,10 @@ function partOf(line: Line, first: number, last: number, cut?: Cut) {
     .map((token, at) => (token.role === 'name' || cut?.chosen.match.explained.has(at) ? at : -1))
     .filter((at) => at >= first && at <= last);
   const name = naming.length > 0 ? textOf(line, naming[0]!, naming.at(-1)!) : '';
+  const says = (at: number) =>
+    line.tokens[at]!.role !== 'grammar' || line.tokens[at]!.word === 'percent';
+  while (first < last && !says(first)) first++;
+  while (last > first && !says(last)) last--;
   return { first, words: textOf(line, first, last), name };
 }
 

@@ -74,6 +74,10 @@ const candidateSchema = z.object({
   end: z.int(),
   /** How well known it is. */
   standing: z.number(),
+  /** How unlike the other products for these words it is. */
+  oddness: z.number().optional(),
+  /** How surely a word of its name that was not typed makes it another food, out of 1. */
+  strayFood: z.number().optional(),
   /** Typed words that it also goes by, and those of foods that its figures also serve for. */
   otherWords: z.array(z.string()),
   relatedWords: z.array(z.string()),

@@ -1,6 +1,7 @@
 import type { Cut } from './cutLine';
 import { Evidence, type Weights } from './evidence';
-import { likeness, type Option } from './options';
+import { likeness } from './agreement';
+import { type Option } from './option';
 import type { Line } from './senses';
 
 /** How likely each rival is, out of 1. */
@@ -27,7 +28,7 @@ export function riskOf(line: Line, cut: Cut, unmatched: number[], weights: Weigh
   risk.add('score.perWord', chosen.score / (2 * chosen.match.explained.size));
   for (const at of unmatched) risk.add(`unmatched.${line.kinds[at] ?? 'amount'}`, 2);
   for (const { features, values } of chosen.evidence) {
-    features.forEach((feature, at) => feature.includes(' ') || risk.add(feature, values[at]));
+    features.forEach((feature, at) => risk.add(feature, values[at]));
   }
   return risk;
 }

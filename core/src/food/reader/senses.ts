@@ -1,9 +1,11 @@
 import { singular } from '../words';
+import { withoutChatter } from './chatter';
+import { UNITS } from './measureWords';
 import type { ParsedLine } from './parseLine';
 import type { Findings, Guess, WordKind } from './reading';
 import { BRITISH_MEANINGS, SYNONYMS } from './synonyms';
 import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
-import { COOKING_WORDS, UNCOOKED_WORDS } from './wordLists';
+import { COOKING_WORDS, FOODS_ONLY_IN_THE_PLURAL, UNCOOKED_WORDS } from './wordLists';
 
 /** Words that a food must have to account for some of a line's tokens. */
 export interface Sense {
@@ -20,10 +22,11 @@ export interface Line extends ParsedLine {
   kinds: (WordKind | undefined)[];
   /** A sentence, where most words name no food. */
   isProse: boolean;
+  isWeighed: boolean;
+  firstAmount: number;
 }
 
 const MOST_WORDS_IN_A_NAME = 12;
-const FEWEST_WORDS_OF_PROSE = 4;
 
 /** The 7 of "7 up" and the pound of "pound cake" may be part of a name, but not "7 g" or "cup of". */
 function mayName(tokens: Token[], at: number) {
@@ -41,13 +44,16 @@ function placesOf(tokens: Token[], first: number, typed: string[]) {
   for (let at = first; places.length < typed.length; at++) {
     const token = tokens[at];
     if (token?.word === singular(typed[places.length]!)) places.push(at);
-    else if (token?.word !== 'and' && token?.word !== '-') return undefined;
+    else if (token?.word !== 'and') return undefined;
   }
   return places;
 }
 
 function sensesAt({ tokens, british, unfinished }: ParsedLine, at: number, guesses: Guess[]) {
-  const { word } = tokens[at]!;
+  const { word, spelling } = tokens[at]!;
+  const synonyms = FOODS_ONLY_IN_THE_PLURAL.has(spelling)
+    ? SYNONYMS.get(word)?.filter(({ typed }) => typed.length > 1)
+    : SYNONYMS.get(word);
   const senses: Sense[] = [];
   const add = (typed: string[], meant: string[], how: Sense['how'], cost: number) => {
     const places = placesOf(tokens, at, typed);
@@ -58,7 +64,7 @@ function sensesAt({ tokens, british, unfinished }: ParsedLine, at: number, guess
   const local = british && tokens[at - 1]?.role !== 'name' && BRITISH_MEANINGS.get(word)?.[0];
   if (local) add([word], local.meant, 'typed', 0);
   add([word], [word], local ? 'broader' : 'typed', local ? 1 : 0);
-  for (const { typed, meant, isBroader } of SYNONYMS.get(word) ?? []) {
+  for (const { typed, meant, isBroader } of synonyms ?? []) {
     add(typed, meant, isBroader ? 'broader' : 'synonym', isBroader ? 1 : 0.1);
   }
   for (const { typed, meant, how, cost } of guesses) {
@@ -72,26 +78,19 @@ function sensesAt({ tokens, british, unfinished }: ParsedLine, at: number, guess
 }
 
 export function withSenses(parsed: ParsedLine, notes: Pick<Findings, 'words' | 'guesses'>): Line {
-  const { tokens } = parsed;
-  const kindOf = new Map(notes.words);
   const guesses = new Map<string, Guess[]>();
   for (const guess of notes.guesses) {
     const first = singular(guess.typed[0] ?? '');
     guesses.set(first, [...(guesses.get(first) ?? []), guess]);
   }
-  const kinds = tokens.map(({ role, word }) =>
-    role === 'name' ? (kindOf.get(word) ?? 'rare') : undefined,
-  );
-  const chatter = tokens.filter(
-    ({ role, word }, at) =>
-      kinds[at] === 'ordinary' || (role === 'grammar' && /^(?!of$|x$)[a-z]/.test(word)),
-  );
+  const line = { ...parsed, ...withoutChatter(parsed, new Map(notes.words)) };
+  const { tokens } = line;
   return {
-    ...parsed,
-    kinds,
-    isProse: chatter.length >= FEWEST_WORDS_OF_PROSE,
+    ...line,
+    firstAmount: [...tokens, undefined].findIndex((token) => !token || isAmountWord(token)),
+    isWeighed: tokens.some(({ role, word }) => role === 'unit' && UNITS.get(word)?.name === 'g'),
     senses: tokens.map(({ word }, at) =>
-      mayName(tokens, at) ? sensesAt(parsed, at, guesses.get(word) ?? []) : [],
+      mayName(tokens, at) ? sensesAt(line, at, guesses.get(word) ?? []) : [],
     ),
   };
 }
@@ -109,7 +108,10 @@ export function nameEnds({ tokens, senses }: Line, first: number): number[] {
     const token = tokens[at]!;
     const next = tokens[at + 1];
     // "and 2" starts another food, where "on a bun" need not.
-    const startsAnother = isBoundary(token) && next?.role === 'number' && !isArticle(next);
+    const startsAnother =
+      isBoundary(token) &&
+      next?.role === 'number' &&
+      !(isArticle(next) && /^(?:with|on|in)$/.test(token.word));
     if (token.role === 'break' || token.role === 'energy' || startsAnother) break;
     if (isBoundary(token) && !isNamed) break;
     if (isMeasured && token.role === 'name' && !saysHowCooked(token)) break;

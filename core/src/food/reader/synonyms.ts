@@ -64,6 +64,39 @@ garden salad < salad; side salad < salad; green salad < salad; basmati > basmati
 cabernet > cabernet sauvignon; orzo < pasta
 lite = light; tinned > canned; steamed > cooked; boiled > cooked; grilled > cooked
 baked > cooked; roasted > cooked; roast = roasted
+frijoles > beans; frijoles negros > black beans; frijoles refritos > refried beans; arroz > rice
+arroz con leche > rice pudding; pollo > chicken; carne de res > beef; carne molida > ground beef
+bistec > steak; cerdo > pork; puerco > pork; pavo > turkey; jamon > ham; tocino > bacon
+pescado > fish; atun > tuna; camarones > shrimp; huevo > egg; huevos revueltos > scrambled eggs
+leche > milk; mantequilla > butter; aguacate > avocado; manzana > apple; naranja > orange
+fresas > strawberries; sandia > watermelon; uvas > grapes; durazno > peach
+papas fritas > french fries; camote > sweet potato; cebolla > onion; lechuga > lettuce
+zanahoria > carrot; maiz > corn; lentejas > lentils; cacahuates > peanuts; avena > oats
+jugo > juice; cerveza > beer; yuca > cassava; maduros > fried ripe plantains; bhindi > okra
+aloo > potato; gobi > cauliflower; palak > spinach; baingan > eggplant; matar > peas
+gajar > carrot; pyaz > onion; tamatar > tomato; kheera > cucumber; karela > bitter melon
+rajma > kidney beans; moong > mung; masoor > red lentils; chawal > rice; dahi > yogurt
+doodh > milk; makhan > butter; murgh > chicken; machli > fish; jhinga > shrimp; kela > banana
+amrood > guava; anar > pomegranate; badam > almonds; kaju > cashews; akhrot > walnuts
+kishmish > raisins; khajur > dates; besan > chickpea flour; sooji > semolina; chapatti > chapati
+biriyani > biryani; murmura > puffed rice; formaggio > cheese; funghi > mushrooms
+melanzane > eggplant; gamberi > shrimp; vongole > clams; tonno > tuna; polpette > meatballs
+salsiccia > sausage; parmigiano reggiano > parmesan cheese; poulet > chicken; boeuf > beef
+jambon > ham; saumon > salmon; moules > mussels; oeuf > egg; frites > french fries
+haricots verts > green beans; champignons > mushrooms; pain au chocolat > chocolate croissant
+pain perdu > french toast; crudites > raw vegetables; gohan > rice; tamago > egg; ebi > shrimp
+maguro > tuna; unagi > eel; hamachi > yellowtail; ika > squid; tako > octopus; ikura > salmon roe
+shoyu > soy sauce; ahi > yellowfin tuna; doufu > tofu; jiaozi > dumplings; chao fan > fried rice
+jook > congee; gai lan > chinese broccoli; cos lettuce > romaine lettuce
+coriander leaves > cilantro; sharon fruit > persimmon; roasties > roasted potatoes
+butty > sandwich; cheese toastie > grilled cheese sandwich; egg mayo > egg salad
+skimmed milk > skim milk; natural yoghurt > plain yogurt; black treacle > molasses
+rapeseed oil > canola oil; fairy cake > cupcake; liquorice > licorice; tartare sauce > tartar sauce
+filo > phyllo; wombok > napa cabbage; nugs > nuggets; nuggies > nuggets; tendies > chicken tenders
+glizzy > hot dog; sammich > sandwich; sammie > sandwich; sando > sandwich
+acv > apple cider vinegar; broc > broccoli; cauli > cauliflower; zukes > zucchini
+zoodles > zucchini noodles; strawbs > strawberries; nanner > banana; kraut > sauerkraut
+crawdads > crayfish; chitlins > chitterlings; brewski > beer; booch > kombucha
 `;
 
 interface Synonym {

@@ -88,6 +88,8 @@ export function tokensOf(line: string): Token[] {
     const before = tokens.at(-1);
     const endsAbbreviation = before?.role === 'unit' || /^[a-z]{1,2}$/.test(before?.word ?? '');
     if (token.word === '.' && endsAbbreviation) continue;
+    // "Fun-size" is "fun size".
+    if (token.word === '-' && before?.end === token.start && before.role !== 'number') continue;
     const joined = before && joinedMeasure(before.word, token.word);
     if (!joined) tokens.push(token);
     else Object.assign(before, { word: joined, role: roleOf(joined, joined), end: token.end });

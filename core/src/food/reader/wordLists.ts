@@ -29,6 +29,15 @@ export const UNCOOKED_WORDS = wordSet('raw dry uncooked');
 export const COOKING_WORDS = wordSet(`
   cooked boiled baked broiled roasted grilled fried steamed stewed braised poached sauteed`);
 
+/** What is done to a food that makes another of it, and not a kind. */
+export const PROCESSING_WORDS = wordSet(`
+  dried dehydrated concentrate powdered fried breaded battered coated candied glazed pickled
+  creamed stuffed`);
+
+/** Before "with" or "in", these lead to what a food is made of. */
+export const MAKING_WORDS = wordSet(`
+  made prepared cooked filled stuffed loaded flavored flavoured seasoned fried baked coated packed`);
+
 export const DENYING_WORDS = wordSet('no not without excluding');
 
 /** Words of a query that the right food's name may well lack. */
@@ -55,3 +64,5 @@ export const VAGUE_WORDS = wordSet(`
 
 /** After these a number is part of the name: "5 hour energy", "6 inch sub". */
 export const NAMED_AFTER_A_NUMBER = wordSet('percent hour minute min day year inch in cm am pm');
+
+export const FOODS_ONLY_IN_THE_PLURAL = wordSet('sweet crisp green savory');

@@ -3,7 +3,8 @@ import type { Food } from '@tracker/core/food/food';
 import { cutLine } from '@tracker/core/food/reader/cutLine';
 import { MODEL } from '@tracker/core/food/reader/model';
 import { catalogueNominees } from '@tracker/core/food/reader/nominees';
-import { bestOfEachFood, scoredOptions } from '@tracker/core/food/reader/options';
+import { bestOfEachFood } from '@tracker/core/food/reader/option';
+import { scoredOptions } from '@tracker/core/food/reader/scoredOptions';
 import { parseLine } from '@tracker/core/food/reader/parseLine';
 import { takeQuickCalories } from '@tracker/core/food/reader/quickCalories';
 import type { Candidate, Findings, LineOptions } from '@tracker/core/food/reader/reading';
@@ -13,16 +14,19 @@ import { LRUCache } from 'lru-cache';
 import type { CatalogueReader } from '../file/catalogueReader';
 import type { FoodSearch } from '../search/foodSearch';
 import { roleOf, termOf } from '../search/searchIndex';
+import type { Hit } from '../search/typicalFirst';
 import { GenericFinder, type GenericHits } from './genericHits';
 import { productReadings } from './productReadings';
 import { WordNotes } from './wordNotes';
 
 /** How many foods are scored for some words, and for words within a longer name that fits. */
-const TRIED = { generic: 24, product: 14 };
-const TRIED_WITHIN = { generic: 8, product: 0 };
+const TRIED = { generic: 14, product: 9 };
+const TRIED_WITHIN = { generic: 2, product: 0 };
 /** How many foods an answer holds for each part, and about how many in all. */
-const SENT = { most: 20, fewest: 4, inAll: 70 };
+const SENT = { most: 10, fewest: 4, inAll: 50 };
 const REMEMBERED_FOODS = 4000;
+
+const brief = (value: number) => Math.round(value * 100) / 100;
 
 type Span = GenericHits & { first: number };
 
@@ -82,7 +86,6 @@ export class LineFinder {
       return this.generics.find(line, first, ends).map((found) => ({ ...found, first }));
     });
 
-    const asked = new Set(line.senses.flat().flatMap(({ meant }) => meant));
     const candidates: Candidate[] = [];
     let explainedTo = -1;
     for (const spans of spansFrom) {
@@ -92,35 +95,45 @@ export class LineFinder {
         const isPhrase = isWholePhrase(line, span);
         const isWithin = (span.last <= explainedTo || span.last < longest) && !isPhrase;
         const tried = isWithin ? TRIED_WITHIN : TRIED;
-        const hits = span.hits.slice(0, tried.generic);
+        const hits = span.hits.slice(0, isPhrase ? tried.generic : Math.min(tried.generic, 5));
         if (hasProducts && tried.product > 0 && (isPhrase || !span.isExplained)) {
           const readings = productReadings(line, span.first, span.last, this.search.lexicon);
           const products = this.search.products(readings);
           hasProducts = products.length > 0;
-          hits.push(...products.slice(0, isPhrase ? tried.product : tried.product / 3));
+          const isWanted = isPhrase && !span.isExplained;
+          hits.push(...products.slice(0, isWanted ? tried.product : tried.product / 3));
         }
-        for (const { food } of hits) candidates.push(this.candidate(line, span, food, asked));
+        if (hits.length === 0) continue;
+        const senses = line.senses.slice(span.first, span.last + 1).flat();
+        const asked = new Set(senses.flatMap(({ meant }) => meant));
+        for (const hit of hits) candidates.push(this.candidate(line, span, hit, asked));
       }
       explainedTo = Math.max(explainedTo, longest);
     }
     return { line, findings: { ...notes, candidates } };
   }
 
-  private candidate({ tokens }: Line, span: Span, food: number, asked: Set<string>): Candidate {
+  private candidate({ tokens }: Line, span: Span, hit: Hit, asked: Set<string>): Candidate {
+    const { food, oddness } = hit;
     const { index, lexicon } = this.search;
+    let strayFood = 0;
     const otherWords: string[] = [];
     const relatedWords: string[] = [];
     for (const word of index.words.subarray(index.wordStarts[food], index.wordStarts[food + 1])) {
-      if (roleOf(word) < ROLE.otherName) continue;
-      const spelling = lexicon.spellingOf(termOf(word));
-      if (asked.has(spelling))
-        (roleOf(word) === ROLE.related ? relatedWords : otherWords).push(spelling);
+      const [role, spelling] = [roleOf(word), lexicon.spellingOf(termOf(word))];
+      if (!asked.has(spelling)) {
+        if (role < ROLE.plain)
+          strayFood = Math.max(strayFood, this.notes.shareAsHead(termOf(word)));
+      } else if (role === ROLE.related) relatedWords.push(spelling);
+      else if (role === ROLE.otherName) otherWords.push(spelling);
     }
     return {
       food: this.foods.memo(food),
       start: tokens[span.first]!.start,
       end: tokens[span.last]!.end,
-      standing: Math.round(index.standings[food]! * 100) / 100,
+      standing: brief(index.standings[food]!),
+      oddness: oddness && brief(oddness),
+      strayFood: brief(Math.sqrt(strayFood)),
       otherWords,
       relatedWords,
     };

@@ -3,7 +3,11 @@ import type { ParsedLine } from '@tracker/core/food/reader/parseLine';
 import type { Findings, Guess, WordKind } from '@tracker/core/food/reader/reading';
 import { SYNONYMS } from '@tracker/core/food/reader/synonyms';
 import { isAmountWord, type Token } from '@tracker/core/food/reader/tokens';
-import { VAGUE_WORDS } from '@tracker/core/food/reader/wordLists';
+import {
+  FOODS_ONLY_IN_THE_PLURAL,
+  KIND_WORDS,
+  VAGUE_WORDS,
+} from '@tracker/core/food/reader/wordLists';
 import { singular } from '@tracker/core/food/words';
 import type { Lexicon, Meaning } from '../search/lexicon';
 import { bestSplit, joined, withParticiples, type Wording } from '../search/rewordings';
@@ -38,7 +42,7 @@ export class WordNotes {
 
   on({ tokens, unfinished }: ParsedLine): Pick<Findings, 'words' | 'guesses'> {
     const { lexicon } = this;
-    const names = new Map(tokens.filter(({ role }) => role === 'name').map((t) => [t.word, t]));
+    const names = new Map(tokens.filter(({ role }) => role === 'name').map((t) => [t.spelling, t]));
     const guesses: Guess[] = [];
     const guess = (how: Guess['how'], { spelling }: Token, meanings: Meaning[]) => {
       for (const { term, cost } of meanings) {
@@ -83,8 +87,15 @@ export class WordNotes {
     return { words: [...names].map(([word, token]) => [word, this.kindOf(token)]), guesses };
   }
 
+  /** High for "pizza" and "sauce", which say what a food is, and low for "chicken". */
+  shareAsHead(term: number): number {
+    return this.usesAsHead[term]! / (this.genericUses[term]! + FEWEST_USES_TO_DESCRIBE);
+  }
+
   private kindOf({ word, spelling }: Pick<Token, 'word' | 'spelling'>): WordKind {
     if (VAGUE_WORDS.has(word)) return 'ordinary';
+    if (FOODS_ONLY_IN_THE_PLURAL.has(spelling)) return 'describing';
+    if (KIND_WORDS.has(word)) return 'food';
     const synonym = SYNONYMS.get(word)?.find(({ typed }) => typed.length === 1);
     const counts = [word, synonym?.meant.at(-1) ?? word].map((each) => {
       const term = this.lexicon.termFor(each) ?? -1;
@@ -93,7 +104,8 @@ export class WordNotes {
     const { uses, asHead } = counts[counts[0]!.uses >= FEWEST_USES_TO_DESCRIBE ? 0 : 1]!;
     if (/^\d/.test(word)) return 'describing';
     if (asHead > 0 && asHead >= uses * LEAST_SHARE_AS_HEAD) return 'food';
-    if (uses >= FEWEST_USES_TO_DESCRIBE) return 'describing';
-    return ENGLISH_WORDS.has(spelling) || word.length < 2 ? 'ordinary' : 'rare';
+    const isEnglish = ENGLISH_WORDS.has(spelling) || word.length < 2;
+    if (uses >= FEWEST_USES_TO_DESCRIBE * (isEnglish ? 2 : 1)) return 'describing';
+    return isEnglish ? 'ordinary' : 'rare';
   }
 }

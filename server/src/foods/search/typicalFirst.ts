@@ -14,6 +14,8 @@ const IMPLIED_SHARE = 0.3;
 export interface Hit {
   food: number;
   score: number;
+  /** How much of its score a product has lost for being unlike the others. */
+  oddness?: number;
 }
 
 /** Whoever names a product most likely means the usual one, not its powder, a spin-off or a slip. */
@@ -35,6 +37,7 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
   }
 
   for (const hit of products) {
+    const { score } = hit;
     hit.score -= costOfOddCalories(productKcals[hit.food - firstProduct]!, typicalKcal);
     for (let at = wordStarts[hit.food]!; at < wordStarts[hit.food + 1]!; at++) {
       const term = termOf(words[at]!);
@@ -42,6 +45,7 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
       if (share === 0 || asked.has(term) || roleOf(words[at]!) !== ROLE.product) continue;
       hit.score += 0.9 * Math.min(1, (share / IMPLIED_SHARE) ** 2) * COST_UNASKED[ROLE.product]!;
     }
+    hit.oddness = score - hit.score;
   }
   return hits.sort((a, b) => b.score - a.score);
 }

@@ -1,0 +1,91 @@
+import type { Loggable } from '../entries';
+import type { Helping } from '../helpings';
+import type { AskedAmount } from './askedAmounts';
+import { fact, type Evidence } from './evidence';
+import { kcalIn } from './helpingOptions';
+import { makerOf, type NameMatch } from './nameMatch';
+import type { Line } from './senses';
+import { isAmountWord, isArticle } from './tokens';
+import { MAKING_WORDS } from './wordLists';
+
+/** What leads to a food with no amount: "made with milk" seldom adds a glass of it. */
+function leadTo({ tokens, kinds }: Line, from: number) {
+  let at = from - 1;
+  while (kinds[at] === 'describing' || kinds[at] === 'ordinary') at--;
+  const { role = 'break', word } = tokens[at] ?? {};
+  if (role !== 'joiner') return role;
+  if (MAKING_WORDS.has(tokens[at - 1]?.word ?? '')) return 'making';
+  return word === 'with' || word === 'and' || word === 'or' ? word : role;
+}
+
+/** Whether the amount's words, and any word for raw or cooked, suit this food. */
+export function addWordingEvidence(
+  evidence: Evidence,
+  line: Line,
+  match: NameMatch,
+  asked: AskedAmount,
+) {
+  const { tokens, kinds } = line;
+  let hasAmount = false;
+  for (let at = asked.from; at <= asked.to; at++) {
+    const token = tokens[at]!;
+    const side = at < match.first ? 'before' : at > match.last ? 'after' : 'inside';
+    if (side !== 'inside' && kinds[at]) evidence.add(fact`amount.${side}.past.${kinds[at]}`, 1);
+    if (match.explained.has(at) || !isAmountWord(token)) continue;
+    evidence.add(fact`amount.${side}.${isArticle(token) ? 'article' : token.role}`, 1);
+    hasAmount = true;
+  }
+  evidence.add('amount.twice', asked.given > 1);
+  evidence.add('amount.beforeAName', asked.to > match.last && Boolean(kinds[asked.to + 1]));
+  if (!hasAmount) {
+    const style = line.isProse ? 'prose' : 'list';
+    evidence.add(fact`${style}.noAmount.after.${leadTo(line, asked.from)}`, 1);
+    evidence.add('amount.missingAmongWeighed', line.isWeighed);
+    evidence.add('prose.noAmount.later', line.isProse && asked.from > line.firstAmount);
+    evidence.add(fact`prose.noAmount.${makerOf(match.food)}`, line.isProse);
+  }
+
+  const { state = 'ready', counterpartId } = match.food;
+  const form = state === 'ready' && counterpartId ? 'cooked' : state;
+  const sort = asked.unit?.g ? 'weighed' : asked.unit ? 'spooned' : 'counted';
+  if (form !== 'ready' || asked.state) evidence.add(fact`${form}.for.${asked.state ?? sort}`, 1);
+  evidence.add(fact`${makerOf(match.food)}.${sort}`, 1);
+  const isPoured = (asked.holder?.family === 'vessel' && !asked.holder.g) || asked.unit?.britishMl;
+  evidence.add('amount.poursASolid', Boolean(isPoured) && match.food.servingUnit !== 'ml');
+  // Packets seldom say that they are dry, but nothing cooked in water is this rich.
+  const isRich = (match.food.carbs ?? 0) / (match.food.servingAmount ?? Infinity) > 0.55;
+  evidence.add('rich.for.cooked', isRich && asked.state === 'cooked');
+}
+
+const beyond = (value: number, limit: number) => Math.max(0, Math.log(value / limit));
+
+/** Foods of one sort are eaten in like amounts. With each, its usual weight. */
+function sortOf({ kcal, protein, servingAmount, servingUnit }: Loggable): [string, number] {
+  const density = kcal / (servingAmount ?? 1);
+  if (density > 3.3) return ['dense', 40];
+  if (servingUnit === 'ml') return density > 1.2 ? ['strong', 60] : ['drink', 300];
+  const isMain = (protein ?? 0) / (servingAmount ?? 1) > 0.05 && density < 2.5;
+  return isMain ? ['main', 200] : density < 2 ? ['light', 150] : ['rich', 90];
+}
+
+/** People seldom eat thousands of calories of one food, or name a dish and mean a spoonful. */
+export function addSizeEvidence(
+  evidence: Evidence,
+  food: Loggable,
+  helping: Helping,
+  asked: AskedAmount,
+) {
+  if (asked.unit) return;
+  const kcal = kcalIn(food, helping);
+  const weight = helping.quantity * (helping.measure.amount ?? 0);
+  const isOneHelping = !asked.holder && !asked.size && (asked.quantity ?? 1) === 1;
+  const typed = isOneHelping ? 'helping' : 'count';
+  evidence.add(fact`${typed}.kcal.high`, beyond(kcal, 600));
+  evidence.add(fact`${typed}.kcal.low`, beyond(150, kcal + 20));
+  evidence.add(fact`${typed}.kcal`, Math.log1p(kcal / 150) - Math.LN2);
+  evidence.add('weight.high', beyond(weight, 500));
+  if (!isOneHelping || weight === 0) return;
+  const [sort, usual] = sortOf(food);
+  evidence.add(fact`helping.${sort}.light`, beyond(usual, weight));
+  evidence.add(fact`helping.${sort}.heavy`, beyond(weight, usual));
+}

@@ -1,0 +1,59 @@
+import type { ParsedLine } from './parseLine';
+import type { WordKind } from './reading';
+import { isAmountWord, type Token } from './tokens';
+import { DENYING_WORDS, MAKING_WORDS, VAGUE_WORDS } from './wordLists';
+
+const FEWEST_SIGNS_OF_PROSE = 3;
+
+type Kinds = (WordKind | undefined)[];
+
+function isSentence(tokens: Token[], kinds: Kinds) {
+  const grammar = tokens.filter(
+    ({ role, word }) =>
+      (role === 'grammar' || role === 'break') && /^(?!of$|x$|perc|inch)[a-z.]/.test(word),
+  );
+  const ordinary = kinds.filter((kind) => kind === 'ordinary');
+  return grammar.length + Math.min(ordinary.length, grammar.length + 1) >= FEWEST_SIGNS_OF_PROSE;
+}
+
+/** The run of name words around `at`, with the tokens on either side. */
+function runAround(tokens: Token[], kinds: Kinds, at: number) {
+  let [first, last] = [at, at];
+  while (kinds[first - 1] && at - first < 4) first--;
+  while (kinds[last + 1] && last - at < 4) last++;
+  const before = tokens[tokens[first - 1]?.word === 'of' ? first - 2 : first - 1];
+  return { run: kinds.slice(first, last + 1), before, after: tokens.slice(last + 1, last + 3) };
+}
+
+function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
+  const { word, start } = tokens[at]!;
+  const { run, before, after } = runAround(tokens, kinds, at);
+  // "A juice box of" only says which box.
+  const isCounted = before?.role === 'number' || before?.role === 'size';
+  if (isCounted && after[0]?.role === 'holder' && after[1]?.word === 'of') return true;
+
+  if (kinds[at] !== 'ordinary' || MAKING_WORDS.has(word) || DENYING_WORDS.has(word)) return false;
+  const isAllOrdinary = run.every((kind) => kind === 'ordinary');
+  if (VAGUE_WORDS.has(word)) return isAllOrdinary;
+  const isProperName =
+    /\p{Lu}/u.test(text.charAt(start)) && at > 0 && tokens[at - 1]!.role !== 'break';
+  // In "a can of sprite" it is all that the amount could be of.
+  const isMeasured = isAmountWord(before) && !isAmountWord(after[0]) && after[0]?.word !== 'of';
+  return !isProperName && !(isMeasured && isAllOrdinary);
+}
+
+/** Leaves out of a sentence the plain English that packets use too: "refreshing", "hearty". */
+export function withoutChatter(line: ParsedLine, kindOf: Map<string, WordKind>) {
+  const { tokens } = line;
+  const kinds: Kinds = tokens.map(({ role, spelling }) =>
+    role === 'name' ? (kindOf.get(spelling) ?? 'rare') : undefined,
+  );
+  const isProse = isSentence(tokens, kinds);
+  // A hyphen has done its work once numbers are read.
+  const kept = tokens.map(
+    ({ word }, at) =>
+      word !== '-' && !((isProse || line.recipe) && kinds[at] && isChatter(line, kinds, at)),
+  );
+  const isKept = (_: unknown, at: number) => kept[at];
+  return { tokens: tokens.filter(isKept), kinds: kinds.filter(isKept), isProse };
+}

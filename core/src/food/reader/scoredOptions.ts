@@ -1,0 +1,92 @@
+import { addAgreement } from './agreement';
+import { addSizeEvidence, addWordingEvidence } from './amountEvidence';
+import { askedAmounts } from './askedAmounts';
+import { Evidence, fact, type Weights } from './evidence';
+import { helpingOptions, kcalIn } from './helpingOptions';
+import { addNameEvidence, isBrandAsked } from './nameEvidence';
+import { makerOf, matchName, type NameMatch, type Nominee } from './nameMatch';
+import { ROLE } from './nameRoles';
+import { bestFirst, type Option } from './option';
+import type { Line } from './senses';
+
+/** Only the best-named foods for some words are measured out. */
+const MOST_FOODS_MEASURED = 10;
+const MOST_HELPINGS_OF_A_FOOD = 3;
+
+function groupedBy<Item>(items: Item[], keyOf: (item: Item) => number): Item[][] {
+  const groups = new Map<number, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return [...groups.values()];
+}
+
+function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Weights): Option[] {
+  return askedAmounts(line, match).flatMap((asked) => {
+    const ofWording = new Evidence(weights);
+    addWordingEvidence(ofWording, line, match, asked);
+    return helpingOptions(line, match.food, asked)
+      .map(({ helping, facts, fit }): Option => {
+        const ofHelping = new Evidence(weights);
+        for (const each of facts) ofHelping.add(each, 1);
+        ofHelping.add(fact`amount.${fit}`, fit !== 'measured');
+        addSizeEvidence(ofHelping, match.food, helping, asked);
+        const score = ofName.score + ofWording.score + ofHelping.score;
+        const kcal = kcalIn(match.food, helping);
+        return {
+          match,
+          asked,
+          helping,
+          fit,
+          kcal,
+          score,
+          evidence: [ofName, ofWording, ofHelping],
+        };
+      })
+      .sort(bestFirst)
+      .slice(0, MOST_HELPINGS_OF_A_FOOD);
+  });
+}
+
+function hasEveryWord({ kinds }: Line, { first, last, explained }: NameMatch) {
+  for (let at = first; at <= last; at++) {
+    const { sense, role = ROLE.related } = explained.get(at) ?? {};
+    if (kinds[at] && (role === ROLE.related || sense!.cost > 0.5)) return false;
+  }
+  return true;
+}
+
+/** The options of the foods that answer to the same words. */
+function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Option[] {
+  const hasGeneric = matches.some(
+    (match) => makerOf(match.food) === 'generic' && hasEveryWord(line, match),
+  );
+  return matches
+    .map((match) => {
+      const evidence = new Evidence(weights);
+      const maker = makerOf(match.food);
+      addNameEvidence(evidence, line, match);
+      if (maker !== 'generic') {
+        const isAsked = isBrandAsked(line, match);
+        evidence.add(fact`${maker}.brandAsked`, isAsked);
+        evidence.add(fact`${maker}.besideGeneric`, hasGeneric && !isAsked);
+      }
+      return { match, evidence, score: evidence.score };
+    })
+    .sort(bestFirst)
+    .filter(({ match }, rank) => rank < MOST_FOODS_MEASURED || match.nominee.mine)
+    .flatMap(({ match, evidence }) => optionsFor(line, match, evidence, weights));
+}
+
+/** Scores the nominees in every amount. Gives the options for each stretch of the line, best first. */
+export function scoredOptions(line: Line, nominees: Nominee[], weights: Weights): Option[][] {
+  const keyOf = (first: number, last: number) => first * line.tokens.length + last;
+  const matches = nominees.flatMap((nominee) => matchName(line, nominee) ?? []);
+  const stretches = groupedBy(matches, ({ first, last }) => keyOf(first, last)).flatMap((rivals) =>
+    groupedBy(optionsOfRivals(line, rivals, weights), ({ asked }) => keyOf(asked.from, asked.to)),
+  );
+  stretches.forEach(addAgreement);
+  return stretches.map((rivals) => rivals.sort(bestFirst));
+}
