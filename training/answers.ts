@@ -1,3 +1,5 @@
+import type { Weights } from '@tracker/core/food/reader/evidence';
+import { junctionOf } from '@tracker/core/food/reader/junction';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { isBrandAsked } from '@tracker/core/food/reader/nameEvidence';
 import { isPackaged } from '@tracker/core/food/reader/nameMatch';
@@ -57,7 +59,12 @@ function bestSequences(line: Line, options: Option[], bonus: number): Option[][]
 }
 
 /** The readings that a line could be given, each marked right or wrong. */
-export function answersTo(line: Line, stretches: Option[][], foods: LabelledFood[]): Answer[] {
+export function answersTo(
+  line: Line,
+  stretches: Option[][],
+  foods: LabelledFood[],
+  weights: Weights,
+): Answer[] {
   const { tokens } = line;
   const options = stretches.flat().sort((a, b) => b.score - a.score);
   const foodsOf = (option: Option) => foodsUnder(line, option, foods);
@@ -93,7 +100,10 @@ export function answersTo(line: Line, stretches: Option[][], foods: LabelledFood
     const tried = [...likeliest(between), ...likeliest(between.filter((one) => fitting.has(one)))];
     return [[], ...tried.map((one) => [one])].map((swap) => [...before, ...swap, ...after]);
   });
-  const sequences = [...[0, 4].flatMap((bonus) => bestSequences(line, leaders, bonus)), ...swaps];
+  const sequences = [
+    ...[-4, 0, 4].flatMap((bonus) => bestSequences(line, leaders, bonus)),
+    ...swaps,
+  ];
   const numbers = new Map(options.map((option, at) => [option, at]));
   const distinct = new Map(
     sequences.map((all) => [all.map((one) => numbers.get(one)).join(), all]),
@@ -117,7 +127,13 @@ export function answersTo(line: Line, stretches: Option[][], foods: LabelledFood
       covered.length === foods.length &&
       new Set(covered).size === foods.length &&
       sequence.every((option) => fitting.has(option));
-    const evidence = sequence.flatMap((option) => option.evidence);
+    const evidence = sequence
+      .flatMap((option, at) =>
+        at === 0
+          ? option.evidence
+          : [...option.evidence, junctionOf(line, sequence[at - 1]!, option, weights)],
+      )
+      .filter(({ features }) => features.length > 0);
     return {
       evidence,
       isRight,

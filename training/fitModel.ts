@@ -30,7 +30,7 @@ export function fitModel(finder: LineFinder, foods: LabelledLine[], meals: Label
   for (const share of EXAMPLES_PER_ROUND) {
     const fit = new Fit();
     for (const each of examples.filter((_, at) => at % (1 / share) === 0)) {
-      fit.add(answersTo(each.line, each.score(score), each.foods));
+      fit.add(answersTo(each.line, each.score(score), each.foods, score));
     }
     score = fit.solve({
       prior: PRIOR,
@@ -42,7 +42,7 @@ export function fitModel(finder: LineFinder, foods: LabelledLine[], meals: Label
 
   const fit = new Fit();
   const risks = examples.flatMap(({ line, foods, score: scored }) => {
-    const cuts = line.isProse ? [] : cutLine(line, scored(score));
+    const cuts = line.isProse ? [] : cutLine(line, scored(score), score);
     return cuts.flatMap((cut) => {
       if (cut.chosen.fit === 'unknown') return [];
       const together = foods.length === 1 ? cuts : [cut];

@@ -6,12 +6,17 @@ export const PRIOR = new Map(
     'explains.rare': 4,
     'explains.describing': 3,
     'explains.ordinary': 1,
+    'explains.filler': 1,
     'generic.standing': 1,
     'product.standing': 0.7,
     'any.product': -1,
     'any.menu': -2,
     'product.besideGeneric': -1.5,
     'menu.besideGeneric': -3,
+    'list.cut.byNothing': -2,
+    'prose.cut.byNothing': -2,
+    'unasked.personal': -2.5,
+    'product.dry': -1,
     'menu.onlyBrand': -3,
     'by.completed.food': -3,
     'british.cofid': 0.7,
@@ -35,6 +40,7 @@ export const PRIOR = new Map(
     'holder.same': 1.5,
     'same.size': 1.5,
     'bare.usual': 1.5,
+    'bare.usualOne': 1.5,
     'cooked.for.uncooked': -3,
     'raw.for.cooked': -3,
     'dry.for.cooked': -3,
@@ -45,6 +51,7 @@ export const PRIOR = new Map(
 /** A word that was not asked for never helps a food, and a guess never beats what was typed. */
 export function ceilingOf(feature: string) {
   if (/^unasked\.(?:head|modifier|detail|addition|choice|product)$/.test(feature)) return -0.15;
+  if (/^unasked\.(?:mini|personal|small|large|extra large)$/.test(feature)) return -1;
   return /^(?:by|unasked(?!\.(?:none|medium)))\.|besideGeneric/.test(feature)
     ? (PRIOR.get(feature) ?? 0) / 2
     : Infinity;

@@ -4,6 +4,7 @@ import type { AskedAmount } from './askedAmounts';
 import { fact, type Evidence } from './evidence';
 import { kcalIn } from './helpingOptions';
 import { makerOf, type NameMatch } from './nameMatch';
+import { isDetail } from './reading';
 import type { Line } from './senses';
 import { isAmountWord, isArticle } from './tokens';
 import { MAKING_WORDS } from './wordLists';
@@ -11,7 +12,7 @@ import { MAKING_WORDS } from './wordLists';
 /** What leads to a food with no amount: "made with milk" seldom adds a glass of it. */
 function leadTo({ tokens, kinds }: Line, from: number) {
   let at = from - 1;
-  while (kinds[at] === 'describing' || kinds[at] === 'ordinary') at--;
+  while (isDetail(kinds[at])) at--;
   const { role = 'break', word } = tokens[at] ?? {};
   if (role !== 'joiner') return role;
   if (MAKING_WORDS.has(tokens[at - 1]?.word ?? '')) return 'making';
@@ -50,6 +51,7 @@ export function addWordingEvidence(
   const sort = asked.unit?.g ? 'weighed' : asked.unit ? 'spooned' : 'counted';
   if (form !== 'ready' || asked.state) evidence.add(fact`${form}.for.${asked.state ?? sort}`, 1);
   evidence.add(fact`${makerOf(match.food)}.${sort}`, 1);
+  if (state !== 'ready' && !asked.state) evidence.add(fact`${makerOf(match.food)}.${state}`, 1);
   const isPoured = (asked.holder?.family === 'vessel' && !asked.holder.g) || asked.unit?.britishMl;
   evidence.add('amount.poursASolid', Boolean(isPoured) && match.food.servingUnit !== 'ml');
   // Packets seldom say that they are dry, but nothing cooked in water is this rich.

@@ -1,5 +1,6 @@
 import { HOLDERS, SIZES, UNITS, type Holder, type Size, type Unit } from './measureWords';
 import type { NameMatch } from './nameMatch';
+import { isDetail } from './reading';
 import { saysHowCooked, type Line } from './senses';
 import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
 import { UNCOOKED_WORDS } from './wordLists';
@@ -64,7 +65,7 @@ function startsBefore(line: Line, first: number): number[] {
 /** How many words before a measure only describe it: one in "two heaped spoons". */
 function wordsWithinAmount({ tokens, kinds }: Line, measure: number) {
   let at = measure - 1;
-  while (kinds[at] === 'describing' || kinds[at] === 'ordinary') at--;
+  while (isDetail(kinds[at])) at--;
   const isCounted = tokens[at]?.role === 'number' || tokens[at]?.role === 'size';
   return isCounted && tokens[measure]!.role !== 'number' ? measure - 1 - at : 0;
 }
@@ -135,7 +136,10 @@ function readAmount(line: Line, match: NameMatch, from: number, to: number): Ask
   }
   asked.quantity =
     asked.quantity === undefined ? count : asked.quantity * (isEach ? (count ?? 1) : 1);
-  asked.state = stateNear(line, from, to);
+  // Dried pasta is uncooked, but dried fruit is another food.
+  const isDried = tokens.slice(from, to + 1).some(({ word }) => word === 'dried');
+  asked.state =
+    stateNear(line, from, to) ?? (isDried && match.food.counterpartId ? 'uncooked' : undefined);
   return asked;
 }
 

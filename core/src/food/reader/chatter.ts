@@ -1,11 +1,19 @@
 import type { ParsedLine } from './parseLine';
 import type { WordKind } from './reading';
 import { isAmountWord, type Token } from './tokens';
-import { DENYING_WORDS, MAKING_WORDS, VAGUE_WORDS } from './wordLists';
+import {
+  DENYING_WORDS,
+  FILLER_WORDS,
+  MAKING_WORDS,
+  UNCOOKED_WORDS,
+  VAGUE_WORDS,
+} from './wordLists';
 
 const FEWEST_SIGNS_OF_PROSE = 3;
 
 type Kinds = (WordKind | undefined)[];
+
+const isFiller = (word: string) => FILLER_WORDS.has(word) && !UNCOOKED_WORDS.has(word);
 
 function isSentence(tokens: Token[], kinds: Kinds) {
   const grammar = tokens.filter(
@@ -46,7 +54,11 @@ function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
 export function withoutChatter(line: ParsedLine, kindOf: Map<string, WordKind>) {
   const { tokens } = line;
   const kinds: Kinds = tokens.map(({ role, spelling }) =>
-    role === 'name' ? (kindOf.get(spelling) ?? 'rare') : undefined,
+    role === 'name'
+      ? isFiller(spelling)
+        ? 'filler'
+        : (kindOf.get(spelling) ?? 'rare')
+      : undefined,
   );
   const isProse = isSentence(tokens, kinds);
   // A hyphen has done its work once numbers are read.

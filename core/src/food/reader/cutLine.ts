@@ -1,3 +1,5 @@
+import type { Weights } from './evidence';
+import { junctionOf, REACH } from './junction';
 import { bestFirst, type Option } from './option';
 import type { Line } from './senses';
 
@@ -11,29 +13,47 @@ export interface Cut {
   rivals: Option[];
 }
 
-/** The options, none overlapping, whose scores sum highest. */
-function bestSequence(line: Line, stretches: Option[][]): Option[] {
+/** Of the paths that end at one token. */
+const PATHS_KEPT = 3;
+
+interface Path {
+  sum: number;
+  last?: Option;
+  before?: Path;
+}
+
+const better = (one: Path, other: Path) => (other.sum > one.sum ? other : one);
+
+/** The options, none overlapping, whose scores sum highest: dynamic programming over the tokens. */
+function bestSequence(line: Line, stretches: Option[][], weights: Weights): Option[] {
   const endingAt = line.tokens.map((): Option[] => []);
   for (const [best] of stretches) endingAt[best!.asked.to]!.push(best!);
 
-  const upTo: { sum: number; last?: Option }[] = [{ sum: 0 }];
-  endingAt.forEach((options, at) => {
-    let best = upTo[at]!;
-    for (const last of options) {
-      const sum = upTo[last.asked.from]!.sum + last.score;
-      if (sum > best.sum) best = { sum, last };
-    }
-    upTo.push(best);
-  });
+  const upTo: Path[] = [{ sum: 0 }];
+  const pathsTo: Path[][] = [];
+  for (const options of endingAt) {
+    const paths = options.map((last) => {
+      const near = Math.max(0, last.asked.from - REACH - 1);
+      const joinedTo = (before: Path): Path => {
+        const junction = before.last ? junctionOf(line, before.last, last, weights).score : 0;
+        return { sum: before.sum + junction + last.score, last, before };
+      };
+      return [upTo[near]!, ...pathsTo.slice(near, last.asked.from).flat()]
+        .map(joinedTo)
+        .reduce(better);
+    });
+    pathsTo.push(paths.sort((a, b) => b.sum - a.sum).slice(0, PATHS_KEPT));
+    upTo.push(paths.reduce(better, upTo.at(-1)!));
+  }
 
   const sequence: Option[] = [];
-  for (let { last } = upTo.at(-1)!; last; { last } = upTo[last.asked.from]!) sequence.unshift(last);
+  for (let path = upTo.at(-1); path?.last; path = path.before) sequence.unshift(path.last);
   return sequence;
 }
 
 /** Cuts a line into foods. A line whose every option is poor still gets the least poor. */
-export function cutLine(line: Line, stretches: Option[][]): Cut[] {
-  const sequence = bestSequence(line, stretches);
+export function cutLine(line: Line, stretches: Option[][], weights: Weights): Cut[] {
+  const sequence = bestSequence(line, stretches, weights);
   if (sequence.length === 0) sequence.push(...stretches.flat().sort(bestFirst).slice(0, 1));
   return sequence.map((chosen, at) => {
     const from = (sequence[at - 1]?.asked.to ?? -1) + 1;

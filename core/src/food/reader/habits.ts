@@ -6,11 +6,13 @@ import { isPackaged, wordsOf } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { bestFirst, bestOfEachFood, isGuessed, isInWrongState, type Option } from './option';
 import { wordsFor } from './proposals';
-import type { Line } from './senses';
-import { KIND_WORDS, PROCESSING_WORDS } from './wordLists';
+import type { Line, Sense } from './senses';
+import { KIND_WORDS, PROCESSING_WORDS, VARIETY_WORDS } from './wordLists';
 
 /** Grams of protein, carbs and fat in 100 g by which two kinds of one food may differ in all. */
 const MOST_DIFFERENCE = { atLeast: 14, share: 0.55 };
+
+const SCORE_OF_A_SURE_FOOD = 6;
 
 const isUncooked = ({ state }: Loggable) => state !== undefined && state !== 'ready';
 
@@ -26,46 +28,51 @@ function isMadeAlike(one: Loggable, other: Loggable) {
   return difference <= Math.max(MOST_DIFFERENCE.atLeast, (MOST_DIFFERENCE.share * sum) / 2);
 }
 
+const unaskedOf = ({ match: { roles, asked } }: Option) =>
+  [...roles].filter(([word, role]) => role < ROLE.plain && !asked.has(word));
+
 /** Brown rice is rice, but a sweet potato is no potato and peanut butter no butter. */
-function isKindAskedFor({ match: { food, roles, asked } }: Option) {
-  const unasked = [...roles].filter(([word, role]) => role < ROLE.plain && !asked.has(word));
+function isKindAskedFor(option: Option, typed: string, { loggedAs }: KnownFood) {
+  const { food, asked } = option.match;
+  const unasked = unaskedOf(option);
   if (unasked.length === 0) return true;
   if (unasked.some(([word, role]) => role === ROLE.addition || PROCESSING_WORDS.has(word))) {
     return false;
   }
-  const lead = wordsOf(food).family;
-  const needed = isPackaged(food) || food.source === 'own' ? lead.slice(-1) : lead;
-  const telling = needed.filter((word) => !KIND_WORDS.has(word));
-  const isVarietyAsked = unasked.every(
-    ([word, role]) => role > ROLE.modifier || lead.includes(word),
-  );
+  const { lead, family } = wordsOf(food);
+  if (isPackaged(food) || food.source === 'own') {
+    return (
+      asked.has(lead.at(-1) ?? '') || [...loggedAs].some((words) => words.endsWith(` ${typed}`))
+    );
+  }
+  const goesUnsaid = (word: string) => KIND_WORDS.has(word) || VARIETY_WORDS.has(word);
+  const isAsked = (word: string) => asked.has(word);
   return (
-    needed.every((word) => asked.has(word)) ||
-    (isVarietyAsked && !isPackaged(food) && telling.every((word) => asked.has(word)))
+    family.every(isAsked) ||
+    (lead.some(isAsked) && lead.every((word) => isAsked(word) || goesUnsaid(word)))
   );
 }
 
 /** Whether a food of the player's is what they mean, where the catalogue would give `expected`. */
 function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option) {
   const { food, explained, first, last } = option.match;
-  if (option.match.food === expected?.match.food) return true;
+  if (food === expected?.match.food) return true;
   const skips = line.kinds
     .slice(first, last + 1)
     .some((kind, at) => kind && !explained.has(first + at));
-  const isOtherState = option.asked.state
-    ? isInWrongState(option)
-    : isUncooked(food) && !(expected && isUncooked(expected.match.food));
   if (skips || (option.fit !== 'measured' && expected?.fit === 'measured')) return false;
-  if (isGuessed(option, 'respelt') && !(expected && isGuessed(expected, 'respelt'))) return false;
   // A prefix leads only while it is no food itself, which only the catalogue can tell.
-  if (isGuessed(option, 'completed') && !(expected && isGuessed(expected, 'completed')))
-    return false;
-  if (mine.loggedAs.has(wordsFor(line, option)) && !line.recipe) return true;
-  if (isOtherState || !isKindAskedFor(option)) return false;
-  const isExact = [...option.match.roles].every(
-    ([word, role]) => role >= ROLE.plain || option.match.asked.has(word),
-  );
-  return (isExact && food.source === 'own') || !expected || isMadeAlike(food, expected.match.food);
+  const isGuessedToo = (how: Sense['how']) => expected !== undefined && isGuessed(expected, how);
+  if (isGuessed(option, 'completed')) return isGuessedToo('completed');
+  if (isGuessed(option, 'respelt') && !isGuessedToo('respelt')) return false;
+
+  const typed = wordsFor(line, option);
+  if (isInWrongState(option)) return false;
+  if (mine.loggedAs.has(typed)) return true;
+  if (food.source === 'own' && unaskedOf(option).length === 0) return true;
+  const wasUncooked = isUncooked(food) && !(expected && isUncooked(expected.match.food));
+  if ((wasUncooked && !option.asked.state) || !isKindAskedFor(option, typed, mine)) return false;
+  return !expected || isMadeAlike(food, expected.match.food);
 }
 
 /** With no amount typed, the last one. A count never depends on it. */
@@ -80,23 +87,29 @@ function withUsualAmount(option: Option, { last }: KnownFood) {
   option.fit = 'measured';
 }
 
-/** Puts what this player means by some words ahead of what anyone else would. */
-export function withHabitsFirst(
-  line: Line,
-  rivals: Option[],
-  habitOf: (mine: KnownFood) => number,
-) {
+interface Player {
+  habitOf(mine: KnownFood): number;
+  isOffline: boolean;
+}
+
+/** Puts what this player means by some words just ahead of what anyone else would. */
+export function withHabitsFirst(line: Line, rivals: Option[], { habitOf, isOffline }: Player) {
   const expected = rivals.find(({ match }) => match.nominee.listed);
-  const toBeat = Math.max(rivals[0]!.score, 2 * rivals[0]!.match.explained.size);
+  const toBeat = rivals[0]!.score;
   for (const option of bestOfEachFood(rivals)) {
-    const { nominee, explained } = option.match;
-    const { mine } = nominee;
-    if (!mine) continue;
-    withUsualAmount(option, mine);
-    if (!isMeant(line, option, mine, expected)) continue;
+    const { nominee, explained, food, first, last } = option.match;
+    if (!nominee.mine) continue;
+    withUsualAmount(option, nominee.mine);
+    if (!isMeant(line, option, nominee.mine, expected)) continue;
     option.isHabit = true;
-    // A longer name of theirs beats the foods that it is made of.
-    option.score = toBeat + explained.size ** 2 + habitOf(mine) / 10;
+    option.score =
+      toBeat +
+      (1 + habitOf(nominee.mine) + 4 * +(unaskedOf(option).length === 0 && isOffline)) / 100;
+    // The catalogue cannot vouch for these. A longer name beats the foods that it is made of.
+    const standsAlone = explained.size > 1 || !(line.kinds[first - 1] || line.kinds[last + 1]);
+    if (isOffline || (food.source === 'own' && standsAlone)) {
+      option.score += Math.max(0, SCORE_OF_A_SURE_FOOD - toBeat) / 2 + 2 * explained.size ** 2;
+    }
   }
   return rivals.sort(bestFirst);
 }

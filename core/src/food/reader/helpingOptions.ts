@@ -1,12 +1,19 @@
 import { formatQuantity } from '../../format';
 import type { Loggable } from '../entries';
 import { LONGEST_SERVING_LABEL } from '../food';
-import { defaultHelping, itemFor, unitsOf, type Helping, type Measure } from '../helpings';
+import {
+  defaultHelping,
+  hasUsualAmount,
+  itemFor,
+  unitsOf,
+  type Helping,
+  type Measure,
+} from '../helpings';
 import { describeAmount, weightText } from '../portionLabels';
 import type { AskedAmount } from './askedAmounts';
 import { fact } from './evidence';
 import { HOLDERS, SIZES, UNITS, type Size, type Unit } from './measureWords';
-import { wordsOf } from './nameMatch';
+import { isPackaged, wordsOf } from './nameMatch';
 import { amountPerMl, portionFacts, wordsOfOwn, type PortionFacts } from './portionFacts';
 import type { Line } from './senses';
 
@@ -94,6 +101,9 @@ function byPortion(food: Loggable, asked: AskedAmount, typed: string[], want: st
   const { holder, size, quantity = 1 } = asked;
   const portions = portionFacts(food);
   const { roles } = wordsOf(food);
+  // "A walnut" is no helping of walnuts.
+  const isOneOfPlural =
+    want === 'one' && /^[^,(]*[^su]s(?:$|,)/.test(food.name) && !isPackaged(food);
   const kindsOffered = new Set<string>();
   const options: HelpingOption[] = [];
 
@@ -104,10 +114,17 @@ function byPortion(food: Loggable, asked: AskedAmount, typed: string[], want: st
     const isAlike =
       (want === 'piece' && kind === 'slice') ||
       words.some((word) => HOLDERS.get(word)?.family === want);
-    const sizing = !size ? 'unasked' : size === portion.size ? 'same' : 'scaled';
+    const sizing = !size
+      ? isUsual
+        ? 'usual'
+        : 'unasked'
+      : size === portion.size
+        ? 'same'
+        : 'scaled';
     const ownSize = sizing === 'same' ? 'size' : (portion.size?.name ?? 'none');
     const facts = [fact`${want}.${kind}`, fact`${sizing}.${ownSize}`];
-    if (isUsual) facts.push(fact`${want}.usual`, fact`usual.${kind}`);
+    const isCounted = isOne && isCountable(portion);
+    if (isUsual) facts.push(fact`${want}.${isCounted ? 'usualOne' : 'usual'}`, fact`usual.${kind}`);
     else if (words.at(-1) === portions[0]!.words.at(-1)) facts.push(fact`${want}.likeUsual`);
     if (isSame) facts.push('holder.same', fact`${want}.same`);
     else {
@@ -122,10 +139,11 @@ function byPortion(food: Loggable, asked: AskedAmount, typed: string[], want: st
     if (measure.estimated) facts.push(isUsual ? 'portion.estimatedUsual' : 'portion.estimated');
     if (kindsOffered.size < kindsOffered.add(kind).size) facts.push('portion.firstOfItsKind');
 
-    const isCounted = isOne && isCountable(portion);
+    const isOneOfMany = kind === 'container' || food.servingUnit === 'ml' || food.source === 'own';
     const fits = holder
       ? isSame || isAlike || want === 'serving' || (want === 'piece' && isCounted)
-      : isCounted || quantity <= 3;
+      : isCounted || (quantity === 1 && !isOneOfPlural) || (isOneOfMany && quantity <= 6);
+    if (!fits) facts.push(fact`${want}.guessed`);
     const helping = resized(food, portion, quantity * each, size);
     options.push({ helping, facts, fit: fits ? 'measured' : 'guessed' });
   }
@@ -163,7 +181,9 @@ function byHolder(food: Loggable, { holder, size, quantity = 1 }: AskedAmount, l
     const label = ['1', size?.name, holder.word].filter(Boolean).join(' ');
     const measure = madeUp(food, label, amount * (size?.factor ?? 1), 'container');
     const facts = [fact`${holder.family}.typical.${by}`, fact`${holder.word}.asTypical.${by}`];
-    return [{ helping: { quantity, measure }, facts, fit: 'measured' }];
+    // Nothing says that a food with no portions at all comes in slices.
+    const varies = holder.family === 'slice' && !hasUsualAmount(food);
+    return [{ helping: { quantity, measure }, facts, fit: varies ? 'guessed' : 'measured' }];
   });
 }
 

@@ -1,14 +1,14 @@
 import type { Option } from './option';
 import { saysHowCooked, type Line } from './senses';
 import { isArticle, isBoundary } from './tokens';
-import { DENYING_WORDS, FILLER_WORDS } from './wordLists';
+import { DENYING_WORDS } from './wordLists';
 
 /** Whether leaving this token out could change what was eaten. */
 export function matters({ tokens, kinds, isProse, recipe }: Line, at: number): boolean {
   const token = tokens[at]!;
   if (token.role === 'number' || token.role === 'unit') return !isArticle(token);
   if (!kinds[at] || token.isDenied || DENYING_WORDS.has(token.word)) return false;
-  if (FILLER_WORDS.has(token.word) || token.word.length < 2) return false;
+  if (kinds[at] === 'filler' || token.word === 'raw' || token.word.length < 2) return false;
   return kinds[at] === 'food' || kinds[at] === 'rare' || !(isProse || recipe);
 }
 

@@ -82,9 +82,12 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
 
   const explained: NameMatch['explained'] = new Map();
   const asked = new Set<string>();
+  // A word is used once, unless the brand has it too: "taco bell soft taco".
+  const isSpent = (word: string) =>
+    asked.has(word) && !nominee.food.brand?.toLowerCase().includes(word);
   for (const fit of fitting.sort((a, b) => a.cost - b.cost)) {
     const { places, meant } = fit.sense;
-    if (places.every((at) => explained.has(at)) || meant.every((word) => asked.has(word))) continue;
+    if (places.every((at) => explained.has(at)) || meant.every(isSpent)) continue;
     for (const at of places) if (!explained.has(at)) explained.set(at, fit);
     for (const word of meant) asked.add(word);
   }

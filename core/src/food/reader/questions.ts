@@ -3,6 +3,7 @@ import type { Model } from './model';
 import { headOf, isGuessed, isInWrongState, type Option } from './option';
 import { textOf } from './parseLine';
 import { riskOf } from './risk';
+import { isDetail } from './reading';
 import type { Line } from './senses';
 
 interface Setting {
@@ -21,15 +22,16 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
   const isJudged = option === cut.chosen && !isHabit;
   const isRisky = isJudged && riskOf(line, cut, unmatched, model.risk).score > model.askAbove;
 
-  const isDetail = (at: number) => line.kinds[at] === 'describing' || line.kinds[at] === 'ordinary';
-  if (unmatched.length > 0 && (isRisky || !unmatched.every(isDetail))) {
+  if (unmatched.length > 0 && (isRisky || !unmatched.every((at) => isDetail(line.kinds[at])))) {
     return `No match for ‘${unmatched.map((at) => textOf(line, at, at)).join(' ')}’`;
   }
   const hasAmount = asked.quantity !== undefined || asked.unit || asked.holder;
   if (fit === 'unknown' || asked.given > 1 || (line.recipe && !hasAmount)) return 'How much?';
   if (isInWrongState(option)) return 'Raw or cooked?';
   if (option.match.food.doubtful) return 'Check the packet';
-  if (fit === 'guessed' && (!isJudged || isRisky || (asked.quantity ?? 1) > 3)) return 'How big?';
+  // A bowl or a glass is much like a usual helping, but a count or a pack is not.
+  const isLikeAHelping = asked.holder?.family === 'dish' || asked.holder?.family === 'vessel';
+  if (fit === 'guessed' && (!isJudged || isRisky || !isLikeAHelping)) return 'How big?';
 
   const isOtherSpelling = isGuessed(option, 'respelt') && !isGuessed(cut.chosen, 'respelt');
   if (!isRisky && !isOtherSpelling) return null;

@@ -1,5 +1,5 @@
 import type { Meal } from '../entries';
-import type { KnownFoods } from '../knownFoods';
+import type { KnownFood, KnownFoods } from '../knownFoods';
 import { barcodePart } from './barcodePart';
 import { cutLine, type Cut } from './cutLine';
 import { withHabitsFirst } from './habits';
@@ -74,12 +74,13 @@ export function readLine(text: string, sources: Sources): LineReading {
   const guesses = [...(findings?.guesses ?? []), ...ownCompletions(parsed, known)];
   const line = withSenses(parsed, { words: findings?.words ?? [], guesses });
   const listed = catalogueNominees(line, findings?.candidates ?? []);
+  const player = { habitOf: (mine: KnownFood) => known.habitOf(mine, meal), isOffline: !findings };
   const stretches = scoredOptions(line, withOwnNominees(line, listed, known), model.score).map(
-    (rivals) => withHabitsFirst(line, rivals, (mine) => known.habitOf(mine, meal)),
+    (rivals) => withHabitsFirst(line, rivals, player),
   );
   // With no catalogue to compare with, only what the player is known to mean is sure.
   const asking = findings ? model : { ...model, askAbove: -Infinity };
-  const parts = [...quick, ...partsOf(line, cutLine(line, stretches), asking)]
+  const parts = [...quick, ...partsOf(line, cutLine(line, stretches, model.score), asking)]
     .sort((a, b) => a.first - b.first)
     .map(({ first, ...part }) => part);
 

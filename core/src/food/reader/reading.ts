@@ -54,9 +54,15 @@ export const lineQuerySchema = z.object({
 });
 export type LineOptions = Omit<z.infer<typeof lineQuerySchema>, 'q'>;
 
-/** `food` names one, `describing` tells foods apart, and `rare` is neither that nor plain English. */
-const wordKindSchema = z.enum(['food', 'describing', 'rare', 'ordinary']);
+/**
+ * `food` names one, `describing` tells foods apart, and a `filler` seldom does. Of other words,
+ * those in a dictionary are `ordinary` and the rest `rare`.
+ */
+const wordKindSchema = z.enum(['food', 'describing', 'filler', 'rare', 'ordinary']);
 export type WordKind = z.infer<typeof wordKindSchema>;
+
+export const isDetail = (kind?: WordKind) =>
+  kind !== undefined && kind !== 'food' && kind !== 'rare';
 
 /** Other words that some typed ones may stand for. */
 const guessSchema = z.object({

@@ -26,6 +26,11 @@ export function riskOf(line: Line, cut: Cut, unmatched: number[], weights: Weigh
   risk.add('rivals.disagree', 3 * Math.sqrt(1.001 - agreeing));
   risk.add('rivals.farOff', 3 * Math.sqrt(share(({ kcal }) => +isFarFrom(kcal, chosen.kcal))));
   risk.add('score.perWord', chosen.score / (2 * chosen.match.explained.size));
+  const [before, after] = [line.tokens[cut.from - 1], line.tokens[cut.to + 1]];
+  const abuts =
+    (cut.from === chosen.match.first && before?.role === 'name') ||
+    (cut.to === chosen.match.last && after?.role === 'name');
+  risk.add('cut.byNothing', abuts && 2);
   for (const at of unmatched) risk.add(`unmatched.${line.kinds[at] ?? 'amount'}`, 2);
   for (const { features, values } of chosen.evidence) {
     features.forEach((feature, at) => risk.add(feature, values[at]));

@@ -4,7 +4,7 @@ import { askedAmounts } from './askedAmounts';
 import { Evidence, fact, type Weights } from './evidence';
 import { helpingOptions, kcalIn } from './helpingOptions';
 import { addNameEvidence, isBrandAsked } from './nameEvidence';
-import { makerOf, matchName, type NameMatch, type Nominee } from './nameMatch';
+import { makerOf, matchName, wordsOf, type NameMatch, type Nominee } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { bestFirst, type Option } from './option';
 import type { Line } from './senses';
@@ -60,9 +60,12 @@ function hasEveryWord({ kinds }: Line, { first, last, explained }: NameMatch) {
 
 /** The options of the foods that answer to the same words. */
 function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Option[] {
-  const hasGeneric = matches.some(
-    (match) => makerOf(match.food) === 'generic' && hasEveryWord(line, match),
+  const complete = matches.filter((match) => hasEveryWord(line, match));
+  const hasGeneric = complete.some(
+    ({ food, asked }) =>
+      makerOf(food) === 'generic' && wordsOf(food).family.some((word) => asked.has(word)),
   );
+  const hasProduct = complete.some(({ food }) => makerOf(food) === 'product');
   return matches
     .map((match) => {
       const evidence = new Evidence(weights);
@@ -72,6 +75,7 @@ function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Op
         const isAsked = isBrandAsked(line, match);
         evidence.add(fact`${maker}.brandAsked`, isAsked);
         evidence.add(fact`${maker}.besideGeneric`, hasGeneric && !isAsked);
+        evidence.add('menu.besideProduct', maker === 'menu' && hasProduct && !isAsked);
       }
       return { match, evidence, score: evidence.score };
     })

@@ -62,7 +62,7 @@ chai < chai latte; whey > protein powder; soba > japanese noodle soba
 meatloaf > meat loaf; kimchee > kimchi; salame > salami
 garden salad < salad; side salad < salad; green salad < salad; basmati > basmati rice
 cabernet > cabernet sauvignon; orzo < pasta
-lite = light; tinned > canned; steamed > cooked; boiled > cooked; grilled > cooked
+dried > dry; lite = light; tinned > canned; steamed > cooked; boiled > cooked; grilled > cooked
 baked > cooked; roasted > cooked; roast = roasted
 frijoles > beans; frijoles negros > black beans; frijoles refritos > refried beans; arroz > rice
 arroz con leche > rice pudding; pollo > chicken; carne de res > beef; carne molida > ground beef

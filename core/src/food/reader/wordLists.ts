@@ -45,7 +45,7 @@ export const FILLER_WORDS = wordSet(`
   fresh raw plain regular ripe organic homemade home made
   large medium small some my
   slice sliced chopped diced piece cup glass bowl plate bottle can serving handful scoop
-  boneless skinless`);
+  boneless skinless leftover heaped level`);
 
 /** Words that may stand between two foods, or inside the name of one. */
 export const JOINING_WORDS = wordSet('and n with plus then on in over alongside or but');
@@ -55,14 +55,20 @@ export const GRAMMAR_WORDS = wordSet(`
   the of for from to at by as into after before during while about around roughly approx
   i im id ive we me my our us myself you he she they his her their it its them this that these
   those there which who when some any each per just only also too so very really
-  is are was were be been being had have has having ate eat eating drank got did do x`);
+  is are was were be been being had have has having ate eat eating drank got did do didnt dont
+  couldnt wasnt x`);
 
 /** Words for food at large, which say nothing of what it was. */
 export const VAGUE_WORDS = wordSet(`
   food meal dish snack treat dessert drink beverage breakfast brunch lunch dinner supper
-  topping filling style type flavor flavour mix blend combination`);
+  topping filling style type flavor flavour mix blend combination delicious classic`);
 
 /** After these a number is part of the name: "5 hour energy", "6 inch sub". */
 export const NAMED_AFTER_A_NUMBER = wordSet('percent hour minute min day year inch in cm am pm');
 
 export const FOODS_ONLY_IN_THE_PLURAL = wordSet('sweet crisp green savory');
+
+/** Tell kinds of one food apart, where its publisher does not say what it is a kind of. */
+export const VARIETY_WORDS = wordSet(
+  'white brown red whole wheat skim 1 2 light diet low fat greek',
+);

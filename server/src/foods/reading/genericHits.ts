@@ -6,9 +6,11 @@ import type { Hit } from '../search/typicalFirst';
 import { COST_ASKED, COST_UNASKED } from '../search/weights';
 
 /** The cost of a typed word that lies inside a name, and that the food lacks. */
-const COST_SKIPPED = { food: 3, rare: 2.5, describing: 1.5, ordinary: 0.2 };
+const COST_SKIPPED = { food: 3, rare: 2.5, describing: 1.5, filler: 0.3, ordinary: 0.2 };
 const MOST_SKIPPED = 4.6;
-const MOST_HITS = 24;
+const MOST_HITS = 14;
+/** Even a specialist's food is worth trying if its name fits closely. */
+const LOWEST_STANDING = -0.7;
 
 /** The generic foods for the tokens up to `last`, best first. */
 export interface GenericHits {
@@ -46,7 +48,10 @@ export class GenericFinder {
       .map((standing, food) =>
         words
           .subarray(wordStarts[food], wordStarts[food + 1])
-          .reduce((merit, word) => merit - COST_UNASKED[roleOf(word)]!, standing),
+          .reduce(
+            (merit, word) => merit - COST_UNASKED[roleOf(word)]!,
+            Math.max(standing, LOWEST_STANDING),
+          ),
       );
   }
 
@@ -89,7 +94,8 @@ export class GenericFinder {
         score += bestGain - (best.end - at);
         for (const term of best.terms) {
           isExplained &&= best.cost < 0.5 && roles[term]! <= ROLE.otherName;
-          roles[term] = 0;
+          // A word is used once, though a synonym may bring in the next one early.
+          if (best.terms.length === 1) roles[term] = 0;
         }
         const { found } = places[(at = best.end)] ?? {};
         if (!found) continue;
@@ -106,7 +112,7 @@ export class GenericFinder {
     return terms.includes(-1) ? [] : { terms, cost, end: places.at(-1)! - first };
   }
 
-  private foodsWith(terms: number[]): Iterable<number> {
+  foodsWith(terms: number[]): Set<number> {
     const { postings, postingStarts } = this.index;
     const foods = new Set<number>();
     for (const term of terms) {

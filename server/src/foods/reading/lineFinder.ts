@@ -40,8 +40,8 @@ export class LineFinder {
 
   constructor(private readonly catalogue: CatalogueReader) {
     const { index, lexicon } = (this.search = catalogue.foodSearch);
-    this.notes = new WordNotes(index, lexicon);
     this.generics = new GenericFinder(index, lexicon);
+    this.notes = new WordNotes(index, lexicon, this.generics);
     this.foods = new LRUCache({
       max: REMEMBERED_FOODS,
       memoMethod: (food) => catalogue.foodsAt([index.rows[food]!])[0]!,
@@ -60,6 +60,7 @@ export class LineFinder {
     const cuts = cutLine(
       line,
       scoredOptions(line, catalogueNominees(line, findings.candidates), weights),
+      weights,
     );
     const each = Math.max(SENT.fewest, Math.min(SENT.most, Math.floor(SENT.inAll / cuts.length)));
     const kept = new Set(
@@ -142,5 +143,7 @@ export class LineFinder {
 
 /** Whether no other word that could name or describe a food stands next to it. */
 function isWholePhrase({ kinds }: Line, { first, last }: Span) {
-  return [kinds[first - 1], kinds[last + 1]].every((kind) => !kind || kind === 'ordinary');
+  return [kinds[first - 1], kinds[last + 1]].every(
+    (kind) => !kind || kind === 'ordinary' || kind === 'filler',
+  );
 }

@@ -17,8 +17,11 @@ export function productReadings(line: Line, first: number, last: number, lexicon
     ),
   });
 
-  const all = [];
-  for (let at = first; at <= last; at++) if (line.senses[at]!.length > 0) all.push(at);
+  const all: number[] = [];
+  for (let at = first; at <= last; at++) {
+    const isNew = all.every((other) => line.tokens[other]!.word !== line.tokens[at]!.word);
+    if (isNew && line.senses[at]!.length > 0) all.push(at);
+  }
   // A size or a count inside the name may be the amount, or part of a menu item's name.
   const needed = all.filter((at) => line.kinds[at] || at === first || at === last);
   const readings: Reading[] = [{ queryWords: needed.map(wordAt), cost: 0 }];

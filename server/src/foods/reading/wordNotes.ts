@@ -13,6 +13,7 @@ import type { Lexicon, Meaning } from '../search/lexicon';
 import { bestSplit, joined, withParticiples, type Wording } from '../search/rewordings';
 import { firstProductIn, roleOf, termOf, type SearchIndex } from '../search/searchIndex';
 import { ENGLISH_WORDS } from './englishWords';
+import type { GenericFinder } from './genericHits';
 
 /** A word names a food if it ends this share of the generic names that have it. */
 const LEAST_SHARE_AS_HEAD = 0.04;
@@ -31,6 +32,7 @@ export class WordNotes {
   constructor(
     index: SearchIndex,
     private readonly lexicon: Lexicon,
+    private readonly generics: GenericFinder,
   ) {
     this.genericUses = new Uint16Array(index.singulars.length);
     this.usesAsHead = new Uint16Array(index.singulars.length);
@@ -75,16 +77,34 @@ export class WordNotes {
       guess('respelt', token, lexicon.corrections(spelling, token === unfinished));
     }
 
+    const kinds = new Map([...names].map(([spelling, token]) => [spelling, this.kindOf(token)]));
     const worded = tokens.filter(({ word }) => word !== '-');
     worded.forEach((token, at) => {
       const next = worded[at + 1];
       if (!next || ![token, next].every((each) => each.role === 'name' || isAmountWord(each)))
         return;
       const pair = [token.spelling, next.spelling];
+      for (const [one, other] of [
+        [token, next],
+        [next, token],
+      ] as const) {
+        const isOrdinary = kinds.get(one.spelling) === 'ordinary' && !VAGUE_WORDS.has(one.word);
+        if (isOrdinary && other.role === 'name' && this.nameOneFood(one, other))
+          kinds.set(one.spelling, 'describing');
+      }
       respace(pair, joined(pair, lexicon));
       if (token.role === 'name') respace(pair, withParticiples(pair, lexicon)[0]);
     });
-    return { words: [...names].map(([word, token]) => [word, this.kindOf(token)]), guesses };
+    return { words: [...kinds], guesses };
+  }
+
+  /** Plain English can describe a food after all: "shepherd's pie", "kettle corn". */
+  private nameOneFood(...tokens: [Token, Token]): boolean {
+    const [one, other] = tokens.map(({ word }) => this.lexicon.termFor(word));
+    const few = one === undefined ? [] : [...this.generics.foodsWith([one])];
+    if (few.length === 0 || other === undefined) return false;
+    const withOther = this.generics.foodsWith([other]);
+    return few.some((food) => withOther.has(food));
   }
 
   /** High for "pizza" and "sauce", which say what a food is, and low for "chicken". */
@@ -104,7 +124,7 @@ export class WordNotes {
     const { uses, asHead } = counts[counts[0]!.uses >= FEWEST_USES_TO_DESCRIBE ? 0 : 1]!;
     if (/^\d/.test(word)) return 'describing';
     if (asHead > 0 && asHead >= uses * LEAST_SHARE_AS_HEAD) return 'food';
-    const isEnglish = ENGLISH_WORDS.has(spelling) || word.length < 2;
+    const isEnglish = (ENGLISH_WORDS.has(spelling) && !synonym) || word.length < 2;
     if (uses >= FEWEST_USES_TO_DESCRIBE * (isEnglish ? 2 : 1)) return 'describing';
     return isEnglish ? 'ordinary' : 'rare';
   }
