@@ -2,15 +2,23 @@ const [untransformed, ...neverTransformed] =
   require('jest-expo/jest-preset').transformIgnorePatterns;
 
 const on = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/__tests__/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   transformIgnorePatterns: [
     untransformed.replace('(?!(', '(?!(uuid|victory|'),
+    // Compiled already, and slow to compile again.
+    '/node_modules/react-native-svg/lib/commonjs/',
     ...neverTransformed,
   ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // From source, as Metro takes it. Babel finds no worklets in the compiled gestures.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+      'react-native-gesture-handler/src/components/$1',
     // React Native's networking is native code, so calls go through Node's.
     '^axios$': require.resolve('axios'),
   },

@@ -1,16 +1,9 @@
 /* global afterEach */
 require('react-native-gesture-handler/jestSetup');
 
-// Only the swiped row uses it, and compiling it would take a fifth of a cold run.
-jest.mock('react-native-reanimated', () => ({}));
-
-// The real row needs the UI thread. This one keeps its Delete button uncovered.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => {
-  const { createElement, Fragment } = require('react');
-  return function Swipeable({ children, renderRightActions }) {
-    return createElement(Fragment, null, children, renderRightActions(0, 0, { close() {} }));
-  };
-});
+jest.mock('react-native-reanimated', () => require('./reanimated'));
+// Loaded now, or the router's test library would put its own mock in this one's place.
+require('react-native-reanimated');
 
 // The preset's views lack this method of a real one.
 require('react-native').View.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
