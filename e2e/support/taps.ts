@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Locator, Page } from '@playwright/test';
 
 /**
  * A script clicks sooner than anyone could have read the screen, which the app takes for a double
@@ -14,3 +14,48 @@ export const pauseBetweenClicks = (context: BrowserContext) =>
     };
     addEventListener('click', redate, { capture: true });
   });
+
+const FINGER_DOWN_MS = 50;
+/** Long enough for the last tap to be a thing of the past. */
+const REST_MS = 650;
+/** One pass tries the second tap at each of three paces. */
+const TAP_TIMES_MS = [0, 100, 275, 450];
+export const HURRIED_TAPS = TAP_TIMES_MS.length;
+
+async function middleOf(control: Locator) {
+  await control.click({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Touches carry their own times, as a screen's do, so a busy machine cannot draw them apart. */
+async function touch(page: Page, taps: { x: number; y: number; at: number }[]) {
+  await page.waitForTimeout(REST_MS);
+  const screen = await page.context().newCDPSession(page);
+  const start = Date.now();
+  async function send(type, touchPoints, at) {
+    await page.waitForTimeout(Math.max(0, start + at - Date.now()));
+    const timestamp = (start + at) / 1000;
+    await screen.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  }
+  for (const { at, ...point } of taps) {
+    await send('touchStart', [point], at);
+    await send('touchEnd', [], at + FINGER_DOWN_MS);
+  }
+  await screen.detach();
+}
+
+/** Taps a control, and then the same spot again, straying a little as a hurried thumb does. */
+export async function tapHurriedly(control: Locator) {
+  const { x, y } = await middleOf(control);
+  const taps = TAP_TIMES_MS.map((at, turn) => ({ x: x + 3 * turn, y: y - 2 * turn, at }));
+  await touch(control.page(), taps);
+}
+
+/** Taps each control once, a tenth of a second apart. */
+export async function tapInQuickTurn(...controls: Locator[]) {
+  const taps = [];
+  for (const control of controls)
+    taps.push({ ...(await middleOf(control)), at: taps.length * 100 });
+  await touch(controls[0].page(), taps);
+}

@@ -1,39 +1,55 @@
-import { useId, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { showFailure } from '@/store/toast';
 import { MIN_TARGET } from '@/theme/tokens';
 
 /** From lift to lift: a pause of up to 450 ms, and the time that the finger is down. */
 const DOUBLE_TAP_MS = 600;
+/** No one reads a control and taps it sooner. */
+const GLANCE_MS = 400;
+/** A longer delay may span a sleep, through which the screen's clock stands still. */
+const SLOWEST_ANSWER_MS = 5000;
 /** How far a thumb strays between two taps that it did not aim apart. */
 const STRAY = 24;
 
+interface Control {
+  /** The tap that made it appear, and how long that took. */
+  broughtBy: Tap | undefined;
+  delay: number;
+}
+
 interface Tap {
-  control: string;
+  control: Control;
   repeatable: boolean;
   x: number;
   y: number;
+  /** On the screen's own clock, since a busy app hears of a touch late. */
   at: number;
+  heardAt: number;
 }
 
 let lastTap: Tap | undefined;
 
-/** Where and when a finger lifted. A keyboard or a screen reader presses from no place. */
-function touchOf(event?: GestureResponderEvent) {
-  if (!event?.nativeEvent.pageX) return undefined;
-  const { pageX: x, pageY: y, timestamp = event.timeStamp } = event.nativeEvent;
-  // The touch's own time, since a busy app hears of it late.
-  return { x, y, at: timestamp };
+function newControl(): Control {
+  const delay = performance.now() - (lastTap?.heardAt ?? 0);
+  return { broughtBy: delay < SLOWEST_ANSWER_MS ? lastTap : undefined, delay };
 }
 
-function isSecondTap(tap: Tap, first: Tap, hasJustAppeared: boolean) {
-  if (tap.at - first.at > DOUBLE_TAP_MS || (tap.repeatable && first.repeatable)) return false;
+function isSecondTap({ control, ...tap }: Tap, first: Tap) {
+  if (tap.repeatable && first.repeatable) return false;
+  const pause = tap.at - first.at;
   const distance = Math.hypot(tap.x - first.x, tap.y - first.y);
-  return tap.control === first.control || distance < (hasJustAppeared ? MIN_TARGET : STRAY);
+  return control.broughtBy === first
+    ? pause < Math.max(DOUBLE_TAP_MS, control.delay + GLANCE_MS) && distance < MIN_TARGET
+    : pause < DOUBLE_TAP_MS && (control === first.control || distance < STRAY);
 }
 
-function countTap(tap: Tap, appearedAfter: Tap | undefined) {
-  if (lastTap && isSecondTap(tap, lastTap, appearedAfter === lastTap)) return false;
+function countTap(control: Control, repeatable: boolean, event?: GestureResponderEvent) {
+  // A keyboard or a screen reader presses from no place.
+  if (!event?.nativeEvent.pageX) return true;
+  const { pageX: x, pageY: y, timestamp: at = event.timeStamp } = event.nativeEvent;
+  const tap = { control, repeatable, x, y, at, heardAt: performance.now() };
+  if (lastTap && isSecondTap(tap, lastTap)) return false;
   lastTap = tap;
   return true;
 }
@@ -44,14 +60,11 @@ function countTap(tap: Tap, appearedAfter: Tap | undefined) {
  * time, and its failure is shown.
  */
 export function useSingleTap(action: () => unknown, repeatable = false) {
-  const control = useId();
-  const [appearedAfter] = useState(() => lastTap);
+  const [control] = useState(newControl);
   const isRunning = useRef(false);
 
   return (event?: GestureResponderEvent) => {
-    const touch = touchOf(event);
-    if (touch && !countTap({ ...touch, control, repeatable }, appearedAfter)) return;
-    if (isRunning.current) return;
+    if (!countTap(control, repeatable, event) || isRunning.current) return;
     const result = action();
     if (!(result instanceof Promise)) return;
     isRunning.current = !repeatable;
