@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, type ReactNode, type Ref } from 'react';
-import { FlatList, KeyboardAvoidingView, View, type FlatListProps } from 'react-native';
+import { FlatList, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
+import { AboveKeyboard } from './AboveKeyboard';
 import { FormScroll } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SCROLLING } from './scrolling';
@@ -44,7 +45,7 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
       aria-busy={busy}
       style={[styles.page, { paddingTop: insets.top, paddingBottom: bottom }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <AboveKeyboard style={styles.fill}>
         {header ?? <ScreenHeader {...rest} />}
         <InFront>{banners}</InFront>
         {pinned && <View style={styles.pinned}>{pinned}</View>}
@@ -62,7 +63,7 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
             <View style={styles.footer}>{footer}</View>
           </View>
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

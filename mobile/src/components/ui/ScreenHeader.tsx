@@ -1,10 +1,14 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { goBack } from '@/lib/navigation';
 import { column, MIN_TARGET, space } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** A title between two buttons has no room to grow further. */
+const LARGEST_TEXT = 1.3;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -15,11 +19,12 @@ export interface ScreenHeaderProps {
   action?: ReactNode;
   /** Where Back leads after a link or a reload. Home, unless given. */
   backTo?: Href;
-  /** Replaces what Back does. */
+  /** Replaces what Back does, and Android's back button with it. */
   onBack?: () => void;
 }
 
 export function ScreenHeader({ title, subtitle, tab, action, backTo, onBack }: ScreenHeaderProps) {
+  useAndroidBack(onBack);
   return (
     <View style={[styles.header, tab && styles.tabHeader]}>
       {!tab && (
@@ -28,11 +33,23 @@ export function ScreenHeader({ title, subtitle, tab, action, backTo, onBack }: S
         </View>
       )}
       <View style={styles.titles}>
-        <Text role="heading" variant={tab ? 'heading' : 'title'} center={!tab} numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={tab ? 'heading' : 'title'}
+          center={!tab}
+          numberOfLines={1}
+          maxFontSizeMultiplier={LARGEST_TEXT}
+        >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="note" tone="muted" center={!tab} numberOfLines={1}>
+          <Text
+            variant="note"
+            tone="muted"
+            center={!tab}
+            numberOfLines={2}
+            maxFontSizeMultiplier={LARGEST_TEXT}
+          >
             {subtitle}
           </Text>
         )}

@@ -10,8 +10,8 @@ interface SectionHeadingProps {
 
 export function SectionHeading({ title, overline, action }: SectionHeadingProps) {
   return (
-    <Row>
-      <Column gap="none" grow>
+    <Row wrap>
+      <Column gap="none" style={{ flexGrow: 1, flexShrink: 1 }}>
         {!!overline && (
           <Text variant="overline" tone="accent">
             {overline}

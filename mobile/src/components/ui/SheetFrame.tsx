@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 import { column, radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
+import { AboveKeyboard } from './AboveKeyboard';
 import { FormScroll } from './FormScroll';
 import { IconSquare } from './Icon';
 import { IconButton } from './IconButton';
@@ -23,7 +24,7 @@ export interface SheetFrameProps {
 /** The look of a bottom sheet. Screens use `Sheet` or `confirm`. */
 export function SheetFrame({ title, icon, hue, onClose, children }: SheetFrameProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const tapScrim = useSingleTap(onClose);
   return (
     <Modal
@@ -34,7 +35,7 @@ export function SheetFrame({ title, icon, hue, onClose, children }: SheetFramePr
       animationType="fade"
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <AboveKeyboard style={[styles.scrim, { paddingTop: top }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={tapScrim} style={StyleSheet.absoluteFill} />
         <View style={styles.sheet}>
           <View style={styles.handle} />
@@ -47,7 +48,7 @@ export function SheetFrame({ title, icon, hue, onClose, children }: SheetFramePr
           </Row>
           <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <View style={[styles.homeBar, { height: bottom }]} />
     </Modal>
   );
@@ -57,7 +58,7 @@ const useStyles = themedStyles((palette) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
   sheet: {
     ...column,
-    maxHeight: '88%',
+    maxHeight: '94%',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.card,
