@@ -53,6 +53,19 @@ export default defineConfig([
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  {
+    files: ['{core,mobile}/src/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['getHours', 'getMinutes', 'getDay', 'getDate', 'getTimezoneOffset'].map((property) => ({
+          property,
+          message: 'Hermes keeps the old zone after travel. Use lib/localDate.',
+        })),
+      ],
+    },
+  },
   mayNotImport(['core/src/**'], mobile, server),
   mayNotImport(['server/src/**'], mobile),
   mayNotImport(['mobile/src/app/**'], server, bareControls),

@@ -20,6 +20,17 @@ const SERVICES = [
   'Translate',
 ];
 
+// These save a quarter of a test's CPU time: no toolbar, fewer processes, and no optimising of
+// code that runs for seconds. Benchmarks borrow this file's options, and must not get them.
+const THRIFT = process.env.TEST_WORKER_INDEX
+  ? [
+      '--kiosk',
+      '--in-process-gpu',
+      '--enable-features=NetworkServiceInProcess2,CDPScreenshotNewSurface',
+      '--js-flags=--max-optimized-bytecode-size=0 --no-maglev --no-flush-bytecode',
+    ]
+  : [];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -41,6 +52,7 @@ export default defineConfig({
         '--no-proxy-server',
         '--disable-gpu',
         `--disable-features=${[...TOOLBAR_PAGES, ...SERVICES].join()}`,
+        ...THRIFT,
       ],
     },
   },

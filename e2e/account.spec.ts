@@ -22,6 +22,8 @@ test('Acceptance check 1: New account', async ({ page, server }) => {
   for (const name of ['Breakfast', 'Lunch', 'Dinner', 'Snack']) {
     await expect(page.getByRole('region', { name })).toContainText(`${name}0 kcal`);
   }
+  // Hidden outright, the tab that was left is out of a keyboard's reach too.
+  await expect(page.getByLabel('Streak: 0 days')).toBeHidden();
 });
 
 test('sign-up names each mistake at its field and keeps what was typed', async ({

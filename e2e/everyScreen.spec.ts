@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { visitEveryScreen } from './support/everyScreen';
+import { followLink } from './support/links';
 import { liveIn } from './support/livedIn';
 import { expect, test } from './support/test';
 
@@ -60,5 +61,12 @@ test('every screen is accessible when empty and dark', async ({ newAccount, sign
   await page.goto('/');
   await page.getByLabel('Email').waitFor();
   await audit(page, 'sign-in');
-  await visitEveryScreen(await signIn(await newAccount()), {}, (name) => audit(page, name));
+  await signIn(await newAccount());
+  // The test above launches the app at each address.
+  await visitEveryScreen(
+    page,
+    {},
+    (name) => audit(page, name),
+    (route) => followLink(page, route),
+  );
 });

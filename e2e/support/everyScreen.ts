@@ -14,14 +14,14 @@ const routesWith = (ids) =>
     .sort();
 
 /** Opens each screen in turn and calls `inspect` with a name for it, once it has settled. */
-export async function visitEveryScreen(page, ids, inspect) {
+export async function visitEveryScreen(page, ids, inspect, open = (route) => page.goto(route)) {
   async function settled(name) {
     await page.getByRole('heading').first().waitFor();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
     await inspect(name);
   }
   for (const route of routesWith(ids)) {
-    await page.goto(route);
+    await open(route);
     await settled(
       route
         .replace(/[0-9a-f-]{36}/, 'one')
@@ -29,7 +29,7 @@ export async function visitEveryScreen(page, ids, inspect) {
         .replaceAll('/', '-') || 'home',
     );
   }
-  await page.goto('/food/search');
+  await open('/food/search');
   await page.getByRole('textbox').fill('peach');
   const peach = page.getByRole('button', { name: /^Peach/ }).first();
   await peach.waitFor();
@@ -39,7 +39,7 @@ export async function visitEveryScreen(page, ids, inspect) {
   await settled('food-serving');
   await page.getByRole('button', { name: 'Fix these numbers' }).click();
   await settled('food-fix');
-  await page.goto('/workouts');
+  await open('/workouts');
   await page
     .getByRole('button', { name: /^Start/ })
     .first()
