@@ -14,7 +14,7 @@ const privateRoutes = routes.filter(({ isPublic }) => !isPublic);
 const server = withTestServer();
 
 it('keeps every route private but health, sign-in and the food catalogue', () => {
-  const others = routes.filter(({ url }) => !/^\/(health$|auth\/|foods\/)/.test(url));
+  const others = routes.filter(({ url }) => !/^\/(health$|auth\/|foods(\/|$))/.test(url));
   expect(others.map(({ name }) => name)).toContain('POST /sync');
   expect(others.filter(({ isPublic }) => isPublic)).toEqual([]);
 });

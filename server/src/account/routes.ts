@@ -1,4 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { userNowSchema, userPatchSchema, userSchema } from '@tracker/core/account/user';
 import { notSignedIn } from '../auth/sessions';
@@ -11,9 +10,6 @@ import type { Upkeep } from '../upkeep/upkeep';
 import { closeAccount } from './deletion';
 import { patchSettings } from './patchSettings';
 import { describeUser } from './users';
-
-// The app gives up on a call after 15 seconds. Erasing a very long history goes on after the answer.
-const LONGEST_WAIT_FOR_ERASURE_MS = 8000;
 
 export const accountRoutes: FastifyPluginAsyncZod<{ context: Context; upkeep: Upkeep }> = async (
   app,
@@ -62,8 +58,7 @@ export const accountRoutes: FastifyPluginAsyncZod<{ context: Context; upkeep: Up
     { schema: { summary: 'Delete the account and all of its data', response: NO_CONTENT } },
     async ({ userId }, reply) => {
       await closeAccount(context, userId);
-      const patience = pause(LONGEST_WAIT_FOR_ERASURE_MS, undefined, { ref: false });
-      await Promise.race([upkeep.finishDeletion(userId), patience]);
+      await upkeep.finishDeletion(userId);
       return reply.code(204).send();
     },
   );

@@ -3,11 +3,13 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { eraseAccount } from '../account/deletion';
 import { revokeAppleGrants } from '../auth/appleGrants';
 import type { Context } from '../context';
-import { emptyWriteAheadLog } from '../db/erase';
+import { copyLog, emptyLog } from '../db/erase';
 import { codeOf } from '../db/faults';
 import { prune } from './prune';
 
-const LOG_RETRY_MS = 100;
+// The app gives up on a call after 15 seconds.
+const LONG_WAIT_MS = 10_000;
+const SHORT_WAIT_MS = 100;
 
 /** The work that goes on beside requests. What a fault or a stop cuts short, the next round ends. */
 export function createUpkeep(context: Context) {
@@ -29,15 +31,17 @@ export function createUpkeep(context: Context) {
     return task;
   }
 
-  async function emptyLogAfterBackup() {
-    do await pause(LOG_RETRY_MS, undefined, { signal });
-    while (!(await emptyWriteAheadLog(db)));
-  }
-
   async function erase(userIds: string[]) {
     for (const userId of userIds) await eraseAccount(db, userId, signal);
     await revokeAppleGrants(context, signal);
-    if (!(await emptyWriteAheadLog(db))) void run(emptyLogAfterBackup);
+    await emptyLog(db, signal);
+  }
+
+  /** Resolves when a closed account is erased, or sooner if that is going to take long. */
+  async function finishDeletion(userId: string) {
+    const isUnhindered = await copyLog(db, 'PASSIVE').catch(() => false);
+    const patience = pause(isUnhindered ? LONG_WAIT_MS : SHORT_WAIT_MS, undefined, { ref: false });
+    await Promise.race([run(() => erase([userId])), patience]);
   }
 
   const round = () =>
@@ -49,7 +53,7 @@ export function createUpkeep(context: Context) {
 
   return {
     round,
-    finishDeletion: (userId: string) => run(() => erase([userId])),
+    finishDeletion,
     start() {
       void round();
       timer = setInterval(round, millisecondsInHour);

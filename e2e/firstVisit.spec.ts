@@ -1,0 +1,33 @@
+import { expect, test } from './support/test';
+
+test('a first visit shows a splash, and signing in waits for neither fonts nor SQLite', async ({
+  page,
+  context,
+  server,
+  newAccount,
+}) => {
+  async function holdBack(files: RegExp) {
+    let letThrough;
+    const released = new Promise((resolve) => (letThrough = resolve));
+    await context.route(files, (route) => released.then(() => route.continue()));
+    return letThrough;
+  }
+  const sendApp = await holdBack(/entry-\w+\.js$/);
+  const sendTheRest = await holdBack(/(worker-\w+\.js|\.woff2|\.ttf)$/);
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(page.getByRole('status')).toHaveText('Loading Health Tracker…');
+
+  const app = page.waitForResponse(/entry-/);
+  sendApp();
+  expect(await (await app).allHeaders()).toMatchObject({
+    'content-encoding': 'br',
+    'cache-control': expect.stringContaining('immutable'),
+  });
+  const { email } = await newAccount();
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await page.getByLabel('6-digit code').fill(await server.codeFor(email));
+
+  sendTheRest();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
