@@ -1,4 +1,4 @@
-import { existsSync, renameSync, rmSync } from 'node:fs';
+import { closeSync, existsSync, fdatasyncSync, openSync, renameSync, rmSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { codeOf, isOutOfSpace } from '../db/faults';
@@ -9,6 +9,7 @@ import { notABackup, stillInUse, timestamp, type Engine } from './engine';
 import { moveWhole } from './files';
 import { asDamage } from './replaced';
 
+const PAGES_PER_STEP = 1000;
 const SUFFIXES = ['-wal', '-shm', ''];
 
 function remove(path: string, suffixes = SUFFIXES) {
@@ -24,8 +25,31 @@ function using(path: string, options: Sqlite.Options, work: (sqlite: Sqlite.Data
   }
 }
 
-/** Reads one moment of the database, without holding up a server that writes to it. */
-const copy = (from: string, to: string) =>
+/** Copies one moment of a database that a server is writing to. */
+async function copyLive(from: string, to: string) {
+  const live = new Sqlite(from, { readonly: true });
+  const descriptor = openSync(to, 'r+');
+  // Flushed in one go at the end, the copy would keep the server's commits waiting for the disk.
+  function progress() {
+    fdatasyncSync(descriptor);
+    return PAGES_PER_STEP;
+  }
+  try {
+    // Outside a transaction, each of the server's commits would start the copy again.
+    await live.exec('BEGIN; SELECT 1 FROM users LIMIT 1').backup(to, { progress });
+  } finally {
+    closeSync(descriptor);
+    live.close();
+  }
+  using(to, {}, (copy) => {
+    copy.pragma('journal_mode = DELETE');
+    const verdict = copy.pragma('quick_check(1)', { simple: true });
+    if (verdict !== 'ok') throw new Error(`The database is damaged, and was not saved: ${verdict}`);
+  });
+}
+
+/** Reads every row, so that a damaged backup is refused. */
+const load = (from: string, to: string) =>
   using(from, { readonly: true }, (sqlite) => {
     sqlite.exec('SELECT 1 FROM kysely_migration, users, records LIMIT 1');
     sqlite.prepare('VACUUM INTO ?').run(to);
@@ -58,7 +82,7 @@ function setAside(path: string) {
 export const sqliteEngine = (path: string): Engine => ({
   async dump(file) {
     if (!existsSync(path)) throw new Error(`There is no database at ${path}. Is DATA_DIR right?`);
-    copy(path, file);
+    await copyLive(path, file);
   },
 
   async restore(file, reconcile) {
@@ -66,7 +90,7 @@ export const sqliteEngine = (path: string): Engine => ({
     const staged = `${path}.restoring`;
     remove(staged);
     try {
-      copy(file, staged);
+      load(file, staged);
     } catch (error) {
       remove(staged);
       throw isOutOfSpace(error) ? error : notABackup(file, 'SQLite', (error as Error).message);

@@ -7,7 +7,7 @@ import type { Database, Tables } from './tables';
 type Checkpoint = Record<'busy' | 'log' | 'checkpointed', number>;
 
 const ROWS_PER_STATEMENT = 100;
-const STEP_MS = 25;
+const STEP_MS = 10;
 const REST_MS = 5;
 const BACKUP_POLL_MS = 100;
 
