@@ -11,15 +11,11 @@ export type Offer = FoodHelping & Partial<Proposal>;
 
 type Found = Pick<KnownFood, 'food' | 'last'>;
 
-export const usualOffer = ({ food, last }: Found): FoodHelping => ({
-  food,
-  helping: usualHelping(food, last),
-});
-
 /** The usual amount, as a question where that is only the 100 g that the figures are for. */
-export function usualOrAsking({ food, last }: Found, known: KnownFoods): Offer {
-  const offer = usualOffer({ food: known.withOwnPortions(food), last });
-  return { ...offer, question: offer.helping.isPlaceholder ? HOW_MUCH : null };
+export function usualOrAsking(found: Found, known: KnownFoods): Offer {
+  const food = known.withOwnPortions(found.food);
+  const helping = usualHelping(food, found.last);
+  return { food, helping, question: helping.isPlaceholder ? HOW_MUCH : null };
 }
 
 export const offerOfItem = (item: MealItem): Offer => ({ food: item, helping: helpingOf(item) });

@@ -7,10 +7,10 @@ import { useLocales } from 'expo-localization';
 import { useMemo, useState } from 'react';
 import { api } from '@/lib/api';
 import { fetchFindings } from '@/lib/lineFindings';
+import { afterTypingPause } from '@/lib/typingPause';
 import { useSyncStatus } from '@/store/sync';
 import { SEARCH_CACHING, useSearchCall } from './useSearchCall';
 
-const TYPING_PAUSE_MS = 120;
 const BRITISH_REGIONS = ['GB', 'IE'];
 
 export interface ReadingContext {
@@ -32,11 +32,8 @@ export function useLineReading(fieldText: string, { known, meal, recipe }: Readi
   const queryKey = ['foodLine', typed, british, recipe];
   const query = useQuery({
     queryKey,
-    async queryFn({ signal }) {
-      // The next key aborts the signal, and an aborted call is never sent.
-      await new Promise((resume) => setTimeout(resume, TYPING_PAUSE_MS));
-      return fetchFindings(api, typed, { british, recipe }, signal);
-    },
+    queryFn: async ({ signal }) =>
+      fetchFindings(api, typed, { british, recipe }, await afterTypingPause(signal)),
     enabled: typed.trim() !== '' && typed.length <= LONGEST_LINE,
     ...SEARCH_CACHING,
   });
