@@ -94,7 +94,8 @@ export function DishEditor() {
   );
 
   const made = typedYieldSchema.safeParse(useWatch({ control: form.control })).data;
-  const each = made && saysYield(made) && figuresOfDish({ ...made, ingredients: card.items });
+  const isComplete = made && saysYield(made) && card.items.length > 0;
+  const each = isComplete && figuresOfDish({ ...made, ingredients: card.items });
 
   return (
     <Screen
