@@ -1,5 +1,6 @@
 import { button, field, shown } from './support/controls';
 import { searchFor } from './support/food';
+import { followLink } from './support/links';
 import { enterCode, expect, test } from './support/test';
 
 test('a refused change shows its reason, and can be tried again or discarded', async ({
@@ -65,6 +66,7 @@ test('a long history shows its progress, and today, while it arrives', async ({
 
 test('a server fault, a Wi-Fi login and a wrong clock are each told as what they are', async ({
   player,
+  faults,
 }) => {
   const { page } = player;
   const returnToApp = () =>
@@ -86,9 +88,10 @@ test('a server fault, a Wi-Fi login and a wrong clock are each told as what they
   await returnToApp();
   await expect(shown(page, "This device's date is 3 days ahead")).toBeVisible();
 
-  await page.goto('/settings');
+  await followLink(page, '/settings');
   await button(page, 'Sign out everywhere').click();
   await button(page, 'Sign out all devices').click();
   await expect(field(page, 'Email')).toBeVisible();
   await expect(player.records('habit')).rejects.toThrow('401');
+  expect(faults.splice(0).filter((fault) => !fault.includes('status of 503'))).toEqual([]);
 });

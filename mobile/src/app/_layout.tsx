@@ -8,7 +8,9 @@ import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { StartFailure } from '@/components/sync/StartFailure';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ConfirmHost } from '@/components/ui/Confirm';
+import { ScreenStatus } from '@/components/ui/Screen';
 import { pushGateway } from '@/lib/notifications/gateway';
 import { queryClient } from '@/lib/queryClient';
 import { onSignedOut, startSession, useSession } from '@/store/session';
@@ -60,20 +62,25 @@ export default function RootLayout() {
   );
 }
 
+// The records of a lost account are offered before a new one is set up.
+const BEFORE_SET_UP = { banners: <SyncBanner />, busy: false };
+
 function GuardedStack() {
   const signedIn = useSession((session) => session.status === 'signedIn');
   const onboarded = useSession((session) => Boolean(session.me?.username));
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-      <Stack.Protected guard={signedIn && onboarded}>
-        <Stack.Screen name="(player)" />
-      </Stack.Protected>
-      <Stack.Protected guard={signedIn && !onboarded}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-      <Stack.Protected guard={!signedIn}>
-        <Stack.Screen name="sign-in" />
-      </Stack.Protected>
-    </Stack>
+    <ScreenStatus value={BEFORE_SET_UP}>
+      <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+        <Stack.Protected guard={signedIn && onboarded}>
+          <Stack.Screen name="(player)" />
+        </Stack.Protected>
+        <Stack.Protected guard={signedIn && !onboarded}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </ScreenStatus>
   );
 }

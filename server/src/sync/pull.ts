@@ -2,7 +2,13 @@ import type { LocalDate } from '@tracker/core/dates';
 import { headOf, rowOf, toColumns } from '@tracker/core/sync/columns';
 import type { Change, SyncRequest } from '@tracker/core/sync/protocol';
 import type { Database, RecordRow, UserRow } from '../db/tables';
-import { ROWS_A_READ, selectChanges, selectEarned, selectHabits, selectLogged } from './pullQueries';
+import {
+  ROWS_A_READ,
+  selectChanges,
+  selectEarned,
+  selectHabits,
+  selectLogged,
+} from './pullQueries';
 
 const instant = (milliseconds: number) => new Date(milliseconds).toISOString();
 
