@@ -4,6 +4,8 @@ import { readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
 interface Treatment {
   /** Widening lets the decoder place an edge between two of the camera's pixels. */
   stretch: number;
+  /** Leaves out the picture's sides, whose glare would set the decoder's threshold. */
+  isNarrow?: boolean;
   sharpenOver?: number;
   evenOutOver?: number;
   binarizer?: ReaderOptions['binarizer'];
@@ -12,6 +14,7 @@ interface Treatment {
 /** Each reads codes that the others miss: small, soft, shaded, dim, glaring or badly blurred. */
 const TREATMENTS: Treatment[] = [
   { stretch: 2 },
+  { stretch: 1, isNarrow: true },
   { stretch: 2, sharpenOver: 3 },
   { stretch: 2, sharpenOver: 3, evenOutOver: 60, binarizer: 'FixedThreshold' },
   { stretch: 1, evenOutOver: 30, binarizer: 'FixedThreshold' },
@@ -22,6 +25,7 @@ const TREATMENTS: Treatment[] = [
 const TILTS = [0, -5, 5, 90, -12, 12, 45, -45];
 /** How much of the picture's shorter side the band across the viewfinder takes. */
 const BAND = 0.6;
+const NARROW = 0.75;
 /** Squeezing the bars' height averages the sensor's noise away. */
 const SQUEEZE = 0.5;
 /** A little lighter than the decoder's threshold, so that plain paper stays white. */
@@ -36,8 +40,9 @@ const FOOD_CODES: ReaderOptions = {
 function draw(video: HTMLVideoElement, tilt: number, treatment?: Treatment) {
   const { videoWidth, videoHeight } = video;
   const [across, down] = treatment ? [treatment.stretch, SQUEEZE] : [1, 1];
+  const seenWidth = treatment?.isNarrow ? NARROW * videoWidth : videoWidth;
   const seenHeight = treatment ? BAND * Math.min(videoWidth, videoHeight) : videoHeight;
-  const [width, height] = [Math.round(videoWidth * across), Math.round(seenHeight * down)];
+  const [width, height] = [Math.round(seenWidth * across), Math.round(seenHeight * down)];
   const canvas = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!canvas) throw new Error('The browser gave no canvas to read the picture on.');
   canvas.setTransform(across, 0, 0, down, width / 2, height / 2);
