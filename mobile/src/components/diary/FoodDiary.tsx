@@ -6,6 +6,7 @@ import { LogFoodButtons } from '@/components/food/LogFoodButtons';
 import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { SCROLLING } from '@/components/ui/scrolling';
 import { useToday } from '@/hooks/useToday';
 import { useDiaryView } from '@/store/diary';
 import { logTo } from '@/store/logFlow';
@@ -53,7 +54,7 @@ export function FoodDiary() {
       footer={<LogFoodButtons date={chosenDate} />}
       scroll={false}
     >
-      <ScrollView ref={scroller}>
+      <ScrollView {...SCROLLING} ref={scroller}>
         <View ref={content} collapsable={false} style={styles.content}>
           <DaySummary date={date} />
           {MEALS.map((meal) => (

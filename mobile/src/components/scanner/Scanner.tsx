@@ -1,8 +1,9 @@
 import { helpingOf } from '@tracker/core/food/helpings';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
@@ -49,7 +50,7 @@ export function Scanner() {
   return (
     <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
       {isInFront && <StatusBar style="light" />}
-      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <AboveKeyboard style={styles.page}>
         <Viewfinder
           subtitle={destinationLabel}
           hint={HINTS[status.kind]}
@@ -98,7 +99,7 @@ export function Scanner() {
           )}
           <TypedCode onCode={(code) => session.current?.typed(code)} />
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

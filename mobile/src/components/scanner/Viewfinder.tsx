@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCROLLING } from '@/components/ui/scrolling';
 import { Text } from '@/components/ui/Text';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { goBack } from '@/lib/navigation';
@@ -81,7 +82,7 @@ export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
           </Text>
         </View>
       ) : (
-        <ScrollView contentContainerStyle={styles.trouble}>
+        <ScrollView {...SCROLLING} contentContainerStyle={styles.trouble}>
           <CameraTrouble trouble={state} canAskAgain={access.canAskAgain} onRetry={retry} />
         </ScrollView>
       )}
