@@ -1,5 +1,6 @@
 import { datesUpTo } from '@tracker/core/dates';
 import { press, radio, shown } from './support/controls';
+import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
 const TODAY = '2027-03-10';
@@ -45,7 +46,7 @@ test('past days keep their own figures, and a late check mends a long streak', a
     page.getByRole('img', { name: 'Silver Hydrated, 7 of 30 water goals' }),
   ).toBeVisible();
 
-  await page.goto(`/habits/${stretch.id}`);
+  await followLink(page, `/habits/${stretch.id}`);
   const { totalXp } = await account.me();
   await page.getByRole('button', { name: /\b9 March 2027/ }).click();
   await expect(page.getByRole('group', { name: 'Best streak: 46 days' })).toBeVisible();

@@ -5,11 +5,12 @@ import { waterGoalsOf } from '../game/awards';
 import { checkTimezone } from '../localDay';
 import type { LockedPlayer } from '../sync/lockedPlayer';
 
-async function drunkToday(player: LockedPlayer) {
+async function hasDrunkToday(player: LockedPlayer, goalMl: number) {
   const { today } = player;
-  return (await player.on('waterEntry', today))
-    .filter(({ record }) => record.date === today)
-    .reduce((sum, { record }) => sum + record.amountMl, 0);
+  // An entry is at least 1 ml, so no more than this many are needed.
+  const entries = await player.on('waterEntry', today, goalMl);
+  const todays = entries.filter(({ record }) => record.date === today);
+  return todays.reduce((sum, { record }) => sum + record.amountMl, 0) >= goalMl;
 }
 
 /** A new goal starts today, unless it would raise one that today has reached. */
@@ -17,7 +18,7 @@ async function keepPastWaterGoal(player: LockedPlayer, goalMl: number) {
   const { user, today } = player;
   if (goalMl === user.water_goal_ml) return;
   const { past, goalOn } = await waterGoalsOf(player);
-  const keepsToday = goalMl > goalOn(today) && (await drunkToday(player)) >= goalOn(today);
+  const keepsToday = goalMl > goalOn(today) && (await hasDrunkToday(player, goalOn(today)));
   const start = keepsToday ? shiftDate(today, 1) : today;
   await player.put('pastWaterGoal', { date: start, goalMl: goalOn(shiftDate(start, -1)) });
   for (const { date } of past) if (date > start) await player.remove('pastWaterGoal', { date });

@@ -126,6 +126,10 @@ export interface Tables {
     workout_id: string;
     measure: Measure;
     started_at: number;
+    /** The workout's, copied so that a record is stored without reading its sets. */
+    ended_at: string;
+    created_at: number | null;
+    day: string | null;
     is_record: 0 | 1;
   };
   /** One row per pair, with the lesser id first. `declined` also stands for a removed friend. */

@@ -25,7 +25,7 @@ const firstOfDay = <K extends Kind>(
   source,
   async owed(player, day) {
     const limit = PAID_PER_DAY[source];
-    for (let most = limit + 15; ; most *= 8) {
+    for (let most = limit + 8; ; most *= 8) {
       const judge = await judgeFor(day, player);
       const records = await player.on(kind, day, most);
       const owed = new Map<string, number>();

@@ -4,6 +4,9 @@ import type { LockedPlayer } from '../sync/lockedPlayer';
 import type { Award } from './awards';
 import { setDayActive } from './streak';
 
+// Logging and deleting without end would grow a day's events, which every later change reads.
+const MOST_EVENTS_A_DAY = 2000;
+
 /** The UTC Monday from which the weekly leaderboard counts. */
 export const leaderboardWeekOf = (instant: number) =>
   mondayOf(new Date(instant).toISOString().slice(0, 10));
@@ -33,7 +36,8 @@ export const grantXp = (
 export async function settleDay(player: LockedPlayer, { source, owed }: Award, date: LocalDate) {
   const paid = new Map<string, XpEvent>();
   let activityXp = 0;
-  for (const { record: event } of await player.on('xpEvent', date)) {
+  const events = await player.on('xpEvent', date);
+  for (const { record: event } of events) {
     if (isActivity(event.source)) activityXp += event.amount;
     if (event.source !== source) continue;
     if (event.amount > 0) paid.set(event.refId, event);
@@ -46,7 +50,7 @@ export async function settleDay(player: LockedPlayer, { source, owed }: Award, d
       .filter(({ refId }) => !due.has(refId))
       .map(({ refId, amount, at }) => ({ refId, amount: -amount, at })),
     ...[...due]
-      .filter(([refId]) => !paid.has(refId))
+      .filter(([refId]) => !paid.has(refId) && events.length < MOST_EVENTS_A_DAY)
       .map(([refId, at]) => ({
         refId,
         amount: ACTIVITY_XP[source],

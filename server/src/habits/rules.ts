@@ -1,3 +1,4 @@
+import { formatNumber } from '@tracker/core/format';
 import {
   canCheckOn,
   hasRoomFor,
@@ -10,13 +11,21 @@ import { Refusal } from '../http/refusal';
 import type { LockedPlayer } from '../sync/lockedPlayer';
 import type { Rule } from '../sync/rule';
 
+// Each save of a habit reads them all.
+const MOST_HABITS = 1000;
+
 async function requireHabit(player: LockedPlayer, habitId: string) {
   if (await player.get('habit', habitId)) return;
   throw new Refusal(404, 'unknown_habit', 'That habit does not exist');
 }
 
 export const habitRule: Rule<Habit> = {
-  async check(player, habit) {
+  async check(player, habit, { previous }) {
+    if (!previous && (player.counts.habit ?? 0) >= MOST_HABITS) {
+      const message = `You can have up to ${formatNumber(MOST_HABITS)} habits, archived ones included. Restore and rename one.`;
+      throw new Refusal(409, 'too_many_habits', message);
+    }
+    if (habit.archived) return;
     const habits = (await player.all('habit')).map(({ record }) => record);
     if (!hasRoomFor(habit, habits)) throw new Refusal(409, 'too_many_habits', TOO_MANY_HABITS);
   },

@@ -15,12 +15,13 @@ import {
   markScore,
   selectBests,
   selectHolders,
+  type ScoreRow,
   type Stretch,
 } from './scores';
 
 // One back-dated workout can overturn years of records, and other players must not wait for that.
 // Judging a measure is one step, and so is storing or removing a record.
-const MOST_STEPS_AT_ONCE = 80;
+const MOST_STEPS_AT_ONCE = 60;
 const BESTS_READ_PER_STEP = 25;
 
 const staleMeasuresOf = (user: UserRow) =>
@@ -54,41 +55,42 @@ export async function scoreWorkout(player: LockedPlayer, before?: Workout, after
       if (row?.is_record) await player.remove('personalRecord', { id });
     }
   }
-  if (after) {
+  const stored = after && (await player.row('workout', after.id));
+  if (after && stored) {
+    const times = { ended_at: after.endedAt, created_at: stored.created_at, day: stored.day };
     for (const [measure, effort] of gained) {
-      await insertScore(db, { ...touch(after, measure), ...effort });
+      await insertScore(db, { ...touch(after, measure), ...times, ...effort, is_record: 0 });
     }
   }
   setStaleMeasures(user, stale);
 }
 
-/** A record to store, or with no score one to remove. */
-interface Correction {
-  workout_id: string;
-  score?: number;
+async function storeRecord(player: LockedPlayer, best: ScoreRow) {
+  const { workout_id, measure, ended_at, score, created_at, day } = best;
+  await markScore(player.db, { ...best, is_record: 1 });
+  const record = recordOf({ id: workout_id, endedAt: ended_at }, measure, score);
+  await player.put('personalRecord', record, { created_at, day });
 }
 
-async function correctionsTo({ db }: LockedPlayer, stretch: Stretch) {
-  const bests = await selectBests(db, stretch);
-  const due = bests.filter(
-    (best, index) =>
-      best.started_at >= stretch.since && isRecord(stretch.measure, best, bests[index - 1]?.score),
-  );
-  const stored = await selectHolders(db, stretch);
-  const lacking = (rows: Correction[], others: Correction[]) => {
-    const ids = new Set(others.map(({ workout_id }) => workout_id));
-    return rows.filter(({ workout_id }) => !ids.has(workout_id));
-  };
-  return { corrections: [...lacking(due, stored), ...lacking(stored, due)], read: bests.length };
+async function removeRecord(player: LockedPlayer, workout_id: string, measure: Measure) {
+  await markScore(player.db, { user_id: player.user.id, workout_id, measure, is_record: 0 });
+  await player.remove('personalRecord', { id: recordIdOf(workout_id, measure) });
 }
 
-async function correct(player: LockedPlayer, measure: Measure, { workout_id, score }: Correction) {
-  const key = { user_id: player.user.id, workout_id, measure };
-  await markScore(player.db, { ...key, is_record: score === undefined ? 0 : 1 });
-  const workout = score !== undefined && (await player.get('workout', workout_id));
-  if (!workout) return player.remove('personalRecord', { id: recordIdOf(workout_id, measure) });
-  const origin = { created_at: workout.createdAt, day: workout.day };
-  await player.put('personalRecord', recordOf(workout.record, measure, score), origin);
+/** The steps that make the stored records of a stretch right. */
+async function correctionsTo(player: LockedPlayer, stretch: Stretch) {
+  const { measure, since } = stretch;
+  const bests = await selectBests(player.db, stretch);
+  const holders = await selectHolders(player.db, stretch);
+  const overturned = new Set(holders.map(({ workout_id }) => workout_id));
+  const corrections = [];
+  for (const [index, best] of bests.entries()) {
+    if (best.started_at < since || !isRecord(measure, best, bests[index - 1]?.score)) continue;
+    overturned.delete(best.workout_id);
+    if (!best.is_record) corrections.push(() => storeRecord(player, best));
+  }
+  for (const id of overturned) corrections.push(() => removeRecord(player, id, measure));
+  return { corrections, read: bests.length };
 }
 
 /**
@@ -102,8 +104,7 @@ export async function judgeRecords(player: LockedPlayer) {
     if (steps <= 0) break;
     const stretch = { user_id: player.user.id, measure, since };
     const { corrections, read } = await correctionsTo(player, stretch);
-    for (const correction of corrections.slice(0, steps))
-      await correct(player, measure, correction);
+    for (const correct of corrections.slice(0, steps)) await correct();
     if (corrections.length <= steps) stale.delete(measure);
     steps -= 1 + corrections.length + read / BESTS_READ_PER_STEP;
   }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
 
-type ScoreRow = Tables['workout_scores'];
+export type ScoreRow = Tables['workout_scores'];
 type ScoreKey = Pick<ScoreRow, 'user_id' | 'workout_id' | 'measure'>;
 
 /** The workouts with a score in one measure that started at `since` or later. */
@@ -13,12 +13,9 @@ export interface Stretch {
   since: number;
 }
 
-export const insertScore = prepared((db, row: Omit<ScoreRow, 'is_record'>) => {
-  const { user_id, workout_id, measure, started_at, score, opening } = row;
-  return db
-    .insertInto('workout_scores')
-    .values({ user_id, workout_id, measure, started_at, score, opening, is_record: 0 });
-});
+export const insertScore = prepared((db, row: ScoreRow) =>
+  db.insertInto('workout_scores').values(row),
+);
 
 export const deleteScore = prepared((db, { user_id, workout_id, measure }: ScoreKey) =>
   db
@@ -59,12 +56,12 @@ export const selectBests = prepared((db, { user_id, measure, since }: Stretch) =
       order by score desc, started_at, workout_id limit 1)`;
   const earlier = sql`
     score < bests.score and (started_at, workout_id) < (bests.started_at, bests.workout_id)`;
-  const query = sql<Pick<ScoreRow, 'workout_id' | 'started_at' | 'score' | 'opening'>>`
+  const query = sql<ScoreRow>`
     with recursive bests as (
       select step.* from workout_scores as step where ${highest()}
       union all
       select step.* from bests cross join workout_scores as step
       where bests.started_at >= ${since} and ${highest(earlier)})
-    select workout_id, started_at, score, opening from bests order by score`;
+    select * from bests order by score`;
   return { compile: () => query.compile(db) };
 });

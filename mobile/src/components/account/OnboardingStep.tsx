@@ -5,6 +5,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { signOut } from '@/store/session';
 import { column, space } from '@/theme/tokens';
 
@@ -22,6 +23,8 @@ interface OnboardingStepProps {
 
 export function OnboardingStep(props: OnboardingStepProps) {
   const { step, question, help, busy, onStep, onContinue, children } = props;
+  const stepBack = step > 1 ? () => onStep(step - 1) : undefined;
+  useAndroidBack(stepBack);
   return (
     <Screen
       title={question}
@@ -37,10 +40,10 @@ export function OnboardingStep(props: OnboardingStepProps) {
       }
       footer={
         <Row spread wrap>
-          {step === 1 ? (
+          {!stepBack ? (
             <Button look="text" label="Sign out" onPress={signOut} />
           ) : (
-            <Button look="text" icon="arrow-back" label="Back" onPress={() => onStep(step - 1)} />
+            <Button look="text" icon="arrow-back" label="Back" onPress={stepBack} />
           )}
           <Button
             label={step === STEPS ? 'Start tracking' : 'Continue'}

@@ -14,6 +14,9 @@ async function createScores({ schema }: Kysely<unknown>) {
     .addColumn('workout_id', 'text', required)
     .addColumn('measure', 'text', required)
     .addColumn('started_at', 'bigint', required)
+    .addColumn('ended_at', 'text', required)
+    .addColumn('created_at', 'bigint')
+    .addColumn('day', 'text')
     .addColumn('score', 'integer', required)
     .addColumn('opening', 'integer', required)
     .addColumn('is_record', 'integer', required)
@@ -34,19 +37,20 @@ async function createScores({ schema }: Kysely<unknown>) {
 
 /** Scores the stored workouts. Their personal records stay as they are. */
 async function fillScores(db: Kysely<unknown>) {
-  type Row = { user_id: string; key: string; data: string };
-  let last: Omit<Row, 'data'> | undefined = { user_id: '', key: '' };
+  type Row = { user_id: string; key: string; data: string; created_at: number; day: string | null };
+  let last: Pick<Row, 'user_id' | 'key'> | undefined = { user_id: '', key: '' };
   while (last) {
     const page: { rows: Row[] } = await sql<Row>`
-      select user_id, key, data from records
+      select user_id, key, data, created_at, day from records
       where kind = 'workout' and deleted = 0
         and (user_id, kind, key) > (${last.user_id}, 'workout', ${last.key})
       order by user_id, kind, key limit ${WORKOUTS_PER_READ}`.execute(db);
-    for (const { user_id, key, data } of page.rows) {
-      const { startedAt, sets }: Workout = JSON.parse(data);
+    for (const { user_id, key, data, created_at, day } of page.rows) {
+      const { startedAt, endedAt, sets }: Workout = JSON.parse(data);
+      const times = [Date.parse(startedAt), endedAt, created_at, day];
       const values = [...effortsIn(sets)].map(
         ([measure, { score, opening }]) =>
-          sql`(${sql.join([user_id, key, measure, Date.parse(startedAt), score, opening, 0])})`,
+          sql`(${sql.join([user_id, key, measure, ...times, score, opening, 0])})`,
       );
       if (values.length === 0) continue;
       await sql`insert into workout_scores values ${sql.join(values)}`.execute(db);

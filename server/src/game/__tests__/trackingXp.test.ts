@@ -151,6 +151,23 @@ describe('habits', () => {
     expect((await refusalOf(player, put('habit', first))).code).toBe('too_many_habits');
   });
 
+  it('stops paying on a day whose awards were won and lost a thousand times', async () => {
+    const { player, habits } = await playerWith(30);
+    const all = (op) => habits.map((each) => op('habitCheck', checkOf(each)));
+    for (let round = 0; round < 34; round++) {
+      expect(await xpAfter(player, ...all(put))).toBe(300);
+      expect(await xpAfter(player, ...all(remove))).toBe(0);
+    }
+    expect(await xpAfter(player, ...all(put))).toBe(0);
+  });
+
+  it('allows 1,000 habits in all', async () => {
+    const player = await server.newPlayer();
+    const archived = () => put('habit', habit({ archived: true }));
+    for (const length of [500, 500]) await player.sync(...Array.from({ length }, archived));
+    expect((await refusalOf(player, archived())).message).toMatch(/up to 1,000 habits/);
+  });
+
   it.each([' ', 'x'.repeat(41)])('refuses the name "%s"', async (name) => {
     const refusal = await refusalOf(await server.newPlayer(), put('habit', habit({ name })));
     expect(refusal.message).toMatch(/^Name/);
