@@ -9,22 +9,22 @@ import { localDateOf } from '@/lib/localDate';
 import type { IconName } from '@/theme/icons';
 import { derivedFrom, put, recordsOf, saveRecords, type Saved } from './records';
 
-export const HABIT_ICONS = {
-  'checkmark-done': 'General',
-  walk: 'Walk',
-  barbell: 'Exercise',
-  bicycle: 'Cycle',
-  moon: 'Sleep',
-  leaf: 'Calm',
-  nutrition: 'Fruit',
-  book: 'Read',
-  medkit: 'Medicine',
-  sunny: 'Outdoors',
-} satisfies Partial<Record<IconName, string>>;
+export const HABIT_ICONS: { icon: IconName; label: string }[] = [
+  { icon: 'checkmark-done', label: 'General' },
+  { icon: 'walk', label: 'Walk' },
+  { icon: 'barbell', label: 'Exercise' },
+  { icon: 'bicycle', label: 'Cycle' },
+  { icon: 'moon', label: 'Sleep' },
+  { icon: 'leaf', label: 'Calm' },
+  { icon: 'nutrition', label: 'Fruit' },
+  { icon: 'book', label: 'Read' },
+  { icon: 'medkit', label: 'Medicine' },
+  { icon: 'sunny', label: 'Outdoors' },
+];
 
 /** Another client may have saved an icon that this one lacks. */
 export const habitIcon = (name: string) =>
-  (Object.hasOwn(HABIT_ICONS, name) ? name : 'checkmark-done') as keyof typeof HABIT_ICONS;
+  HABIT_ICONS.find(({ icon }) => icon === name)?.icon ?? 'checkmark-done';
 
 /** One archived with no date, as version 0.1.0 did it, was archived when it was last changed. */
 const pausesOf = (habit: Saved<'habit'>) => pausesSince(localDateOf(habit.changedAt), habit);

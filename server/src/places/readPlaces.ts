@@ -1,5 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
+import { TextDecoderStream } from 'node:stream/web';
 import { parseChunked } from '@discoveryjs/json-ext';
 import { z } from 'zod';
 import type { Place } from '@tracker/core/places/places';

@@ -11,11 +11,7 @@ import { useRecords } from '@/store/records';
 
 const habitForm = habitSchema.pick({ name: true, icon: true });
 
-const ICONS = Object.entries(HABIT_ICONS).map(([value, label]) => ({
-  value,
-  label,
-  icon: habitIcon(value),
-}));
+const ICONS = HABIT_ICONS.map((choice) => ({ ...choice, value: choice.icon }));
 
 export function HabitEditor() {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
