@@ -88,7 +88,9 @@ describe.skipIf(!data)("the publishers' own rows", () => {
       source: 'cofid',
       servingAmount: expect.toSatisfy((grams) => grams >= 200),
     });
-    const [burger] = catalogue.reader.search('baconator', 1).results;
+    const burger = catalogue.reader
+      .search('baconator', 1)
+      .results.find(({ name }) => name === 'Baconator');
     expect(burger).toMatchObject({
       brand: "Wendy's",
       kcal: 940,

@@ -1,82 +1,87 @@
 import type { FoodDraft } from '../catalogueFood';
 import type { NameParts } from '../clean/nameParts';
 import type { Figures } from '../sources/sourceRow';
+import { keyOfWord, termsOf, termsOfShortName } from './terms';
 import { traitsApart, traitsOf } from './traits';
 
 /** What a food with measures of its own can lend. */
 type Lent = Pick<FoodDraft, 'usual' | 'measures' | 'unit' | 'gramsPerMl' | 'state'>;
-export type Lender = Lent & { kcal: number; sodium: number | null };
+export type Lender = Lent & { kcal: number; sodium: number | null; traits: number };
 
 export interface LikeFood {
   lender: Lender;
   /** 1 for the same words and the same figures. */
   likeness: number;
-  /** Whether it is the same sort of thing by name: both are cookies, and not just both chocolate. */
-  sharesHead: boolean;
+  /** Whether it has the same head noun and close figures. */
+  isSameThing: boolean;
 }
 
 const MOST_LIKE_FOODS = 12;
-const LEAST_LIKENESS = 0.04;
+const LEAST_LIKENESS = 0.03;
 /** Two foods whose traits are further apart than this, squared, are nothing alike. */
 const FARTHEST = 8;
-const HALF_AS_LIKE = 2.5;
-const HEAD = '^';
-
-/** A food's words, pairs of words, heads and category, each with how much it counts. */
-function termsOf({ words, heads, category }: NameParts): Map<string, number> {
-  const terms = new Map<string, number>();
-  words.forEach((word, at) => {
-    terms.set(word, 1);
-    const before = words[at - 1];
-    // In either order, since publishers write both "Cake, lemon" and "Lemon cake".
-    if (before) terms.set(before < word ? `${before} ${word}` : `${word} ${before}`, 0.6);
-  });
-  heads.forEach((head, at) => terms.set(HEAD + head, at === 0 ? 2 : 0.8));
-  if (category) terms.set(`#${category}`, 1.5);
-  return terms;
-}
+const HALF_AS_LIKE = 2;
+/** Only nearer than this can one be the same thing as the other. */
+const FARTHEST_SAME = 4;
 
 /** Finds the foods that are most like another, in name and in figures. */
 export class Lenders {
   private readonly lenders: Lender[] = [];
   /** By term: how many lenders have it, then the number and traits of each in an even sample. */
-  private readonly samples = new Map<string, number[]>();
+  private readonly samples = new Map<number, number[]>();
   /** By lender, and 0 between look-ups. */
   private readonly scores: number[] = [];
 
   /** A look-up reads up to `sampleSize` lenders for each term. */
   constructor(private readonly sampleSize: number) {}
 
+  /** Gives the new lender's number. */
   add(
     parts: NameParts,
     figures: Figures,
     { usual, measures, unit, gramsPerMl, state }: Lent,
-  ): void {
+  ): number {
     const { kcal, sodium } = figures;
-    const number = this.lenders.length;
-    this.lenders.push({ usual, measures, unit, gramsPerMl, state, kcal: kcal ?? 0, sodium });
-    this.scores.push(0);
     const traits = traitsOf(figures);
+    const number = this.lenders.length;
+    this.lenders.push({
+      usual,
+      measures,
+      unit,
+      gramsPerMl,
+      state,
+      kcal: kcal ?? 0,
+      sodium,
+      traits,
+    });
+    this.scores.push(0);
+    for (const { key } of termsOf(parts)) this.list(key, number, traits);
+    return number;
+  }
 
-    for (const term of termsOf(parts).keys()) {
-      const sample = this.samples.get(term);
-      if (!sample) {
-        this.samples.set(term, [1, number, traits]);
-        continue;
-      }
-      // Reservoir sampling, with a hash in place of chance so that every build is the same.
-      const seen = ++sample[0]!;
-      const isFull = seen > this.sampleSize;
-      const place = isFull ? 1 + ((Math.imul(number, 0x9e3779b1) >>> 4) % seen) : seen;
-      if (place > this.sampleSize) continue;
-      sample[2 * place - 1] = number;
-      sample[2 * place] = traits;
+  /** Lets a lender be found by a short second name too, such as its brand. */
+  addName(number: number, name: string): void {
+    for (const { key } of termsOfShortName(name)) {
+      const isListed = this.samples.get(key)?.some((one, at) => one === number && at % 2 === 1);
+      if (!isListed) this.list(key, number, this.lenders[number]!.traits);
     }
+  }
+
+  private list(term: number, number: number, traits: number): void {
+    const sample = this.samples.get(term);
+    if (!sample) return void this.samples.set(term, [1, number, traits]);
+    // Reservoir sampling, with a hash in place of chance so that every build is the same.
+    const seen = ++sample[0]!;
+    const place =
+      seen > this.sampleSize ? 1 + ((Math.imul(number, 0x9e3779b1) >>> 4) % seen) : seen;
+    if (place > this.sampleSize) return;
+    sample[2 * place - 1] = number;
+    sample[2 * place] = traits;
   }
 
   /** A sample of the lenders that have `word` in their name. */
   named(word: string): Lender[] {
-    const numbers = this.samples.get(word)?.filter((_, at) => at % 2 === 1) ?? [];
+    const numbers = this.samples.get(keyOfWord(word))?.filter((_, at) => at % 2 === 1) ?? [];
     return numbers.map((number) => this.lenders[number]!);
   }
 
@@ -85,27 +90,26 @@ export class Lenders {
     const { scores } = this;
     const wanted = traitsOf(figures);
     const found: number[] = [];
-    const sharingHead: number[] = [];
+    const sameThings: number[] = [];
     let possible = 0;
-    for (const [term, share] of termsOf(parts)) {
-      const sample = this.samples.get(term) ?? [0];
+    for (const { key, share, namesTheThing } of termsOf(parts)) {
+      const sample = this.samples.get(key) ?? [0];
       // A rare word says more than a common one.
       const weight = share * Math.log(2 + this.lenders.length / (sample[0]! + 10));
-      const isHead = term[0] === HEAD && (!parts.counted || term === HEAD + parts.counted);
       possible += weight;
       for (let at = 1; at < sample.length; at += 2) {
         const apart = traitsApart(sample[at + 1]!, wanted);
         if (apart > FARTHEST) continue;
         const number = sample[at]!;
         if (scores[number] === 0) found.push(number);
-        if (isHead) sharingHead.push(number);
+        if (namesTheThing && apart < FARTHEST_SAME) sameThings.push(number);
         scores[number]! += weight / (1 + apart / HALF_AS_LIKE);
       }
     }
     const likest = highest(found, (number) => scores[number]!).map((number) => ({
       lender: this.lenders[number]!,
       likeness: scores[number]! / possible,
-      sharesHead: sharingHead.includes(number),
+      isSameThing: sameThings.includes(number),
     }));
     for (const number of found) scores[number] = 0;
     return likest.filter(({ likeness }) => likeness >= LEAST_LIKENESS);

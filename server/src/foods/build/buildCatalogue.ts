@@ -1,11 +1,11 @@
 import { join } from 'node:path';
 import { setImmediate as handlePendingEvents } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { Lenders } from '../borrow/lenders';
+import { LabelledProducts } from '../borrow/labelledProducts';
 import { CatalogueWriter } from '../file/catalogueWriter';
 import { readSource } from '../sources/readSource';
 import { isProductRow, type MenuRow, type ProductRow, type GenericRow } from '../sources/sourceRow';
-import { finishProduct, lendServing } from './finishProduct';
+import { finishProduct } from './finishProduct';
 import { GenericFoods } from './genericFoods';
 import { menuFoods } from './menuFoods';
 import { mergeProduct } from './mergeProduct';
@@ -16,7 +16,6 @@ import { counted, Tally } from './tally';
 
 const ROWS_PER_REPORT = 200_000;
 const PRODUCTS_BETWEEN_EVENTS = 2000;
-const PRODUCTS_READ_PER_TERM = 32;
 
 export type Report = (line: string) => void;
 
@@ -24,6 +23,7 @@ export type Report = (line: string) => void;
 export class Build {
   private readonly tally = new Tally();
   private readonly packWords = new PackWords();
+  private readonly labelled = new LabelledProducts();
   private readonly generics = new GenericFoods(this.tally);
   private readonly menuRows: MenuRow[] = [];
   private readonly staging: Staging;
@@ -58,7 +58,10 @@ export class Build {
 
   private takeProduct(row: ProductRow, tally: Tally): void {
     this.packWords.addProduct(row);
-    for (const key of productKeys(row, tally)) this.staging.add(key, row);
+    for (const key of productKeys(row, tally)) {
+      this.staging.add(key, row);
+      this.labelled.add(key, row);
+    }
   }
 
   private take(row: GenericRow | MenuRow): void {
@@ -67,36 +70,23 @@ export class Build {
     if (food?.generic) this.packWords.addFoodName(food.name.replace(/\(.*/, ''));
   }
 
-  private async eachProduct(
-    which: 'all' | 'served',
-    use: (key: string, rows: ProductRow[]) => void,
-  ) {
+  async write(): Promise<{ path: string; foods: number }> {
+    const { tally } = this;
+    const writer = new CatalogueWriter(this.db);
+    const lenders = { labelled: this.labelled.finish(), generic: this.generics.lenders };
+    for (const food of this.generics.finish(lenders.labelled)) writer.add(food);
+    for (const food of menuFoods(this.menuRows.splice(0), tally)) writer.add(food);
+
+    this.report('Merging products');
     let products = 0;
-    for (const [key, rows] of this.staging.byKey(which)) {
-      use(key, rows);
+    for (const [key, rows] of this.staging.byKey()) {
+      const product = mergeProduct(key, rows, this.packWords, tally);
+      const food = product && finishProduct(product, lenders, tally);
+      if (food) writer.add(food);
       if (++products % ROWS_PER_REPORT === 0) this.report(`  ${counted(products)} so far`);
       // Lets a builder notice that its server has gone.
       if (products % PRODUCTS_BETWEEN_EVENTS === 0) await handlePendingEvents();
     }
-  }
-
-  async write(): Promise<{ path: string; foods: number }> {
-    const { tally } = this;
-    const writer = new CatalogueWriter(this.db);
-    this.report('Learning servings from labels');
-    const labelled = new Lenders(PRODUCTS_READ_PER_TERM);
-    await this.eachProduct('served', (_key, rows) => lendServing(rows, labelled));
-
-    for (const food of this.generics.finish(labelled)) writer.add(food);
-    for (const food of menuFoods(this.menuRows, tally)) writer.add(food);
-
-    this.report('Merging products');
-    const lenders = { labelled, generic: this.generics.lenders };
-    await this.eachProduct('all', (key, rows) => {
-      const product = mergeProduct(key, rows, this.packWords, tally);
-      const food = product && finishProduct(product, lenders, tally);
-      if (food) writer.add(food);
-    });
 
     this.report('Indexing');
     const { foods, listed } = writer.finish();

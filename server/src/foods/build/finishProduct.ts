@@ -1,41 +1,18 @@
-import { searchWords } from '@tracker/core/food/words';
-import { borrowedUsual, borrowMeasures } from '../borrow/borrowMeasures';
+import { borrowMeasures } from '../borrow/borrowMeasures';
+import { borrowedUsual, dropMisfits } from '../borrow/borrowUsual';
 import type { Lenders, LikeFood } from '../borrow/lenders';
 import { shareOf } from '../borrow/votes';
 import type { CatalogueFood } from '../catalogueFood';
-import { contradictsItself, isOverfull, isPossible } from '../clean/figures';
-import { nameParts } from '../clean/nameParts';
-import { stateOf } from '../clean/states';
+import { isOverfull } from '../clean/figures';
 import { isNamedAsDrink, isThin, liquidDensity } from '../measures/density';
-import { servingOf } from '../measures/labelMeasures';
 import { distance, withPortions } from '../measures/measure';
 import { packMeasure } from '../measures/packs';
-import type { ProductRow } from '../sources/sourceRow';
 import type { Product } from './mergeProduct';
-import { repairDrink, repairSalt } from './repairs';
+import { checkCalories, repairDrink, repairSalt } from './repairs';
 import type { Tally } from './tally';
 
 /** Below every other food. */
 export const DOUBTFUL_STANDING = -5;
-/** Labels round a serving's figures, and a serving this small makes nonsense of them per 100. */
-const TINY_SERVING = 10;
-
-/** Adds a product to those that others may borrow from, if its label's serving can be trusted. */
-export function lendServing(rows: ProductRow[], labelled: Lenders): void {
-  const row = rows.find(
-    ({ servingAmount, servingText, figures }) =>
-      servingAmount && servingText && figures.carbs !== null && isPossible(figures),
-  );
-  if (!row) return;
-  const { name, servingText, category, figures, unit } = row;
-  const parts = nameParts(name, category);
-  const { usual, measures, gramsPerMl } = servingOf([row], parts, unit);
-  const state = stateOf({ text: `${name}, ${servingText}`, parts, figures });
-  // Another publisher's row often has the name on the pack.
-  const otherWords = rows.flatMap((other) => (other === row ? [] : searchWords(other.name)));
-  parts.words.push(...otherWords.filter((word) => word.length > 3 && !parts.words.includes(word)));
-  if (usual) labelled.add(parts, figures, { usual, measures, gramsPerMl, unit, state });
-}
 
 function isDrink({ food, pack }: Product, likes: LikeFood[]): boolean {
   if (!isThin(food.per100)) return false;
@@ -45,7 +22,7 @@ function isDrink({ food, pack }: Product, likes: LikeFood[]): boolean {
   if (pack?.unit === 'ml' || isNamedAsDrink(parts)) return true;
   const { protein, fiber, sodium } = food.per100;
   const isClear = (protein ?? 0) < 1.2 && (fiber ?? 0) < 0.8 && (sodium ?? 0) < 120;
-  const voters = isClear ? likes : likes.filter(({ sharesHead }) => sharesHead);
+  const voters = isClear ? likes : likes.filter(({ isSameThing }) => isSameThing);
   return shareOf(voters, ({ unit }) => unit === 'ml') > 0.7;
 }
 
@@ -61,10 +38,7 @@ export function finishProduct(
   if (repairDrink(product, lenders.labelled)) tally.add('perPack');
   if (repairSalt(product, lenders.labelled)) tally.add('saltUnit');
   if (isOverfull(food.per100)) return tally.add('overfull');
-  food.doubtful ||=
-    !food.kcalEstimated &&
-    (food.usual?.amount ?? 100) >= TINY_SERVING &&
-    contradictsItself(food.per100);
+  checkCalories(product);
   if (food.doubtful) {
     food.standing = DOUBTFUL_STANDING;
     tally.add('doubtful');
@@ -103,6 +77,7 @@ export function finishProduct(
     borrowMeasures(food, likeGenerics, ['whole']);
   }
   food.usual ??= borrowedUsual(food, likes);
+  dropMisfits(food);
   tally.addServing(food.usual);
   return withPortions(food);
 }

@@ -1,5 +1,6 @@
 import { searchWords } from '@tracker/core/food/words';
-import { borrowedUsual, borrowMeasures } from '../borrow/borrowMeasures';
+import { borrowMeasures } from '../borrow/borrowMeasures';
+import { borrowedUsual, dropMisfits } from '../borrow/borrowUsual';
 import { highest, Lenders } from '../borrow/lenders';
 import type { CatalogueFood, FoodDraft } from '../catalogueFood';
 import { liquidDensity } from '../measures/density';
@@ -25,6 +26,14 @@ function likeliestHelping({ measures, per100 }: FoodDraft) {
       !estimated && amount < wanted * 2.5 && (kind !== 'weight' || amount > wanted / 3),
   );
   return leastBy(helpings, ({ amount }) => distance(amount, wanted));
+}
+
+function lendToProducts(food: FoodDraft, labelled: Lenders): void {
+  if (!food.usual || food.usual.estimated) return;
+  const lender = labelled.add(food.parts, food.per100, food);
+  // The survey names the brands that a food stands for, which suits a product called just that.
+  for (const name of food.relatedNames ?? [])
+    if (/^\p{Lu}/u.test(name)) labelled.addName(lender, name);
 }
 
 const leadWords = (name: string) => searchWords(name.replace(/,.*/, '')).join(' ');
@@ -60,7 +69,7 @@ export class GenericFoods {
     food.usual = fits ? borrowed : (likeliestHelping(food) ?? borrowed);
   }
 
-  /** Every food with its portions, borrowing from each other and from `labelled` products. */
+  /** Every food with its portions. They borrow from each other and from `labelled`, and then join it. */
   finish(labelled?: Lenders): CatalogueFood[] {
     const starters = starterFoods().map((starter) => overlaid(starter, this.published));
     const foods = [...starters, ...this.published.values()];
@@ -71,8 +80,10 @@ export class GenericFoods {
     }
     for (const food of foods) {
       this.borrowFor(food, labelled);
+      dropMisfits(food);
       this.tally.addServing(food.usual);
     }
+    for (const food of foods) if (labelled) lendToProducts(food, labelled);
     pairCounterparts(foods);
     return foods.map(withPortions);
   }

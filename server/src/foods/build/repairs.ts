@@ -1,7 +1,7 @@
 import { scaleNutrients } from '@tracker/core/food/nutrients';
 import type { Lender, Lenders } from '../borrow/lenders';
 import { shareOf } from '../borrow/votes';
-import { agreeOnKcal } from '../clean/figures';
+import { agreeOnKcal, contradictsItself, estimatedKcal } from '../clean/figures';
 import { median } from '../search/median';
 import type { Product } from './mergeProduct';
 
@@ -10,6 +10,8 @@ const SODIUM = { ofSeasonings: 8000, ofFoods: 1500 };
 /** No soft drink has this many calories in 100 ml. */
 const TOO_RICH_TO_DRINK = 100;
 const FEWEST_NAMESAKES = 5;
+/** Labels round a serving's figures, and a serving this small makes nonsense of them per 100. */
+const TINY_SERVING = 10;
 
 const isSoftDrink = ({ unit, kcal }: Lender) => unit === 'ml' && kcal < TOO_RICH_TO_DRINK;
 
@@ -26,7 +28,7 @@ export function repairSalt({ food }: Product, labelled: Lenders): boolean {
   const isFarMilder = (like: Lender) => (like.sodium ?? 0) < Math.min(SODIUM.ofFoods, sodium / 30);
   // A product with a serving is among the lenders itself.
   const others = likes.filter(({ lender }) => lender.sodium !== sodium);
-  if (!others.some(({ sharesHead }) => sharesHead) || shareOf(others, isFarMilder) < 0.9)
+  if (!others.some(({ isSameThing }) => isSameThing) || shareOf(others, isFarMilder) < 0.9)
     return false;
   food.per100.sodium = sodium / 1000;
   return true;
@@ -38,8 +40,11 @@ export function repairSalt({ food }: Product, labelled: Lenders): boolean {
  * takes the strength of its namesakes, and stays doubtful.
  */
 export function repairDrink({ food, pack }: Product, labelled: Lenders): boolean {
-  const { kcal, protein, fat } = food.per100;
-  const isSugarWater = kcal >= TOO_RICH_TO_DRINK && (protein ?? 0) + (fat ?? 0) <= 2;
+  const { kcal, protein, carbs, fat, sugar } = food.per100;
+  const isSugarWater =
+    kcal >= TOO_RICH_TO_DRINK &&
+    (protein ?? 0) + (fat ?? 0) <= 2 &&
+    (sugar ?? 100) > 0.85 * (carbs ?? 0);
   if (!isSugarWater || food.state !== 'ready' || (food.usual && food.usual.amount < 150)) {
     return false;
   }
@@ -60,4 +65,14 @@ export function repairDrink({ food, pack }: Product, labelled: Lenders): boolean
   food.kcalEstimated ||= !bottle;
   food.doubtful = !bottle;
   return true;
+}
+
+/** Doubts calories that the macros rule out. Where they are far too few, the macros give them. */
+export function checkCalories({ food }: Product): void {
+  const { per100, usual, kcalEstimated } = food;
+  if (kcalEstimated || (usual?.amount ?? 100) < TINY_SERVING || !contradictsItself(per100)) return;
+  food.doubtful = true;
+  const fromMacros = estimatedKcal({ figures: per100, alcohol: 0 }, food.key) ?? 0;
+  food.kcalEstimated = fromMacros > per100.kcal;
+  per100.kcal = Math.max(fromMacros, per100.kcal);
 }

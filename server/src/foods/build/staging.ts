@@ -49,21 +49,22 @@ function unpacked([product, serving, values]: PackedRow): ProductRow {
 /** Product rows waiting on disk, so that sources of any size are grouped in bounded memory. */
 export class Staging {
   private readonly db: Database.Database;
-  private readonly insert: Database.Statement<[string, string, number]>;
+  private readonly insert: Database.Statement<[string, string]>;
 
   constructor(path: string) {
     this.db = new Database(path);
     this.db.exec(`
+      PRAGMA page_size = 16384;
       PRAGMA synchronous = OFF;
       PRAGMA cache_size = -64000;
-      CREATE TABLE rows (key TEXT NOT NULL, row TEXT NOT NULL, served INTEGER NOT NULL);
+      CREATE TABLE rows (key TEXT NOT NULL, row TEXT NOT NULL);
       BEGIN;
     `);
-    this.insert = this.db.prepare('INSERT INTO rows VALUES (?, ?, ?)');
+    this.insert = this.db.prepare('INSERT INTO rows VALUES (?, ?)');
   }
 
   add(key: string, row: ProductRow): void {
-    this.insert.run(key, JSON.stringify(packed(row)), row.servingAmount ? 1 : 0);
+    this.insert.run(key, JSON.stringify(packed(row)));
   }
 
   /** Takes back the rows that `addRows` added, if it fails. */
@@ -75,14 +76,12 @@ export class Staging {
     });
   }
 
-  /** The rows of each product, or of each that has a serving in one of them. */
-  *byKey(which: 'all' | 'served'): Generator<[key: string, rows: ProductRow[]]> {
-    if (this.db.inTransaction) this.db.exec('CREATE INDEX rows_by_key ON rows (key); COMMIT;');
-    const groups = this.db.prepare<[number], string>(
-      `SELECT '["' || key || '",[' || group_concat(row) || ']]' FROM rows
-       GROUP BY key HAVING max(served) >= ? ORDER BY key`,
+  *byKey(): Generator<[key: string, rows: ProductRow[]]> {
+    this.db.exec('CREATE INDEX rows_by_key ON rows (key); COMMIT;');
+    const groups = this.db.prepare<[], string>(
+      `SELECT '["' || key || '",[' || group_concat(row) || ']]' FROM rows GROUP BY key ORDER BY key`,
     );
-    for (const json of groups.pluck().iterate(which === 'served' ? 1 : 0)) {
+    for (const json of groups.pluck().iterate()) {
       const [key, rows]: [string, PackedRow[]] = JSON.parse(json);
       yield [key, rows.slice(-MOST_ROWS_PER_KEY).map(unpacked)];
     }

@@ -35,11 +35,14 @@ export function contradictsItself({ kcal, protein, carbs, fat, sugar }: Figures)
   if (kcal === null || protein === null || carbs === null || fat === null) return false;
   const least = 4 * protein + 4 * (sugar ?? 0) + 9 * fat;
   const most = 4 * protein + 4 * carbs + 9 * fat;
-  return kcal < least / 2 - 20 || (protein + fat > 2 && kcal > 2 * most + 40);
+  return kcal < least / 2 - 20 || (protein + fat > Math.max(2, carbs / 4) && kcal > 2 * most + 40);
 }
 
 /** Calories from the macros, or null if one is unknown. */
-export function estimatedKcal({ figures, alcohol }: ProductRow, key: string): number | null {
+export function estimatedKcal(
+  { figures, alcohol }: Pick<ProductRow, 'figures' | 'alcohol'>,
+  key: string,
+): number | null {
   const { protein, carbs, fat, fiber } = figures;
   if (protein === null || carbs === null || fat === null) return null;
   // A UPC marks a North American label, whose carbs already include the fiber.

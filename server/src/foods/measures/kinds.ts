@@ -63,6 +63,12 @@ export const thingIn = remembered((noun): string => {
 export const hasSize = ({ noun }: Wording) =>
   /\b(?:mini|small|large|jumbo|tiny|thin|thick|size|personal|individual|baby|sharing)\b/.test(noun);
 
+export const sizeIn = ({ noun }: Wording) =>
+  /\b(?:extra )?(?:mini|small|medium|large)\b/.exec(noun)?.[0];
+
+export const isMiniature = ({ words }: NameParts) =>
+  words.includes('mini') || words.includes('miniature');
+
 interface Measured {
   parts: NameParts;
   unit: ServingUnit;
@@ -76,7 +82,7 @@ export function kindOf({ count, noun }: Wording, { parts, unit, isPacket }: Meas
   const kind = kindOfNoun(thing);
   const isNamed =
     parts.heads.some((head) => head === thing || (!kind && head.endsWith(thing))) ||
-    (parts.words.length < 3 && parts.words.at(-1) === thing);
+    (parts.words.length < 3 && parts.words.includes(thing));
   if (thing === 'cup') {
     // Peanut butter cups are counted, and a pudding cup is no measuring cup.
     if (isNamed && Number.isInteger(count)) return 'whole';
@@ -95,10 +101,16 @@ export function withKinds(wordings: (Wording & { amount: number })[], food: Meas
   const { heads, counted } = food.parts;
   const isCutUp = !counted && heads.some((head) => /^pizza$|(?:^|cheese)cake$|^pie$/.test(head));
   const hasWhole = measures.some(({ kind }) => kind === 'whole');
-  return measures.map((measure) => {
+  const withPiecesNamed = measures.map((measure): Measure => {
     if (thingIn(measure.noun) !== 'piece') return measure;
     if (isCutUp) return { ...measure, kind: 'slice', noun: measure.noun.replace('piece', 'slice') };
     // A piece of "Chicken nuggets" is a nugget.
     return counted && !hasWhole ? { ...measure, kind: 'whole' } : measure;
   });
+  if (!isMiniature(food.parts)) return withPiecesNamed;
+  return withPiecesNamed.map((one) =>
+    one.kind === 'whole' && !sizeIn(one) && one.noun !== 'item'
+      ? { ...one, noun: `mini ${one.noun}` }
+      : one,
+  );
 }

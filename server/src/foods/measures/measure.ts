@@ -38,11 +38,10 @@ export const isCountable = ({ kind }: Measure) => kind !== 'volume' && kind !== 
 export const distance = (amount: number, other: number) => Math.abs(Math.log(amount / other));
 
 /** The same measure, `count` times: `timesOne(threeCookies, 1)` is one cookie. */
-export const timesOne = (measure: Measure, count: number): Measure => ({
-  ...measure,
-  count,
-  amount: (measure.amount / measure.count) * count,
-});
+export function timesOne(measure: Measure, count: number, estimated = measure.estimated): Measure {
+  const { noun, kind } = measure;
+  return { count, noun, amount: (measure.amount / measure.count) * count, kind, estimated };
+}
 
 /** 0.33 is 1/3 and 1.5 is 1 1/2. */
 function asFraction(count: number): string {

@@ -43,6 +43,7 @@ export function usualMeasure(
     distance(choice.amount, amount) +
     (choice.count === 1 ? 0 : 0.08 + 0.03 * Math.abs(Math.log(choice.count))) +
     (hasSize(choice) ? (choice.count === 1 ? 0.06 : 0.3) : 0) +
+    (parts.counted && (choice.kind === 'slice' || choice.kind === 'piece') ? 0.25 : 0) +
     (choice.estimated ? 0.1 : 0) +
     0.002 * choice.noun.length +
     (choice.kind === 'weight' ? 0.05 : 0) +

@@ -38,7 +38,8 @@ const PLAIN_WORDS: Rewordings = [
   [/\bpiece, (\S+) pizza/, '$1 slice'],
   [/\bextra-large/, 'extra large'],
   [/\b(personal|medium)(?:\/regular\/sandwich)? size/, '$1'],
-  [/\b(?:bun-size or griller|bun length\/jumbo)/, 'large'],
+  [/\bbun-size or griller/, 'medium'],
+  [/\bbun length\/jumbo/, 'large'],
   [/\bbreakfast size/, 'small'],
   [/\b(?:cocktail(?: or |\/))?miniature(?:\/bite size)?|\bchild\/senior|\bsnack\/mini/, 'mini'],
   [/\b(?:small(?: or |\/)(?:regular|medium)|regular(?: or small| or 6")?)(?: size)?/, 'medium'],
@@ -46,7 +47,6 @@ const PLAIN_WORDS: Rewordings = [
   [/([a-z]) ?\/[a-z/]+/g, '$1'],
   [/^(\S+) (?!extra)([a-z]+),? ((?:extra )?(?:mini|small|medium|large))$/, '$1 $3 $2'],
   [/\bslice,? (thin|thick)$/, '$1 slice'],
-  [/\bmedium slice$/, 'slice'],
   [/\bsandwich thin$/, 'thin roll'],
   [/, without shell| (?:item|each)(?= [a-z])/, ''],
   // A maker's name, as in "1 McDonald's Big Mac".
@@ -54,6 +54,7 @@ const PLAIN_WORDS: Rewordings = [
   [/(?<=\d)(?: th)? of(?: an?| the)? /, ' '],
   // A later number belongs to another measure: "1 can 12 fl oz".
   [/(?<=[a-z],?) [\d#.].*/, ''],
+  [/\bmedium slice,?$/, 'slice'],
   [/ (?:of|with|per|from|yields?)$/, ''],
 ];
 
@@ -74,7 +75,10 @@ function wordingOf(count = '', thing = ''): Wording | undefined {
   const reading = parseAmount(count);
   if (!('value' in reading) || reading.value === 0 || thing.length < 2 || thing === 'of') return;
   const [noun = ''] = thing.length <= LONGEST_NOUN ? [thing] : thing.split(',');
-  if (noun.length <= LONGEST_NOUN) return { count: reading.value, noun: nounFor(1, noun) };
+  // "1/8 slice" is a slice that is an eighth.
+  const isOneCut = reading.value < 0.3 && /^(?:slice|piece)/.test(noun);
+  if (noun.length <= LONGEST_NOUN)
+    return { count: isOneCut ? 1 : reading.value, noun: nounFor(1, noun) };
 }
 
 function hiddenWording(text: string): Wording | undefined {

@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { KJ_PER_KCAL } from '@tracker/core/food/nutrients';
 import split from 'split2';
 import { z } from 'zod';
+import { remembered } from '../clean/remembered';
 import { codeField, optionalNumber, optionalText } from './fields';
 import type { Figures, ProductRow, TakeRow } from './sourceRow';
 
@@ -81,15 +82,19 @@ function readFromSet(set: NutrientSet, name: string, serving: number | null): Re
   };
 }
 
+const fieldsOf = remembered(
+  (name) => [`${name}_100g`, `${name}_serving`, `${name}_modifier`] as const,
+);
+
 function readFromList({ nutriments, serving_quantity: serving }: Product, name: string): Reading {
   const listed = (field: string) => {
     const value = nutriments[field] ?? null;
     return value === null || typeof value === 'number' ? value : optionalNumber.parse(value);
   };
+  const [per100, perServing, modifier] = fieldsOf(name);
   return {
-    per100:
-      listed(`${name}_100g`) ?? (serving ? times(listed(`${name}_serving`), 100 / serving) : null),
-    isEstimate: nutriments[`${name}_modifier`] === '~',
+    per100: listed(per100) ?? (serving ? times(listed(perServing), 100 / serving) : null),
+    isEstimate: nutriments[modifier] === '~',
   };
 }
 

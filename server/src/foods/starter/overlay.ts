@@ -1,11 +1,9 @@
 import { scaleNutrients } from '@tracker/core/food/nutrients';
 import { searchWords } from '@tracker/core/food/words';
 import type { FoodDraft } from '../catalogueFood';
-import { hasSize, thingIn } from '../measures/kinds';
+import { hasSize, sizeIn, thingIn } from '../measures/kinds';
 import type { Measure } from '../measures/measure';
 import type { StarterFood } from './starterFoods';
-
-const sizeOf = ({ noun }: Measure) => /\b(?:extra )?(?:mini|small|large)\b/.exec(noun)?.[0];
 
 /** "1 fruit" and "1 medium" say no more than "1 banana", nor "1 large" than "1 large egg". */
 function isSameMeasure(own: Measure, published: Measure): boolean {
@@ -13,7 +11,7 @@ function isSameMeasure(own: Measure, published: Measure): boolean {
   const isUnnamed = (measure: Measure) => /^(?:|fruit|nut|berry|item)$/.test(thingIn(measure.noun));
   return (
     own.kind === published.kind &&
-    sizeOf(own) === sizeOf(published) &&
+    (sizeIn(own) ?? 'medium') === (sizeIn(published) ?? 'medium') &&
     hasSize(own) === hasSize(published) &&
     own.kind === 'whole' &&
     (isUnnamed(own) || isUnnamed(published))

@@ -1,0 +1,47 @@
+import { isPossible } from '../clean/figures';
+import { nameParts } from '../clean/nameParts';
+import { stateOf } from '../clean/states';
+import { servingOf } from '../measures/labelMeasures';
+import type { ProductRow } from '../sources/sourceRow';
+import { Lenders } from './lenders';
+
+/** More would only take memory: by then every common word has its full sample. */
+const MOST_LENDERS = 600_000;
+const READ_PER_TERM = 28;
+
+/** Gathers, as the sources are read, the products whose labels give a serving to lend. */
+export class LabelledProducts {
+  private readonly lenders = new Lenders(READ_PER_TERM);
+  private readonly lenderOfKey = new Map<string, number>();
+  /** Open Food Facts' copy of a US product starts with the name on the pack, which USDA's lacks. */
+  private readonly packNames: [key: string, name: string][] = [];
+
+  add(key: string, row: ProductRow): void {
+    const { name, brand, servingAmount, servingText, category, figures, unit } = row;
+    if (!servingAmount || !servingText || this.lenderOfKey.has(key)) {
+      const isCopy = row.source === 'openfoodfacts' && key.startsWith('00');
+      if (isCopy) this.packNames.push([key, brand || name.replace(/,.*/, '')]);
+      return;
+    }
+    if (this.lenderOfKey.size >= MOST_LENDERS || figures.carbs === null || !isPossible(figures))
+      return;
+    const parts = nameParts(name, category);
+    const { usual, measures, gramsPerMl } = servingOf([row], parts, unit);
+    if (!usual) return;
+    const state = stateOf({ text: `${name}, ${servingText}`, parts, figures });
+    this.lenderOfKey.set(
+      key,
+      this.lenders.add(parts, figures, { usual, measures, gramsPerMl, unit, state }),
+    );
+    if (brand) this.packNames.push([key, brand]);
+  }
+
+  finish(): Lenders {
+    for (const [key, name] of this.packNames.splice(0)) {
+      const lender = this.lenderOfKey.get(key);
+      if (lender !== undefined) this.lenders.addName(lender, name);
+    }
+    this.lenderOfKey.clear();
+    return this.lenders;
+  }
+}
