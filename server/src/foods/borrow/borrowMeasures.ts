@@ -7,7 +7,8 @@ import type { Lender, LikeFood } from './lenders';
 import { middleLender } from './votes';
 
 /** The share of like foods that must have a sort of measure for it to be lent. */
-const LEAST_SHARE = { ofAny: 0.35, ofExpected: 0.1, ofDensity: 0.2 };
+const LEAST_SHARE = { ofAny: 0.35, ofExpected: 0.1, ofDensity: 0.2, ofShape: 0.3 };
+const SNACK_SHAPES = ['cookie', 'cracker', 'bar'];
 const DRINK_CONTAINERS = ['can', 'bottle'];
 
 type Wanted = (measure: Measure) => boolean;
@@ -58,7 +59,7 @@ export function borrowMeasures(food: FoodDraft, likes: LikeFood[], kinds: Portio
       food.measures.every((own) => thingIn(own.noun) !== thingIn(noun));
     const measures = lent(from, parts, isWanted, leastShare)
       .flatMap((one) => (one.kind === 'whole' ? renamed(one, parts) : one))
-      .filter(isNew);
+      .filter((one) => isNew(one) && !/^(?:bowl|plate|pot pie|kit)| with |,/.test(one.noun));
     food.measures = food.measures.concat(measures);
   };
   const sameThings = likes.filter(
@@ -72,7 +73,23 @@ export function borrowMeasures(food: FoodDraft, likes: LikeFood[], kinds: Portio
       // What is named in the plural surely comes in pieces, even if few labels count them.
       borrow(sameThings, (one) => one.kind === kind, LEAST_SHARE.ofExpected);
     } else if (kind === 'container' || !parts.counted) {
-      borrow(sameThings, (one) => one.kind === kind, LEAST_SHARE.ofAny);
+      const isExpected = food.generic && kind === 'slice';
+      borrow(
+        sameThings,
+        (one) => one.kind === kind,
+        isExpected ? LEAST_SHARE.ofExpected : LEAST_SHARE.ofAny,
+      );
     }
+  }
+  if (!kinds.includes('whole') || food.usual || food.measures.some(({ kind }) => kind === 'whole'))
+    return;
+  // Whatever it is called, it comes as the foods like it do.
+  for (const noun of SNACK_SHAPES) {
+    const [one] = lent(likes, parts, (measure) => measure.noun === noun, LEAST_SHARE.ofShape);
+    if (one)
+      return void (food.measures = [
+        ...food.measures,
+        { ...one, kind: 'whole', noun: parts.counted ?? noun },
+      ]);
   }
 }

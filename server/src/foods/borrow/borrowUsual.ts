@@ -1,6 +1,6 @@
 import type { FoodDraft } from '../catalogueFood';
 import { hasSize } from '../measures/kinds';
-import { distance, type Measure } from '../measures/measure';
+import { distance, timesOne, type Measure } from '../measures/measure';
 import { usualMeasure } from '../measures/usualMeasure';
 import type { LikeFood } from './lenders';
 import { middleLender, shareOf } from './votes';
@@ -28,7 +28,8 @@ export function borrowedUsual(food: FoodDraft, likes: LikeFood[]): Measure | und
   const pack = food.measures.find(({ kind, estimated }) => kind === 'container' && !estimated);
   const isDrink = food.unit === 'ml' && (amount ?? GLASS_ML) > 100 && food.state === 'ready';
   const largestSinglePack = isDrink ? LARGEST_SINGLE_DRINK : 1.7 * (amount ?? 0);
-  if (pack && !food.generic && pack.amount <= largestSinglePack) return pack;
+  if (pack && !food.generic && pack.amount <= largestSinglePack && pack.amount > (amount ?? 0) / 3)
+    return pack;
   if (!amount) return isDrink && food.per100.kcal < 75 ? helpingOf(food, GLASS_ML) : undefined;
 
   const isSpooned = shareOf(likes, ({ usual }) => usual?.kind === 'volume') > 0.5;

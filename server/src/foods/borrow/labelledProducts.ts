@@ -2,6 +2,7 @@ import { isPossible } from '../clean/figures';
 import { nameParts } from '../clean/nameParts';
 import { stateOf } from '../clean/states';
 import { servingOf } from '../measures/labelMeasures';
+import { packOf, withPack } from '../measures/packs';
 import type { ProductRow } from '../sources/sourceRow';
 import { Lenders } from './lenders';
 
@@ -26,8 +27,9 @@ export class LabelledProducts {
     if (this.lenderOfKey.size >= MOST_LENDERS || figures.carbs === null || !isPossible(figures))
       return;
     const parts = nameParts(name, category);
-    const { usual, measures, gramsPerMl } = servingOf([row], parts, unit);
+    const { usual, measures: served, gramsPerMl } = servingOf([row], parts, unit);
     if (!usual) return;
+    const measures = withPack(served, packOf([row]), unit);
     const state = stateOf({ text: `${name}, ${servingText}`, parts, figures });
     this.lenderOfKey.set(
       key,

@@ -2,7 +2,7 @@ import type { FoodDraft } from '../catalogueFood';
 import type { NameParts } from '../clean/nameParts';
 import type { Figures } from '../sources/sourceRow';
 import { keyOfWord, termsOf, termsOfShortName } from './terms';
-import { traitsApart, traitsOf } from './traits';
+import { neighbourhoodOf, traitsApart, traitsOf } from './traits';
 
 /** What a food with measures of its own can lend. */
 type Lent = Pick<FoodDraft, 'usual' | 'measures' | 'unit' | 'gramsPerMl' | 'state'>;
@@ -20,6 +20,7 @@ const MOST_LIKE_FOODS = 12;
 const LEAST_LIKENESS = 0.03;
 /** Two foods whose traits are further apart than this, squared, are nothing alike. */
 const FARTHEST = 8;
+const SHARE_OF_FIGURES = 1;
 const HALF_AS_LIKE = 2;
 /** Only nearer than this can one be the same thing as the other. */
 const FARTHEST_SAME = 4;
@@ -56,6 +57,7 @@ export class Lenders {
     });
     this.scores.push(0);
     for (const { key } of termsOf(parts)) this.list(key, number, traits);
+    this.list(neighbourhoodOf(traits), number, traits);
     return number;
   }
 
@@ -92,7 +94,10 @@ export class Lenders {
     const found: number[] = [];
     const sameThings: number[] = [];
     let possible = 0;
-    for (const { key, share, namesTheThing } of termsOf(parts)) {
+    const terms = termsOf(parts);
+    // A name may say nothing, while the figures are plainly a biscuit's.
+    terms.push({ key: neighbourhoodOf(wanted), share: SHARE_OF_FIGURES, namesTheThing: false });
+    for (const { key, share, namesTheThing } of terms) {
       const sample = this.samples.get(key) ?? [0];
       // A rare word says more than a common one.
       const weight = share * Math.log(2 + this.lenders.length / (sample[0]! + 10));

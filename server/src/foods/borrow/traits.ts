@@ -24,3 +24,7 @@ export function traitsApart(one: number, other: number): number {
   }
   return sum / STEPS ** 2;
 }
+
+/** The same for foods whose figures are all close, and never a key of a name's term. */
+export const neighbourhoodOf = (traits: number) =>
+  -1 - (traits & 0b111000_111000_111000_111000_111100);

@@ -3,6 +3,8 @@ import type { Lender, LikeFood } from './lenders';
 
 /** Amounts within this of each other, about 1.7 times, count as agreeing. */
 const AGREEING = 0.55;
+/** Foods this little alike have hardly a word in common, so more of them must agree. */
+const FAINT_LIKENESS = 0.12;
 
 // Cubed, so that one near twin outvotes several distant cousins.
 const voteOf = ({ likeness }: LikeFood) => likeness * likeness * likeness;
@@ -35,6 +37,9 @@ export function middleLender(
   let below = 0;
   voters.sort((a, b) => a.value - b.value);
   const middle = voters.find(({ vote }) => (below += vote) >= cast / 2)!;
+  const leastAgreeing = (likes[0]?.likeness ?? 0) < FAINT_LIKENESS ? 0.75 : 0.5;
   const agreeing = voters.filter(({ value }) => distance(value, middle.value) < AGREEING);
-  return agreeing.reduce((sum, { vote }) => sum + vote, 0) >= cast / 2 ? middle.lender : undefined;
+  return agreeing.reduce((sum, { vote }) => sum + vote, 0) >= cast * leastAgreeing
+    ? middle.lender
+    : undefined;
 }

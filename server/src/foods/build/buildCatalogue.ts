@@ -73,15 +73,15 @@ export class Build {
   async write(): Promise<{ path: string; foods: number }> {
     const { tally } = this;
     const writer = new CatalogueWriter(this.db);
-    const lenders = { labelled: this.labelled.finish(), generic: this.generics.lenders };
-    for (const food of this.generics.finish(lenders.labelled)) writer.add(food);
+    const labelled = this.labelled.finish();
+    for (const food of this.generics.finish(labelled)) writer.add(food);
     for (const food of menuFoods(this.menuRows.splice(0), tally)) writer.add(food);
 
     this.report('Merging products');
     let products = 0;
     for (const [key, rows] of this.staging.byKey()) {
       const product = mergeProduct(key, rows, this.packWords, tally);
-      const food = product && finishProduct(product, lenders, tally);
+      const food = product && finishProduct(product, labelled, this.generics, tally);
       if (food) writer.add(food);
       if (++products % ROWS_PER_REPORT === 0) this.report(`  ${counted(products)} so far`);
       // Lets a builder notice that its server has gone.

@@ -1,6 +1,7 @@
 import { searchWords } from '@tracker/core/food/words';
 import { borrowMeasures } from '../borrow/borrowMeasures';
 import { borrowedUsual, dropMisfits } from '../borrow/borrowUsual';
+import { dishWordsOf, serveAsDish } from '../borrow/dishes';
 import { highest, Lenders } from '../borrow/lenders';
 import type { CatalogueFood, FoodDraft } from '../catalogueFood';
 import { liquidDensity } from '../measures/density';
@@ -13,9 +14,10 @@ import { pairCounterparts } from './counterparts';
 import { genericDraft } from './genericDraft';
 import type { Tally } from './tally';
 
-/** A label's serving is smaller than what people eat, so a like product counts for less. */
+/** A label's serving is smaller than what people eat, so it counts for less, but for its pieces. */
 const PRODUCT_DISCOUNT = 0.7;
 const FOODS_READ_PER_TERM = 300;
+const TWIN = 0.35;
 const TYPICAL_HELPING = { kcal: 200, grams: 220 };
 
 /** Of a food's own measures, the one most like a helping. A whole roast or an ounce of meat is none. */
@@ -41,6 +43,7 @@ const leadWords = (name: string) => searchWords(name.replace(/,.*/, '')).join(' 
 /** The food tables' rows and the starter foods. They are few enough to finish in memory. */
 export class GenericFoods {
   readonly lenders = new Lenders(FOODS_READ_PER_TERM);
+  dishWords = new Set<string>();
   private readonly published = new Map<string, FoodDraft>();
 
   constructor(private readonly tally: Tally) {}
@@ -56,12 +59,20 @@ export class GenericFoods {
     if (food.name.includes('weighed with')) return;
     const { parts } = food;
     const likeProducts = labelled?.like(parts, food.per100) ?? [];
-    for (const like of likeProducts) like.likeness *= PRODUCT_DISCOUNT;
+    if (!parts.counted) for (const like of likeProducts) like.likeness *= PRODUCT_DISCOUNT;
     const likes = highest(
       [...this.lenders.like(parts, food.per100), ...likeProducts],
       ({ likeness }) => likeness,
     );
-    borrowMeasures(food, likes, ['whole', 'slice', 'piece', 'container']);
+    // A publisher that lists portions and no whole one has a reason, which only a near twin beats.
+    const twins = likes.filter(({ likeness }) => likeness > TWIN);
+    borrowMeasures(food, food.measures.length > 0 && !parts.counted ? twins : likes, ['whole']);
+    borrowMeasures(food, twins, ['piece']);
+    if (parts.counted) borrowMeasures(food, likeProducts, ['whole']);
+    borrowMeasures(food, likes, ['slice']);
+    if (!/homemade|takeaway|restaurant/.test(food.name)) {
+      for (const from of [likes, likeProducts]) borrowMeasures(food, from, ['container']);
+    }
     if (food.usual) return;
     const borrowed = borrowedUsual(food, likes);
     // An amount that none of the food's own measures comes near is another food's.
@@ -78,8 +89,10 @@ export class GenericFoods {
       if (food.family && leadWords(food.family) === leadWords(food.name)) delete food.family;
       if (food.usual) this.lenders.add(food.parts, food.per100, food);
     }
+    this.dishWords = dishWordsOf(foods);
     for (const food of foods) {
       this.borrowFor(food, labelled);
+      if (food.generic) serveAsDish(food, this.dishWords);
       dropMisfits(food);
       this.tally.addServing(food.usual);
     }

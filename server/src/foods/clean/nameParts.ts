@@ -58,7 +58,7 @@ export function nameParts(name: string, category = ''): NameParts {
     let isPastHead = false;
     for (const spelling of foldedWords(part)) {
       isPastHead ||=
-        (AFTER_THE_HEAD.has(spelling) && (lead.length === 0 || headOf(lead) !== undefined)) ||
+        (AFTER_THE_HEAD.has(spelling) && (earlier > 0 || headOf(lead) !== undefined)) ||
         // "Chicken or turkey salad" has one head, and "Egg omelet or scrambled egg" two.
         (spelling === 'or' && lead.length > 1);
       if (spelling.length < 2 || spelling < 'a' || EMPTY_WORDS.has(spelling)) continue;

@@ -5,9 +5,9 @@ import { wordSet } from './text';
 
 const FOR_MAKING = wordSet(`
   mix powder paste seasoning base concentrate marinade rub dough batter starter bouillon granule
-  extract essence filling crust`);
+  extract essence filling kit coating breading`);
 const SOLD_FOR_MAKING =
-  /\b(?:dry mix|powdered|undiluted|not reconstituted|dehydrated|(?:cooking|simmer|cook[- ]in|stir[- ]fry) sauce)|soup.*\b(?:condensed|dry|dried)\b|\bcondensed\b.*soup/i;
+  /\b(?:dry mix|frozen concentrate|seasoning blend|powdered|undiluted|not reconstituted|dehydrated|(?:cooking|simmer|cook[- ]in|stir[- ]fry) sauce)|soup.*\b(?:condensed|dry|dried)\b|\bcondensed\b.*soup/i;
 const MADE_UP =
   /(?<!not |un)(?:prepared|reconstituted|diluted|made (?:up|with|from)|as served|from (?:dry |powdered )?(?:mix|concentrate)|cooked|\bbaked$)/i;
 /** Mixtures that are eaten as they come. */
@@ -46,7 +46,8 @@ function isForMaking({ text, parts, figures }: Described): boolean {
     parts.heads.some((head) => FOR_MAKING.has(head)) &&
     !/snack|candy|chocolate|ice cream|pizza|nuts|fruit|frozen veg|yogurt|bars/i.test(category);
   const isSaidSo = (isNamedSo || SOLD_FOR_MAKING.test(text)) && !MADE_UP.test(text);
-  return (isShelvedSo || isSaidSo) && !EATEN_MIX.test(text);
+  const isSeasoning = !category && (figures.sodium ?? 0) > 2800 && starchIn(figures) > 15;
+  return (isShelvedSo || isSaidSo || isSeasoning) && !EATEN_MIX.test(text);
 }
 
 /** Whether a food is eaten as it is, from its name, its category and its figures together. */

@@ -1,7 +1,7 @@
 import type { ServingUnit } from '@tracker/core/food/food';
 import { UNIT_SIZES } from '@tracker/core/food/helpings';
 import type { ProductRow } from '../sources/sourceRow';
-import { canBeServed, type Measure } from './measure';
+import { canBeServed, distance, type Measure } from './measure';
 
 const PACK_UNITS: [spelling: RegExp, size: number, unit: ServingUnit][] = [
   [/^(?:fl|fo)/, UNIT_SIZES['fl oz'], 'ml'],
@@ -39,11 +39,24 @@ export function packOf(rows: ProductRow[]): Pack | undefined {
   }
 }
 
-export function packMeasure(pack: Pack, foodUnit: ServingUnit): Measure {
+function packMeasure(pack: Pack, foodUnit: ServingUnit): Measure {
   const isLiquid = foodUnit === 'ml';
   // A drink's "12 oz" are fluid ounces.
   const amount =
     pack.amount * (isLiquid && pack.inOunces ? UNIT_SIZES['fl oz'] / UNIT_SIZES.oz : 1);
   const likeliest = !isLiquid ? 'pack' : amount >= 325 && amount <= 360 ? 'can' : 'bottle';
   return { count: 1, noun: pack.noun ?? likeliest, kind: 'container', amount };
+}
+
+/** `measures` and the whole pack, unless that is among them already. */
+export function withPack(
+  measures: Measure[],
+  pack: Pack | undefined,
+  unit: ServingUnit,
+): Measure[] {
+  if (!pack) return measures;
+  const whole = packMeasure(pack, unit);
+  const isWhole = ({ kind, count, amount }: Measure) =>
+    kind === 'container' && distance(amount / count, whole.amount) < 0.1;
+  return measures.some(isWhole) ? measures : [...measures, whole];
 }

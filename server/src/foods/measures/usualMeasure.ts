@@ -24,6 +24,8 @@ function nearestCount(measure: Measure, amount: number): number {
   return Math.min(most, Math.max(1, Math.round(exact)));
 }
 
+const isPart = ({ kind }: Measure) => kind === 'slice' || kind === 'piece';
+
 const spoonsAndCups = (gramsPerMl: number) =>
   ['cup', 'tbsp', 'tsp'].map((noun): Measure => {
     return { count: 1, noun, kind: 'volume', amount: (ML_IN[noun] ?? 0) * gramsPerMl };
@@ -43,18 +45,20 @@ export function usualMeasure(
     distance(choice.amount, amount) +
     (choice.count === 1 ? 0 : 0.08 + 0.03 * Math.abs(Math.log(choice.count))) +
     (hasSize(choice) ? (choice.count === 1 ? 0.06 : 0.3) : 0) +
-    (parts.counted && (choice.kind === 'slice' || choice.kind === 'piece') ? 0.25 : 0) +
+    (parts.counted && isPart(choice) ? 0.25 : 0) +
     (choice.estimated ? 0.1 : 0) +
     0.002 * choice.noun.length +
     (choice.kind === 'weight' ? 0.05 : 0) +
-    (choice.kind === 'piece' && choice.count > 1 ? 0.1 : 0);
+    (isPart(choice) && choice.count > 2 ? 0.15 : 0);
   const best = leastBy([...measures, ...choices], misfit);
   if (!best || misfit(best) > WORST_FIT) {
     return isDrink
       ? { count: 1, noun: 'glass', kind: 'container', amount }
       : { count: 1, noun: 'serving', kind: 'serving', amount };
   }
-  // People eat two cookies, but someone who writes "cookie" means one.
+  // People eat two cookies or half a quesadilla, but someone who writes either word means one.
+  if (best.noun === 'half')
+    return measures.find((one) => one.kind === 'whole' && !hasSize(one)) ?? best;
   return best.kind === 'whole' && !parts.counted && best.count > 1 && best.count <= 3
     ? timesOne(best, 1)
     : best;

@@ -36,10 +36,12 @@ const PLAIN_WORDS: Rewordings = [
   [/\b100 calorie package/, 'mini package'],
   [/\bpiece\/slice|\b(?:wedge|section)\/slice/, 'slice'],
   [/\bpiece, (\S+) pizza/, '$1 slice'],
+  [/\bfull circle/, 'whole'],
+  [/\bhalf circle/, 'half'],
   [/\bextra-large/, 'extra large'],
   [/\b(personal|medium)(?:\/regular\/sandwich)? size/, '$1'],
   [/\bbun-size or griller/, 'medium'],
-  [/\bbun length\/jumbo/, 'large'],
+  [/\bbun length\/jumbo|\bhalf smoke/, 'large'],
   [/\bbreakfast size/, 'small'],
   [/\b(?:cocktail(?: or |\/))?miniature(?:\/bite size)?|\bchild\/senior|\bsnack\/mini/, 'mini'],
   [/\b(?:small(?: or |\/)(?:regular|medium)|regular(?: or small| or 6")?)(?: size)?/, 'medium'],
@@ -55,7 +57,7 @@ const PLAIN_WORDS: Rewordings = [
   // A later number belongs to another measure: "1 can 12 fl oz".
   [/(?<=[a-z],?) [\d#.].*/, ''],
   [/\bmedium slice,?$/, 'slice'],
-  [/ (?:of|with|per|from|yields?)$/, ''],
+  [/ (?:of|with|per|from|as|yields?)$/, ''],
 ];
 
 const reworded = (text: string, rewordings: Rewordings) =>
@@ -82,7 +84,7 @@ function wordingOf(count = '', thing = ''): Wording | undefined {
 }
 
 function hiddenWording(text: string): Wording | undefined {
-  if (/yield(?! \()|makes|\bfor\b|\bwith\b/.test(text)) return;
+  if (/yield(?! \()|makes|\bfor\b|\b(?:with|and|seasoning)\b/.test(text)) return;
   for (const [, count, upTo, thing = ''] of text.matchAll(LATER_COUNT)) {
     if (NOT_COUNTED.test(thing)) continue;
     const middle = upTo ? String(Math.round((Number(count) + Number(upTo)) / 2)) : count;
