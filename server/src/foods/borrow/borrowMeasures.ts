@@ -57,7 +57,9 @@ export function borrowMeasures(food: FoodDraft, likes: LikeFood[], kinds: Portio
     if (from.length === 0 || food.measures.some(isWanted)) return;
     const isNew = ({ noun }: Measure) =>
       food.measures.every((own) => thingIn(own.noun) !== thingIn(noun));
-    const measures = lent(from, parts, isWanted, leastShare)
+    const offered = lent(from, parts, isWanted, leastShare);
+    if (offered.length === 0) return;
+    const measures = offered
       .flatMap((one) => (one.kind === 'whole' ? renamed(one, parts) : one))
       .filter((one) => isNew(one) && !/^(?:bowl|plate|pot pie|kit)| with |,/.test(one.noun));
     food.measures = food.measures.concat(measures);
@@ -84,7 +86,7 @@ export function borrowMeasures(food: FoodDraft, likes: LikeFood[], kinds: Portio
   if (!kinds.includes('whole') || food.usual || food.measures.some(({ kind }) => kind === 'whole'))
     return;
   // Whatever it is called, it comes as the foods like it do.
-  for (const noun of SNACK_SHAPES) {
+  for (const noun of food.per100.kcal > 300 ? SNACK_SHAPES : []) {
     const [one] = lent(likes, parts, (measure) => measure.noun === noun, LEAST_SHARE.ofShape);
     if (one)
       return void (food.measures = [

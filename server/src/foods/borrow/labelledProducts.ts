@@ -5,14 +5,17 @@ import { servingOf } from '../measures/labelMeasures';
 import { packOf, withPack } from '../measures/packs';
 import type { ProductRow } from '../sources/sourceRow';
 import { Lenders } from './lenders';
+import { keyOfWord } from './terms';
 
 /** More would only take memory: by then every common word has its full sample. */
 const MOST_LENDERS = 600_000;
-const READ_PER_TERM = 28;
+const MOST_OF_A_RANGE = 3;
+const READ_PER_TERM = 24;
 
 /** Gathers, as the sources are read, the products whose labels give a serving to lend. */
 export class LabelledProducts {
   private readonly lenders = new Lenders(READ_PER_TERM);
+  private readonly ranges = new Map<number, number>();
   private readonly lenderOfKey = new Map<string, number>();
   /** Open Food Facts' copy of a US product starts with the name on the pack, which USDA's lacks. */
   private readonly packNames: [key: string, name: string][] = [];
@@ -26,6 +29,14 @@ export class LabelledProducts {
     }
     if (this.lenderOfKey.size >= MOST_LENDERS || figures.carbs === null || !isPossible(figures))
       return;
+    // A maker's range of flavours would outvote everyone else, and says nothing new.
+    const range = keyOfWord(
+      `${row.owner || brand} ${category} ${servingAmount} ${Math.round((figures.kcal ?? 0) / 100)}`,
+    );
+    const inRange = this.ranges.get(range) ?? 0;
+    if (inRange >= MOST_OF_A_RANGE && (row.owner || brand)) return;
+    this.ranges.set(range, inRange + 1);
+
     const parts = nameParts(name, category);
     const { usual, measures: served, gramsPerMl } = servingOf([row], parts, unit);
     if (!usual) return;

@@ -16,11 +16,12 @@ export interface LikeFood {
   isSameThing: boolean;
 }
 
-const MOST_LIKE_FOODS = 12;
+const MOST_LIKE_FOODS = 9;
 const LEAST_LIKENESS = 0.03;
 /** Two foods whose traits are further apart than this, squared, are nothing alike. */
 const FARTHEST = 8;
 const SHARE_OF_FIGURES = 1;
+const COMMONEST = 100;
 const HALF_AS_LIKE = 2;
 /** Only nearer than this can one be the same thing as the other. */
 const FARTHEST_SAME = 4;
@@ -102,6 +103,8 @@ export class Lenders {
       // A rare word says more than a common one.
       const weight = share * Math.log(2 + this.lenders.length / (sample[0]! + 10));
       possible += weight;
+      // So small a sample of a word like "organic" would only add noise.
+      if (share <= 1 && key >= 0 && sample[0]! > COMMONEST * this.sampleSize) continue;
       for (let at = 1; at < sample.length; at += 2) {
         const apart = traitsApart(sample[at + 1]!, wanted);
         if (apart > FARTHEST) continue;

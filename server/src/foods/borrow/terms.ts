@@ -2,7 +2,7 @@ import { nameParts, type NameParts } from '../clean/nameParts';
 import { remembered } from '../clean/remembered';
 
 /** How much a match in each sort of term counts. */
-const SHARES = { word: 1, pair: 0.6, head: 2, laterHead: 0.8, category: 1.5, wholeName: 2.5 };
+const SHARES = { word: 1, pair: 0.8, head: 2, laterHead: 0.8, category: 1.5, wholeName: 2.5 };
 const SHORT_NAME = 3;
 
 export interface Term {
@@ -31,12 +31,16 @@ export function termsOf({ words, heads, counted, category }: NameParts): Term[] 
   // Sums take no account of order: publishers write both "Cake, lemon" and "Lemon cake".
   let whole = 0;
   let before = 0;
+  let followsHead = false;
   for (const word of words) {
     const key = keyOfWord(word);
     add(key, SHARES.word);
-    if (before) add(mixed(before + key, 1), SHARES.pair);
+    // Pairs are many, so only those with a head noun in them count.
+    const isHead = heads.includes(word);
+    if (before && (isHead || followsHead)) add(mixed(before + key, 1), SHARES.pair);
     whole = (whole + key) & 0x3fffffff;
     before = key;
+    followsHead = isHead;
   }
   heads.forEach((head, at) =>
     add(

@@ -12,8 +12,11 @@ const voteOf = ({ likeness }: LikeFood) => likeness * likeness * likeness;
 const votesOf = (likes: LikeFood[]) => likes.reduce((sum, like) => sum + voteOf(like), 0);
 
 /** The share of the like foods for which `holds`; 0 if there are none. */
-export const shareOf = (likes: LikeFood[], holds: (lender: Lender) => unknown) =>
-  votesOf(likes.filter(({ lender }) => holds(lender))) / votesOf(likes) || 0;
+export function shareOf(likes: LikeFood[], holds: (lender: Lender) => unknown): number {
+  let ayes = 0;
+  for (const like of likes) if (holds(like.lender)) ayes += voteOf(like);
+  return ayes && ayes / votesOf(likes);
+}
 
 /**
  * The like food with the middle value, provided that `leastShare` of them have a value and that

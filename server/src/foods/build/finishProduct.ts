@@ -83,7 +83,7 @@ export function finishProduct(
     likes,
     mayLackWhole ? ['whole', 'slice', 'container'] : ['slice', 'container'],
   );
-  if (parts.counted && lacksPiece()) {
+  if (parts.counted && lacksPiece() && generics.counted.has(parts.counted)) {
     const likeGenerics = generics.lenders.like(
       { ...parts, words: [], heads: [parts.counted], category: '' },
       food.per100,

@@ -16,7 +16,7 @@ import type { Tally } from './tally';
 
 /** A label's serving is smaller than what people eat, so it counts for less, but for its pieces. */
 const PRODUCT_DISCOUNT = 0.7;
-const FOODS_READ_PER_TERM = 300;
+const FOODS_READ_PER_TERM = 200;
 const TWIN = 0.35;
 const TYPICAL_HELPING = { kcal: 200, grams: 220 };
 
@@ -43,6 +43,8 @@ const leadWords = (name: string) => searchWords(name.replace(/,.*/, '')).join(' 
 /** The food tables' rows and the starter foods. They are few enough to finish in memory. */
 export class GenericFoods {
   readonly lenders = new Lenders(FOODS_READ_PER_TERM);
+  /** The head nouns of its foods that come in pieces: almond, olive. */
+  readonly counted = new Set<string>();
   dishWords = new Set<string>();
   private readonly published = new Map<string, FoodDraft>();
 
@@ -87,6 +89,7 @@ export class GenericFoods {
     for (const food of foods) {
       if (food.unit === 'ml') food.gramsPerMl ??= liquidDensity(food.name, food.per100);
       if (food.family && leadWords(food.family) === leadWords(food.name)) delete food.family;
+      if (food.parts.counted) this.counted.add(food.parts.counted);
       if (food.usual) this.lenders.add(food.parts, food.per100, food);
     }
     this.dishWords = dishWordsOf(foods);

@@ -114,7 +114,7 @@ export function mergeProduct(
   if (!serving.usual && labels.some(hasChildsServing)) tally.add('childsServing');
   const isWrongFirm = ({ owner }: ProductRow) =>
     owner && (FIRM_NUMBER.test(owner) || packWords.makesNoFood(brandName(owner)));
-  tally.add('wrongBrand', rows.filter(isWrongFirm).length);
+  for (const row of rows) if (isWrongFirm(row)) tally.add('wrongBrand');
   const kcalEstimated = best.figures.kcal === null || best.row.estimated;
   const per100 = { ...completed(best, agreeing), kcal: best.kcal };
   const text = `${naming.name}, ${best.row.servingText}`;

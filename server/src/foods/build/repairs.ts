@@ -9,7 +9,7 @@ import type { Product } from './mergeProduct';
 const SODIUM = { ofSeasonings: 8000, ofFoods: 1500 };
 /** No soft drink has this many calories in 100 ml. */
 const TOO_RICH_TO_DRINK = 100;
-const FEWEST_NAMESAKES = 5;
+const FEWEST_NAMESAKES = 3;
 /** Labels round a serving's figures, and a serving this small makes nonsense of them per 100. */
 const TINY_SERVING = 10;
 
