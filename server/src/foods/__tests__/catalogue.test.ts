@@ -229,7 +229,12 @@ describe('a build that fails', () => {
     await once(server.stdout.resume(), 'close');
     await eventually(() => {
       expect(start(folder).product()).toBe('Rusks');
-      expect(readdirSync(folder).sort()).toEqual(['build.lock', CATALOGUE_FILE, 'sources.txt']);
+      expect(readdirSync(folder).sort()).toEqual([
+        'build.lock',
+        'downloads',
+        CATALOGUE_FILE,
+        'sources.txt',
+      ]);
     });
   });
 });

@@ -46,8 +46,7 @@ function isForMaking({ text, parts, figures }: Described): boolean {
     parts.heads.some((head) => FOR_MAKING.has(head)) &&
     !/snack|candy|chocolate|ice cream|pizza|nuts|fruit|frozen veg|yogurt|bars/i.test(category);
   const isSaidSo = (isNamedSo || SOLD_FOR_MAKING.test(text)) && !MADE_UP.test(text);
-  const isSeasoning = !category && (figures.sodium ?? 0) > 2800 && starchIn(figures) > 15;
-  return (isShelvedSo || isSaidSo || isSeasoning) && !EATEN_MIX.test(text);
+  return (isShelvedSo || isSaidSo) && !EATEN_MIX.test(text);
 }
 
 /** Whether a food is eaten as it is, from its name, its category and its figures together. */
