@@ -42,7 +42,10 @@ async function countAccounts(db: Database, table: 'users' | 'replaced.users') {
 function describeRestore(accounts: number, unknown: string[]) {
   const done = `Restored. The database has ${formatCount(accounts, 'account')}.`;
   if (unknown.length === 0) {
-    return [done, 'Nothing deleted, removed or revoked since the backup has come back.'];
+    return [
+      done,
+      'Nothing deleted, removed or revoked since the backup has come back. Phones will give newer records back.',
+    ];
   }
   return [
     done,

@@ -36,6 +36,14 @@ export async function up(db: Kysely<unknown>) {
     .execute();
   await schema.createIndex('apple_grants_by_user').on('apple_grants').column('user_id').execute();
 
+  await schema.createIndex('inbox_by_time').on('inbox_items').column('at').execute();
+  await schema
+    .createIndex('ended_friendships')
+    .on('friendships')
+    .column('changed_at')
+    .where(sql.ref('status'), '=', 'declined')
+    .execute();
+
   await schema.createTable('deleted_accounts').addColumn('id_hash', 'text', primaryKey).execute();
   await schema
     .createTable('erasures')
