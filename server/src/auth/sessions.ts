@@ -37,7 +37,7 @@ export async function openSession({ db, now }: Context, userId: string) {
   return { token };
 }
 
-export const wasDeleted = async (db: Database, userId: string) =>
+const wasDeleted = async (db: Database, userId: string) =>
   (await db
     .selectFrom('deleted_accounts')
     .selectAll()
