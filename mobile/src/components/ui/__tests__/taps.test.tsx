@@ -40,7 +40,7 @@ test('a control that appears or moves under the finger takes no second tap', () 
 });
 
 test('a control that a slow answer brings takes no impatient tap, but the next one', () => {
-  render(control('Look up'));
+  render(controls(control('Look up')));
   tap('Look up');
   timestamp += 2000;
   screen.rerender(controls(control('Save')));

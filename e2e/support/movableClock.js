@@ -3,7 +3,7 @@ const realNow = Date.now;
 let offset = 0;
 Date.now = () => realNow() + offset;
 
-process.on('message', (instant: number) => {
+process.on('message', (instant) => {
   offset = instant - realNow();
   process.send?.('moved');
 });
