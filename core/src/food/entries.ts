@@ -7,7 +7,7 @@ import { foodSchema, nutrientsSchema, type Food, type Portion } from './food';
 import { recipeSchemaOf } from './recipe';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
-export const mealSchema = z.enum(MEALS, 'Meal must be breakfast, lunch, dinner or snack');
+const mealSchema = z.enum(MEALS, 'Meal must be breakfast, lunch, dinner or snack');
 export type Meal = z.infer<typeof mealSchema>;
 
 /** The meal that someone logging at this local time, as `HH:mm`, most likely means. */
