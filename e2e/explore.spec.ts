@@ -73,3 +73,23 @@ test('explains a denied location, and needs a connection', async ({ player: { pa
   await page.context().setOffline(false);
   await expect(page.getByRole('button', { name: /Bryant Park.*Close enough/ })).toBeVisible();
 });
+
+test('a check-in is deleted with its XP', async ({ newAccount, signIn }) => {
+  const account = await newAccount();
+  await account.call('POST', '/checkins', {
+    placeId: 'built-in/bryant-park',
+    lat: 40.7536,
+    lon: -73.9832,
+  });
+  const page = await signIn(account);
+  for (const name of [
+    'Explore',
+    'Your check-ins',
+    'Delete the check-in at Bryant Park',
+    'Delete',
+  ]) {
+    await page.getByRole('button', { name, exact: true }).click();
+  }
+  await expect(page.getByText('No check-ins yet')).toBeVisible();
+  expect(await account.me()).toMatchObject({ totalXp: 0 });
+});
