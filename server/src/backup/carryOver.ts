@@ -13,7 +13,10 @@ const STEPS: [(restoring: Restoring) => Promise<void>, string][] = [
   [carryNewAccounts, 'which accounts were made: their phones keep the records for the same email'],
   [carrySignIns, 'which sign-ins were ended'],
   [carryFriendships, 'which friends were added or removed: friendships are as they were'],
-  [carryRecords, 'which records were deleted: they are back, unless a phone still knows better'],
+  [
+    carryRecords,
+    'which records were logged or deleted: they are as they were, unless a phone knows better',
+  ],
 ];
 
 /** Not so for a database that was started afresh, or for an older copy. */
@@ -34,9 +37,9 @@ async function wentOnFromBackup(db: Restoring['db']) {
 }
 
 /**
- * Brings a restored backup up to date with what the replaced database knows of deletions, sign-ins,
- * settings and friends. Damage to one part spares the others. Resolves to what could not be known,
- * and if there is any, every sign-in has been ended.
+ * Brings a restored backup up to date with what the replaced database knows of accounts, sign-ins,
+ * settings, friends and records. Damage to one part spares the others. Resolves to what could not be
+ * known, and if there is any, every sign-in has been ended.
  */
 export async function carryOver(restored: Database, facts: Omit<Restoring, 'db' | 'isSuccessor'>) {
   const db = withReplaced(restored);

@@ -1,15 +1,18 @@
+import { isActivity, type XpEvent } from '@tracker/core/game/xp';
+import { isKnownKind } from '@tracker/core/sync/kinds';
 import { sql } from 'kysely';
 import type { RecordRow } from '../db/tables';
-import { applyWrites } from '../sync/applyWrites';
+import { appendXp } from '../game/ledger';
 import { changePlayerIn } from '../sync/changePlayer';
 import type { LockedPlayer } from '../sync/lockedPlayer';
-import type { Restoring } from './replaced';
+import { ruleFor } from '../sync/rules';
+import { copyRows, type Restoring } from './replaced';
 
-const DELETED_BY_A_WRITE = sql`theirs.deleted = 1 and theirs.write_id is not null
-  and (ours.write_at is null or theirs.write_at > ours.write_at)`;
-const DELETED_CHECK_IN = sql`theirs.kind = 'checkIn' and theirs.deleted > ours.deleted`;
-// Without these, a water goal that is carried over would apply to the days before it was set.
-const PAST_GOAL = sql`theirs.kind = 'pastWaterGoal' and theirs.seq > coalesce(ours.seq, 0)`;
+// Personal records are left out: they follow from the workouts.
+const IS_NEWER = sql<boolean>`case
+  when theirs.write_id is not null then ours.write_at is null or theirs.write_at > ours.write_at
+  when theirs.kind = 'checkIn' then theirs.deleted > coalesce(ours.deleted, -1)
+  else theirs.kind != 'personalRecord' and theirs.seq > coalesce(ours.seq, 0) end`;
 
 const rowsToCarry = (db: Restoring['db'], userId: string) =>
   db
@@ -21,37 +24,53 @@ const rowsToCarry = (db: Restoring['db'], userId: string) =>
         .onRef('ours.key', '=', 'theirs.key'),
     )
     .selectAll('theirs')
-    .select('ours.write_id as replaces')
     .where('theirs.user_id', '=', userId)
-    .where(sql<boolean>`(${DELETED_BY_A_WRITE} or ${DELETED_CHECK_IN} or ${PAST_GOAL})`)
-    .orderBy('theirs.seq')
+    .where(IS_NEWER)
+    .orderBy('theirs.first_seq')
     .execute();
 
-async function repeat(player: LockedPlayer, row: RecordRow & { replaces: string | null }) {
-  const { kind, write_id: id, write_at, write_timezone: timezone, replaces } = row;
-  const record = JSON.parse(row.data);
-  if (kind === 'checkIn' || kind === 'pastWaterGoal') {
-    await (row.deleted ? player.remove(kind, record) : player.put(kind, record));
-  } else if (id !== null && write_at !== null) {
-    const at = new Date(write_at).toISOString();
-    const write = { id, at, timezone, kind, op: 'delete', record, replaces };
-    await applyWrites(player, { writes: [write], cursor: 0, timezone: player.user.timezone });
-  }
+/** The XP of a log follows from its record. That of a reward, claim or badge is in the ledger alone. */
+async function grantAgain(player: LockedPlayer, event: XpEvent) {
+  if (isActivity(event.source)) return;
+  const ledger = await player.on('xpEvent', event.date);
+  if (!ledger.some(({ record }) => record.refId === event.refId)) await appendXp(player, event);
 }
 
-/** Deletes again what was deleted since the backup, as the player did, so that their XP follows. */
-export async function carryRecords({ db, now }: Restoring) {
+async function repeat(player: LockedPlayer, row: RecordRow) {
+  const { kind, key, deleted } = row;
+  const record = JSON.parse(row.data);
+  if (kind === 'xpEvent') return grantAgain(player, record);
+  if (!isKnownKind(kind)) throw new Error('A record is from a newer version');
+  const previous = await player.get(kind, key);
+  await player.store(kind, deleted ? 'delete' : 'put', record, await player.row(kind, key), row);
+  await ruleFor(kind).afterChange?.(player, previous?.record, deleted ? undefined : record);
+  if (kind === 'pastWaterGoal' && row.day) player.markChanged('waterEntry', row.day);
+}
+
+/** Logs, edits and deletes again as the players did since the backup, so that their XP follows. */
+export async function carryRecords({ db, now, isSuccessor }: Restoring) {
   const active = await db
     .selectFrom('users as ours')
     .innerJoin('replaced.users as theirs', 'theirs.id', 'ours.id')
-    .select('ours.id')
+    .select(['ours.id', 'theirs.last_reward_date as rewardedOn'])
     .whereRef('theirs.cursor', '!=', 'ours.cursor')
     .execute();
-  for (const { id } of active) {
+  for (const { id, rewardedOn } of active) {
+    // Or all that is earned again would be posted as news.
+    if (isSuccessor) await copyRows(db, 'feed_items', sql`user_id = ${id}`);
     const rows = await rowsToCarry(db, id);
-    if (rows.length === 0) continue;
-    await changePlayerIn(db, now, id, async (player) => {
-      for (const row of rows) await repeat(player, row);
+    let user = await changePlayerIn(db, now, id, async (player) => {
+      for (const row of rows) {
+        await repeat(player, row);
+        // Only these: a phone may yet give back a record that both databases lack.
+        if (row.write_id)
+          await copyRows(db, 'writes', sql`user_id = ${id} and id = ${row.write_id}`);
+      }
+      if ((rewardedOn ?? '') > (player.user.last_reward_date ?? '')) {
+        player.user.last_reward_date = rewardedOn;
+      }
+      return player.user;
     });
+    while (user.stale_measures) user = await changePlayerIn(db, now, id, async (each) => each.user);
   }
 }

@@ -39,12 +39,15 @@ async function countAccounts(db: Database, table: 'users' | 'replaced.users') {
   return (await query.executeTakeFirstOrThrow()).count;
 }
 
+const LACKING_COUNTS_AS_DELETED =
+  'This backup is from 0.1.0, so an account that the replaced database lacked counted as deleted.';
+
 function describeRestore(accounts: number, unknown: string[]) {
   const done = `Restored. The database has ${formatCount(accounts, 'account')}.`;
   if (unknown.length === 0) {
     return [
       done,
-      'Nothing deleted, removed or revoked since the backup has come back. Phones will give newer records back.',
+      'Nothing deleted, removed or revoked since the backup has come back, and what was logged since is kept.',
     ];
   }
   return [
@@ -66,6 +69,7 @@ export async function restore(parts: Omit<Context, 'db'>, name: string) {
     const predatesDeletionList = (await migrate(db)).includes('008_upkeep');
     const unknown = await carryOver(db, { now, predatesDeletionList });
     report.push(...describeRestore(await countAccounts(db, 'users'), unknown));
+    if (predatesDeletionList && unknown.length === 0) report.push(LACKING_COUNTS_AS_DELETED);
     const wasEmpty = (await countAccounts(db, 'replaced.users').catch(asDamage)) === 0;
     return { keepReplaced: unknown.length > 0 && !wasEmpty };
   });

@@ -12,9 +12,9 @@ export const leaderboardWeekOf = (instant: number) =>
   mondayOf(new Date(instant).toISOString().slice(0, 10));
 
 /** The only way XP moves, so that the total always equals the ledger's sum. */
-async function append(player: LockedPlayer, entry: Omit<XpEvent, 'id'>) {
+export async function appendXp(player: LockedPlayer, entry: Omit<XpEvent, 'id'>) {
   const { user, now } = player;
-  const event = { id: player.newId(), ...entry };
+  const event = { ...entry, id: player.newId() };
   await player.store('xpEvent', 'put', event, undefined, { created_at: now, day: event.date });
   user.total_xp += event.amount;
   user.total_reached_at = now;
@@ -30,7 +30,7 @@ async function append(player: LockedPlayer, entry: Omit<XpEvent, 'id'>) {
 export const grantXp = (
   player: LockedPlayer,
   grant: Pick<XpEvent, 'source' | 'refId' | 'amount'>,
-) => append(player, { ...grant, at: new Date(player.now).toISOString(), date: player.today });
+) => appendXp(player, { ...grant, at: new Date(player.now).toISOString(), date: player.today });
 
 /** Appends an event for each difference between what a day's records are owed and were paid. */
 export async function settleDay(player: LockedPlayer, { source, owed }: Award, date: LocalDate) {
@@ -59,7 +59,7 @@ export async function settleDay(player: LockedPlayer, { source, owed }: Award, d
   ];
   const wasActive = activityXp > 0;
   for (const difference of differences) {
-    await append(player, { source, date, ...difference });
+    await appendXp(player, { source, date, ...difference });
     activityXp += difference.amount;
   }
   if (activityXp > 0 !== wasActive) await setDayActive(player, date, !wasActive);

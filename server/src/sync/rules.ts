@@ -1,9 +1,9 @@
-import type { RecordOf, WritableKind } from '@tracker/core/sync/kinds';
+import type { Kind, RecordOf } from '@tracker/core/sync/kinds';
 import { habitCheckRule, habitRule, reminderRule } from '../habits/rules';
 import { exerciseRule, routineRule, workoutRule } from '../workouts/rules';
 import type { Rule } from './rule';
 
-const RULES: { [K in WritableKind]?: Rule<RecordOf<K>> } = {
+const RULES: { [K in Kind]?: Rule<RecordOf<K>> } = {
   habit: habitRule,
   habitCheck: habitCheckRule,
   exercise: exerciseRule,
@@ -12,4 +12,4 @@ const RULES: { [K in WritableKind]?: Rule<RecordOf<K>> } = {
   reminder: reminderRule,
 };
 
-export const ruleFor = (kind: WritableKind): Rule<object> => RULES[kind] ?? {};
+export const ruleFor = (kind: Kind): Rule<object> => RULES[kind] ?? {};

@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { Migrator, sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { START } from '../../__tests__/support/testServer';
 import { foodEntry, put, remove } from '../../__tests__/support/writes';
 import { newUserRow } from '../../account/users';
 import { sha256 } from '../../auth/hash';
@@ -59,7 +61,7 @@ describe.each(DATABASES)('a restore on %s', (database) => {
     await db.deleteFrom('users').where('id', '=', mislaid.id).execute();
     await server.close();
 
-    expect(await site.restore()).toMatch(/5 accounts\.\nNothing deleted.*back\.$/);
+    expect(await site.restore()).toMatch(/5 accounts\.\nNothing deleted.*kept\.$/);
     await site.start();
     const outcomes = [ann, tablet, stolen, leaver].map(({ token }) => server.tryToken(token));
     expect(await Promise.all(outcomes)).toEqual([200, 200, 'not_signed_in', 'account_deleted']);
@@ -73,6 +75,41 @@ describe.each(DATABASES)('a restore on %s', (database) => {
     expect(await friendsOf(ann)).toEqual(['ann', 'leaver', 'mislaid']);
     expect((await former.call('POST', '/friends/requests', { username: 'anna' })).status).toBe(409);
     expect(await foodsOf(newcomer)).toEqual(['New here']);
+  });
+
+  it('keeps all that was done since, with no phone to give it back', async () => {
+    const { site, server, players } = await siteWith('ann', 'friend');
+    const [ann, friend] = players;
+    await ann.befriend(friend);
+    const lift = (weightKg, startedAt) => {
+      const sets = [{ exerciseId: 'bench-press', weightKg, reps: 5 }];
+      return put('workout', { id: randomUUID(), startedAt, endedAt: START, sets });
+    };
+    const first = log('First');
+    await ann.sync(first, lift(50, '2027-01-06T09:00:00Z'));
+    await site.backUp();
+
+    const edit = put('foodEntry', { ...first.record, name: 'Edited' });
+    await ann.sync(edit, log('Newer'), lift(60, '2027-01-06T10:00:00Z'));
+    const [{ providerId: placeId, lat, lon }] = BUILT_IN_PLACES;
+    await ann.call('POST', '/checkins', { placeId, lat, lon });
+    await ann.call('POST', '/rewards/daily/claim');
+    await ann.call('PATCH', '/me', { calorieGoal: 1800 });
+    const kinds = ['foodEntry', 'workout', 'personalRecord', 'checkIn', 'pastCalorieGoal'];
+    const seen = async () => ({
+      me: await ann.me(),
+      records: await Promise.all(kinds.map(ann.records)),
+      feed: (await friend.call('GET', '/feed')).body,
+    });
+    const before = await seen();
+    expect(before.records.map(({ length }) => length)).toEqual([2, 2, 2, 1, 1]);
+
+    for (let restores = 0; restores < 2; restores++) {
+      await server.close();
+      expect(await site.restore()).toContain('what was logged since is kept');
+      await site.start();
+      expect(await seen()).toEqual(before);
+    }
   });
 
   it('revives nothing that has been pruned since', async () => {
@@ -168,7 +205,7 @@ describe.each(DATABASES)('a restore on %s', (database) => {
         where token_hash = ${sha256(tokens[1])}`.execute(db);
     });
 
-    expect(await site.restore()).toMatch(/1 account\.\nNothing deleted/);
+    expect(await site.restore()).toMatch(/1 account\.\nNothing deleted.*\n.*counted as deleted/);
     const server = await site.start();
     expect(await Promise.all(tokens.map(server.tryToken))).toEqual([
       200,
