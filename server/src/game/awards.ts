@@ -14,6 +14,9 @@ export interface Award {
 /** Is shown a day's records in the order they arrived, and names the award that each earns, if any. */
 type Judge<K extends Kind> = (record: RecordOf<K>, key: string) => string | false;
 
+// Sips of water and empty workouts can pile up without earning, and each change reads them again.
+const MOST_JUDGED_A_DAY = 300;
+
 const everyRecord = () => (_record: unknown, key: string) => key;
 
 /** Pays the first of a day's records that earn, and reads few beyond them however many there are. */
@@ -25,7 +28,7 @@ const firstOfDay = <K extends Kind>(
   source,
   async owed(player, day) {
     const limit = PAID_PER_DAY[source];
-    for (let most = limit + 8; ; most *= 8) {
+    for (let most = limit + 8; ; most = Math.min(most * 3, MOST_JUDGED_A_DAY)) {
       const judge = await judgeFor(day, player);
       const records = await player.on(kind, day, most);
       const owed = new Map<string, number>();
@@ -34,7 +37,7 @@ const firstOfDay = <K extends Kind>(
         if (refId) owed.set(refId, createdAt);
         if (owed.size === limit) return owed;
       }
-      if (records.length < most) return owed;
+      if (records.length < most || most === MOST_JUDGED_A_DAY) return owed;
     }
   },
 });

@@ -6,6 +6,8 @@ import { leaderboardWeekOf } from './ledger';
 
 // About a week of a keen player's events. A score lost and regained over more counts from then.
 const EVENTS_LOOKED_BACK = 200;
+// A history that earned nothing, having arrived late, would otherwise be searched to its start.
+const RECORDS_LOOKED_BACK = 2000;
 
 const selectLatestEvents = prepared((db, { user_id }: { user_id: string }) =>
   db
@@ -14,6 +16,11 @@ const selectLatestEvents = prepared((db, { user_id }: { user_id: string }) =>
     .where('user_id', '=', user_id)
     // As an expression, or the database would read every event by its key and then sort them.
     .where(sql`kind || ''`, '=', 'xpEvent')
+    .where(
+      sql<boolean>`seq > coalesce((
+        select seq from records where user_id = ${user_id}
+        order by seq desc limit 1 offset ${sql.lit(RECORDS_LOOKED_BACK)}), 0)`,
+    )
     .orderBy('seq', 'desc')
     .limit(sql.lit(EVENTS_LOOKED_BACK)),
 );

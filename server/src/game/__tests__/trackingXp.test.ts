@@ -85,6 +85,13 @@ describe('water', () => {
     expect(await ledger(player)).toEqual([[TODAY, 20]]);
   });
 
+  it('judges a day by its first 300 entries, and saves the rest', async () => {
+    const player = await drinker();
+    const sips = Array.from({ length: 300 }, () => drink(1));
+    expect(await xpAfter(player, ...sips, drink(2000))).toBe(0);
+    expect(await xpAfter(player, remove('waterEntry', sips[0].record))).toBe(20);
+  });
+
   it.each([0, 3001, 2.5])('refuses %s ml', async (amountMl) => {
     const player = await drinker();
     expect((await refusalOf(player, drink(amountMl))).message).toMatch(/^Water must be/);
