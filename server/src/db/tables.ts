@@ -39,7 +39,7 @@ export interface UserRow {
   record_counts: string;
   /** JSON: how many awards of each source stand. */
   award_counts: string;
-  /** JSON: the measures whose records must be judged again, each with the instant to start from. */
+  /** JSON: the measures whose records must be judged again, each with the point to start from. */
   stale_measures: string | null;
   /** The `seq` of the player's newest change. */
   cursor: number;

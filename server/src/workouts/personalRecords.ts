@@ -10,24 +10,32 @@ import type { Workout } from '@tracker/core/workouts/workouts';
 import type { UserRow } from '../db/tables';
 import type { LockedPlayer } from '../sync/lockedPlayer';
 import {
+  CONTENDERS_A_READ,
   deleteScore,
   insertScore,
   markScore,
-  selectBests,
-  selectHolders,
+  selectBestUpTo,
+  selectContenders,
   type ScoreRow,
-  type Stretch,
 } from './scores';
 
 // One back-dated workout can overturn years of records, and other players must not wait for that.
-// Judging a measure is one step, and so is storing or removing a record.
-const MOST_STEPS_AT_ONCE = 60;
-const BESTS_READ_PER_STEP = 25;
+const JUDGING_MS = 20;
+// Each can move XP on a day of its own, which is settled afterwards.
+const MOST_CORRECTIONS_AT_ONCE = 30;
+const LONGEST_BACKLOG_TEXT = 200_000;
+
+/** The point after which a measure must be judged again, and the best score up to it if known. */
+type Judged = Pick<ScoreRow, 'started_at' | 'workout_id'> & { best?: number };
 
 const staleMeasuresOf = (user: UserRow) =>
-  new Map<Measure, number>(JSON.parse(user.stale_measures ?? '[]'));
+  new Map<Measure, Judged>(JSON.parse(user.stale_measures ?? '[]'));
 
-function setStaleMeasures(user: UserRow, stale: Map<Measure, number>) {
+/** Every transaction reads the whole backlog, so a long one is worked off before more is added. */
+export const isJudgingBehind = (user: UserRow) =>
+  (user.stale_measures?.length ?? 0) > LONGEST_BACKLOG_TEXT;
+
+function setStaleMeasures(user: UserRow, stale: Map<Measure, Judged>) {
   user.stale_measures = stale.size > 0 ? JSON.stringify([...stale]) : null;
 }
 
@@ -45,7 +53,8 @@ export async function scoreWorkout(player: LockedPlayer, before?: Workout, after
   const stale = staleMeasuresOf(user);
   function touch({ id, startedAt }: Workout, measure: Measure) {
     const started_at = Date.parse(startedAt);
-    stale.set(measure, Math.min(started_at, stale.get(measure) ?? Infinity));
+    const isEarlier = started_at <= (stale.get(measure)?.started_at ?? Infinity);
+    if (isEarlier) stale.set(measure, { started_at, workout_id: '' });
     return { user_id: user.id, workout_id: id, measure, started_at };
   }
   if (before) {
@@ -72,25 +81,28 @@ async function storeRecord(player: LockedPlayer, best: ScoreRow) {
   await player.put('personalRecord', record, { created_at, day });
 }
 
-async function removeRecord(player: LockedPlayer, workout_id: string, measure: Measure) {
-  await markScore(player.db, { user_id: player.user.id, workout_id, measure, is_record: 0 });
-  await player.remove('personalRecord', { id: recordIdOf(workout_id, measure) });
+async function removeRecord(player: LockedPlayer, row: ScoreRow) {
+  await markScore(player.db, { ...row, is_record: 0 });
+  await player.remove('personalRecord', { id: recordIdOf(row.workout_id, row.measure) });
 }
 
-/** The steps that make the stored records of a stretch right. */
-async function correctionsTo(player: LockedPlayer, stretch: Stretch) {
-  const { measure, since } = stretch;
-  const bests = await selectBests(player.db, stretch);
-  const holders = await selectHolders(player.db, stretch);
-  const overturned = new Set(holders.map(({ workout_id }) => workout_id));
-  const corrections = [];
-  for (const [index, best] of bests.entries()) {
-    if (best.started_at < since || !isRecord(measure, best, bests[index - 1]?.score)) continue;
-    overturned.delete(best.workout_id);
-    if (!best.is_record) corrections.push(() => storeRecord(player, best));
+/** Corrects the records of a measure's next few workouts. With no `next`, they were its last. */
+async function judgeSome(player: LockedPlayer, measure: Measure, judged: Judged) {
+  const { db, user } = player;
+  const point = { ...judged, user_id: user.id, measure };
+  let best = judged.best ?? (await selectBestUpTo(db, point))[0]?.score;
+  const rows = await selectContenders(db, { ...point, best: best ?? -1 });
+  let corrections = 0;
+  for (const row of rows) {
+    const setsRecord = isRecord(measure, row, best);
+    best = Math.max(best ?? 0, row.score);
+    if (setsRecord === Boolean(row.is_record)) continue;
+    await (setsRecord ? storeRecord : removeRecord)(player, row);
+    corrections++;
   }
-  for (const id of overturned) corrections.push(() => removeRecord(player, id, measure));
-  return { corrections, read: bests.length };
+  const last = rows[CONTENDERS_A_READ - 1];
+  const next = last && { started_at: last.started_at, workout_id: last.workout_id, best };
+  return { corrections, next };
 }
 
 /**
@@ -99,14 +111,15 @@ async function correctionsTo(player: LockedPlayer, stretch: Stretch) {
  */
 export async function judgeRecords(player: LockedPlayer) {
   const stale = staleMeasuresOf(player.user);
-  let steps = MOST_STEPS_AT_ONCE;
-  for (const [measure, since] of stale) {
-    if (steps <= 0) break;
-    const stretch = { user_id: player.user.id, measure, since };
-    const { corrections, read } = await correctionsTo(player, stretch);
-    for (const correct of corrections.slice(0, steps)) await correct();
-    if (corrections.length <= steps) stale.delete(measure);
-    steps -= 1 + corrections.length + read / BESTS_READ_PER_STEP;
+  const until = performance.now() + JUDGING_MS;
+  let corrected = 0;
+  for (const [measure, judged] of stale) {
+    const { corrections, next } = await judgeSome(player, measure, judged);
+    // Set anew, it comes round again in this loop.
+    stale.delete(measure);
+    if (next) stale.set(measure, next);
+    corrected += corrections;
+    if (corrected >= MOST_CORRECTIONS_AT_ONCE || performance.now() > until) break;
   }
   setStaleMeasures(player.user, stale);
 }

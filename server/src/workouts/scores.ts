@@ -1,4 +1,3 @@
-import type { Measure } from '@tracker/core/workouts/records';
 import { sql } from 'kysely';
 import { prepared } from '../db/prepared';
 import type { Tables } from '../db/tables';
@@ -6,12 +5,10 @@ import type { Tables } from '../db/tables';
 export type ScoreRow = Tables['workout_scores'];
 type ScoreKey = Pick<ScoreRow, 'user_id' | 'workout_id' | 'measure'>;
 
-/** The workouts with a score in one measure that started at `since` or later. */
-export interface Stretch {
-  user_id: string;
-  measure: Measure;
-  since: number;
-}
+/** A point in the history of one measure, whose workouts are ordered by start and then by id. */
+type Point = ScoreKey & Pick<ScoreRow, 'started_at'>;
+
+export const CONTENDERS_A_READ = 20;
 
 export const insertScore = prepared((db, row: ScoreRow) =>
   db.insertInto('workout_scores').values(row),
@@ -32,36 +29,28 @@ export const markScore = prepared((db, input: ScoreKey & Pick<ScoreRow, 'is_reco
     .where((row) => row.and({ user_id, workout_id, measure }));
 });
 
-/** The workouts that a personal record is stored for. */
-export const selectHolders = prepared((db, { user_id, measure, since }: Stretch) =>
+/** It steps down from the all-time best, so for a new workout it reads two rows at most. */
+export const selectBestUpTo = prepared((db, { user_id, measure, started_at, workout_id }: Point) =>
   db
     .selectFrom('workout_scores')
-    .select('workout_id')
+    .select('score')
     .where((row) => row.and({ user_id, measure }))
-    // SQLite uses a partial index only for a literal.
-    .where('is_record', '=', sql.lit(1))
-    .where('started_at', '>=', since),
+    // As an expression, or the database would read every earlier workout and then sort them.
+    .where(sql<boolean>`(started_at + 0, workout_id) <= (${started_at}, ${workout_id})`)
+    .orderBy('score', 'desc')
+    .limit(sql.lit(1)),
 );
 
-/**
- * The scores that were higher than all before them, oldest first, from the last one before `since`.
- * It steps down from the all-time best, each time to the highest score of an earlier workout, so
- * for a new workout it reads two rows however long the history is.
- */
-export const selectBests = prepared((db, { user_id, measure, since }: Stretch) => {
-  const highest = (among = sql`true`) => sql`
-    step.user_id = ${user_id} and step.measure = ${measure} and step.workout_id = (
-      select workout_id from workout_scores
-      where user_id = ${user_id} and measure = ${measure} and ${among}
-      order by score desc, started_at, workout_id limit 1)`;
-  const earlier = sql`
-    score < bests.score and (started_at, workout_id) < (bests.started_at, bests.workout_id)`;
-  const query = sql<ScoreRow>`
-    with recursive bests as (
-      select step.* from workout_scores as step where ${highest()}
-      union all
-      select step.* from bests cross join workout_scores as step
-      where bests.started_at >= ${since} and ${highest(earlier)})
-    select * from bests order by score`;
-  return { compile: () => query.compile(db) };
+/** The next workouts that score above `best`, or that a personal record is stored for. */
+export const selectContenders = prepared((db, input: Point & { best: number }) => {
+  const { user_id, measure, started_at, workout_id, best } = input;
+  return db
+    .selectFrom('workout_scores')
+    .selectAll()
+    .where((row) => row.and({ user_id, measure }))
+    .where(sql<boolean>`(started_at, workout_id) > (${started_at}, ${workout_id})`)
+    .where(sql<boolean>`(score > ${best} or is_record = 1)`)
+    .orderBy('started_at')
+    .orderBy('workout_id')
+    .limit(sql.lit(CONTENDERS_A_READ));
 });

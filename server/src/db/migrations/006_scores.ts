@@ -28,10 +28,9 @@ async function createScores({ schema }: Kysely<unknown>) {
     .expression(sql`user_id, measure, score desc, started_at, workout_id`)
     .execute();
   await schema
-    .createIndex('workout_scores_of_records')
+    .createIndex('workout_scores_by_time')
     .on('workout_scores')
-    .columns(['user_id', 'measure', 'started_at'])
-    .where(sql.ref('is_record'), '=', 1)
+    .columns(['user_id', 'measure', 'started_at', 'workout_id', 'score', 'is_record'])
     .execute();
 }
 

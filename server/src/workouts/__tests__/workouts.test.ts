@@ -129,6 +129,18 @@ describe('personal records', () => {
     expect(await posted()).toEqual([]);
   });
 
+  it('judges a long history to its end, even one of workouts that start together', async () => {
+    const player = await server.newPlayer();
+    const ids = Array.from({ length: 70 }, () => randomUUID()).sort();
+    await player.sync(...ids.map((id, index) => logOn(2, [run(1000 + index)], id)));
+    expect(await recordsOf(player)).toHaveLength(69);
+    const earlier = logOn(1, [run(1064)]);
+    await player.sync(earlier);
+    expect(await recordsOf(player)).toHaveLength(5);
+    await player.sync(deleting(earlier));
+    expect(await recordsOf(player)).toHaveLength(69);
+  });
+
   it('keeps the records of a workout over 14 days old, unpaid', async () => {
     server.pass({ days: 20 });
     const player = await server.newPlayer();
