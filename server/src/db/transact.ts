@@ -16,6 +16,7 @@ const END = CompiledQuery.raw('RELEASE job');
 const MOST_TURNS_TO_GATHER = 100;
 
 const waiting = new WeakMap<Database, Job[]>();
+const lastTurns = new WeakMap<Database, Map<string, Promise<unknown>>>();
 
 async function runAlone(tx: Database, { run, reject }: Job) {
   await tx.executeQuery(BEGIN);
@@ -66,4 +67,20 @@ export function transact<Result>(db: Database, work: (tx: Database) => Promise<R
     jobs.push({ run: (tx) => work(tx).then((result) => () => resolve(result)), reject });
     if (jobs.length === 1) void commitTogether(db, jobs);
   });
+}
+
+/**
+ * `transact`, once the player's earlier ones have ended. Many sent at once would otherwise fill a
+ * shared commit, or every connection, while other players wait.
+ */
+export function transactInTurn<Result>(
+  db: Database,
+  userId: string,
+  work: (tx: Database) => Promise<Result>,
+) {
+  const turns = lastTurns.get(db) ?? new Map<string, Promise<unknown>>();
+  const start = () => transact(db, work);
+  const turn = turns.get(userId)?.then(start, start) ?? start();
+  lastTurns.set(db, turns.set(userId, turn));
+  return turn.finally(() => turns.get(userId) === turn && turns.delete(userId));
 }

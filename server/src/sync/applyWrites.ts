@@ -14,7 +14,7 @@ import { Refusal } from '../http/refusal';
 import { isTimezone, localDayOf } from '../localDay';
 import type { LockedPlayer } from './lockedPlayer';
 import { insertWrite, selectWrite } from './queries';
-import { checkRoom, WRITE_BYTES } from './quota';
+import { checkRoom, isOverflowing, WRITE_BYTES } from './quota';
 import { ruleFor } from './rules';
 
 const OLDEST_PAID_MS = OLDEST_PAID_DAYS * 86_400_000;
@@ -51,6 +51,7 @@ async function applyWrite(player: LockedPlayer, write: Write, call: SyncRequest)
 
   const rule = ruleFor(kind);
   const previous = before && !before.deleted ? JSON.parse(before.data) : undefined;
+  if (op === 'delete' && !previous && isOverflowing(user.stored_bytes)) return;
   if (op === 'put') {
     checkRoom(user.stored_bytes, record, before);
     const actedOn = [createdOn, localDayOf(at, timezone)];
@@ -102,24 +103,26 @@ async function applyOnce(player: LockedPlayer, write: { id: string }, call: Sync
     if (await wasOvertaken(player, write)) await apply();
     return null;
   }
+  const { cursor, stored_bytes } = player.user;
   const problem = await apply();
+  if (player.user.cursor === cursor && isOverflowing(stored_bytes)) return problem;
   await insertWrite(player.db, { ...key, problem: problem && JSON.stringify(problem) });
   player.user.stored_bytes += WRITE_BYTES;
   return problem;
 }
 
-/** Applies the call's writes from an index on, and stops early once `until` has passed. */
+/** Applies the call's writes from an index on, and stops early once it `isEnough`. */
 export async function applyWrites(
   player: LockedPlayer,
   call: SyncRequest,
-  { from = 0, until = Infinity } = {},
+  { from = 0, isEnough = (): boolean => false } = {},
 ) {
   const results: WriteResult[] = [];
   for (const write of call.writes.slice(from)) {
     const { id } = write;
     const error = await applyOnce(player, write, call);
     results.push(error ? { id, status: 'rejected', error } : { id, status: 'applied' });
-    if (performance.now() > until) break;
+    if (isEnough()) break;
   }
   return results;
 }

@@ -1,7 +1,7 @@
 import { notSignedIn } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Database } from '../db/tables';
-import { transact } from '../db/transact';
+import { transactInTurn } from '../db/transact';
 import { settleGame } from '../game/settle';
 import { LockedPlayer } from './lockedPlayer';
 import { lockUser } from './queries';
@@ -26,4 +26,4 @@ export async function changePlayerIn<Result>(
 
 /** `changePlayerIn` a transaction of its own. */
 export const changePlayer = <Result>({ db, now }: Context, userId: string, work: Work<Result>) =>
-  transact(db, (tx) => changePlayerIn(tx, now, userId, work));
+  transactInTurn(db, userId, (tx) => changePlayerIn(tx, now, userId, work));

@@ -14,10 +14,16 @@ export const WRITE_BYTES = 100;
 export const storedBytesOf = (row?: Pick<RecordRow, 'data'>) =>
   row ? Buffer.byteLength(row.data) + ROW_BYTES : 0;
 
+/**
+ * A full account still grows, by the ids of its writes and by deletes of records that it never had.
+ * A twentieth further on, only a write that frees space is stored or remembered.
+ */
+export const isOverflowing = (storedBytes: number) => storedBytes > QUOTA_BYTES * 1.05;
+
 /** An edit that does not grow its record passes even when the account is full. */
 export function checkRoom(storedBytes: number, record: object, before?: RecordRow) {
   const bytes = storedBytesOf({ data: JSON.stringify(record) });
-  const growth = bytes - storedBytesOf(before);
+  const growth = bytes - storedBytesOf(before) + (isOverflowing(storedBytes) ? WRITE_BYTES : 0);
   if (growth <= 0) return;
   if (bytes > LARGEST_RECORD_BYTES) {
     throw new Refusal(413, 'too_large', `A record can be up to ${LARGEST_RECORD_BYTES / 1000} KB`);
