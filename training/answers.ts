@@ -11,9 +11,9 @@ import { verdictOn } from './judge';
 import type { LabelledFood } from './labels';
 
 const BEST_SEQUENCES = 30;
-const LEEWAY = +(process.env.LW ?? 1);
+const LEEWAY = 1.5;
 /** A right answer that is far-fetched hardly needs to lose. */
-const HARM = { right: +(process.env.HR ?? -1.5), wrong: 0, far: 1 };
+const HARM = { right: -2.2, wrong: 0, far: 1 };
 
 export const asLogged = ({ match: { food }, kcal }: Option) => ({
   name: food.name,
@@ -33,7 +33,7 @@ function howFarFetched(line: Line, { match }: Option) {
   );
   const explained = [...match.explained.keys()].filter((at) => line.kinds[at]).length;
   const isNamesake = isPackaged(match.food) && !isBrandAsked(line, match);
-  return 2 * Math.log1p(added.length) - 2 * explained + (isNamesake ? 2.5 : 0);
+  return 2 * Math.log1p(added.length) - 2 * explained + (isNamesake ? 3.6 : 0);
 }
 
 /** The best ways to cut a line, where the reader itself wants only the very best. */

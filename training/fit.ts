@@ -15,14 +15,16 @@ interface Settings {
   /** Weights start here, and are drawn back towards it. */
   prior: Weights;
   /** How strongly. */
-  pullOf(feature: string): number;
-  ceilingOf?(feature: string): number;
+  pull: number;
+  boundsOf?(feature: string): [least: number, most: number];
   /** A feature met in fewer questions than this keeps its prior. */
   fewestUses: number;
 }
 
 const SEED = 1;
-const PASSES = 12;
+const PASSES = 14;
+const STEP = 0.25;
+const SMALLEST_WEIGHT = 0.08;
 
 /** Fits weights under which the right answers are likeliest: a log-linear model, by AdaGrad. */
 export class Fit {
@@ -60,18 +62,19 @@ export class Fit {
     return this.numbers.get(name)!;
   }
 
-  solve({ prior, pullOf, fewestUses, ceilingOf = () => Infinity }: Settings): Weights {
+  solve({ prior, pull, fewestUses, boundsOf = () => [-Infinity, Infinity] }: Settings): Weights {
     const names = [...this.numbers.keys()];
     const start = Float64Array.from(names, (name) => prior.get(name) ?? 0);
-    const pulls = Float64Array.from(names, (name, at) => pullOf(name) / this.uses[at]!);
-    const STEP = +(process.env.ST ?? 0.1);
-    const ceilings = Float64Array.from(names, ceilingOf);
+    const pulls = Float64Array.from(this.uses, (uses) => pull / uses);
+    const bounds = names.map(boundsOf);
     const weights = start.slice();
     const slopes = new Float64Array(names.length);
     const travelled = new Float64Array(names.length).fill(0.05);
     const random = seededRandom(SEED);
 
-    for (let turn = 0; turn < PASSES * this.questions.length; turn++) {
+    const turns = PASSES * this.questions.length;
+    for (let turn = 0; turn < turns; turn++) {
+      const step = STEP * (1 - turn / turns);
       const { distinct, pieces, features, values, pieceOf, answers } = random.pick(this.questions)!;
       const ofPiece = new Float64Array(pieces);
       for (let at = 0; at < features.length; at++) {
@@ -93,12 +96,14 @@ export class Fit {
       for (const at of distinct) {
         if (this.uses[at]! < fewestUses) continue;
         travelled[at]! += slopes[at]! ** 2;
-        const moved = weights[at]! + (STEP * slopes[at]!) / Math.sqrt(travelled[at]!);
-        weights[at] = Math.min(moved, ceilings[at]!);
+        const moved = weights[at]! + (step * slopes[at]!) / Math.sqrt(travelled[at]!);
+        weights[at] = Math.max(bounds[at]![0], Math.min(moved, bounds[at]![1]));
       }
     }
     const rounded = names.map((name, at) => [name, Math.round(weights[at]! * 100) / 100] as const);
-    return new Map([...new Map([...prior, ...rounded])].filter(([, by]) => Math.abs(by) >= 0.03));
+    return new Map(
+      [...new Map([...prior, ...rounded])].filter(([, by]) => Math.abs(by) >= SMALLEST_WEIGHT),
+    );
   }
 }
 

@@ -1,74 +1,79 @@
 import { cutLine } from '@tracker/core/food/reader/cutLine';
-import type { Weights } from '@tracker/core/food/reader/evidence';
+import type { Evidence, Weights } from '@tracker/core/food/reader/evidence';
 import { phraseAround, unmatchedBy } from '@tracker/core/food/reader/leftOver';
 import type { Model } from '@tracker/core/food/reader/model';
 import { catalogueNominees } from '@tracker/core/food/reader/nominees';
-import { scoredOptions } from '@tracker/core/food/reader/scoredOptions';
 import { riskOf } from '@tracker/core/food/reader/risk';
+import { scoredOptions } from '@tracker/core/food/reader/scoredOptions';
 import type { LineFinder } from '../server/src/foods/reading/lineFinder';
 import { answersTo, asLogged, foodsUnder } from './answers';
 import { Fit } from './fit';
 import { verdictOn } from './judge';
-import type { LabelledLine } from './labels';
+import type { LabelledFood, LabelledLine } from './labels';
 import { mistyped } from './mistyped';
-import { ceilingOf, PRIOR } from './prior';
+import { boundsOf, PRIOR } from './prior';
 
 /** Which readings are tried, and which agree, depends on the weights, so a rough fit comes first. */
-const EXAMPLES_PER_ROUND = [1 / 6, 1];
-/** The share of one-food lines that the risk alone asks about. */
-const ASKED_SHARE = 0.07;
-const FAR_WRONG_COUNTS_AS = 3;
+const ONE_EXAMPLE_IN = [6, 1];
+/** The share of foods that the risk asks about. */
+const ASKED_SHARE = 0.09;
+/** A question is worth a tap where it prevents a far miss, and hardly for one within a label's noise. */
+const COUNTS_AS = { right: 1, wrong: 1, far: 4 };
+const LABEL_NOISE = 1.2;
 
-export function fitModel(finder: LineFinder, foods: LabelledLine[], meals: LabelledLine[]): Model {
-  const examples = [...foods, ...mistyped(foods), ...meals].map((labelled) => {
-    const { line, findings } = finder.findAll(labelled.line);
-    const nominees = catalogueNominees(line, findings.candidates);
-    return { ...labelled, line, score: (by: Weights) => scoredOptions(line, nominees, by) };
-  });
+function exampleOf(finder: LineFinder, { line: text, foods }: LabelledLine) {
+  const { line, findings } = finder.findAll(text);
+  const nominees = catalogueNominees(line, findings.candidates);
+  return { line, foods, scored: (weights: Weights) => scoredOptions(line, nominees, weights) };
+}
+type Example = ReturnType<typeof exampleOf>;
 
-  let score: Weights = PRIOR;
-  for (const share of EXAMPLES_PER_ROUND) {
+function fitScore(examples: Example[]): Weights {
+  let weights: Weights = PRIOR;
+  for (const step of ONE_EXAMPLE_IN) {
     const fit = new Fit();
-    for (const each of examples.filter((_, at) => at % (1 / share) === 0)) {
-      fit.add(answersTo(each.line, each.score(score), each.foods, score));
+    for (const { line, foods, scored } of examples.filter((_, at) => at % step === 0)) {
+      fit.add(answersTo(line, scored(weights), foods, weights));
     }
-    score = fit.solve({
-      prior: PRIOR,
-      ceilingOf,
-      pullOf: () => 2,
-      fewestUses: 8,
-    });
+    weights = fit.solve({ prior: PRIOR, boundsOf, pull: 2, fewestUses: 8 });
   }
+  return weights;
+}
 
+const widened = ({ kcal: [least, most], ...food }: LabelledFood): LabelledFood => ({
+  ...food,
+  kcal: [least / LABEL_NOISE, most * LABEL_NOISE],
+});
+
+function fitRisk(examples: Example[], score: Weights) {
   const fit = new Fit();
-  const risks = examples.flatMap(({ line, foods, score: scored }) => {
-    const cuts = line.isProse ? [] : cutLine(line, scored(score), score);
-    return cuts.flatMap((cut) => {
-      if (cut.chosen.fit === 'unknown') return [];
-      const together = foods.length === 1 ? cuts : [cut];
-      const logged = together.map(({ chosen }) => asLogged(chosen));
-      const verdict = verdictOn(foodsUnder(line, cut.chosen, foods), logged);
+  const seen: Evidence[] = [];
+  for (const { line, foods, scored } of examples.filter(({ line }) => !line.isProse)) {
+    const cuts = cutLine(line, scored(score), score);
+    for (const cut of cuts.filter(({ chosen }) => chosen.fit !== 'unknown')) {
       const { first, last } = phraseAround(line, cut.chosen, cut.from, cut.to);
       const facts = riskOf(line, cut, unmatchedBy(line, cut.chosen, first, last), new Map());
-      for (let times = verdict === 'far' ? FAR_WRONG_COUNTS_AS : 1; times > 0; times--) {
+      const logged = (foods.length === 1 ? cuts : [cut]).map(({ chosen }) => asLogged(chosen));
+      const labelled = foodsUnder(line, cut.chosen, foods);
+      const isRight = verdictOn(labelled.map(widened), logged) === 'right';
+      for (let times = COUNTS_AS[verdictOn(labelled, logged)]; times > 0; times--) {
         fit.add([
-          { evidence: [], isRight: verdict === 'right', harm: 0 },
-          { evidence: [facts], isRight: verdict !== 'right', harm: 0 },
+          { evidence: [], isRight, harm: 0 },
+          { evidence: [facts], isRight: !isRight, harm: 0 },
         ]);
       }
-      return facts;
-    });
-  });
-  const risk = fit.solve({
-    prior: new Map([['any.food', -3]]),
-    pullOf: () => +(process.env.PR ?? 8),
-    fewestUses: 20,
-  });
-  const highestFirst = risks
-    .map(({ features, values }) =>
-      features.reduce((sum, name, at) => sum + (risk.get(name) ?? 0) * values[at]!, 0),
-    )
-    .sort((a, b) => b - a);
-  const askAbove = highestFirst[Math.floor(ASKED_SHARE * risks.length)]!;
-  return { score, risk, askAbove: Math.round(askAbove * 100) / 100 };
+      seen.push(facts);
+    }
+  }
+  const risk = fit.solve({ prior: new Map([['any.food', -3]]), pull: 25, fewestUses: 30 });
+  const riskIn = ({ features, values }: Evidence) =>
+    features.reduce((sum, name, at) => sum + (risk.get(name) ?? 0) * values[at]!, 0);
+  const askAbove = seen.map(riskIn).sort((a, b) => b - a)[Math.floor(ASKED_SHARE * seen.length)]!;
+  return { risk, askAbove: Math.round(askAbove * 100) / 100 };
+}
+
+export function fitModel(finder: LineFinder, foods: LabelledLine[], meals: LabelledLine[]): Model {
+  const examples = [...foods, ...mistyped(foods), ...meals].map((each) => exampleOf(finder, each));
+  const score = fitScore(examples);
+  return { score, ...fitRisk(examples, score) };
 }

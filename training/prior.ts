@@ -1,58 +1,90 @@
 /** Where fitting starts, and what holds for cases that the labelled lines seldom show. */
-export const PRIOR = new Map(
-  Object.entries({
-    'any.food': -2,
-    'explains.food': 4,
-    'explains.rare': 4,
-    'explains.describing': 3,
-    'explains.ordinary': 1,
-    'explains.filler': 1,
-    'generic.standing': 1,
-    'product.standing': 0.7,
-    'any.product': -1,
-    'any.menu': -2,
-    'product.besideGeneric': -1.5,
-    'menu.besideGeneric': -3,
-    'list.cut.byNothing': -2,
-    'prose.cut.byNothing': -2,
-    'unasked.personal': -2.5,
-    'product.dry': -1,
-    'menu.onlyBrand': -3,
-    'by.completed.food': -3,
-    'british.cofid': 0.7,
-    'menu.brandAsked': 2,
-    'unasked.head': -1.4,
-    'unasked.modifier': -0.9,
-    'unasked.detail': -0.4,
-    'unasked.addition': -0.5,
-    'unasked.product': -0.5,
-    'as.related': -1.5,
-    'by.respelt.cost': -1.5,
-    'by.completed.cost': -1.5,
-    'by.respaced.cost': -1,
-    'name.deniesWrongly': -3,
-    'figures.doubtful': -3,
-    'amount.before.number': 2,
-    'amount.after.number': 1.5,
-    'amount.inside.number': 1,
-    'amount.twice': -4,
-    'amount.unknown': -3,
-    'holder.same': 1.5,
-    'same.size': 1.5,
-    'bare.usual': 1.5,
-    'bare.usualOne': 1.5,
-    'cooked.for.uncooked': -3,
-    'raw.for.cooked': -3,
-    'dry.for.cooked': -3,
-    'ingredient.for.counted': -1,
-  }),
-);
+const STARTS = {
+  'any.food': -2,
+  'any.product': -1,
+  'any.menu': -1,
+  'explains.food': 4,
+  'explains.rare': 4,
+  'explains.describing': 3,
+  'explains.ordinary': 1,
+  'explains.filler': 1,
+  'product.standing': 0.7,
+  'product.dry': -1,
+  'menu.brandAsked': 2,
+  'menu.onlyBrand': -3,
+  'british.cofid': 0.7,
+  'as.related': -1.5,
+  'name.deniesWrongly': -3,
+  'list.cut.byNothing': -2,
+  'prose.cut.byNothing': -2,
+  'amount.before.number': 2,
+  'amount.after.number': 1.5,
+  'amount.inside.number': 1,
+  'amount.twice': -4,
+  'amount.unknown': -3,
+  'holder.same': 1.5,
+  'holder.canned': 1.5,
+  'same.size': 1.5,
+  'bare.usual': 1.5,
+  'bare.usualOne': 1.5,
+  'ingredient.for.counted': -1,
+};
 
-/** A word that was not asked for never helps a food, and a guess never beats what was typed. */
-export function ceilingOf(feature: string) {
-  if (/^unasked\.(?:head|modifier|detail|addition|choice|product)$/.test(feature)) return -0.15;
-  if (/^unasked\.(?:mini|personal|small|large|extra large)$/.test(feature)) return -1;
-  return /^(?:by|unasked(?!\.(?:none|medium)))\.|besideGeneric/.test(feature)
-    ? (PRIOR.get(feature) ?? 0) / 2
-    : Infinity;
-}
+/**
+ * Labels accept any food of about the right calories, so they do not teach that people expect
+ * the plain one, under the words that they typed. These bounds do.
+ */
+const AT_LEAST = {
+  'generic.exact': 0.7,
+  'generic.standing': 0.8,
+  'source.starter': 0.3,
+  'everyday.exact': 1.2,
+  'plain.usual': 1,
+  'menu.standing': 1,
+  'name.startsLikeAnAmount': 4.5,
+  'state.uncookedAsAsked': 3,
+};
+const AT_MOST = {
+  'everyday.unusual': -2,
+  'unasked.denied': -0.5,
+  'list.skips.rare': -3,
+  'list.skips.food': -1.5,
+  'generic.oddness': -0.7,
+  'unasked.head': -1.3,
+  'unasked.modifier': -0.4,
+  'unasked.addition': -0.3,
+  'unasked.detail': -0.15,
+  'unasked.choice': -0.1,
+  'unasked.product': -0.15,
+  'unasked.mini': -1,
+  'unasked.personal': -2.5,
+  'unasked.small': -1,
+  'unasked.large': -1,
+  'unasked.extra large': -1,
+  'portion.particular': -0.7,
+  'by.completed.food': -4,
+  'generic.unasked': -0.2,
+  'amount.guessed': -1.2,
+  'piece.besideWhole': -1,
+  'by.completed.cost': -0.75,
+  'by.respelt.cost': -0.75,
+  'by.respaced.cost': -0.5,
+  'product.besideGeneric': -1,
+  'menu.besideGeneric': -2,
+  'menu.besideProduct': -0.6,
+  'cut.afterBrand': -5,
+  'figures.doubtful': -3,
+  'figures.none': -2,
+  'state.wrong': -4,
+};
+
+const floors = new Map(Object.entries(AT_LEAST));
+const ceilings = new Map(Object.entries(AT_MOST));
+
+export const PRIOR = new Map([...Object.entries(STARTS), ...floors, ...ceilings]);
+
+export const boundsOf = (feature: string): [least: number, most: number] => [
+  floors.get(feature) ?? -Infinity,
+  // A guess never beats what was typed.
+  ceilings.get(feature) ?? (/^by\.|guessed$/.test(feature) ? 0 : Infinity),
+];

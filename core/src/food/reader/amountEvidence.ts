@@ -1,9 +1,10 @@
 import type { Loggable } from '../entries';
 import type { Helping } from '../helpings';
-import type { AskedAmount } from './askedAmounts';
+import { isCanned, type AskedAmount } from './askedAmounts';
 import { fact, type Evidence } from './evidence';
 import { kcalIn } from './helpingOptions';
 import { makerOf, type NameMatch } from './nameMatch';
+import { isInWrongState } from './option';
 import { isDetail } from './reading';
 import type { Line } from './senses';
 import { isAmountWord, isArticle } from './tokens';
@@ -18,6 +19,10 @@ function leadTo({ tokens, kinds }: Line, from: number) {
   if (MAKING_WORDS.has(tokens[at - 1]?.word ?? '')) return 'making';
   return word === 'with' || word === 'and' || word === 'or' ? word : role;
 }
+
+/** A glass or a pint of something that is no drink. */
+export const poursASolid = ({ holder, unit }: AskedAmount, { servingUnit }: Loggable) =>
+  servingUnit !== 'ml' && ((holder?.family === 'vessel' && !holder.g) || unit?.name === 'pint');
 
 /** Whether the amount's words, and any word for raw or cooked, suit this food. */
 export function addWordingEvidence(
@@ -49,11 +54,14 @@ export function addWordingEvidence(
   const { state = 'ready', counterpartId } = match.food;
   const form = state === 'ready' && counterpartId ? 'cooked' : state;
   const sort = asked.unit?.g ? 'weighed' : asked.unit ? 'spooned' : 'counted';
-  if (form !== 'ready' || asked.state) evidence.add(fact`${form}.for.${asked.state ?? sort}`, 1);
+  if (form !== 'ready' && !asked.state) evidence.add(fact`${form}.for.${sort}`, 1);
+  evidence.add('state.wrong', isInWrongState({ asked, match }));
+  const hasCookedForm = state === 'raw' || (state === 'dry' && counterpartId !== undefined);
+  evidence.add('state.uncookedAsAsked', asked.state === 'uncooked' && hasCookedForm);
+  evidence.add('holder.canned', isCanned(asked) && match.roles.has('canned'));
   evidence.add(fact`${makerOf(match.food)}.${sort}`, 1);
   if (state !== 'ready' && !asked.state) evidence.add(fact`${makerOf(match.food)}.${state}`, 1);
-  const isPoured = (asked.holder?.family === 'vessel' && !asked.holder.g) || asked.unit?.britishMl;
-  evidence.add('amount.poursASolid', Boolean(isPoured) && match.food.servingUnit !== 'ml');
+  evidence.add('amount.poursASolid', poursASolid(asked, match.food));
   // Packets seldom say that they are dry, but nothing cooked in water is this rich.
   const isRich = (match.food.carbs ?? 0) / (match.food.servingAmount ?? Infinity) > 0.55;
   evidence.add('rich.for.cooked', isRich && asked.state === 'cooked');
@@ -81,11 +89,11 @@ export function addSizeEvidence(
   const kcal = kcalIn(food, helping);
   const weight = helping.quantity * (helping.measure.amount ?? 0);
   const isOneHelping = !asked.holder && !asked.size && (asked.quantity ?? 1) === 1;
-  const typed = isOneHelping ? 'helping' : 'count';
+  const typed = isOneHelping ? 'helping' : (asked.quantity ?? 1) < 1 ? 'part' : 'count';
   evidence.add(fact`${typed}.kcal.high`, beyond(kcal, 600));
   evidence.add(fact`${typed}.kcal.low`, beyond(150, kcal + 20));
   evidence.add(fact`${typed}.kcal`, Math.log1p(kcal / 150) - Math.LN2);
-  evidence.add('weight.high', beyond(weight, 500));
+  evidence.add(fact`${typed}.weight.high`, beyond(weight, 500));
   if (!isOneHelping || weight === 0) return;
   const [sort, usual] = sortOf(food);
   evidence.add(fact`helping.${sort}.light`, beyond(usual, weight));

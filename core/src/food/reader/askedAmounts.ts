@@ -3,7 +3,7 @@ import type { NameMatch } from './nameMatch';
 import { isDetail } from './reading';
 import { saysHowCooked, type Line } from './senses';
 import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
-import { UNCOOKED_WORDS } from './wordLists';
+import { HOT_DRINKS, UNCOOKED_WORDS } from './wordLists';
 
 /** How much of a food the tokens from `from` to `to` ask for. */
 export interface AskedAmount {
@@ -19,7 +19,6 @@ export interface AskedAmount {
   state?: 'uncooked' | 'cooked';
   /** How many separate amounts were given. More than one are likely two foods'. */
   given: number;
-  isVague: boolean;
 }
 
 const MOST_WORDS_BETWEEN = 6;
@@ -91,21 +90,32 @@ function endsAfter({ tokens }: Line, last: number): number[] {
   return isApart ? [last, at] : [at];
 }
 
-function stateNear({ tokens, recipe }: Line, from: number, to: number): AskedAmount['state'] {
+export const isCanned = ({ holder }: AskedAmount) =>
+  holder?.word === 'can' || holder?.word === 'tin';
+
+function stateNear({ tokens }: Line, from: number, to: number): AskedAmount['state'] {
   while (tokens[from - 1]?.role === 'name' && saysHowCooked(tokens[from - 1]!)) from--;
   const hasComma = tokens[to + 1]?.role === 'comma';
   const after = tokens[to + (hasComma ? 2 : 1)];
   const said = tokens.slice(from, to + 1);
   if (after && isBoundary(tokens[to + (hasComma ? 3 : 2)])) said.push(after);
   const words = said.filter(saysHowCooked);
-  if (words.length === 0) return recipe ? 'uncooked' : undefined;
+  if (words.length === 0) return undefined;
   // "Dry roasted" is cooked.
   return words.every(({ word }) => UNCOOKED_WORDS.has(word)) ? 'uncooked' : 'cooked';
 }
 
+/** "Tea with milk and sugar", "milk in my coffee". */
+function isStirredIn(tokens: Token[], from: number, to: number) {
+  const words = tokens.slice(Math.max(0, from - 5), from).map(({ word }) => word);
+  const drink = words[words.lastIndexOf('with') - 1];
+  const after = tokens[to + 1]?.word === 'in' ? tokens.slice(to + 2, to + 4) : [];
+  return HOT_DRINKS.has(drink ?? '') || after.some(({ word }) => HOT_DRINKS.has(word));
+}
+
 function readAmount(line: Line, match: NameMatch, from: number, to: number): AskedAmount {
   const { tokens } = line;
-  const asked: AskedAmount = { from, to, given: 0, isVague: false };
+  const asked: AskedAmount = { from, to, given: 0 };
   let count: number | undefined;
   let isEach = tokens[to + 1]?.word === 'each';
   for (let at = from; at <= to; at++) {
@@ -123,7 +133,6 @@ function readAmount(line: Line, match: NameMatch, from: number, to: number): Ask
     const isWeight = next?.role === 'unit' && !UNITS.get(next.word)?.isHousehold;
     const isRestated = isWeight && (!asked.unit || asked.unit.isHousehold);
     if (asked.given === 0 || !(follows || isRestated || isArticle(tokens[at]))) asked.given++;
-    asked.isVague ||= word === 'few' || word === 'several';
     if (isRestated && tokens[at - 1]?.word !== 'or') {
       // "2 x 100 g" and "2 12 oz cans" multiply, where "2 slices (60 g)" gives the sum.
       isEach ||= at > from && (tokens[at - 1]!.role === 'number' || tokens[at - 1]!.word === 'x');
@@ -131,15 +140,24 @@ function readAmount(line: Line, match: NameMatch, from: number, to: number): Ask
     } else if (!asked.unit || tokens[at - 1]?.word === 'x') {
       if (count === undefined || follows) count = (count ?? 1) * value;
       isEach ||= asked.unit !== undefined;
-      asked.counted ??= next?.word;
+      if (!isArticle(tokens[at])) asked.counted ??= next?.word ?? '';
     }
   }
   asked.quantity =
     asked.quantity === undefined ? count : asked.quantity * (isEach ? (count ?? 1) : 1);
+  if (!asked.unit && !asked.holder && isStirredIn(tokens, from, to)) {
+    const { servingUnit, sugar, servingAmount } = match.food;
+    if (servingUnit === 'ml' && from === match.first)
+      asked.holder ??= { ...HOLDERS.get('splash')!, word: 'splash' };
+    else if ((sugar ?? 0) > 0.7 * (servingAmount ?? Infinity)) asked.unit ??= UNITS.get('tsp');
+  }
   // Dried pasta is uncooked, but dried fruit is another food.
   const isDried = tokens.slice(from, to + 1).some(({ word }) => word === 'dried');
   asked.state =
-    stateNear(line, from, to) ?? (isDried && match.food.counterpartId ? 'uncooked' : undefined);
+    stateNear(line, from, to) ??
+    ((isDried && match.food.counterpartId) || (line.recipe && !isCanned(asked))
+      ? 'uncooked'
+      : undefined);
   return asked;
 }
 

@@ -2,7 +2,7 @@ import type { Loggable } from '../entries';
 import { usualHelping } from '../helpings';
 import type { KnownFood } from '../knownFoods';
 import { kcalIn } from './helpingOptions';
-import { isPackaged, wordsOf } from './nameMatch';
+import { isExact, isPackaged, wordsOf } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { bestFirst, bestOfEachFood, isGuessed, isInWrongState, type Option } from './option';
 import { wordsFor } from './proposals';
@@ -69,7 +69,7 @@ function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option)
   const typed = wordsFor(line, option);
   if (isInWrongState(option)) return false;
   if (mine.loggedAs.has(typed)) return true;
-  if (food.source === 'own' && unaskedOf(option).length === 0) return true;
+  if (food.source === 'own' && isExact(option.match)) return true;
   const wasUncooked = isUncooked(food) && !(expected && isUncooked(expected.match.food));
   if ((wasUncooked && !option.asked.state) || !isKindAskedFor(option, typed, mine)) return false;
   return !expected || isMadeAlike(food, expected.match.food);
@@ -103,8 +103,7 @@ export function withHabitsFirst(line: Line, rivals: Option[], { habitOf, isOffli
     if (!isMeant(line, option, nominee.mine, expected)) continue;
     option.isHabit = true;
     option.score =
-      toBeat +
-      (1 + habitOf(nominee.mine) + 4 * +(unaskedOf(option).length === 0 && isOffline)) / 100;
+      toBeat + (1 + habitOf(nominee.mine) + 4 * +(isExact(option.match) && isOffline)) / 100;
     // The catalogue cannot vouch for these. A longer name beats the foods that it is made of.
     const standsAlone = explained.size > 1 || !(line.kinds[first - 1] || line.kinds[last + 1]);
     if (isOffline || (food.source === 'own' && standsAlone)) {

@@ -13,8 +13,9 @@ import { describeAmount, weightText } from '../portionLabels';
 import type { AskedAmount } from './askedAmounts';
 import { fact } from './evidence';
 import { HOLDERS, SIZES, UNITS, type Size, type Unit } from './measureWords';
-import { isPackaged, wordsOf } from './nameMatch';
+import { makerOf, wordsOf } from './nameMatch';
 import { amountPerMl, portionFacts, wordsOfOwn, type PortionFacts } from './portionFacts';
+import { PLAIN_WORDS } from './wordLists';
 import type { Line } from './senses';
 
 /** One way to measure out what was asked for, and what can be said of it. */
@@ -76,10 +77,11 @@ function byUnit(food: Loggable, unit: Unit, quantity: number, line: Line): Helpi
 }
 
 /** What kind of amount was typed, which decides what kind of portion it counts. */
-function wantOf({ quantity, holder, size }: AskedAmount, isPlural: boolean) {
+function wantOf({ quantity, holder, size, counted }: AskedAmount, isPlural: boolean) {
   if (holder) return holder.family;
   if (quantity === undefined) return size ? 'sized' : isPlural ? 'plural' : 'bare';
-  if (quantity <= 1) return quantity < 1 ? 'part' : isPlural ? 'plural' : 'one';
+  if (quantity === 1) return counted !== undefined ? 'single' : isPlural ? 'plural' : 'one';
+  if (quantity < 1) return 'part';
   return quantity <= 3 ? 'few' : 'many';
 }
 
@@ -103,7 +105,12 @@ function byPortion(food: Loggable, asked: AskedAmount, typed: string[], want: st
   const { roles } = wordsOf(food);
   // "A walnut" is no helping of walnuts.
   const isOneOfPlural =
-    want === 'one' && /^[^,(]*[^su]s(?:$|,)/.test(food.name) && !isPackaged(food);
+    (want === 'one' || want === 'single') &&
+    /^[^,(]*[^su]s(?:$|,)/.test(food.name) &&
+    makerOf(food) === 'generic';
+  const maker = makerOf(food);
+  const isTyped = holder !== undefined || quantity !== 1;
+  const hasWhole = portions.some(({ kind }) => kind === 'whole');
   const kindsOffered = new Set<string>();
   const options: HelpingOption[] = [];
 
@@ -122,27 +129,46 @@ function byPortion(food: Loggable, asked: AskedAmount, typed: string[], want: st
         ? 'same'
         : 'scaled';
     const ownSize = sizing === 'same' ? 'size' : (portion.size?.name ?? 'none');
-    const facts = [fact`${want}.${kind}`, fact`${sizing}.${ownSize}`];
+    const facts = [
+      fact`${want}.${kind}`,
+      fact`${maker}.${isTyped ? 'typed' : 'untyped'}.${kind}`,
+      fact`${sizing}.${ownSize}`,
+    ];
     const isCounted = isOne && isCountable(portion);
     if (isUsual) facts.push(fact`${want}.${isCounted ? 'usualOne' : 'usual'}`, fact`usual.${kind}`);
     else if (words.at(-1) === portions[0]!.words.at(-1)) facts.push(fact`${want}.likeUsual`);
+    if (!isUsual && food.source === 'starter' && (want === 'bare' || want === 'plural'))
+      facts.push('everyday.unusual');
+    const ofUsual = (measure.amount ?? 0) / (portions[0]!.measure.amount ?? NaN);
+    if (!isUsual && !size && ofUsual > 0.7 && ofUsual < 1.4) facts.push(fact`${want}.nearUsual`);
     if (isSame) facts.push('holder.same', fact`${want}.same`);
     else {
       if (holder && isUsual) facts.push(fact`${holder.word}.asUsual`);
       if (isAlike) facts.push(fact`${want}.alike`);
-      if (isOne && words.some((word) => typed.includes(word))) facts.push(fact`${want}.named`);
+      const isNamed = kind === 'whole' || words.some((word) => typed.includes(word));
+      if (isOne && isNamed) facts.push(fact`${want}.named`);
+      else if (kind === 'piece' && !holder && !isUsual && hasWhole) facts.push('piece.besideWhole');
       if (isOne && words.includes(asked.counted ?? '')) facts.push('portion.counted');
     }
     const isKnown = (word: string) =>
-      roles.has(word) || HOLDERS.has(word) || SIZES.has(word) || UNITS.has(word);
+      roles.has(word) ||
+      PLAIN_WORDS.has(word) ||
+      HOLDERS.has(word) ||
+      SIZES.has(word) ||
+      UNITS.has(word);
     if (words.length > 1 && !words.every(isKnown)) facts.push('portion.particular');
     if (measure.estimated) facts.push(isUsual ? 'portion.estimatedUsual' : 'portion.estimated');
     if (kindsOffered.size < kindsOffered.add(kind).size) facts.push('portion.firstOfItsKind');
 
-    const isOneOfMany = kind === 'container' || food.servingUnit === 'ml' || food.source === 'own';
+    const isOneOfMany =
+      kind === 'container' ||
+      food.servingUnit === 'ml' ||
+      (food.source === 'own' && kind === 'serving');
     const fits = holder
       ? isSame || isAlike || want === 'serving' || (want === 'piece' && isCounted)
-      : isCounted || (quantity === 1 && !isOneOfPlural) || (isOneOfMany && quantity <= 6);
+      : (isCounted && !(want === 'part' && kind === 'slice')) ||
+        (quantity === 1 && !isOneOfPlural && !(want === 'single' && kind === 'several')) ||
+        (isOneOfMany && quantity <= 6);
     if (!fits) facts.push(fact`${want}.guessed`);
     const helping = resized(food, portion, quantity * each, size);
     options.push({ helping, facts, fit: fits ? 'measured' : 'guessed' });
@@ -153,11 +179,24 @@ function byPortion(food: Loggable, asked: AskedAmount, typed: string[], want: st
     const isMeasuredOut = kind === 'volume' || kind === 'weight';
     if (isUsual && isMeasuredOut) offer(portion, kind === 'volume' ? 'spooned' : 'weighed', 1);
     else if (isUsual && count !== 1) offer(portion, count > 1 ? 'several' : 'fraction', 1);
+    // A label's serving of a dish is often half of a plateful.
+    const isModest = (isMeasuredOut || kind === 'serving') && portion.measure.amount! < 160;
+    if (
+      isUsual &&
+      want === 'bare' &&
+      food.source !== 'starter' &&
+      isModest &&
+      portion.measure.amount! > 50
+    )
+      offer(portion, 'double', 2);
     // A serving is the usual amount, whatever else is listed.
     if (holder?.word === 'serving' && (!isUsual || count !== 1)) continue;
-    if (kind === 'item' || (count === 1 && !isMeasuredOut)) offer(portion, kind, 1 / count);
+    const isDivided =
+      kind === 'item' ? asked.quantity !== undefined : count < 1 && !kindsOffered.has(kind);
+    if (!isMeasuredOut && (count === 1 || isDivided)) offer(portion, kind, 1 / count);
     else if (
       portion.unit?.name === 'cup' &&
+      (holder !== undefined || portions[0]!.kind !== 'whole') &&
       !kindsOffered.has('cup') &&
       !(isUsual && count === 1)
     ) {

@@ -34,6 +34,11 @@ export function junctionOf(line: Line, before: Option, after: Option, weights: W
   evidence.add(fact`${style}.cut.${parted}`, 1);
   evidence.add(fact`cut.${parted}.loose`, +isLoose(before) + +isLoose(after));
   evidence.add(fact`cut.${parted}.afterPackaged`, isPackaged(before.match.food));
+  // Those words were most likely the next food's brand.
+  evidence.add(
+    'cut.afterBrand',
+    !hasAmountBetween && isPackaged(before.match.food) && isLoose(before),
+  );
   evidence.add(fact`cut.${parted}.shortLine`, line.tokens.length <= 4);
   return evidence;
 }

@@ -4,7 +4,7 @@ import { isArticle, isBoundary } from './tokens';
 import { DENYING_WORDS } from './wordLists';
 
 /** Whether leaving this token out could change what was eaten. */
-export function matters({ tokens, kinds, isProse, recipe }: Line, at: number): boolean {
+function matters({ tokens, kinds, isProse, recipe }: Line, at: number): boolean {
   const token = tokens[at]!;
   if (token.role === 'number' || token.role === 'unit') return !isArticle(token);
   if (!kinds[at] || token.isDenied || DENYING_WORDS.has(token.word)) return false;

@@ -1,5 +1,5 @@
 import { fact, type Evidence } from './evidence';
-import { makerOf, wordsOf, type NameMatch } from './nameMatch';
+import { isEveryday, makerOf, wordsOf, type NameMatch } from './nameMatch';
 import { ROLE, ROLE_NAMES } from './nameRoles';
 import type { Line } from './senses';
 import { isBoundary } from './tokens';
@@ -107,6 +107,23 @@ function addWordOrder(evidence: Evidence, line: Line, match: NameMatch, maker: s
   evidence.add(fact`${maker}.inLead`, lead.includes(typedHead));
 }
 
+/** "Pound cake" and "4 cheese pizza" are names, but "4 sausages" are four, whatever a packet says. */
+function startsLikeAnAmount(
+  { tokens, kinds }: Line,
+  { first, last, roles }: NameMatch,
+  maker: string,
+) {
+  const { role, value = 0, word } = tokens[first]!;
+  if (role !== 'number')
+    return !kinds[first] && role !== 'size' && maker === 'generic' && roles.has(word);
+  return (
+    value > 2 &&
+    last > first + 1 &&
+    tokens[last]!.word === tokens[last]!.spelling &&
+    Boolean(kinds[first + 1])
+  );
+}
+
 export function addNameEvidence(evidence: Evidence, line: Line, match: NameMatch): void {
   const { food } = match;
   const { standing = 0, oddness, strayFood } = match.nominee.listed ?? {};
@@ -117,11 +134,12 @@ export function addNameEvidence(evidence: Evidence, line: Line, match: NameMatch
   evidence.add(fact`${maker}.standing`, standing);
   evidence.add(fact`${maker}.oddness`, oddness);
   evidence.add(fact`${maker}.strayFood`, strayFood);
-  evidence.add('generic.everyday', maker === 'generic' && Math.max(0, standing));
   evidence.add(fact`source.${food.source}`, 1);
+  evidence.add('everyday.exact', isEveryday(match));
   evidence.add('figures.doubtful', food.doubtful);
   evidence.add('figures.none', food.kcal === 0 && food.servingUnit === 'g');
   evidence.add('british.cofid', line.british && food.source === 'cofid');
+  evidence.add('name.startsLikeAnAmount', startsLikeAnAmount(line, match, maker));
   addTypedWords(evidence, line, match, maker);
   addUnaskedWords(evidence, match, maker);
   addWordOrder(evidence, line, match, maker);

@@ -59,7 +59,8 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
   const { roles, inOrder } = wordsOf(nominee.food);
   // "Pot pie" and "7 up" start with an amount's word, but "slice bread" is not "Bread slices".
   if (!line.kinds[first] && nominee.food.source !== 'menustat') {
-    const place = inOrder.indexOf(line.tokens[first]!.word);
+    const alone = line.senses[first]!.filter(({ places }) => places.length === 1);
+    const place = Math.max(...alone.map(({ meant }) => inOrder.indexOf(meant[0]!)));
     const next = line.tokens[first + 1];
     if (place >= 0 && !inOrder[place + 1]?.startsWith(next?.word ?? '')) return undefined;
   }
@@ -76,6 +77,8 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
     for (const sense of line.senses[at]!) {
       const role = Math.max(...sense.meant.map(roleOf)) as Role;
       if (Number.isNaN(role) || sense.places.at(-1)! > last) continue;
+      // Nor is a count the "2%" of some other name.
+      if (!line.kinds[at] && sense.how === 'typed' && role >= ROLE.otherName) continue;
       fitting.push({ sense, role, cost: sense.cost + Math.max(0, role - ROLE.implied) });
     }
   }
@@ -87,7 +90,10 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
     asked.has(word) && !nominee.food.brand?.toLowerCase().includes(word);
   for (const fit of fitting.sort((a, b) => a.cost - b.cost)) {
     const { places, meant } = fit.sense;
-    if (places.every((at) => explained.has(at)) || meant.every(isSpent)) continue;
+    const open = places.filter((at) => !explained.has(at)).length;
+    // A synonym may repeat typed words, or add some: black coffee, red bell pepper.
+    const rewords = fit.sense.how === 'synonym' && places.length > 1;
+    if (!rewords && (open === 0 || meant.every(isSpent))) continue;
     for (const at of places) if (!explained.has(at)) explained.set(at, fit);
     for (const word of meant) asked.add(word);
   }
@@ -95,3 +101,13 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
     ? { nominee, food: nominee.food, first, last, roles, explained, asked }
     : undefined;
 }
+
+/** Its name says nothing that was not asked for. */
+export const isExact = ({ roles, asked }: NameMatch) =>
+  [...roles].every(([word, role]) => role >= ROLE.plain || asked.has(word));
+
+/** An everyday food, named in full. */
+export const isEveryday = (match: NameMatch) =>
+  match.food.source === 'starter' &&
+  isExact(match) &&
+  [...match.explained.values()].every(({ sense }) => sense.cost <= 0.1);

@@ -95,7 +95,7 @@ export function nameRoles(
     food.name.split(/ with /i).forEach((part, at) => {
       for (const word of wordsOf(part)) {
         // "Chocolate" is part of the name even if the maker's has it too.
-        isLeading &&= brandWords.includes(word);
+        isLeading &&= brandWords[roles.size] === word;
         const isBrand = isFoodWord ? brandWords.includes(word) && !isFoodWord(word) : isLeading;
         if (isBrand) giveRole(roles, [word], ROLE.brand);
         // What comes with a product makes it another one: a spread "with Breadsticks".

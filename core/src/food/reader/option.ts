@@ -33,7 +33,10 @@ export const isGuessed = ({ match }: Option, how: Sense['how']) =>
   [...match.explained.values()].some(({ sense }) => sense.how === how);
 
 /** Raw was asked for and it is cooked, or the other way round. */
-export function isInWrongState({ asked, match: { food, roles, asked: words } }: Option) {
+export function isInWrongState({
+  asked,
+  match: { food, roles, asked: words },
+}: Pick<Option, 'asked' | 'match'>) {
   const isUncooked = food.state === 'raw' || food.state === 'dry';
   if (asked.state !== 'uncooked') return asked.state === 'cooked' && isUncooked;
   const isCooked = [...roles.keys()].some((word) => COOKING_WORDS.has(word) && !words.has(word));

@@ -1,8 +1,9 @@
+import { UNITS } from './measureWords';
 import { withWholeNumbers } from './numbers';
 import { takeOccasion } from './occasion';
 import type { LineOptions, Occasion } from './reading';
 import { dropRecipeNotes } from './recipeNotes';
-import { isAmountWord, isBoundary, tokensOf, type Token, type TokenRole } from './tokens';
+import { isBoundary, tokensOf, type Token, type TokenRole } from './tokens';
 import { DENYING_WORDS, NAMED_AFTER_A_NUMBER, wordSet } from './wordLists';
 
 export interface ParsedLine extends LineOptions {
@@ -38,11 +39,19 @@ function roleInContext(tokens: Token[], at: number): TokenRole {
     if (!describes && next?.role !== 'holder') return 'energy';
     before.role = 'name';
   }
-  if (role !== 'unit' || isAmountWord(before) || before?.word === '-') return role;
+  if (
+    role !== 'unit' ||
+    before?.role === 'number' ||
+    before?.role === 'size' ||
+    before?.word === '-'
+  )
+    return role;
   // The cups of "peanut butter cups" measure nothing.
   const isCounted = before?.role === 'name' && tokens[at - 2]?.role === 'number';
   const measures = next?.word === 'of' || (!isBoundary(next) && (isBoundary(before) || isCounted));
-  return measures && word.length > 2 ? role : 'name';
+  return measures && word.length > 2 && (next?.word === 'of' || UNITS.get(word)?.isHousehold)
+    ? role
+    : 'name';
 }
 
 /** "Half and half" and "peri peri" name one thing once. */

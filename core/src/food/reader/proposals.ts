@@ -21,18 +21,23 @@ function overlap(one: Option, other: Option) {
   const isOtherFood =
     one.match.explained.size !== other.match.explained.size ||
     (head && otherHead && head !== otherHead);
-  return likeness(one.kcal, other.kcal) * (isOtherFood ? 0.5 : 1);
+  const isTwin = one.match.food.name === other.match.food.name;
+  return likeness(one.kcal, other.kcal) * (isOtherFood && !isTwin ? 0.7 : 1);
 }
 
 /** The chosen option, then those that best cover what it leaves, then each other food once. */
 function inShownOrder(rivals: Option[]): Option[] {
-  const contenders = rivals.slice(0, CONTENDERS);
+  // A food may come again in another amount, but not for fewer of the words.
+  const best = new Map(bestOfEachFood(rivals).map((option) => [option.match.food, option]));
+  const contenders = rivals
+    .filter(({ match, asked }) => asked === best.get(match.food)!.asked)
+    .slice(0, CONTENDERS);
   const shown = contenders.slice(0, 1);
-  let wanted = chancesOf(contenders).map(Math.sqrt);
+  let wanted = chancesOf(contenders).map((chance) => chance ** 0.6);
   while (shown.length < DISTINCT_ANSWERS) {
     wanted = wanted.map((want, at) => want * (1 - overlap(contenders[at]!, shown.at(-1)!)));
     const most = Math.max(...wanted);
-    if (!(most > 0)) break;
+    if (!(most > 1e-6)) break;
     shown.push(contenders[wanted.indexOf(most)]!);
   }
   return [...new Set([...shown, ...bestOfEachFood([...shown, ...rivals])])];

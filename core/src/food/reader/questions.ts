@@ -1,5 +1,8 @@
+import { poursASolid } from './amountEvidence';
 import type { Cut } from './cutLine';
 import type { Model } from './model';
+import { isEveryday, isPackaged, wordsOf } from './nameMatch';
+import { ROLE } from './nameRoles';
 import { headOf, isGuessed, isInWrongState, type Option } from './option';
 import { textOf } from './parseLine';
 import { riskOf } from './risk';
@@ -14,27 +17,59 @@ interface Setting {
   model: Model;
 }
 
+/** Readings that the labelled lines show too seldom for the risk to know them. */
+function isFarFetched({ kinds, tokens }: Line, { chosen, from, to }: Cut) {
+  const { asked, match } = chosen;
+  const { food } = match;
+  const isNamedInFull = match.asked.has(wordsOf(food).lead.at(-1) ?? '');
+  const isForMakingIt =
+    food.state === 'ingredient' && !isNamedInFull && !asked.unit && !asked.holder;
+  const isGuessedProduct =
+    isPackaged(food) &&
+    [...match.explained.values()].every(
+      ({ sense, role }) => sense.how === 'respelt' && role < ROLE.brand,
+    );
+  const isRich = food.kcal > 2.8 * (food.servingAmount ?? Infinity);
+  const isHalfOfAName =
+    to + 1 < tokens.length &&
+    from === 0 &&
+    Boolean(kinds[match.last + 1]) &&
+    kinds.filter(Boolean).length === 2;
+  return isForMakingIt || isGuessedProduct || isHalfOfAName || (poursASolid(asked, food) && isRich);
+}
+
 /** What the player must settle before an option is logged, or null if it is sure. */
 export function questionOn(line: Line, option: Option, setting: Setting): string | null {
   const { cut, unmatched, runnerUp, model } = setting;
-  const { asked, fit, isHabit } = option;
+  const { match, asked, fit, isHabit } = option;
   // Whoever taps a lower row has chosen its food, so only the first is judged by its risk.
   const isJudged = option === cut.chosen && !isHabit;
-  const isRisky = isJudged && riskOf(line, cut, unmatched, model.risk).score > model.askAbove;
+  const isPlain =
+    fit === 'measured' &&
+    !option.helping.measure.estimated &&
+    unmatched.length === 0 &&
+    isEveryday(match);
+  const isRisky =
+    isJudged && !isPlain && riskOf(line, cut, unmatched, model.risk).score > model.askAbove;
 
-  if (unmatched.length > 0 && (isRisky || !unmatched.every((at) => isDetail(line.kinds[at])))) {
+  // What a phrase ends in is what it names, be that plain English: "white claw".
+  const couldBeTheFood = (at: number) =>
+    !isDetail(line.kinds[at]) || (line.kinds[at] === 'ordinary' && at === match.last + 1);
+  if (unmatched.length > 0 && (isRisky || unmatched.length > 1 || unmatched.some(couldBeTheFood))) {
     return `No match for ‘${unmatched.map((at) => textOf(line, at, at)).join(' ')}’`;
   }
   const hasAmount = asked.quantity !== undefined || asked.unit || asked.holder;
   if (fit === 'unknown' || asked.given > 1 || (line.recipe && !hasAmount)) return 'How much?';
   if (isInWrongState(option)) return 'Raw or cooked?';
-  if (option.match.food.doubtful) return 'Check the packet';
+  if (match.food.doubtful) return 'Check the packet';
   // A bowl or a glass is much like a usual helping, but a count or a pack is not.
-  const isLikeAHelping = asked.holder?.family === 'dish' || asked.holder?.family === 'vessel';
+  const isLikeAHelping =
+    asked.holder?.family === 'dish' ||
+    (asked.holder?.family === 'vessel' && match.food.servingUnit === 'ml');
   if (fit === 'guessed' && (!isJudged || isRisky || !isLikeAHelping)) return 'How big?';
 
   const isOtherSpelling = isGuessed(option, 'respelt') && !isGuessed(cut.chosen, 'respelt');
-  if (!isRisky && !isOtherSpelling) return null;
+  if (!isRisky && !isOtherSpelling && !(isJudged && isFarFetched(line, cut))) return null;
   // Ask about whatever the closest rival does otherwise.
   const isSameFood = isRisky && runnerUp && !asked.unit && headOf(option) === headOf(runnerUp);
   return isSameFood ? (hasAmount ? 'How big?' : 'How much?') : 'Is this the one?';

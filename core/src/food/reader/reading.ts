@@ -80,7 +80,7 @@ const candidateSchema = z.object({
   end: z.int(),
   /** How well known it is. */
   standing: z.number(),
-  /** How unlike the other products for these words it is. */
+  /** How far it is from the usual answer to these words. */
   oddness: z.number().optional(),
   /** How surely a word of its name that was not typed makes it another food, out of 1. */
   strayFood: z.number().optional(),

@@ -11,7 +11,8 @@ export function dropRecipeNotes(text: string, tokens: Token[]): void {
     else rows.at(-1)!.push(token);
   }
   for (const row of rows.length > 1 ? rows : []) {
-    let isNote = row.at(-1)?.word === ':' || YIELDS.has(row[0]?.word ?? '');
+    const isToTaste = row.at(-1)?.word === 'taste' && row.every(({ role }) => role !== 'number');
+    let isNote = isToTaste || row.at(-1)?.word === ':' || YIELDS.has(row[0]?.word ?? '');
     let isNamed = false;
     row.forEach((token, at) => {
       const opens = token.role === 'comma' ? row[at + 1] : text[token.start - 1] === '(' && token;

@@ -1,5 +1,7 @@
 import type { Cut } from './cutLine';
-import { Evidence, type Weights } from './evidence';
+import { Evidence, fact, type Weights } from './evidence';
+import { isBrandAsked } from './nameEvidence';
+import { isPackaged } from './nameMatch';
 import { likeness } from './agreement';
 import { type Option } from './option';
 import type { Line } from './senses';
@@ -31,6 +33,11 @@ export function riskOf(line: Line, cut: Cut, unmatched: number[], weights: Weigh
     (cut.from === chosen.match.first && before?.role === 'name') ||
     (cut.to === chosen.match.last && after?.role === 'name');
   risk.add('cut.byNothing', abuts && 2);
+  const isNamesake = isPackaged(chosen.match.food) && !isBrandAsked(line, chosen.match);
+  if (isNamesake && !chosen.asked.unit) {
+    risk.add(fact`namesake.${chosen.helping.measure.kind}`, 2);
+    risk.add('namesake.slight', Math.max(0, Math.log(200 / (chosen.kcal + 20))));
+  }
   for (const at of unmatched) risk.add(`unmatched.${line.kinds[at] ?? 'amount'}`, 2);
   for (const { features, values } of chosen.evidence) {
     features.forEach((feature, at) => risk.add(feature, values[at]));

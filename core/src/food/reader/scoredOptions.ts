@@ -1,13 +1,15 @@
+import type { Loggable } from '../entries';
 import { addAgreement } from './agreement';
 import { addSizeEvidence, addWordingEvidence } from './amountEvidence';
 import { askedAmounts } from './askedAmounts';
 import { Evidence, fact, type Weights } from './evidence';
 import { helpingOptions, kcalIn } from './helpingOptions';
 import { addNameEvidence, isBrandAsked } from './nameEvidence';
-import { makerOf, matchName, wordsOf, type NameMatch, type Nominee } from './nameMatch';
+import { isExact, makerOf, matchName, wordsOf, type NameMatch, type Nominee } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { bestFirst, type Option } from './option';
 import type { Line } from './senses';
+import { KIND_WORDS } from './wordLists';
 
 /** Only the best-named foods for some words are measured out. */
 const MOST_FOODS_MEASURED = 10;
@@ -24,6 +26,8 @@ function groupedBy<Item>(items: Item[], keyOf: (item: Item) => number): Item[][]
 }
 
 function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Weights): Option[] {
+  // The survey's own amount for someone who named the food and said no more.
+  const isPlain = (match.nominee.listed?.standing ?? 0) > 0 && isExact(match);
   return askedAmounts(line, match).flatMap((asked) => {
     const ofWording = new Evidence(weights);
     addWordingEvidence(ofWording, line, match, asked);
@@ -33,6 +37,11 @@ function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Wei
         for (const each of facts) ofHelping.add(each, 1);
         ofHelping.add(fact`amount.${fit}`, fit !== 'measured');
         addSizeEvidence(ofHelping, match.food, helping, asked);
+        const isUsual = helping.quantity === 1 && helping.measure === match.food.portions?.[0];
+        ofHelping.add(
+          'plain.usual',
+          isUsual && isPlain && !helping.measure.estimated && !asked.holder && !asked.unit,
+        );
         const score = ofName.score + ofWording.score + ofHelping.score;
         const kcal = kcalIn(match.food, helping);
         return {
@@ -58,12 +67,19 @@ function hasEveryWord({ kinds }: Line, { first, last, explained }: NameMatch) {
   return true;
 }
 
+/** A Nutella sandwich is no generic Nutella. */
+function isWhatItIs(food: Loggable, asked: Set<string>) {
+  const { family, lead } = wordsOf(food);
+  return (
+    family.every((word) => asked.has(word) || KIND_WORDS.has(word)) || asked.has(lead.at(-1) ?? '')
+  );
+}
+
 /** The options of the foods that answer to the same words. */
 function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Option[] {
   const complete = matches.filter((match) => hasEveryWord(line, match));
   const hasGeneric = complete.some(
-    ({ food, asked }) =>
-      makerOf(food) === 'generic' && wordsOf(food).family.some((word) => asked.has(word)),
+    ({ food, asked }) => makerOf(food) === 'generic' && isWhatItIs(food, asked),
   );
   const hasProduct = complete.some(({ food }) => makerOf(food) === 'product');
   return matches

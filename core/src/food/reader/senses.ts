@@ -1,6 +1,6 @@
 import { singular } from '../words';
 import { withoutChatter } from './chatter';
-import { UNITS } from './measureWords';
+import { NUMBER_WORDS, UNITS } from './measureWords';
 import type { ParsedLine } from './parseLine';
 import type { Findings, Guess, WordKind } from './reading';
 import { BRITISH_MEANINGS, SYNONYMS } from './synonyms';
@@ -64,6 +64,8 @@ function sensesAt({ tokens, british, unfinished }: ParsedLine, at: number, guess
   const local = british && tokens[at - 1]?.role !== 'name' && BRITISH_MEANINGS.get(word)?.[0];
   if (local) add([word], local.meant, 'typed', 0);
   add([word], [word], local ? 'broader' : 'typed', local ? 1 : 0);
+  const spelt = /^\d+$/.test(word) && [...NUMBER_WORDS].find(([, value]) => value === +word)?.[0];
+  if (spelt && word !== '1') add([word], [spelt], 'typed', 0);
   for (const { typed, meant, isBroader } of synonyms ?? []) {
     add(typed, meant, isBroader ? 'broader' : 'synonym', isBroader ? 1 : 0.1);
   }

@@ -72,3 +72,5 @@ export const FOODS_ONLY_IN_THE_PLURAL = wordSet('sweet crisp green savory');
 export const VARIETY_WORDS = wordSet(
   'white brown red whole wheat skim 1 2 light diet low fat greek',
 );
+
+export const HOT_DRINKS = wordSet('tea coffee espresso americano brew decaf cuppa');

@@ -7,6 +7,8 @@ import { COST_ASKED, COST_UNASKED } from '../search/weights';
 
 /** The cost of a typed word that lies inside a name, and that the food lacks. */
 const COST_SKIPPED = { food: 3, rare: 2.5, describing: 1.5, filler: 0.3, ordinary: 0.2 };
+/** In a recipe, where the raw food is meant though its name is far longer. */
+const BONUS_UNCOOKED = 1.5;
 const MOST_SKIPPED = 4.6;
 const MOST_HITS = 14;
 /** Even a specialist's food is worth trying if its name fits closely. */
@@ -67,12 +69,13 @@ export class GenericFinder {
       };
     });
 
+    const uncooked = (line.recipe && this.lexicon.termFor('uncooked')) || -1;
     for (const food of this.foodsWith(places[0]!.senses.map(({ terms }) => terms[0]!))) {
       const [from, to] = [index.wordStarts[food]!, index.wordStarts[food + 1]!];
       for (let at = from; at < to; at++)
         roles[termOf(index.words[at]!)] = roleOf(index.words[at]!) + 1;
 
-      let score = this.merits[food]!;
+      let score = this.merits[food]! + (uncooked >= 0 && roles[uncooked] ? BONUS_UNCOOKED : 0);
       let skipped = 0;
       let isExplained = true;
       for (let at = 0; at < places.length && skipped <= MOST_SKIPPED; at++) {
@@ -104,7 +107,9 @@ export class GenericFinder {
       }
       for (let at = from; at < to; at++) roles[termOf(index.words[at]!)] = 0;
     }
-    return places.flatMap(({ found }) => found ?? []);
+    const found: GenericHits[] = places.flatMap((place) => place.found ?? []);
+    for (const { hits } of found) for (const hit of hits) hit.oddness = hits[0]!.score - hit.score;
+    return found;
   }
 
   private inTerms({ meant, places, cost }: Sense, first: number) {

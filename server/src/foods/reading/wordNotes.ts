@@ -20,6 +20,7 @@ const LEAST_SHARE_AS_HEAD = 0.04;
 const FEWEST_USES_TO_DESCRIBE = 4;
 /** Bounds the work on a line that is nothing but odd words. */
 const MOST_CORRECTED_WORDS = 8;
+const IN_USE = 2;
 const MOST_COMPLETIONS = 5;
 /** In a line this short, even a real word may be a slip: "flower tortilla". */
 const SHORT_LINE = 3;
@@ -73,6 +74,8 @@ export class WordNotes {
       if (isEnglish && names.size > SHORT_LINE && this.kindOf(token) === 'ordinary') continue;
       respace([spelling], bestSplit(spelling, false, lexicon));
       if (lexicon.isBeyondDoubt(spelling) || (token === unfinished && isBeingTyped)) continue;
+      // One letter turns most short words into others, so one that packets use stands as typed.
+      if (spelling.length <= 4 && lexicon.familiarityOf(spelling) >= IN_USE && !isEnglish) continue;
       if (corrected++ >= MOST_CORRECTED_WORDS) continue;
       guess('respelt', token, lexicon.corrections(spelling, token === unfinished));
     }

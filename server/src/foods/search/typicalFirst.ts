@@ -14,7 +14,7 @@ const IMPLIED_SHARE = 0.3;
 export interface Hit {
   food: number;
   score: number;
-  /** How much of its score a product has lost for being unlike the others. */
+  /** How far it is, in score, from the usual answer. */
   oddness?: number;
 }
 

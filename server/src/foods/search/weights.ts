@@ -41,7 +41,7 @@ export const UNWEIGHED = -1;
 
 /** The cost of calories unlike those of comparable products: a slip, a powder or a diet version. */
 export const costOfOddCalories = (kcal: number, typical: number) =>
-  kcal === UNWEIGHED ? 0.3 : Math.min(1, 2.5 * Math.abs(Math.log((kcal + 15) / (typical + 15))));
+  kcal === UNWEIGHED ? 0.9 : Math.min(1, 2.5 * Math.abs(Math.log((kcal + 15) / (typical + 15))));
 
 function byRole(costs: Partial<Record<RoleName, number>>): Float64Array {
   return Float64Array.from(ROLE_NAMES, (name) => costs[name] ?? 0);
