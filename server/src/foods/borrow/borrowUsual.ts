@@ -6,6 +6,8 @@ import type { LikeFood } from './lenders';
 import { middleLender, shareOf } from './votes';
 
 const GLASS_ML = 250;
+/** A bar or bag up to this weight is eaten whole, whatever its label calls a serving. */
+const SNACK_PACK = 65;
 /** A can or bottle up to this size is drunk at one go. */
 const LARGEST_SINGLE_DRINK = 600;
 
@@ -27,8 +29,16 @@ export function borrowedUsual(food: FoodDraft, likes: LikeFood[]): Measure | und
   const amount = middleLender(likes, ({ usual }) => usual?.amount, 0)?.usual?.amount;
   const pack = food.measures.find(({ kind, estimated }) => kind === 'container' && !estimated);
   const isDrink = food.unit === 'ml' && (amount ?? GLASS_ML) > 100 && food.state === 'ready';
-  const largestSinglePack = isDrink ? LARGEST_SINGLE_DRINK : 1.7 * (amount ?? 0);
-  if (pack && !food.generic && pack.amount <= largestSinglePack && pack.amount > (amount ?? 0) / 3)
+  const largestSinglePack = isDrink
+    ? LARGEST_SINGLE_DRINK
+    : amount && Math.max(1.7 * amount, Math.min(2.5 * amount, SNACK_PACK));
+  if (
+    pack &&
+    largestSinglePack &&
+    !food.generic &&
+    pack.amount <= largestSinglePack &&
+    pack.amount > (amount ?? 0) / 3
+  )
     return pack;
   if (!amount) return isDrink && food.per100.kcal < 75 ? helpingOf(food, GLASS_ML) : undefined;
 

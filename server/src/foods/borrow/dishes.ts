@@ -1,3 +1,4 @@
+import type { Nutrients } from '@tracker/core/food/food';
 import type { FoodDraft } from '../catalogueFood';
 import type { NameParts } from '../clean/nameParts';
 import { wordSet } from '../clean/text';
@@ -16,6 +17,10 @@ const NO_MEALS = wordSet('salad coleslaw sauce gravy dip spread pate paste filli
 
 const isMainDish = ({ category, heads }: NameParts) =>
   MAIN_CATEGORY.test(category) && !heads.some((head) => NO_MEALS.has(head));
+
+/** Rules out a jar of sauce, a blue cheese and teriyaki jerky. */
+const isMealLike = ({ kcal, protein, carbs, sugar }: Nutrients) =>
+  kcal <= 260 && (protein ?? 0) >= 4 && (carbs ?? 0) >= 2.5 && (sugar ?? 0) < 10;
 
 /** Words such as "lasagne" and "korma", which the food tables use for little but main dishes. */
 export function dishWordsOf(foods: FoodDraft[]): Set<string> {
@@ -42,7 +47,7 @@ export function serveAsDish(food: FoodDraft, dishWords: Set<string>): void {
   if (!isLoose || state !== 'ready' || unit !== 'g' || per100.kcal > 320) return;
   if (parts.heads.some((head) => NO_MEALS.has(head))) return;
 
-  const isNamedSo = (per100.protein ?? 0) >= 4 && parts.words.some((word) => dishWords.has(word));
+  const isNamedSo = isMealLike(per100) && parts.words.some((word) => dishWords.has(word));
   const isMain = isNamedSo || isMainDish(parts);
   if (!isMain && !(SIDE_CATEGORY.test(parts.category) && !parts.counted)) return;
   const helping = isMain ? MAIN_DISH : SIDE_DISH;

@@ -1,5 +1,6 @@
 import { isPossible } from '../clean/figures';
 import { nameParts } from '../clean/nameParts';
+import { brandName } from '../clean/productNames';
 import { stateOf } from '../clean/states';
 import { servingOf } from '../measures/labelMeasures';
 import { packOf, withPack } from '../measures/packs';
@@ -46,7 +47,9 @@ export class LabelledProducts {
       key,
       this.lenders.add(parts, figures, { usual, measures, gramsPerMl, unit, state }),
     );
-    if (brand) this.packNames.push([key, brand]);
+    // Some makers are named after their one product.
+    const make = brand || (inRange === 0 && brandName(row.owner));
+    if (make) this.packNames.push([key, make]);
   }
 
   finish(): Lenders {

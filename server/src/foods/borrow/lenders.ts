@@ -22,6 +22,7 @@ const LEAST_LIKENESS = 0.03;
 const FARTHEST = 8;
 const SHARE_OF_FIGURES = 1;
 const COMMONEST = 100;
+const RAREST = 1 / 30_000;
 const HALF_AS_LIKE = 2;
 /** Only nearer than this can one be the same thing as the other. */
 const FARTHEST_SAME = 4;
@@ -103,6 +104,8 @@ export class Lenders {
       // A rare word says more than a common one.
       const weight = share * Math.log(2 + this.lenders.length / (sample[0]! + 10));
       possible += weight;
+      // A word that only a few products bear is a make, and tells as much as a head noun.
+      const isTelling = namesTheThing || (key >= 0 && sample[0]! < this.lenders.length * RAREST);
       // So small a sample of a word like "organic" would only add noise.
       if (share <= 1 && key >= 0 && sample[0]! > COMMONEST * this.sampleSize) continue;
       for (let at = 1; at < sample.length; at += 2) {
@@ -110,7 +113,7 @@ export class Lenders {
         if (apart > FARTHEST) continue;
         const number = sample[at]!;
         if (scores[number] === 0) found.push(number);
-        if (namesTheThing && apart < FARTHEST_SAME) sameThings.push(number);
+        if (isTelling && apart < FARTHEST_SAME) sameThings.push(number);
         scores[number]! += weight / (1 + apart / HALF_AS_LIKE);
       }
     }

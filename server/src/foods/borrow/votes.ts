@@ -35,12 +35,13 @@ export function middleLender(
     voters.push({ lender: like.lender, value, vote: voteOf(like) });
     cast += voteOf(like);
   }
-  if (cast === 0 || cast < leastShare * votesOf(likes)) return;
+  const isFaint = (likes[0]?.likeness ?? 0) < FAINT_LIKENESS;
+  if (voters.length < (isFaint ? 2 : 1) || cast < leastShare * votesOf(likes)) return;
 
   let below = 0;
   voters.sort((a, b) => a.value - b.value);
   const middle = voters.find(({ vote }) => (below += vote) >= cast / 2)!;
-  const leastAgreeing = (likes[0]?.likeness ?? 0) < FAINT_LIKENESS ? 0.75 : 0.5;
+  const leastAgreeing = isFaint ? 0.75 : 0.5;
   const agreeing = voters.filter(({ value }) => distance(value, middle.value) < AGREEING);
   return agreeing.reduce((sum, { vote }) => sum + vote, 0) >= cast * leastAgreeing
     ? middle.lender

@@ -71,14 +71,18 @@ function portionOf(measure: Measure, unit: ServingUnit): Portion {
   return { label, amount, kind: measure.kind, estimated: measure.estimated };
 }
 
+/** Two measures in the same words are one, but for packs of clearly different sizes. */
+const differ = (one: Measure, other: Measure) =>
+  one.noun !== other.noun ||
+  one.count !== other.count ||
+  (one.kind === 'container' && distance(one.amount, other.amount) > 0.15);
+
 /** Writes a food's portions: the usual one first, and one of whatever is listed as several. */
 export function withPortions(food: FoodDraft): CatalogueFood {
   const { usual, measures, unit } = food;
   const listed: Measure[] = [];
   const list = (measure: Measure) => {
-    const isNew = listed.every(
-      ({ count, noun }) => count !== measure.count || noun !== measure.noun,
-    );
+    const isNew = listed.every((other) => differ(measure, other));
     if (isNew && canBeServed(measure) && listed.length < MOST_PORTIONS) listed.push(measure);
   };
   // The app asks for the amount where the default is a bare 100 g.
