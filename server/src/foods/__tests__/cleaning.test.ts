@@ -26,6 +26,7 @@ it.each([
   ['GENERAL MILLS SALES INC.', 'General Mills'],
   ['[[Conagra Brands, Inc]]', 'Conagra'],
   ['Tyson Foods Inc.', 'Tyson'],
+  ['Lone Star Nut & Food Co.', 'Lone Star Nut'],
   ['Best Foods', 'Best Foods'],
   ['Coca-Cola USA Operations', 'Coca-Cola'],
   ['N/A', ''],

@@ -34,7 +34,8 @@ it("logs a chain's item by the item, with a weight only if the menu gives a poss
       '3,2018,Patty Shack,6 Pc Wings w/ Honey,Entrees,180,g,,480,36,12,32,',
       '4,2018,Patty Shack,"Limeade, Large",Beverages,20,oz,Large,250,,62,0,<1',
       '5,2018,Patty Shack,4 Cheese Melt,Sandwiches,2,g,,600,25,45,35,',
-      '6,2018,Patty Shack,"Garden, Medium",Pizza,100,g,1 Slice; 1/8 Pizza,220,9,28,8,',
+      '6.0, 2018.0, Patty Shack, "Garden, Medium", Pizza, 1E2, g, 1 Slice; 1/8 Pizza, 220,9,28,8,\r',
+      '  ',
       '7,2018,Patty Shack,Daily Special,Entrees,,,,,,,,',
     ],
   });

@@ -74,16 +74,18 @@ it("does not take a small child's serving for the main one", async () => {
   expect(portionsOf(named('Hoopos'))[0]).toBe('1 1/2 cups (40 g) volume');
 });
 
-it('shows neither a number nor a firm that makes no food as a brand', async () => {
+it('shows no number, food or firm that makes no food as a brand', async () => {
   const muffins = (at, name, owner) => brandedFood(codeAt(at), name, owner, [200, 6, 40, 1]);
   const { named } = await built({
     branded: [
       muffins(1, 'PIKELETS', 'Dermaglow Corporation'),
       muffins(2, 'FARLS', 'The Griddle Company-0049000000016'),
+      muffins(5, 'CHEESECAKE, LEMON', 'The Cheesecake Works'),
       muffins(3, 'BAPS', '0021696000006'),
     ],
     open: [{ code: codeAt(4), product_name: 'Dermaglow face cream', nutriments: {} }],
   });
+  expect(named('Cheesecake, Lemon').brand).toBe('Cheesecake Works');
   expect(['Pikelets', 'Farls', 'Baps'].map((name) => named(name).brand)).toEqual([
     null,
     'Griddle',

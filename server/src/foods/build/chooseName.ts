@@ -32,7 +32,7 @@ function leadingBrand(
   if (comma < 0) return undefined;
   const lead = name.slice(0, comma);
   if (packWords.isMaker(lead)) return lead;
-  if (!owner && namings.length === 1) return undefined;
+  if (packWords.isFoodName(lead) || (!owner && namings.length === 1)) return undefined;
   const leadWords = searchWords(lead);
   const restWords = searchWords(name.slice(comma));
   if (leadWords.length === 0 || leadWords.length > MOST_BRAND_WORDS) return undefined;

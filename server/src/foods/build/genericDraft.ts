@@ -14,6 +14,8 @@ import type { Tally } from './tally';
 const UNSPECIFIED = /\bNFS\b|\bNS as to (?!form)/;
 const SPECIALIST =
   /^baby|^infant|^toddler|as ingredient|for use |\((?:alaska|navajo|apache|hopi|northern plains|shoshone)|school|industrial|imported|unprepared|dry mix|no dressing|mature seeds, raw|weighed with/i;
+/** Below USDA's foods, since all of its portions are borrowed. */
+const COFID_STANDING = -0.65;
 
 function standingOf(
   { source, name, otherNames, portions, usualAmount }: GenericRow,
@@ -23,7 +25,8 @@ function standingOf(
   const hasPortion = portions.length > 0 || usualAmount !== null || source === 'cofid';
   if (SPECIALIST.test(name) || !hasPortion) return STANDING.specialist;
   if (branded) return STANDING.referenceProduct;
-  if (source !== 'usda-survey') return STANDING.legacy;
+  if (source === 'cofid') return COFID_STANDING;
+  if (source === 'usda-sr-legacy') return STANDING.legacy;
   const unspecified = UNSPECIFIED.test(name) || otherNames.some((other) => /NFS$/.test(other));
   return unspecified && !shownName.includes(',') ? STANDING.unspecified : STANDING.survey;
 }

@@ -12,11 +12,13 @@ const LEAST_SHARE_OF_ONE_MAKER = 0.25;
 export class PackWords {
   private readonly uses = new Map<string, { all: number; most: number; by: Map<number, number> }>();
   private readonly makers = new Map<string, number>();
+  private readonly foodNames = new Set<string>();
   private readonly foodWords = new Set<string>();
   private readonly wordsOfNonFoods = new Set<string>();
   private readonly productsByMaker: number[] = [];
 
   addFoodName(name: string): void {
+    this.foodNames.add(name.replace(/,.*/, '').trim().toLowerCase());
     // A capital letter past the start marks a name, as in "Ice cream with Oreo pieces".
     for (const word of searchWords(name.replace(/ [A-Z]\w*/g, ''))) this.foodWords.add(word);
   }
@@ -38,6 +40,10 @@ export class PackWords {
       use.by.set(maker, byMaker);
       use.most = Math.max(use.most, byMaker);
     }
+  }
+
+  isFoodName(name: string): boolean {
+    return this.foodNames.has(name.toLowerCase());
   }
 
   /** Whether `name` is some maker's, and not also a food's. */

@@ -64,7 +64,7 @@ export const brandName = remembered((published) => {
   while (TRADE_WORDS.test(brand)) brand = brand.replace(TRADE_WORDS, '');
   // "Tyson Foods" is Tyson, but "Best Foods" is not Best.
   brand = brand.replace(
-    /(?<!^(?:best|whole|good|real|fine))(?: (?:fine|quality|natural))? foods?$/i,
+    /(?<!^(?:best|whole|good|real|fine))(?: (?:fine|quality|natural|&|and))? foods?$/i,
     '',
   );
   return shortened(withoutShouting(brand), LONGEST_BRAND);

@@ -1,7 +1,7 @@
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { parse } from 'csv-parse';
-import { foodCodeField, optionalNumber } from './fields';
+import { foodCodeField } from './fields';
 import type { MenuRow, TakeRow } from './sourceRow';
 
 const NEEDED_COLUMNS = ['menu_item_id', 'year', 'restaurant', 'item_name', 'calories'];
@@ -19,20 +19,26 @@ function columnsOf(header: string[]) {
   return columns.map((column) => READ_COLUMNS.test(column) && column);
 }
 
+function number(text = ''): number | null {
+  const digits = text.normalize('NFKC').replace(/,(?=\d{3}\b)|\s/g, '');
+  const value = digits ? Number(digits.replace(',', '.')) : NaN;
+  return Number.isFinite(value) ? value : null;
+}
+
 function rowOf(cells: Cells): MenuRow | null {
-  const number = (text = '') => optionalNumber.parse(text.replace(/,(?=\d{3}\b)/g, ''));
   // Labels write "<1" for what rounds to nothing. A range is no figure.
   const amount = (column: string) =>
     number(cells[column]) ?? (cells[`${column}_text`]?.startsWith('<') ? 0 : null);
-  const code = foodCodeField.safeParse(cells.menu_item_id).data;
-  if (!code || !cells.restaurant || !/^20\d\d$/.test(cells.year ?? '')) return null;
+  const code = foodCodeField.safeParse(number(cells.menu_item_id)).data;
+  const year = number(cells.year) ?? 0;
+  if (!code || !cells.restaurant || !/^20\d\d$/.test(String(year))) return null;
   return {
     source: 'menustat',
     code,
     name: cells.item_name ?? '',
     chain: cells.restaurant,
-    year: Number(cells.year),
-    category: cells.food_category ?? '',
+    year,
+    category: cells.food_category?.trim() ?? '',
     figures: {
       kcal: amount('calories'),
       protein: amount('protein'),
@@ -43,7 +49,7 @@ function rowOf(cells: Cells): MenuRow | null {
       sodium: amount('sodium'),
     },
     servingAmount: number(cells.serving_size),
-    servingUnit: cells.serving_size_unit ?? '',
+    servingUnit: cells.serving_size_unit?.trim() ?? '',
     servingText: cells.serving_size_household ?? '',
   };
 }
@@ -52,6 +58,8 @@ function rowOf(cells: Cells): MenuRow | null {
 export async function readMenuStat(bytes: Readable, take: TakeRow): Promise<void> {
   const records = parse({
     bom: true,
+    ltrim: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
     columns: columnsOf,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
