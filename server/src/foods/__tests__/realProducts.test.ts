@@ -15,7 +15,7 @@ const newFolder = temporaryFolders();
 // The whole of the data takes over a minute to build, so only some products are taken, with
 // the namesakes that they are checked against.
 const WANTED =
-  /"0*(?:4963406|41196133066|34500151290|44000032029|5449000000996)"|coca.cola|pepsi|sprite|nutella|cheerios|neutrogena|baconator|menu_item_id/i;
+  /"0*(?:4963406|41196133066|34500151290|44000032029|5449000000996)"|coca.cola|pepsi|sprite|nutella|hazelnut spread|cheerios|neutrogena|baconator|menu_item_id/i;
 
 async function wantedLines(input) {
   const lines = [];

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { catalogueBuilder, portionsOf } from './support/builtFoods';
-import { brandedFood, openFood, withCheckDigit } from './support/sourceFiles';
+import { brandedFood, openFood, surveyFood, withCheckDigit } from './support/sourceFiles';
 
 const built = catalogueBuilder();
 const codeAt = (at) => withCheckDigit(88800000000 + at);
@@ -83,6 +83,7 @@ it('shows no number, food or firm that makes no food as a brand', async () => {
       muffins(5, 'CHEESECAKE, LEMON', 'The Cheesecake Works'),
       muffins(3, 'BAPS', '0021696000006'),
     ],
+    survey: [surveyFood('1', 'Cheesecake, plain', [400, 5, 35, 26])],
     open: [{ code: codeAt(4), product_name: 'Dermaglow face cream', nutriments: {} }],
   });
   expect(named('Cheesecake, Lemon').brand).toBe('Cheesecake Works');
