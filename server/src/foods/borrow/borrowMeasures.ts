@@ -1,7 +1,7 @@
 import type { PortionKind } from '@tracker/core/food/food';
 import type { FoodDraft } from '../catalogueFood';
 import type { NameParts } from '../clean/nameParts';
-import { hasSize, isMiniature, kindOf, sizeIn, thingIn } from '../measures/kinds';
+import { hasSize, hasWhole, isMiniature, kindOf, sizeIn, thingIn } from '../measures/kinds';
 import { timesOne, type Measure } from '../measures/measure';
 import type { Lender, LikeFood } from './lenders';
 import { middleLender } from './votes';
@@ -9,6 +9,9 @@ import { middleLender } from './votes';
 /** The share of like foods that must have a sort of measure for it to be lent. */
 const LEAST_SHARE = { ofAny: 0.35, ofExpected: 0.1, ofDensity: 0.2, ofShape: 0.3 };
 const SNACK_SHAPES = ['cookie', 'cracker', 'bar'];
+const LEAST_SNACK_KCAL = 300;
+/** A maker's bowl is no bowl at home, and a "slice with gravy" is one dish's. */
+const NOT_LENT = /^(?:bowl|plate|pot pie|kit)| with |,/;
 const DRINK_CONTAINERS = ['can', 'bottle'];
 
 type Wanted = (measure: Measure) => boolean;
@@ -42,6 +45,15 @@ function renamed(whole: Measure, parts: NameParts): Measure[] {
   return [{ ...whole, noun: `${size ?? ''} ${thing}`.trim() || whole.noun }];
 }
 
+/** Whatever a snack is called, it comes as the foods like it do. */
+function snackShape({ parts, per100 }: FoodDraft, likes: LikeFood[]): Measure | undefined {
+  if (per100.kcal <= LEAST_SNACK_KCAL) return;
+  for (const noun of SNACK_SHAPES) {
+    const [one] = lent(likes, parts, (measure) => measure.noun === noun, LEAST_SHARE.ofShape);
+    if (one) return { ...one, kind: 'whole', noun: parts.counted ?? noun };
+  }
+}
+
 /** Gives `food` the `kinds` of measure and the density that it lacks, where like foods agree. */
 export function borrowMeasures(food: FoodDraft, likes: LikeFood[], kinds: PortionKind[]): void {
   const [likest] = likes;
@@ -61,7 +73,7 @@ export function borrowMeasures(food: FoodDraft, likes: LikeFood[], kinds: Portio
     if (offered.length === 0) return;
     const measures = offered
       .flatMap((one) => (one.kind === 'whole' ? renamed(one, parts) : one))
-      .filter((one) => isNew(one) && !/^(?:bowl|plate|pot pie|kit)| with |,/.test(one.noun));
+      .filter((one) => isNew(one) && !NOT_LENT.test(one.noun));
     food.measures = food.measures.concat(measures);
   };
   const sameThings = likes.filter(
@@ -83,15 +95,7 @@ export function borrowMeasures(food: FoodDraft, likes: LikeFood[], kinds: Portio
       );
     }
   }
-  if (!kinds.includes('whole') || food.usual || food.measures.some(({ kind }) => kind === 'whole'))
-    return;
-  // Whatever it is called, it comes as the foods like it do.
-  for (const noun of food.per100.kcal > 300 ? SNACK_SHAPES : []) {
-    const [one] = lent(likes, parts, (measure) => measure.noun === noun, LEAST_SHARE.ofShape);
-    if (one)
-      return void (food.measures = [
-        ...food.measures,
-        { ...one, kind: 'whole', noun: parts.counted ?? noun },
-      ]);
+  if (kinds.includes('whole') && !food.usual && !hasWhole(food.measures)) {
+    food.measures = food.measures.concat(snackShape(food, likes) ?? []);
   }
 }

@@ -12,7 +12,7 @@ export interface LikeFood {
   lender: Lender;
   /** 1 for the same words and the same figures. */
   likeness: number;
-  /** Whether it has the same head noun and close figures. */
+  /** Whether it has the same head noun or make, and close figures. */
   isSameThing: boolean;
 }
 
@@ -21,8 +21,11 @@ const LEAST_LIKENESS = 0.03;
 /** Two foods whose traits are further apart than this, squared, are nothing alike. */
 const FARTHEST = 8;
 const SHARE_OF_FIGURES = 1;
+/** In full samples. */
 const COMMONEST = 100;
+/** As a share of all lenders. */
 const RAREST = 1 / 30_000;
+/** Traits this far apart halve the likeness. */
 const HALF_AS_LIKE = 2;
 /** Only nearer than this can one be the same thing as the other. */
 const FARTHEST_SAME = 4;

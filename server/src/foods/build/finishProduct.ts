@@ -7,6 +7,7 @@ import { shareOf } from '../borrow/votes';
 import type { CatalogueFood, FoodDraft } from '../catalogueFood';
 import { isOverfull } from '../clean/figures';
 import { isNamedAsDrink, isThin, liquidDensity } from '../measures/density';
+import { hasWhole } from '../measures/kinds';
 import { distance, withPortions } from '../measures/measure';
 import { withPack } from '../measures/packs';
 import type { GenericFoods } from './genericFoods';
@@ -64,10 +65,11 @@ export function finishProduct(
     tally.add('doubtful');
   }
 
-  const lacksPiece = () => parts.counted && !food.measures.some(({ kind }) => kind === 'whole');
+  const lacksPiece = () => parts.counted && !hasWhole(food.measures);
   const kind = food.usual?.kind;
   const isMeasured =
     kind === 'whole' || kind === 'slice' || kind === (food.unit === 'ml' ? 'container' : 'volume');
+  // Finding like foods is the slowest step, so it is skipped where the label says enough.
   const likes = isMeasured && !lacksPiece() ? [] : labelled.like(parts, food.per100);
 
   if (food.unit === 'g' && isDrink(product, likes)) {

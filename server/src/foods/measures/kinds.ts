@@ -69,6 +69,8 @@ export const sizeIn = ({ noun }: Wording) =>
 export const isMiniature = ({ words }: NameParts) =>
   words.includes('mini') || words.includes('miniature');
 
+export const hasWhole = (measures: Measure[]) => measures.some(({ kind }) => kind === 'whole');
+
 interface Measured {
   parts: NameParts;
   unit: ServingUnit;
@@ -100,12 +102,11 @@ export function withKinds(wordings: (Wording & { amount: number })[], food: Meas
   });
   const { heads, counted } = food.parts;
   const isCutUp = !counted && heads.some((head) => /^pizza$|(?:^|cheese)cake$|^pie$/.test(head));
-  const hasWhole = measures.some(({ kind }) => kind === 'whole');
   const withPiecesNamed = measures.map((measure): Measure => {
     if (thingIn(measure.noun) !== 'piece') return measure;
     if (isCutUp) return { ...measure, kind: 'slice', noun: measure.noun.replace('piece', 'slice') };
     // A piece of "Chicken nuggets" is a nugget.
-    return counted && !hasWhole ? { ...measure, kind: 'whole' } : measure;
+    return counted && !hasWhole(measures) ? { ...measure, kind: 'whole' } : measure;
   });
   if (!isMiniature(food.parts)) return withPiecesNamed;
   return withPiecesNamed.map((one) =>
