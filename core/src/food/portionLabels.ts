@@ -3,10 +3,10 @@ import { formatNumber, formatQuantity, roundTo } from '../format';
 import type { MealItem } from './entries';
 import { singular } from './words';
 
-export const PORTION_SIZES = ['small', 'medium', 'large'];
+const PORTION_SIZES = ['small', 'medium', 'large'];
 
 /** Words that measure a food out, and so take the plural: "2 cups chopped". */
-export const CONTAINER_WORDS = (
+const CONTAINER_WORDS = (
   'serving portion piece slice can bottle glass mug bowl plate scoop handful pinch clove ' +
   'packet bag pot tub jar carton container square wedge shot pint cup strip rasher'
 ).split(' ');
@@ -72,7 +72,7 @@ const FRACTIONS = Object.entries({
 });
 
 /** "1½" and "⅛" where a cook would say so, and otherwise a decimal. */
-export function spokenCount(count: number) {
+function spokenCount(count: number) {
   const whole = Math.floor(count);
   const [sign] = FRACTIONS.find(([, part]) => Math.abs(count - whole - part) < 0.006) ?? [];
   if (sign) return `${whole || ''}${sign}`;

@@ -23,7 +23,7 @@ export interface Measure extends Wording {
 
 const DENOMINATORS = [2, 3, 4, 5, 6, 8, 9, 10, 12, 16];
 
-export const bareWeight = (amount: number): Measure => ({
+const bareWeight = (amount: number): Measure => ({
   count: 1,
   noun: '',
   kind: 'weight',
@@ -32,7 +32,7 @@ export const bareWeight = (amount: number): Measure => ({
 
 export const canBeServed = ({ amount }: { amount: number }) => amount >= 0.1 && amount <= 5000;
 
-export const isCountable = ({ kind }: Measure) => kind !== 'volume' && kind !== 'weight';
+const isCountable = ({ kind }: Measure) => kind !== 'volume' && kind !== 'weight';
 
 /** How far apart two amounts are, as a ratio: 0.69 for half or double. */
 export const distance = (amount: number, other: number) => Math.abs(Math.log(amount / other));
