@@ -13,7 +13,6 @@ import { useKnownFoods } from '@/hooks/useKnownFoods';
 import { itemDetail } from '@/lib/itemText';
 import { kcalText } from '@/lib/nutrientText';
 import { useRecordList } from '@/store/records';
-import { showFailure } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 
 const addFood = () => router.navigate('/food/edit');
@@ -48,7 +47,7 @@ export function OwnFoodList() {
           <Card flush>
             <SwipeToDelete
               name={food.name}
-              onDelete={() => deleteWithUndo('ownFood', food, food.name).catch(showFailure)}
+              onDelete={() => deleteWithUndo('ownFood', food, food.name)}
             >
               <ListRow
                 title={food.name}

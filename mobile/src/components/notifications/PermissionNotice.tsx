@@ -1,7 +1,6 @@
 import { Linking } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { askForNotifications, useNotificationPermission } from '@/lib/notifications/permission';
-import { showFailure } from '@/store/toast';
 
 /** Says why notifications would not arrive. */
 export function PermissionNotice() {
@@ -25,7 +24,7 @@ export function PermissionNotice() {
   return (
     <Notice
       message="Reminders need your permission to ring on this phone."
-      action={{ label: 'Allow', onPress: () => void askForNotifications().catch(showFailure) }}
+      action={{ label: 'Allow', onPress: askForNotifications }}
     />
   );
 }

@@ -56,7 +56,7 @@ export function SettingsScreen() {
             hue="second"
             title="Nudges and friend requests"
             value={!muted}
-            onChange={(on) => muteFriends(!on).catch(showFailure)}
+            onChange={(on) => muteFriends(!on)}
           />
           <ListRow
             icon="alarm"
