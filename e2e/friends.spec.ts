@@ -1,4 +1,5 @@
 import { press, shown } from './support/controls';
+import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
 const meals = (date, count) =>
@@ -54,9 +55,9 @@ test('claims pay, a level-up shows, and friends see it in the feed and on the bo
   await expect(shown(page, 'Level up! You reached level 2')).toBeVisible();
 
   const friendsPage = await signIn(b, await newPage());
-  await friendsPage.goto('/feed');
+  await followLink(friendsPage, '/feed');
   await expect(shown(friendsPage, `${a.username} reached level 2`)).toBeVisible();
-  await friendsPage.goto('/leaderboard');
+  await followLink(friendsPage, '/leaderboard');
   await friendsPage.getByRole('radio', { name: 'Friends' }).click();
   await expect(friendsPage.getByRole('button', { name: `Rank 1, ${a.username}` })).toBeVisible();
   await expect(

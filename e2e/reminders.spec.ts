@@ -1,3 +1,4 @@
+import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
 test('Acceptance check 10: Weekday reminder', async ({ newAccount, signIn, setClock }) => {
@@ -28,7 +29,7 @@ test('a one-time reminder must lie ahead, and then switches itself off', async (
   const player = await newAccount();
   const page = await signIn(player);
   const save = page.getByRole('button', { name: 'Save reminder' });
-  await page.goto('/reminders/edit');
+  await followLink(page, '/reminders/edit');
   await page.getByRole('radio', { name: 'Custom' }).click();
   await page.getByRole('radio', { name: 'Once' }).click();
   await save.click();

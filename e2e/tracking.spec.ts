@@ -1,4 +1,5 @@
 import { press, shown } from './support/controls';
+import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
 const TODAY = '2027-03-10';
@@ -10,7 +11,7 @@ test('Acceptance check 5: Habit streak', async ({ newAccount, signIn }) => {
   const [habit] = await account.seed('habit', { name: 'Stretch', icon: 'leaf' }, yesterday);
   await account.seed('habitCheck', { habitId: habit.id, date: '2027-03-09' }, yesterday);
   const page = await signIn(account);
-  await page.goto('/habits');
+  await followLink(page, '/habits');
   await page.getByRole('button', { name: /Stretch.*Streak: 1 day/ }).click();
 
   await page.getByRole('checkbox', { name: 'Stretch done today' }).click();
@@ -24,7 +25,7 @@ test('Acceptance check 6: Water goal', async ({ newAccount, signIn }) => {
   const account = await newAccount({ waterGoalMl: 2000 });
   await account.seed('waterEntry', { date: TODAY, amountMl: 1800 });
   const page = await signIn(account);
-  await page.goto('/water');
+  await followLink(page, '/water');
   const ring = page.getByRole('progressbar', { name: 'Water goal' });
   await expect(ring).toHaveAttribute('aria-valuenow', '90');
 
@@ -48,7 +49,7 @@ test('Acceptance check 6: Water goal', async ({ newAccount, signIn }) => {
 
 test('Acceptance check 7: Weight validation', async ({ player }) => {
   const { page } = player;
-  await page.goto('/weight');
+  await followLink(page, '/weight');
   await page.getByRole('textbox', { name: 'Weight' }).fill('10');
   await press(page, 'Save weight');
   await expect(shown(page, 'Weight must be between 20 and 400 kg')).toBeVisible();
@@ -58,7 +59,7 @@ test('Acceptance check 7: Weight validation', async ({ player }) => {
 
 test('Acceptance check 11: Offline logging', async ({ player }) => {
   const { page } = player;
-  await page.goto('/water');
+  await followLink(page, '/water');
   await expect(shown(page, 'No water yet today')).toBeVisible();
   await page.context().setOffline(true);
   await press(page, 'Add 500 ml');
@@ -79,7 +80,7 @@ test('a weight in pounds reads back as typed, and can be edited and deleted', as
 }) => {
   const account = await newAccount({ weightUnit: 'lb', goalWeightKg: 75 });
   const page = await signIn(account);
-  await page.goto('/weight');
+  await followLink(page, '/weight');
   await page.getByRole('textbox', { name: 'Weight' }).fill('181,3');
   await press(page, 'Save weight');
   await expect.poll(() => account.records('weightEntry')).toHaveLength(1);
@@ -107,7 +108,7 @@ test('a thirty-first habit is refused, and what was typed stays', async ({
   );
   const page = await signIn(account);
   await expect(shown(page, 'Habit 29')).toBeVisible();
-  await page.goto('/habits/edit');
+  await followLink(page, '/habits/edit');
   await page.getByLabel('Name').fill('One more');
   await press(page, 'Save habit');
   await expect(shown(page, 'You can have up to 30 active habits')).toBeVisible();

@@ -1,4 +1,5 @@
 import { button, field, press, shown } from './support/controls';
+import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
 test.beforeEach(({ setClock }) => setClock('2027-03-10T09:00:00Z'));
@@ -33,7 +34,7 @@ test('Acceptance check 4: Personal record', async ({ newAccount, signIn }) => {
   const account = await newAccount();
   await seedBench(account);
   const page = await signIn(account);
-  await page.goto('/workouts');
+  await followLink(page, '/workouts');
   await benchSixtyFive(page);
 
   await expect(shown(page, 'Personal record: Bench press')).toBeVisible();
@@ -69,7 +70,7 @@ test('a workout finished offline gets its record after the sync', async ({
   const account = await newAccount();
   await seedBench(account);
   const page = await signIn(account);
-  await page.goto('/workouts');
+  await followLink(page, '/workouts');
   await expect(shown(page, 'Yesterday')).toBeVisible();
   await page.context().setOffline(true);
   await benchSixtyFive(page);
@@ -84,7 +85,7 @@ test('a routine is followed in order, in pounds, through a restart', async ({
 }) => {
   const account = await newAccount({ weightUnit: 'lb' });
   const page = await signIn(account);
-  await page.goto('/workouts');
+  await followLink(page, '/workouts');
   await press(page, 'New routine');
   await field(page, 'Name').fill('Legs');
   await press(page, 'Save routine');
@@ -138,7 +139,7 @@ test('a refused workout shows its reason on its row', async ({ newAccount, signI
   const account = await newAccount();
   await seedBench(account);
   const page = await signIn(account);
-  await page.goto('/workouts');
+  await followLink(page, '/workouts');
   // As if the app were newer than the server, and knew an exercise that the server does not.
   await page.route('**/sync', (route) =>
     route.continue({ postData: route.request().postData().replace('bench-press', 'unheard-of') }),

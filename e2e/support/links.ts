@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 /** Goes to a screen as the browser's Forward button does, without the cost of a new launch. */
 export async function followLink(page: Page, path: string) {
+  if (new URL(page.url()).pathname === path) return;
   const leftScreen = await page.getByRole('main').elementHandle();
   await page.evaluate((address) => {
     history.pushState(null, '', address);
