@@ -1,10 +1,11 @@
 import { correctedItems } from '@tracker/core/food/corrections';
 import type { Meal } from '@tracker/core/food/entries';
 import { LONGEST_QUERY } from '@tracker/core/food/food';
+import { inTypedAmount } from '@tracker/core/food/inTypedAmount';
 import type { KeptMeal } from '@tracker/core/food/keptMeals';
 import { foodKey } from '@tracker/core/food/knownFoods';
 import { rowsOfItems, rowsOfParts } from '@tracker/core/food/mealRows';
-import { HOW_MUCH, usualOrAsking, withHistory, type Offer } from '@tracker/core/food/offers';
+import { usualOrAsking, withHistory, type Offer } from '@tracker/core/food/offers';
 import type { LinePart } from '@tracker/core/food/reader/reading';
 import { useState } from 'react';
 import { listingsOf, sectionsOfLine } from '@/lib/searchSections';
@@ -60,13 +61,14 @@ export function useFoodSearch(meal: Meal, initialQuery = '') {
 
   const proposals = (!isSeveral && parts[0]?.proposals) || [];
   const proposed = new Set(proposals.map(({ food }) => foodKey(food)));
-  // Only the reader can apply a typed amount, and it must not be dropped unseen.
-  const hasAmount = parts.some((part) => part.words !== part.name);
   const further = catalogue.results
     .map((result) => usualOrAsking(withHistory(result, known), known))
-    .filter(({ food }) => !proposed.has(foodKey(food)))
-    .map((offer) => (hasAmount ? { ...offer, question: HOW_MUCH } : offer));
-  const offers: Offer[] = [...proposals, ...further];
+    .filter(({ food }) => !proposed.has(foodKey(food)));
+  const isMeasured = further.length > 0 && parts.some((part) => part.words !== part.name);
+  const offers: Offer[] = [
+    ...proposals,
+    ...(isMeasured ? inTypedAmount(further, { ...line.source, name }, known) : further),
+  ];
 
   const typedRows = isSeveral && !byName ? rowsOfParts(parts) : [];
   return {

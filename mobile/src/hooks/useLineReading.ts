@@ -25,7 +25,7 @@ export interface ReadingContext {
  * stays, marked `isStale`. If the catalogue takes longer, the player's own foods answer alone.
  */
 export function useLineReading(fieldText: string, { known, meal, recipe }: ReadingContext) {
-  // Return is often pressed to mean "search", and must not change the answer.
+  // A new line with nothing on it yet must not change the answer.
   const typed = fieldText.replace(/\n$/, '');
   const british = BRITISH_REGIONS.includes(useLocales()[0].regionCode ?? '');
   const offline = useSyncStatus((status) => status.offline);
@@ -49,5 +49,5 @@ export function useLineReading(fieldText: string, { known, meal, recipe }: Readi
     () => readLine(text, { findings, known, meal, british, recipe }),
     [text, findings, known, meal, british, recipe],
   );
-  return { ...reading, text, isStale: text !== typed, call };
+  return { ...reading, text, source: { text, findings, british }, isStale: text !== typed, call };
 }

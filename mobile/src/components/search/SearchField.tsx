@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 
@@ -11,6 +11,9 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ query, onChange, onClear, ref }: SearchFieldProps) {
+  // Return closes the keyboard, unless the text is a list of lines already.
+  const isList = query.includes('\n');
+
   function clear() {
     onChange('');
     onClear();
@@ -27,6 +30,10 @@ export function SearchField({ query, onChange, onClear, ref }: SearchFieldProps)
       value={query}
       onChangeText={onChange}
       multiline
+      // The browser knows only this older name for `submitBehavior`.
+      blurOnSubmit={!isList}
+      onSubmitEditing={Keyboard.dismiss}
+      enterKeyHint={isList ? 'enter' : 'search'}
       autoFocus
       autoCapitalize="none"
       autoComplete="off"
