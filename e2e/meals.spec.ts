@@ -29,12 +29,24 @@ test('a line of foods becomes one card, changed in place, saved and undone as on
     await expect.poll(entries).toMatchObject(Array(5).fill({ date: YESTERDAY, meal: 'dinner' }));
     await button(page, 'Undo').click();
     await expect.poll(entries).toEqual([]);
-    await button(page, 'Next day').click();
+  });
+
+  await test.step("the next food is today's again; Return ends it, and more results keep its amount", async () => {
+    await searchFor(page, '150g chicken');
+    await expect(page.getByRole('main').getByText('Yesterday', { exact: true })).toHaveCount(0);
+    await search.press('Enter');
+    await expect(search).not.toBeFocused();
+    await expect(search).toHaveValue('150g chicken');
+    await button(page, 'More results').waitFor();
+    const firstFurther = page.getByRole('group').nth(await page.getByRole('group').count());
+    await button(page, 'More results').click();
+    await expect(firstFurther).toContainText('150 g');
+    await expect(button(firstFurther, /^Add /)).toBeVisible();
   });
 
   await test.step('a line past the limits is refused, and stays', async () => {
     const tooLong = 'an apple and '.repeat(80);
-    await searchFor(page, tooLong);
+    await search.fill(tooLong);
     await expect(shown(page, 'up to 1,000 characters')).toBeVisible();
     await expect(search).toHaveValue(tooLong);
     await search.fill('1 apple, '.repeat(31));
@@ -61,6 +73,7 @@ test('a line of foods becomes one card, changed in place, saved and undone as on
   });
 
   await test.step('words with no food are never dropped unasked', async () => {
+    await expect(button(page, 'Add all')).toContainText('1 to check first');
     await button(page, 'Add all').click();
     await button(page, 'Find it').click();
     await button(page, 'Enter it manually').click();
@@ -87,7 +100,9 @@ test('a line of foods becomes one card, changed in place, saved and undone as on
 
   await test.step("offline, the line is read against the player's foods", async () => {
     await page.context().setOffline(true);
-    await searchFor(page, 'a pear and 1 egg');
+    await searchFor(page, '2 figs');
+    await expect(shown(page, 'Not among your foods')).toBeVisible();
+    await search.fill('a pear and 1 egg');
     await expect(row(card, '1 egg')).toContainText('71.5 kcal');
     await button(page, 'Add all').click();
     await expect(region(page, 'Lunch').getByRole('group')).toHaveCount(6);
@@ -126,7 +141,9 @@ test('dishes, templates and past meals are found again, and follow a correction'
     await field(page, 'Name').fill('Trifle pots');
     await button(page, 'Save dish').click();
     await expect(shown(page, 'Give the servings or the cooked weight')).toBeVisible();
-    await field(page, 'Servings').fill('4');
+    const list = field(page, 'Ingredients');
+    await list.fill(`${await list.inputValue()}\nServes 4`);
+    await expect(field(page, 'Servings')).toHaveValue('4');
     await field(page, 'Cooked weight').fill('1,000');
     await button(page, 'Save dish').click();
     await button(page, 'Save').click();

@@ -20,4 +20,19 @@ export const recipeSchemaOf = <Ingredient extends z.ZodType>(ingredient: Ingredi
 export const saysYield = (made: { servings?: unknown; cookedGrams?: unknown }) =>
   Boolean(made.servings ?? made.cookedGrams);
 
+const SERVINGS_STATED =
+  /\b(?:serves|feeds|servings:|^servings)[ :]*(\d+)(?! *(?:[-–\d]|to\b|or\b))|(?:^|makes|yields?)[ :]*(\d+) (?:servings|portions)[ .]*$/im;
+
+/** What a pasted recipe says that it makes: "Serves 4". A range is left to the cook. */
+export function servingsStatedIn(text: string) {
+  const [, after, before] = SERVINGS_STATED.exec(text) ?? [];
+  return servingsMadeSchema.safeParse(Number(after ?? before)).data;
+}
+
+const FEWEST_LINES_OF_A_RECIPE = 5;
+
+export const looksLikeRecipe = (text: string) =>
+  servingsStatedIn(text) !== undefined ||
+  text.trim().split(/\n\s*/).length >= FEWEST_LINES_OF_A_RECIPE;
+
 export const YIELD_NEEDED = { path: ['servings'], error: 'Give the servings or the cooked weight' };

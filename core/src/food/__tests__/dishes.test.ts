@@ -5,6 +5,7 @@ import { fromOwnFood, ownFoodSchema } from '../entries';
 import { defaultHelping, hasUsualAmount, itemFor, unitMeasure, unitsOf } from '../helpings';
 import { KnownFoods } from '../knownFoods';
 import { kcalOf } from '../nutrients';
+import { looksLikeRecipe, servingsStatedIn } from '../recipe';
 import { egg, sampleFood } from './sampleFoods';
 
 const ID = '0194c0de-0000-7000-8000-000000000001';
@@ -84,5 +85,24 @@ describe('a kept item', () => {
   it('stays as it is when its own food was deleted', () => {
     const item = correctedItem(twoLarge, knowing(farmEgg));
     expect(correctedItem(item, knowing())).toBe(item);
+  });
+});
+
+describe('a pasted recipe', () => {
+  it.each([
+    ['1 onion\nServes 4', 4],
+    ['Servings: 12\n1 onion', 12],
+    ['Makes 6 portions', 6],
+    ['1 onion\n8 servings', 8],
+    ['Serves 10-12', undefined],
+    ['Serves 4 to 6', undefined],
+    ['Serves 0', undefined],
+    ['2 servings of rice', undefined],
+    ['rice 2 servings 3 eggs', undefined],
+  ])('%j states %s servings', (text, servings) => expect(servingsStatedIn(text)).toBe(servings));
+
+  it('is told from a meal by its servings or its many lines', () => {
+    const texts = ['rice\nserves 2', 'a\nb\nc\nd\ne', 'a, b, c, d, e', 'a\n\nb\n\nc\n'];
+    expect(texts.map(looksLikeRecipe)).toEqual([true, true, false, false]);
   });
 });

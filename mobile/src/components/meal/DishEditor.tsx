@@ -7,13 +7,14 @@ import {
   cookedGramsSchema,
   saysYield,
   servingsMadeSchema,
+  servingsStatedIn,
   YIELD_NEEDED,
 } from '@tracker/core/food/recipe';
 import { carryHelping } from '@tracker/core/food/remeasure';
 import { editableNumber, formatCount } from '@tracker/core/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { SearchStatus } from '@/components/search/SearchStatus';
 import { Button } from '@/components/ui/Button';
@@ -67,7 +68,7 @@ export function DishEditor() {
 
   const opening = {
     name: saved?.name ?? '',
-    servings: editableNumber(recipe?.servings),
+    servings: editableNumber(recipe?.servings ?? servingsStatedIn(draft?.text ?? '')),
     cookedGrams: editableNumber(recipe?.cookedGrams),
   };
   const form = useZodForm(dishFormSchema, opening, async ({ name, ...made }) => {
@@ -92,6 +93,14 @@ export function DishEditor() {
   const deleteAndLeave = useLeaveGuard(
     (form.dirty || text !== '' || card.changes.size > 0) && !form.busy,
   );
+
+  // The servings follow what the list states, until the player gives their own.
+  const servings = useController({ control: form.control, name: 'servings' }).field;
+  function changeText(typed: string) {
+    const [before, after] = [text, typed].map((list) => editableNumber(servingsStatedIn(list)));
+    if (after && (servings.value === before || !servings.value)) servings.onChange(after);
+    setText(typed);
+  }
 
   const made = typedYieldSchema.safeParse(useWatch({ control: form.control })).data;
   const isComplete = made && saysYield(made) && card.items.length > 0;
@@ -155,7 +164,7 @@ export function DishEditor() {
         hint="Weights mean the raw or dry food."
         multiline
         value={text}
-        onChangeText={setText}
+        onChangeText={changeText}
         autoCapitalize="none"
         autoCorrect={false}
       />

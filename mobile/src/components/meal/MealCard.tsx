@@ -51,9 +51,10 @@ export function MealCard({ title, destination, call, ...surroundings }: MealCard
           <MealCardRow key={row.key} row={row} noFood={noFood} {...surroundings} />
         ))}
         <Column key="total" gap="xs" style={styles.total}>
-          <Row spread align="baseline">
+          <Row spread wrap align="baseline">
             <Text variant="strong">Total</Text>
             <Text variant="figure" tone="accent">
+              {card.unsettled.length > 0 && '≈ '}
               {formatNumber(totals.kcal)}
               <Text variant="field" tone="muted">
                 {' kcal'}

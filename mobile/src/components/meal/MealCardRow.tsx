@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { dotted, offerText, wordsNote } from '@/lib/offerText';
 import { space } from '@/theme/tokens';
 import { ANSWERS_TO_A_QUESTION, OfferChoices } from './OfferChoices';
@@ -81,17 +82,22 @@ function RowSummary({ row, noFood, isOpen }: { row: MealRow; noFood: string; isO
   const shown = offer && (isOpen || !offer.question || !words) ? offer : undefined;
   const { kcal, detail } = shown ? offerText(shown) : {};
   const question = offer ? offer.question : noFood;
+  const isCramped = useIsCramped();
+  const calories = !!kcal && (
+    <Text variant="chip" tone="accent">
+      {kcal}
+    </Text>
+  );
   return (
     <>
       <Row gap="xs">
-        <Text variant="row" numberOfLines={2} style={styles.name}>
+        <Text variant="row" numberOfLines={isCramped ? undefined : 2} style={styles.name}>
           {shown?.food.name ?? `“${words}”`}
         </Text>
-        <Text variant="chip" tone="accent">
-          {kcal}
-        </Text>
+        {!isCramped && calories}
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} tone="faint" />
       </Row>
+      {isCramped && calories}
       {shown && (
         <Text variant="note" tone="muted">
           {dotted(detail, wordsNote(shown))}

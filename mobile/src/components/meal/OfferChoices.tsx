@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { dotted, offerText, wordsNote } from '@/lib/offerText';
 import { MIN_TARGET, space } from '@/theme/tokens';
 
@@ -15,6 +16,7 @@ interface OfferChoicesProps {
 }
 
 export function OfferChoices({ offers, onChoose }: OfferChoicesProps) {
+  const isCramped = useIsCramped();
   return (
     <Column gap="xs">
       {offers.map((offer, at) => {
@@ -26,10 +28,10 @@ export function OfferChoices({ offers, onChoose }: OfferChoicesProps) {
             flush
             aria-label={`Choose ${offer.food.name}, ${detail}, ${kcal}`}
             onPress={() => onChoose(offer)}
-            style={styles.choice}
+            style={[styles.choice, !isCramped && styles.sideBySide]}
           >
-            <Column gap="none" grow>
-              <Text variant="field" numberOfLines={2}>
+            <Column gap="none" grow={!isCramped}>
+              <Text variant="field" numberOfLines={isCramped ? undefined : 2}>
                 {offer.food.name}
               </Text>
               <Text variant="note" tone="muted">
@@ -49,10 +51,9 @@ export function OfferChoices({ offers, onChoose }: OfferChoicesProps) {
 const styles = StyleSheet.create({
   choice: {
     minHeight: MIN_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    gap: 0,
     paddingHorizontal: space.md,
     paddingVertical: 6,
   },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

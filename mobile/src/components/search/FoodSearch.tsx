@@ -34,6 +34,7 @@ export function FoodSearch() {
   const { query, isStale } = search;
   const card = useMealRows(search.rows, query);
   const isMeal = card.rows.length > 0;
+  const toCheck = card.unsettled.length;
   const today = useToday();
   const isInFront = useIsFocused();
   const field = useRef<TextInput>(null);
@@ -108,7 +109,7 @@ export function FoodSearch() {
         isMeal && (
           <Inert when={isStale}>
             <Button
-              label={`Add all · ${itemsKcalText(card.items)}`}
+              label={`Add all · ${toCheck > 0 ? `${toCheck} to check first` : itemsKcalText(card.items)}`}
               aria-label="Add all"
               disabled={card.items.length === 0}
               onPress={addAll}

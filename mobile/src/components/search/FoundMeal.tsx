@@ -1,8 +1,10 @@
+import { looksLikeRecipe } from '@tracker/core/food/recipe';
 import { formatCount } from '@tracker/core/format';
 import { MealCard } from '@/components/meal/MealCard';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import type { FoodSearchState } from '@/hooks/useFoodSearch';
@@ -25,16 +27,24 @@ export function FoundMeal({ search, logging, card }: FoundMealProps) {
   const { flow, diaryMeal, list, destinationLabel } = logging;
   const { opened, call, known, meals } = search;
   const today = useToday();
+  const isRecipe = !opened && looksLikeRecipe(search.answered);
 
   function keepAsDish() {
     const source = opened ? { text: '', rows: search.rows } : { text: search.query, rows: [] };
     dishDrafts.set(flow, { ...source, changes: card.changes });
     flow.open('/food/dish');
   }
+  const keep = { label: 'Keep as a dish', onPress: keepAsDish };
 
   return (
     <Column gap="md">
       <SearchStatus call={call} />
+      {isRecipe && (
+        <Notice
+          message="A recipe? Add all logs the whole pot. A dish is logged by the serving."
+          action={keep}
+        />
+      )}
       <MealCard
         title={opened ? keptMealName(opened, today) : formatCount(card.items.length, 'food')}
         destination={list ? undefined : destinationLabel}
@@ -44,13 +54,7 @@ export function FoundMeal({ search, logging, card }: FoundMealProps) {
         screen={flow.href('/food/search')}
       />
       <Row gap="none" spread wrap>
-        <Button
-          label="Keep as a dish"
-          icon="bookmark-outline"
-          look="text"
-          compact
-          onPress={keepAsDish}
-        />
+        {!isRecipe && <Button icon="bookmark-outline" look="text" compact {...keep} />}
         {opened ? (
           <Button label="Back to results" look="text" compact onPress={search.backToReading} />
         ) : (

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { space } from '@/theme/tokens';
 
@@ -34,13 +35,14 @@ export function ResultCard({ mark, onOpen, onAdd, ...face }: FaceProps & { mark?
 
 // Every keystroke makes the offers afresh, but most of their cards read as they did.
 const Face = memo(function Face({ name, label, kcal, detail, question, onOpen, onAdd }: FaceProps) {
+  const lines = useIsCramped() ? undefined : 2;
   return (
     <Card flush style={styles.card}>
       <Touchable onPress={onOpen} style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={lines}>
           {name}
         </Text>
-        <Text variant="note" tone="muted" numberOfLines={2}>
+        <Text variant="note" tone="muted" numberOfLines={lines}>
           <Text variant="chip" tone={question ? 'muted' : 'accent'}>
             {kcal}
           </Text>

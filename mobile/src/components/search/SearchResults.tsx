@@ -114,6 +114,13 @@ export function SearchResults({ search, logging, ...actions }: SearchResultsProp
             }
             action={code.kind === 'wrongCheckDigit' ? undefined : manualEntry}
           />
+        ) : call.failure ? (
+          <EmptyState
+            icon="cloud-offline-outline"
+            title="Not among your foods"
+            help="You can still log it by its calories: “stew 400 kcal”."
+            action={manualEntry}
+          />
         ) : null
       }
     />
