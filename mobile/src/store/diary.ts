@@ -10,15 +10,27 @@ export type SavedEntry = Saved<'foodEntry'>;
 interface DiaryView {
   /** Null follows today, also across midnight. */
   date: LocalDate | null;
+  /** A save turned the diary here, as "last night" does. The next food is still for today. */
+  isPassing: boolean;
   /** The entry just saved, which the diary scrolls to. */
   arrival: string | null;
 }
 
-export const useDiaryView = create<DiaryView>(() => ({ date: null, arrival: null }));
+export const useDiaryView = create<DiaryView>(() => ({
+  date: null,
+  isPassing: false,
+  arrival: null,
+}));
 onSignedOut(() => useDiaryView.setState(useDiaryView.getInitialState()));
 
-export const turnDiaryTo = (date: LocalDate, arrival: string | null = null) =>
-  useDiaryView.setState({ date: date === localDateOf(Date.now()) ? null : date, arrival });
+export function turnDiaryTo(day: LocalDate, arrival: string | null = null) {
+  const date = day === localDateOf(Date.now()) ? null : day;
+  useDiaryView.setState((view) => ({
+    date,
+    arrival,
+    isPassing: arrival !== null && (view.isPassing || view.date !== date),
+  }));
+}
 
 export const useEntries = (date: LocalDate, wanted?: (entry: SavedEntry) => boolean) =>
   useRecordsOn('foodEntry', date, wanted);

@@ -20,8 +20,8 @@ const CHROME_HEIGHT = 340;
 
 export function FoodDiary() {
   const today = useToday();
-  const chosenDate = useDiaryView((view) => view.date) ?? undefined;
-  const date = chosenDate ?? today;
+  const date = useDiaryView((view) => view.date) ?? today;
+  const chosenDate = useDiaryView((view) => (view.isPassing ? null : view.date)) ?? undefined;
   const { height } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
