@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { itemDetail } from '@/lib/itemText';
 import type { SavedEntry } from '@/store/diary';
 import { openEntry } from '@/store/logFlow';
@@ -22,6 +23,7 @@ interface EntryRowProps {
 
 // Memoised, so that a save renders its own row and not the rest of the meal.
 export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
+  const lines = useIsCramped() ? undefined : 2;
   return (
     <View ref={ref} role="group" aria-label={entry.name} collapsable={false}>
       <SwipeToDelete
@@ -30,7 +32,7 @@ export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
       >
         <Touchable onPress={() => openEntry(entry)} style={styles.row}>
           <View style={styles.words}>
-            <Text variant="row" numberOfLines={2}>
+            <Text variant="row" numberOfLines={lines}>
               {entry.name}
             </Text>
             <Text variant="note" tone="muted">

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { readKnownFoods } from '@/hooks/useKnownFoods';
 import { itemNames } from '@/lib/itemText';
@@ -43,12 +44,14 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
   return (
     <View role="region" aria-label={MEAL_NAMES[meal]}>
       <View style={styles.heading}>
-        <Text role="heading" variant="title" style={styles.name}>
-          {MEAL_NAMES[meal]}
-        </Text>
-        <Text variant="strong" tone={entries.length > 0 ? 'accent' : 'faint'}>
-          {kcalText(totals.kcal)}
-        </Text>
+        <Row gap="none" spread wrap grow>
+          <Text role="heading" variant="title" style={styles.name}>
+            {MEAL_NAMES[meal]}
+          </Text>
+          <Text variant="strong" tone={entries.length > 0 ? 'accent' : 'faint'}>
+            {kcalText(totals.kcal)}
+          </Text>
+        </Row>
         <IconButton
           icon="ellipsis-horizontal"
           tone="muted"
@@ -103,7 +106,7 @@ export function MealSection({ date, meal, arrivalRef }: MealSectionProps) {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', marginRight: -space.sm },
-  name: { flex: 1 },
+  name: { paddingRight: space.sm },
   totals: { paddingHorizontal: space.lg, paddingVertical: 10 },
   add: { minHeight: 48, alignItems: 'flex-start' },
 });

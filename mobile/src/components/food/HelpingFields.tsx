@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import type { HelpingState } from '@/hooks/useHelping';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { FRACTION_KEYPAD } from '@/lib/fractionKeypad';
 
 /** The rest wait behind "More", so that the quantity stays in view. */
@@ -45,6 +46,7 @@ export function HelpingFields({ food, amount, onSubmit, children }: HelpingField
   const { measure, quantity } = amount.helping;
   const [opening] = useState(measure);
   const [showsAll, setShowsAll] = useState(false);
+  const isCramped = useIsCramped();
 
   const portions = portionsOf(food);
   const units = unitsOf(food);
@@ -60,6 +62,7 @@ export function HelpingFields({ food, amount, onSubmit, children }: HelpingField
   const few = all.filter(({ label }) => leading.includes(label));
   const choices = showsAll || all.length <= few.length + 1 ? all : few;
   const chosen = all.find(({ label }) => label === measure.label);
+  const counted = quantity > 1 ? 'servings' : 'serving';
 
   return (
     <Column>
@@ -101,7 +104,7 @@ export function HelpingFields({ food, amount, onSubmit, children }: HelpingField
           autoFocus={!amount.text}
           error={amount.text ? amount.error : undefined}
           hint={hintFor(food, chosen)}
-          suffix={measure.unit ?? (quantity > 1 ? 'servings' : 'serving')}
+          suffix={measure.unit ?? (isCramped ? undefined : counted)}
           keyboardType={FRACTION_KEYPAD}
           autoComplete="off"
           autoCorrect={false}

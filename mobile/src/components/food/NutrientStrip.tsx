@@ -3,6 +3,7 @@ import { NUTRIENT_KEYS, type NutrientKey } from '@tracker/core/food/nutrients';
 import { formatNumber, UNKNOWN } from '@tracker/core/format';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { NUTRIENT_NAMES, unitOfNutrient } from '@/lib/nutrientText';
 import { space } from '@/theme/tokens';
 
@@ -20,12 +21,13 @@ interface NutrientStripProps {
 }
 
 export function NutrientStrip({ figures, only = NUTRIENT_KEYS, roomy }: NutrientStripProps) {
+  const share = useIsCramped() ? styles.half : styles.third;
   return (
     <View style={styles.strip}>
       {only.map((key) => {
         const figure = nutrientFigure(figures, key);
         return (
-          <Text key={key} variant="label" tone="muted" style={roomy && styles.third}>
+          <Text key={key} variant="label" tone="muted" style={roomy && share}>
             {`${NUTRIENT_NAMES[key]}\n`}
             <Text variant={roomy ? 'subheading' : 'label'}>
               {figure === UNKNOWN ? figure : `${figure} ${unitOfNutrient(key)}`}
@@ -39,5 +41,6 @@ export function NutrientStrip({ figures, only = NUTRIENT_KEYS, roomy }: Nutrient
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  half: { flexGrow: 1, flexBasis: '45%' },
   third: { flexGrow: 1, flexBasis: '30%' },
 });

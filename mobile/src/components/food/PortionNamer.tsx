@@ -79,7 +79,7 @@ function PortionSheet(props: PortionNamerProps & { foodId: string; onClose: () =
 
   return (
     <Sheet title="Name a portion" icon="bookmark-outline" onClose={onClose}>
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <FormField
           {...field}
           name="name"

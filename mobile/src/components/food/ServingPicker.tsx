@@ -127,8 +127,8 @@ function Picker({ picked }: { picked: PickedFood }) {
       {alternatives.length > 0 && <Alternatives choices={alternatives} onChoose={swapFor} />}
       <ServingPreview item={item} date={list ? undefined : diaryMeal.date} entryId={id} />
       {!list && <MealFields value={diaryMeal} onChange={flow.chooseMeal} />}
-      <Row gap="sm">
-        <Text variant="note" tone="muted" style={{ flex: 1 }}>
+      <Row gap="sm" wrap>
+        <Text variant="note" tone="muted" style={{ flexGrow: 1, flexBasis: '45%' }}>
           {food.source === 'own' ? 'Your own food' : creditLine(food)}
         </Text>
         <Button

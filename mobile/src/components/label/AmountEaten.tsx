@@ -14,7 +14,7 @@ export function AmountEaten({ control }: { control: LabelControl }) {
   const counts = eatenCounts(value, basis);
   const isWeighed = counts === 'weight';
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" wrap>
       <FormField
         control={control}
         name="eaten.text"

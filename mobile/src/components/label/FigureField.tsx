@@ -9,6 +9,7 @@ import type { ChoiceProps } from '@/components/ui/Chip';
 import { FormField } from '@/components/ui/Form';
 import { Segmented } from '@/components/ui/Segmented';
 import type { TextFieldProps } from '@/components/ui/TextField';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { FRACTION_KEYPAD } from '@/lib/fractionKeypad';
 
 export type LabelControl = Control<
@@ -51,9 +52,11 @@ export function FigureField({ control, figure, ...field }: FigureFieldProps) {
   );
 }
 
-/** A pair of pills beside a field, level with its box. */
-export const UnitPills = <Unit extends string>(props: ChoiceProps<Unit>) => (
-  <View style={{ flex: 1, paddingTop: 26 }}>
-    <Segmented {...props} />
-  </View>
-);
+/** A pair of pills level with a field's box, or below it where they would not fit. */
+export function UnitPills<Unit extends string>(props: ChoiceProps<Unit>) {
+  return (
+    <View style={useIsCramped() ? { width: '100%' } : { flex: 1, paddingTop: 26 }}>
+      <Segmented {...props} />
+    </View>
+  );
+}

@@ -54,7 +54,7 @@ export function EssentialFields({ control }: { control: LabelControl }) {
     <>
       <FormField control={control} name="label.name" label="Name" autoComplete="off" />
       <BasisChoice control={control} />
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <FigureField
           control={control}
           figure="kcal"
@@ -78,7 +78,7 @@ export function OptionalFields({ control }: { control: LabelControl }) {
   return (
     <>
       <SectionHeading overline="Optional" title="The rest of the label" />
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <FigureField
           control={control}
           figure="servingAmount"
@@ -89,7 +89,7 @@ export function OptionalFields({ control }: { control: LabelControl }) {
         <UnitSwitch control={control} name="servingUnit" />
       </Row>
       {NUTRIENT_ROWS.map((keys) => (
-        <Row key={keys[0]} align="flex-start">
+        <Row key={keys[0]} align="flex-start" wrap>
           {keys.map((key) => (
             <FigureField
               key={key}
@@ -101,7 +101,7 @@ export function OptionalFields({ control }: { control: LabelControl }) {
           ))}
         </Row>
       ))}
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <FigureField
           control={control}
           figure="sodium"
@@ -110,7 +110,7 @@ export function OptionalFields({ control }: { control: LabelControl }) {
         />
         <UnitSwitch control={control} name="saltUnit" />
       </Row>
-      <Row align="flex-start">
+      <Row align="flex-start" wrap>
         <FormField control={control} name="label.brand" label="Brand" autoComplete="off" grow />
         <FormField
           control={control}

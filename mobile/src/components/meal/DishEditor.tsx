@@ -105,6 +105,7 @@ export function DishEditor() {
   const made = typedYieldSchema.safeParse(useWatch({ control: form.control })).data;
   const isComplete = made && saysYield(made) && card.items.length > 0;
   const each = isComplete && figuresOfDish({ ...made, ingredients: card.items });
+  const hedge = card.unsettled.length > 0 ? '≈ ' : '';
 
   return (
     <Screen
@@ -126,7 +127,10 @@ export function DishEditor() {
         <Inert when={line.isStale}>
           <FormError control={form.control} />
           <Button
-            label={dotted('Save dish', each && `${kcalText(each.kcal)} in ${each.servingLabel}`)}
+            label={dotted(
+              'Save dish',
+              each && `${hedge}${kcalText(each.kcal)} in ${each.servingLabel}`,
+            )}
             aria-label="Save dish"
             busy={form.busy}
             onPress={form.submit}

@@ -7,6 +7,7 @@ import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Stack';
+import { Unscrolled } from '@/components/ui/Text';
 import { ToastHost } from '@/components/ui/Toast';
 import { useBarcodeSession } from '@/hooks/useBarcodeSession';
 import { useLogFlow } from '@/hooks/useLogFlow';
@@ -56,49 +57,51 @@ export function Scanner() {
           hint={HINTS[status.kind]}
           onRead={(data, type) => session.current?.scanned(data, type)}
         />
-        {isInFront && <ToastHost />}
-        <View style={styles.panel}>
-          {status.kind === 'failed' && (
-            <>
-              <Notice
-                kind="warning"
-                title={status.reason}
-                message={
-                  kept.some(({ barcode }) => barcode === status.code)
-                    ? `${status.code} is kept in ${diaryMeal.meal}, to look up later.`
-                    : `${status.code} could not be looked up.`
-                }
+        <Unscrolled>
+          {isInFront && <ToastHost />}
+          <View style={styles.panel}>
+            {status.kind === 'failed' && (
+              <>
+                <Notice
+                  kind="warning"
+                  title={status.reason}
+                  message={
+                    kept.some(({ barcode }) => barcode === status.code)
+                      ? `${status.code} is kept in ${diaryMeal.meal}, to look up later.`
+                      : `${status.code} could not be looked up.`
+                  }
+                />
+                <Row gap="sm">
+                  <Button
+                    label="Try again"
+                    compact
+                    grow
+                    onPress={() => session.current?.typed(status.code)}
+                  />
+                  <Button
+                    label="Manual entry"
+                    look="outline"
+                    compact
+                    grow
+                    onPress={() => moveOn({ kind: 'unchecked', code: status.code })}
+                  />
+                </Row>
+              </>
+            )}
+            {justSaved && status.kind !== 'failed' && (
+              <Button
+                label="Add the same again"
+                look="outline"
+                compact
+                onPress={() => {
+                  const offer = { food: justSaved, helping: helpingOf(justSaved) };
+                  moveOn({ kind: 'found', code: justSaved.barcode ?? '', offer });
+                }}
               />
-              <Row gap="sm">
-                <Button
-                  label="Try again"
-                  compact
-                  grow
-                  onPress={() => session.current?.typed(status.code)}
-                />
-                <Button
-                  label="Manual entry"
-                  look="outline"
-                  compact
-                  grow
-                  onPress={() => moveOn({ kind: 'unchecked', code: status.code })}
-                />
-              </Row>
-            </>
-          )}
-          {justSaved && status.kind !== 'failed' && (
-            <Button
-              label="Add the same again"
-              look="outline"
-              compact
-              onPress={() => {
-                const offer = { food: justSaved, helping: helpingOf(justSaved) };
-                moveOn({ kind: 'found', code: justSaved.barcode ?? '', offer });
-              }}
-            />
-          )}
-          <TypedCode onCode={(code) => session.current?.typed(code)} />
-        </View>
+            )}
+            <TypedCode onCode={(code) => session.current?.typed(code)} />
+          </View>
+        </Unscrolled>
       </AboveKeyboard>
     </View>
   );

@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
+import { useIsCramped } from '@/hooks/useIsCramped';
 
 export function TypedCode({ onCode }: { onCode: (code: string) => Promise<void> | undefined }) {
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const [isLookingUp, setLookingUp] = useState(false);
+  const isCramped = useIsCramped();
 
   async function submit() {
     const reading = readBarcode(text);
@@ -23,7 +25,7 @@ export function TypedCode({ onCode }: { onCode: (code: string) => Promise<void> 
         label="Barcode digits"
         hideLabel
         grow
-        icon="keypad-outline"
+        icon={isCramped ? undefined : 'keypad-outline'}
         placeholder="Or type the code"
         inputMode="numeric"
         autoComplete="off"

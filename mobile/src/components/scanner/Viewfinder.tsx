@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCROLLING } from '@/components/ui/scrolling';
-import { Text } from '@/components/ui/Text';
+import { Text, Unscrolled } from '@/components/ui/Text';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { goBack } from '@/lib/navigation';
 import { darkPalette } from '@/theme/palettes';
@@ -56,12 +56,14 @@ export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
       )}
       <View style={[styles.bar, { paddingTop: top + space.sm }]}>
         <View style={styles.titles}>
-          <Text role="heading" variant="heading" style={styles.ink}>
-            Scan a barcode
-          </Text>
-          <Text variant="note" style={styles.ink}>
-            {subtitle}
-          </Text>
+          <Unscrolled>
+            <Text role="heading" variant="heading" style={styles.ink}>
+              Scan a barcode
+            </Text>
+            <Text variant="note" style={styles.ink}>
+              {subtitle}
+            </Text>
+          </Unscrolled>
         </View>
         {state === 'ready' && (
           <CameraButton

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import type { IconName } from '@/theme/icons';
 import { washOf } from '@/theme/palettes';
 import { MIN_TARGET, radius, space } from '@/theme/tokens';
@@ -27,6 +28,14 @@ interface NoticeProps {
 export function Notice({ kind = 'info', icon, title, message, action }: NoticeProps) {
   const { hue, symbol } = KINDS[kind];
   const backgroundColor = washOf(usePalette(), hue);
+  const isCramped = useIsCramped();
+  const button = action && (
+    <Touchable onPress={action.onPress} style={[styles.action, !isCramped && styles.beside]}>
+      <Text variant="field" tone={hue} center={!isCramped}>
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row
       role={kind === 'error' ? 'alert' : 'status'}
@@ -38,14 +47,9 @@ export function Notice({ kind = 'info', icon, title, message, action }: NoticePr
       <Column gap="none" grow style={styles.words}>
         {!!title && <Text variant="field">{title}</Text>}
         <Text variant="note">{message}</Text>
+        {isCramped && button}
       </Column>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="field" tone={hue} center>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isCramped && button}
     </Row>
   );
 }
@@ -53,10 +57,6 @@ export function Notice({ kind = 'info', icon, title, message, action }: NoticePr
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: space.md, borderRadius: radius.control },
   words: { paddingVertical: space.md },
-  action: {
-    minHeight: MIN_TARGET,
-    minWidth: MIN_TARGET,
-    maxWidth: '40%',
-    justifyContent: 'center',
-  },
+  action: { minHeight: MIN_TARGET, minWidth: MIN_TARGET, justifyContent: 'center' },
+  beside: { maxWidth: '40%' },
 });

@@ -8,6 +8,7 @@ import { AboveKeyboard } from './AboveKeyboard';
 import { FormScroll } from './FormScroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SCROLLING } from './scrolling';
+import { Unscrolled } from './Text';
 import { ToastHost } from './Toast';
 
 interface Status {
@@ -46,23 +47,27 @@ export function Screen({ header, pinned, footer, scroll = true, children, ...res
       style={[styles.page, { paddingTop: insets.top, paddingBottom: bottom }]}
     >
       <AboveKeyboard style={styles.fill}>
-        {header ?? <ScreenHeader {...rest} />}
-        <InFront>{banners}</InFront>
-        {pinned && <View style={styles.pinned}>{pinned}</View>}
+        <Unscrolled>
+          {header ?? <ScreenHeader {...rest} />}
+          <InFront>{banners}</InFront>
+          {pinned && <View style={styles.pinned}>{pinned}</View>}
+        </Unscrolled>
         {scroll ? (
           <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        <InFront>
-          {news}
-          <ToastHost />
-        </InFront>
-        {footer && (
-          <View style={styles.footerRule}>
-            <View style={styles.footer}>{footer}</View>
-          </View>
-        )}
+        <Unscrolled>
+          <InFront>
+            {news}
+            <ToastHost />
+          </InFront>
+          {footer && (
+            <View style={styles.footerRule}>
+              <View style={styles.footer}>{footer}</View>
+            </View>
+          )}
+        </Unscrolled>
       </AboveKeyboard>
     </View>
   );

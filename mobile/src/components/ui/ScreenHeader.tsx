@@ -7,9 +7,6 @@ import { column, MIN_TARGET, space } from '@/theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** A title between two buttons has no room to grow further. */
-const LARGEST_TEXT = 1.3;
-
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -33,23 +30,11 @@ export function ScreenHeader({ title, subtitle, tab, action, backTo, onBack }: S
         </View>
       )}
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant={tab ? 'heading' : 'title'}
-          center={!tab}
-          numberOfLines={1}
-          maxFontSizeMultiplier={LARGEST_TEXT}
-        >
+        <Text role="heading" variant={tab ? 'heading' : 'title'} center={!tab} numberOfLines={1}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text
-            variant="note"
-            tone="muted"
-            center={!tab}
-            numberOfLines={2}
-            maxFontSizeMultiplier={LARGEST_TEXT}
-          >
+          <Text variant="note" tone="muted" center={!tab} numberOfLines={2}>
             {subtitle}
           </Text>
         )}

@@ -10,7 +10,7 @@ import { FormScroll } from './FormScroll';
 import { IconSquare } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { FULL_GROWTH, Text, TextGrowth, Unscrolled } from './Text';
 import { useSingleTap } from './useSingleTap';
 
 export interface SheetFrameProps {
@@ -41,12 +41,17 @@ export function SheetFrame({ title, icon, hue, onClose, children }: SheetFramePr
           <View style={styles.handle} />
           <Row style={styles.header}>
             {icon && <IconSquare name={icon} hue={hue} size={44} />}
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
+            <Unscrolled>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+            </Unscrolled>
             <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
           </Row>
-          <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
+          <FormScroll contentContainerStyle={styles.body}>
+            {/* Also when it opens from a header's button. */}
+            <TextGrowth value={FULL_GROWTH}>{children}</TextGrowth>
+          </FormScroll>
         </View>
       </AboveKeyboard>
       <View style={[styles.homeBar, { height: bottom }]} />

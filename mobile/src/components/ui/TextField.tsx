@@ -1,11 +1,11 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import type { IconName } from '@/theme/icons';
 import { CONTROL_HEIGHT, radius, space } from '@/theme/tokens';
 import { typeScale } from '@/theme/typography';
 import { themedStyles, usePalette } from '@/theme/usePalette';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Text, TextGrowth } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -29,7 +29,7 @@ export function TextField(props: TextFieldProps) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   // With large text, a row of fields wraps before they become too narrow.
-  const flexBasis = 70 * useWindowDimensions().fontScale;
+  const flexBasis = 76 * useWindowDimensions().fontScale;
   return (
     <View style={[styles.field, grow && [styles.grow, { flexBasis }]]}>
       {!hideLabel && (
@@ -42,7 +42,7 @@ export function TextField(props: TextFieldProps) {
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={use(TextGrowth)}
           placeholderTextColor={palette.faint}
           {...input}
           onFocus={(event) => {
