@@ -5,7 +5,7 @@ import { MIN_TARGET } from '@/theme/tokens';
 
 /** From lift to lift: a pause of up to 450 ms, and the time that the finger is down. */
 const DOUBLE_TAP_MS = 600;
-/** No one reads a control and taps it sooner. */
+/** The least time in which a player reads a control and taps it. */
 const GLANCE_MS = 400;
 /** A longer delay may span a sleep, through which the screen's clock stands still. */
 const SLOWEST_ANSWER_MS = 5000;

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { hideToast, useToast } from '@/store/toast';
 import { Touchable } from '../Touchable';
 
@@ -8,7 +9,7 @@ let timestamp = 0;
 const control = (name, props = {}) => (
   <Touchable key={name} aria-label={name} onPress={() => pressed.push(name)} {...props} />
 );
-const controls = (...all) => <>{all}</>;
+const controls = (...all) => <View>{all}</View>;
 
 function tap(name, { after = 5000, x = 100 } = {}) {
   timestamp += after;
