@@ -3,7 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { dirname } from 'node:path';
-import { runSteps, STYLE, TYPES } from './steps';
+import { runSteps, TYPES_AND_STYLE } from './steps';
 
 const git = (...args: string[]) => execFileSync('git', args, { encoding: 'utf8' }).split('\n');
 
@@ -28,6 +28,5 @@ const stepFor = (name: string, runner: string, paths: string[]) =>
 await runSteps([
   ...stepFor('App tests', 'cd mobile && npx jest --selectProjects ios --runInBand', inApp),
   ...stepFor('Core and server tests', 'npx vitest run', elsewhere),
-  TYPES,
-  ...STYLE,
+  ...TYPES_AND_STYLE,
 ]);

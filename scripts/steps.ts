@@ -11,19 +11,18 @@ interface Step {
 const BY_CONTENT = '--cache --cache-strategy content --cache-location';
 const KNIP = 'npx knip --cache --cache-location .cache/knip';
 
-/** These remember the files that they have passed, in .cache. */
-export const STYLE: Step[] = [
+/** The checks that only read the source. Each remembers the files that it has passed. */
+export const TYPES_AND_STYLE: Step[] = [
+  {
+    name: "The app's types",
+    // Expo writes the types of the routes, and leaves the file that it is given as it is.
+    command: 'cd mobile && npx expo customize tsconfig.json && npx tsc --build',
+  },
+  { name: 'All other types', command: 'npx tsc --build core server .' },
   { name: 'Formatting', command: `npx prettier --check ${BY_CONTENT} .cache/prettier .` },
   { name: 'Lint', command: `npx eslint --max-warnings 0 ${BY_CONTENT} .cache/eslint .` },
   { name: 'Unused code and import circles', command: `${KNIP} && ${KNIP} --cycles` },
 ];
-
-export const TYPES: Step = {
-  name: 'Types',
-  // Expo writes the types of the app's routes, and leaves the file that it is given as it is.
-  command:
-    'cd mobile && npx expo customize tsconfig.json && npx tsc --build ../core ../server . ..',
-};
 
 /** Prints a step's output in one piece when it ends, since others run beside it. */
 async function runStep({ name, command, env }: Step) {

@@ -1,6 +1,6 @@
 // Runs every check: first those that read the source, and then the tests, the longest first.
 import { installChromiumIfMissing } from './chromium';
-import { runSteps, STYLE, TYPES } from './steps';
+import { runSteps, TYPES_AND_STYLE } from './steps';
 
 // The food catalogue is a file of its own, whatever holds the accounts.
 const onPostgres = {
@@ -10,7 +10,7 @@ const onPostgres = {
 };
 
 installChromiumIfMissing();
-await runSteps([TYPES, ...STYLE, { name: 'Build', command: 'npm run --silent build' }]);
+await runSteps([...TYPES_AND_STYLE, { name: 'Build', command: 'npm run --silent build' }]);
 await runSteps([
   { name: 'Web app in Chromium', command: 'npx playwright test' },
   {
