@@ -2,21 +2,20 @@ import type { Loggable } from '../entries';
 import type { Helping } from '../helpings';
 import { isCanned, type AskedAmount } from './askedAmounts';
 import { fact, type Evidence } from './evidence';
-import { kcalIn } from './helpingOptions';
-import { makerOf, type NameMatch } from './nameMatch';
+import { kcalIn } from './helpingOption';
+import { isWhatWasAsked, makerOf, type NameMatch } from './nameMatch';
 import { isInWrongState } from './option';
 import { isDetail } from './reading';
 import type { Line } from './senses';
 import { isAmountWord, isArticle } from './tokens';
-import { MAKING_WORDS } from './wordLists';
 
 /** What leads to a food with no amount: "made with milk" seldom adds a glass of it. */
 function leadTo({ tokens, kinds }: Line, from: number) {
+  if (tokens[from]!.isIngredient) return 'making';
   let at = from - 1;
   while (isDetail(kinds[at])) at--;
   const { role = 'break', word } = tokens[at] ?? {};
   if (role !== 'joiner') return role;
-  if (MAKING_WORDS.has(tokens[at - 1]?.word ?? '')) return 'making';
   return word === 'with' || word === 'and' || word === 'or' ? word : role;
 }
 
@@ -46,6 +45,10 @@ export function addWordingEvidence(
   if (!hasAmount) {
     const style = line.isProse ? 'prose' : 'list';
     evidence.add(fact`${style}.noAmount.after.${leadTo(line, asked.from)}`, 1);
+    evidence.add(
+      'prose.ingredientWords',
+      line.isProse && tokens[asked.from]!.isIngredient && match.explained.size,
+    );
     evidence.add('amount.missingAmongWeighed', line.isWeighed);
     evidence.add('prose.noAmount.later', line.isProse && asked.from > line.firstAmount);
     evidence.add(fact`prose.noAmount.${makerOf(match.food)}`, line.isProse);
@@ -57,7 +60,10 @@ export function addWordingEvidence(
   if (form !== 'ready' && !asked.state) evidence.add(fact`${form}.for.${sort}`, 1);
   evidence.add('state.wrong', isInWrongState({ asked, match }));
   const hasCookedForm = state === 'raw' || (state === 'dry' && counterpartId !== undefined);
-  evidence.add('state.uncookedAsAsked', asked.state === 'uncooked' && hasCookedForm);
+  evidence.add(
+    'state.uncookedAsAsked',
+    asked.state === 'uncooked' && hasCookedForm && isWhatWasAsked(match),
+  );
   evidence.add('holder.canned', isCanned(asked) && match.roles.has('canned'));
   evidence.add(fact`${makerOf(match.food)}.${sort}`, 1);
   if (state !== 'ready' && !asked.state) evidence.add(fact`${makerOf(match.food)}.${state}`, 1);
@@ -88,7 +94,7 @@ export function addSizeEvidence(
   if (asked.unit) return;
   const kcal = kcalIn(food, helping);
   const weight = helping.quantity * (helping.measure.amount ?? 0);
-  const isOneHelping = !asked.holder && !asked.size && (asked.quantity ?? 1) === 1;
+  const isOneHelping = !asked.holder && !asked.size && asked.quantity === undefined;
   const typed = isOneHelping ? 'helping' : (asked.quantity ?? 1) < 1 ? 'part' : 'count';
   evidence.add(fact`${typed}.kcal.high`, beyond(kcal, 600));
   evidence.add(fact`${typed}.kcal.low`, beyond(150, kcal + 20));

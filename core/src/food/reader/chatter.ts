@@ -60,11 +60,10 @@ export function withoutChatter(line: ParsedLine, kindOf: Map<string, WordKind>) 
         : (kindOf.get(spelling) ?? 'rare')
       : undefined,
   );
-  const isProse = isSentence(tokens, kinds);
+  const isProse = !line.recipe && isSentence(tokens, kinds);
   // A hyphen has done its work once numbers are read.
   const kept = tokens.map(
-    ({ word }, at) =>
-      word !== '-' && !((isProse || line.recipe) && kinds[at] && isChatter(line, kinds, at)),
+    ({ word }, at) => word !== '-' && !(isProse && kinds[at] && isChatter(line, kinds, at)),
   );
   const isKept = (_: unknown, at: number) => kept[at];
   return { tokens: tokens.filter(isKept), kinds: kinds.filter(isKept), isProse };

@@ -1,7 +1,7 @@
 import type { Loggable } from '../entries';
-import { usualHelping } from '../helpings';
+import { hasUsualAmount, usualHelping } from '../helpings';
 import type { KnownFood } from '../knownFoods';
-import { kcalIn } from './helpingOptions';
+import { kcalIn } from './helpingOption';
 import { isExact, isPackaged, wordsOf } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { bestFirst, bestOfEachFood, isGuessed, isInWrongState, type Option } from './option';
@@ -81,7 +81,15 @@ function withUsualAmount(option: Option, { last }: KnownFood) {
   const isOwnPortion = option.match.food.namedPortions?.some(
     (own) => own === option.helping.measure,
   );
-  if (!last || isOwnPortion || quantity !== undefined || unit || holder || size) return;
+  if (
+    !(last ?? hasUsualAmount(option.match.food)) ||
+    isOwnPortion ||
+    quantity !== undefined ||
+    unit ||
+    holder ||
+    size
+  )
+    return;
   option.helping = usualHelping(option.match.food, last);
   option.kcal = kcalIn(option.match.food, option.helping);
   option.fit = 'measured';

@@ -12,7 +12,8 @@ const isLoose = ({ match }: Option) =>
   wordsOf(match.food).lead.some((word) => !match.asked.has(word));
 
 const mentions = (one: Option, other: Option) =>
-  [...other.match.asked].some((word) => (one.match.roles.get(word) ?? ROLE.related) < ROLE.plain);
+  [...other.match.asked].filter((word) => (one.match.roles.get(word) ?? ROLE.related) < ROLE.plain)
+    .length;
 
 /** Whether the line should be cut between two options: "eggs toast" yes, "turkey burger" no. */
 export function junctionOf(line: Line, before: Option, after: Option, weights: Weights): Evidence {
@@ -24,7 +25,7 @@ export function junctionOf(line: Line, before: Option, after: Option, weights: W
   const counted = isCounted ? 'counted' : 'uncounted';
   evidence.add(
     fact`${style}.cut.repeats.${counted}`,
-    mentions(before, after) || mentions(after, before),
+    Math.max(mentions(before, after), mentions(after, before)),
   );
   if (between.some(isBoundary)) return evidence;
 

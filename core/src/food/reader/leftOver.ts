@@ -1,15 +1,16 @@
 import type { Option } from './option';
+import { isDetail } from './reading';
 import { saysHowCooked, type Line } from './senses';
 import { isArticle, isBoundary } from './tokens';
 import { DENYING_WORDS } from './wordLists';
 
 /** Whether leaving this token out could change what was eaten. */
-function matters({ tokens, kinds, isProse, recipe }: Line, at: number): boolean {
+function matters({ tokens, kinds, isProse }: Line, at: number): boolean {
   const token = tokens[at]!;
   if (token.role === 'number' || token.role === 'unit') return !isArticle(token);
   if (!kinds[at] || token.isDenied || DENYING_WORDS.has(token.word)) return false;
   if (kinds[at] === 'filler' || token.word === 'raw' || token.word.length < 2) return false;
-  return kinds[at] === 'food' || kinds[at] === 'rare' || !(isProse || recipe);
+  return kinds[at] === 'food' || kinds[at] === 'rare' || !isProse;
 }
 
 /** The phrase around an option, as far as `from` and `to` allow. */
@@ -47,8 +48,8 @@ export function foodlikePhrases({ tokens, kinds }: Line, from: number, to: numbe
     if (at > to || isBoundary(tokens[at])) {
       if (isFoodlike) phrases.push({ first, last: at - 1 });
       [first, isFoodlike] = [at + 1, false];
-    } else if (kinds[at] === 'food' || kinds[at] === 'rare') {
-      isFoodlike ||= !tokens[at]!.isDenied;
+    } else if (kinds[at] && (!isDetail(kinds[at]) || tokens[at - 1]?.role === 'unit')) {
+      isFoodlike ||= !tokens[at]!.isDenied && !tokens[at]!.isIngredient;
     }
   }
   return phrases;

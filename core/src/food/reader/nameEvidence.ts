@@ -1,5 +1,5 @@
 import { fact, type Evidence } from './evidence';
-import { isEveryday, makerOf, wordsOf, type NameMatch } from './nameMatch';
+import { isEveryday, isWhatWasAsked, makerOf, wordsOf, type NameMatch } from './nameMatch';
 import { ROLE, ROLE_NAMES } from './nameRoles';
 import type { Line } from './senses';
 import { isBoundary } from './tokens';
@@ -134,7 +134,15 @@ export function addNameEvidence(evidence: Evidence, line: Line, match: NameMatch
   evidence.add(fact`${maker}.standing`, standing);
   evidence.add(fact`${maker}.oddness`, oddness);
   evidence.add(fact`${maker}.strayFood`, strayFood);
-  evidence.add(fact`source.${food.source}`, 1);
+  // USDA's generic foods are the measure of the others.
+  evidence.add(
+    fact`source.${food.source}`,
+    maker !== 'generic' || !food.source?.startsWith('usda'),
+  );
+  evidence.add(
+    'generic.otherFood',
+    maker === 'generic' && match.roles.has([...match.asked].at(-1)!) && !isWhatWasAsked(match),
+  );
   evidence.add('everyday.exact', isEveryday(match));
   evidence.add('figures.doubtful', food.doubtful);
   evidence.add('figures.none', food.kcal === 0 && food.servingUnit === 'g');

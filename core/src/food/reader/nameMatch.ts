@@ -3,6 +3,7 @@ import type { KnownFood } from '../knownFoods';
 import { nameRoles, namingWords, ROLE, type Role, type Roles } from './nameRoles';
 import type { Candidate } from './reading';
 import type { Line, Sense } from './senses';
+import { KIND_WORDS, UNCOOKED_WORDS } from './wordLists';
 
 /** A food put forward for the tokens from `first` to `last`. */
 export interface Nominee {
@@ -97,6 +98,9 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
     for (const at of places) if (!explained.has(at)) explained.set(at, fit);
     for (const word of meant) asked.add(word);
   }
+  if ([...asked].some((word) => UNCOOKED_WORDS.has(word)) && nominee.food.state) {
+    for (const word of UNCOOKED_WORDS) asked.add(word);
+  }
   return explained.has(first) && explained.has(last)
     ? { nominee, food: nominee.food, first, last, roles, explained, asked }
     : undefined;
@@ -111,3 +115,11 @@ export const isEveryday = (match: NameMatch) =>
   match.food.source === 'starter' &&
   isExact(match) &&
   [...match.explained.values()].every(({ sense }) => sense.cost <= 0.1);
+
+/** As opposed to a food that only has those words: a jam sandwich is no jam. */
+export function isWhatWasAsked({ food, asked }: NameMatch) {
+  const { family, lead } = wordsOf(food);
+  return (
+    family.every((word) => asked.has(word) || KIND_WORDS.has(word)) || asked.has(lead.at(-1) ?? '')
+  );
+}

@@ -1,6 +1,6 @@
 import type { AskedAmount } from './askedAmounts';
 import type { Evidence } from './evidence';
-import type { HelpingOption } from './helpingOptions';
+import type { HelpingOption } from './helpingOption';
 import type { NameMatch } from './nameMatch';
 import { ROLE } from './nameRoles';
 import type { Sense } from './senses';

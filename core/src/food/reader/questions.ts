@@ -9,6 +9,8 @@ import { riskOf } from './risk';
 import { isDetail } from './reading';
 import type { Line } from './senses';
 
+const LEEWAY_IN_A_MEAL = 0.6;
+
 interface Setting {
   cut: Cut;
   /** The places of the tokens that the option does not account for. */
@@ -44,13 +46,17 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
   const { match, asked, fit, isHabit } = option;
   // Whoever taps a lower row has chosen its food, so only the first is judged by its risk.
   const isJudged = option === cut.chosen && !isHabit;
+  // The meal card shows every row before it is added, and a slip in one is a part of the whole.
+  const leeway = cut.from > 0 || cut.to < line.tokens.length - 1 ? LEEWAY_IN_A_MEAL : 0;
   const isPlain =
     fit === 'measured' &&
-    !option.helping.measure.estimated &&
+    (asked.holder !== undefined || !option.helping.measure.estimated) &&
     unmatched.length === 0 &&
     isEveryday(match);
   const isRisky =
-    isJudged && !isPlain && riskOf(line, cut, unmatched, model.risk).score > model.askAbove;
+    isJudged &&
+    !isPlain &&
+    riskOf(line, cut, unmatched, model.risk).score > model.askAbove + leeway;
 
   // What a phrase ends in is what it names, be that plain English: "white claw".
   const couldBeTheFood = (at: number) =>

@@ -1,15 +1,21 @@
-import type { Loggable } from '../entries';
 import { addAgreement } from './agreement';
 import { addSizeEvidence, addWordingEvidence } from './amountEvidence';
 import { askedAmounts } from './askedAmounts';
 import { Evidence, fact, type Weights } from './evidence';
-import { helpingOptions, kcalIn } from './helpingOptions';
+import { kcalIn } from './helpingOption';
+import { measureOut } from './measureOut';
 import { addNameEvidence, isBrandAsked } from './nameEvidence';
-import { isExact, makerOf, matchName, wordsOf, type NameMatch, type Nominee } from './nameMatch';
+import {
+  isExact,
+  isWhatWasAsked,
+  makerOf,
+  matchName,
+  type NameMatch,
+  type Nominee,
+} from './nameMatch';
 import { ROLE } from './nameRoles';
 import { bestFirst, type Option } from './option';
 import type { Line } from './senses';
-import { KIND_WORDS } from './wordLists';
 
 /** Only the best-named foods for some words are measured out. */
 const MOST_FOODS_MEASURED = 10;
@@ -31,13 +37,16 @@ function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Wei
   return askedAmounts(line, match).flatMap((asked) => {
     const ofWording = new Evidence(weights);
     addWordingEvidence(ofWording, line, match, asked);
-    return helpingOptions(line, match.food, asked)
+    return measureOut(line, match.food, asked)
       .map(({ helping, facts, fit }): Option => {
         const ofHelping = new Evidence(weights);
         for (const each of facts) ofHelping.add(each, 1);
         ofHelping.add(fact`amount.${fit}`, fit !== 'measured');
         addSizeEvidence(ofHelping, match.food, helping, asked);
-        const isUsual = helping.quantity === 1 && helping.measure === match.food.portions?.[0];
+        const isUsual =
+          fit === 'measured' &&
+          helping.quantity === 1 &&
+          helping.measure === match.food.portions?.[0];
         ofHelping.add(
           'plain.usual',
           isUsual && isPlain && !helping.measure.estimated && !asked.holder && !asked.unit,
@@ -67,19 +76,11 @@ function hasEveryWord({ kinds }: Line, { first, last, explained }: NameMatch) {
   return true;
 }
 
-/** A Nutella sandwich is no generic Nutella. */
-function isWhatItIs(food: Loggable, asked: Set<string>) {
-  const { family, lead } = wordsOf(food);
-  return (
-    family.every((word) => asked.has(word) || KIND_WORDS.has(word)) || asked.has(lead.at(-1) ?? '')
-  );
-}
-
 /** The options of the foods that answer to the same words. */
 function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Option[] {
   const complete = matches.filter((match) => hasEveryWord(line, match));
   const hasGeneric = complete.some(
-    ({ food, asked }) => makerOf(food) === 'generic' && isWhatItIs(food, asked),
+    (match) => makerOf(match.food) === 'generic' && isWhatWasAsked(match),
   );
   const hasProduct = complete.some(({ food }) => makerOf(food) === 'product');
   return matches
@@ -87,6 +88,8 @@ function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Op
       const evidence = new Evidence(weights);
       const maker = makerOf(match.food);
       addNameEvidence(evidence, line, match);
+      const isRelated = [...match.explained.values()].some(({ role }) => role === ROLE.related);
+      evidence.add('related.besideProduct', isRelated && hasProduct);
       if (maker !== 'generic') {
         const isAsked = isBrandAsked(line, match);
         evidence.add(fact`${maker}.brandAsked`, isAsked);

@@ -28,6 +28,8 @@ export interface Token {
   value?: number;
   /** Follows "no" or "without". */
   isDenied?: boolean;
+  /** Follows "made with", and has no amount of its own. */
+  isIngredient?: boolean;
 }
 
 const NUMBER = String.raw`(?:\d+[ -])?\d[/⁄]\d{1,2}(?!\d)|(?:\d+ ?)?[¼-¾⅐-⅞]|\d+(?:[.,]\d+)*|(?<![\p{L}.])\.\d+`;

@@ -45,7 +45,7 @@ export const FILLER_WORDS = wordSet(`
   fresh raw plain regular ripe organic homemade home made
   large medium small some my
   slice sliced chopped diced piece cup glass bowl plate bottle can serving handful scoop
-  boneless skinless leftover heaped level`);
+  boneless skinless classic leftover heaped level`);
 
 /** Words that may stand between two foods, or inside the name of one. */
 export const JOINING_WORDS = wordSet('and n with plus then on in over alongside or but');
@@ -61,7 +61,7 @@ export const GRAMMAR_WORDS = wordSet(`
 /** Words for food at large, which say nothing of what it was. */
 export const VAGUE_WORDS = wordSet(`
   food meal dish snack treat dessert drink beverage breakfast brunch lunch dinner supper
-  topping filling style type flavor flavour mix blend combination delicious classic`);
+  topping filling style type flavor flavour mix blend combination`);
 
 /** After these a number is part of the name: "5 hour energy", "6 inch sub". */
 export const NAMED_AFTER_A_NUMBER = wordSet('percent hour minute min day year inch in cm am pm');

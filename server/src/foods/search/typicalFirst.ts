@@ -1,7 +1,7 @@
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { median } from './median';
 import { firstProductIn, roleOf, termOf, type SearchIndex } from './searchIndex';
-import { COST_UNASKED, costOfOddCalories, UNWEIGHED } from './weights';
+import { COST, COST_UNASKED, costOfOddCalories, UNWEIGHED } from './weights';
 
 /** How many of the best products show what is typical. */
 const SAMPLE_SIZE = 30;
@@ -41,6 +41,7 @@ export function typicalFirst(hits: Hit[], index: SearchIndex, asked: Set<number>
     hit.score -= costOfOddCalories(productKcals[hit.food - firstProduct]!, typicalKcal);
     for (let at = wordStarts[hit.food]!; at < wordStarts[hit.food + 1]!; at++) {
       const term = termOf(words[at]!);
+      if (roleOf(words[at]!) === ROLE.plain && !asked.has(term)) hit.score -= COST.flourish;
       const share = (uses.get(term) ?? 0) / sample.length;
       if (share === 0 || asked.has(term) || roleOf(words[at]!) !== ROLE.product) continue;
       hit.score += 0.9 * Math.min(1, (share / IMPLIED_SHARE) ** 2) * COST_UNASKED[ROLE.product]!;

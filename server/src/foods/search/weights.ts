@@ -69,6 +69,8 @@ export const COST = {
   nothingInName: 0.5,
   /** Finding a food word only in the brand: the oats of a Quaker Oats syrup. */
   foodWordInBrand: 0.7,
+  /** A product's "classic" or "natural", beside one that is named just as typed. */
+  flourish: 0.15,
   synonym: 0.1,
   /** Taking a food for the kind that it belongs to: stout for beer. */
   broader: 0.8,
