@@ -6,9 +6,7 @@ import {
   helpingOf,
   isAllowed,
   itemFor,
-  portionsOf,
   unitMeasure,
-  unitsOf,
   usualHelping,
 } from '../helpings';
 import { withNamedPortions } from '../namedPortions';

@@ -13,7 +13,8 @@ function eaten(what: any, meal: string, daysAgo = 0, servings = 1) {
   return { ...item, id: 'entry', meal, date, servings, createdAt: `${date}T12:00:00Z` };
 }
 const own = (name: string, more = {}) => ({ ...food(name), id: name, createdAt: '2026', ...more });
-const knowing = (entries: any[], ownFoods: any[] = []) => new KnownFoods(eatenFoodsOf(entries), ownFoods, TODAY);
+const knowing = (entries: any[], ownFoods: any[] = []) =>
+  new KnownFoods(eatenFoodsOf(entries), ownFoods, TODAY);
 const names = (list: any[]) => list.map((known) => known.food.name);
 const keysOf = (code: string, type?: string) => (readBarcode(code, type) as any).keys;
 

@@ -111,16 +111,26 @@ function factsOn(request: Request, counter: Counter, counters: Counter[]): strin
   if (!size) note(fact`unasked.${ownSize}`, !isUsual || food.source === 'menustat');
   else facts.push(size === portion.size ? 'same.size' : fact`scaled.${ownSize}`);
 
-  if (isUsual)
+  // The catalogue lists the likeliest of each kind first.
+  const held = holderFit(request, counter);
+  const isLikelier = (other: Counter) =>
+    other.as === as &&
+    (other.portion.isUsual || (other.portion.size?.factor ?? 1) === 1) &&
+    holderFit(request, other) === held;
+  const isSecond = !size && counters.slice(0, counters.indexOf(counter)).some(isLikelier);
+  note(
+    'everyday.unusual',
+    !isUsual && food.source === 'starter' && (want === 'bare' || want === 'plural'),
+  );
+  if (isUsual) {
     facts.push(fact`${want}.${isCountable(counter) ? 'usualOne' : 'usual'}`, fact`usual.${as}`);
+  } else if (isSecond) facts.push('portion.secondOfItsKind');
   else {
     const ofUsual = (measure.amount ?? 0) / (usual.measure.amount ?? NaN);
     if (words.at(-1) === usual.words.at(-1)) facts.push(fact`${want}.likeUsual`);
     if (!size && ofUsual > 0.7 && ofUsual < 1.4) facts.push(fact`${want}.nearUsual`);
-    note('everyday.unusual', food.source === 'starter' && (want === 'bare' || want === 'plural'));
   }
 
-  const held = holderFit(request, counter);
   const isOne = as === portion.kind;
   const isNamed = isOne && words.some((word) => typed.includes(word));
   if (held) facts.push(fact`${want}.${held}`);
@@ -142,15 +152,6 @@ function factsOn(request: Request, counter: Counter, counters: Counter[]): strin
     [roles, PLAIN_WORDS, HOLDERS, SIZES, UNITS].some((all) => all.has(word));
   note('portion.particular', words.length > 1 && !words.every(isKnown));
   note(isUsual ? 'portion.estimatedUsual' : 'portion.estimated', measure.estimated);
-  // The catalogue lists the likeliest of each kind first.
-  const isLikelier = (other: Counter) =>
-    other.as === as &&
-    (other.portion.isUsual || (other.portion.size?.factor ?? 1) === 1) &&
-    holderFit(request, other) === held;
-  note(
-    'portion.secondOfItsKind',
-    !size && counters.slice(0, counters.indexOf(counter)).some(isLikelier),
-  );
   return facts;
 }
 

@@ -133,7 +133,7 @@ export function addNameEvidence(evidence: Evidence, line: Line, match: NameMatch
   evidence.add(fact`prose.${maker}`, line.isProse);
   evidence.add(fact`${maker}.standing`, standing);
   evidence.add(fact`${maker}.oddness`, oddness);
-  evidence.add(fact`${maker}.strayFood`, strayFood);
+  evidence.add(fact`${maker}.strayFood`, maker !== 'generic' && strayFood);
   // USDA's generic foods are the measure of the others.
   evidence.add(
     fact`source.${food.source}`,

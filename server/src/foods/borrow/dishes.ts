@@ -44,6 +44,8 @@ export function serveAsDish(food: FoodDraft, dishWords: Set<string>): void {
     usual.kind === 'volume' ||
     usual.noun === 'serving' ||
     (usual.estimated && usual.count > 3);
+  // The everyday list states its own default.
+  if (food.source === 'starter') return;
   if (!isLoose || state !== 'ready' || unit !== 'g' || per100.kcal > 320) return;
   if (parts.heads.some((head) => NO_MEALS.has(head))) return;
 
