@@ -11,16 +11,17 @@ export interface Builder {
   ended: Promise<{ hasBuilt: boolean; skipped: string[] }>;
 }
 
+const extension = extname(import.meta.url);
+export const BUILDER_ENTRY = new URL(`builderProcess${extension}`, import.meta.url);
+
 /** Runs `replaceCatalogue` in a process of its own. */
 export function forkBuilder({ report, ...order }: BuildOptions): Builder {
-  const extension = extname(import.meta.url);
-  const entry = fileURLToPath(new URL(`builderProcess${extension}`, import.meta.url));
   // A build makes millions of short-lived objects, which a larger nursery collects more cheaply.
   const execArgv = [
     '--max-semi-space-size=48',
     ...(extension === '.ts' ? ['--import', 'tsx'] : []),
   ];
-  const child = fork(entry, [JSON.stringify(order)], { execArgv });
+  const child = fork(fileURLToPath(BUILDER_ENTRY), [JSON.stringify(order)], { execArgv });
   const skipped: string[] = [];
   child.on('message', (message: BuilderMessage) =>
     'line' in message ? report(message.line) : skipped.push(message.skipped),

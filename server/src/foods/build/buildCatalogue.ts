@@ -3,19 +3,21 @@ import { setImmediate as handlePendingEvents } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { LabelledProducts } from '../borrow/labelledProducts';
 import { CatalogueWriter } from '../file/catalogueWriter';
+import { mergedInThread } from '../mergeThread';
 import { readSource } from '../sources/readSource';
 import { isProductRow, type MenuRow, type ProductRow, type GenericRow } from '../sources/sourceRow';
 import { finishProduct } from './finishProduct';
 import { GenericFoods } from './genericFoods';
 import { menuFoods } from './menuFoods';
-import { mergeProduct } from './mergeProduct';
+import { BATCH, mergedBatches } from './mergedBatches';
 import { PackWords } from './packWords';
 import { productKeys } from './productKeys';
 import { Staging } from './staging';
 import { counted, Tally } from './tally';
 
 const ROWS_PER_REPORT = 200_000;
-const PRODUCTS_BETWEEN_EVENTS = 2000;
+/** Fewer rows are merged sooner than a thread starts. */
+const ROWS_WORTH_A_THREAD = 20_000;
 
 export type Report = (line: string) => void;
 
@@ -42,26 +44,28 @@ export class Build {
     this.report(`Reading ${name}`);
     const tally = new Tally();
     const otherRows: (GenericRow | MenuRow)[] = [];
+    const products: ProductRow[] = [];
     let rows = 0;
-    await this.staging.allOrNone(() =>
-      readSource(name, path, (row) => {
+    await this.staging.allOrNone(async () => {
+      await readSource(name, path, (row) => {
         if (!row) tally.add('notAFood');
-        else if (isProductRow(row)) this.takeProduct(row, tally);
+        else if (isProductRow(row)) products.push(row);
         else otherRows.push(row);
+        if (products.length === BATCH) this.takeProducts(products.splice(0), tally);
         if (++rows % ROWS_PER_REPORT === 0) this.report(`  ${counted(rows)} rows so far`);
-      }),
-    );
+      });
+      this.takeProducts(products, tally);
+    });
     this.tally.addAll(tally);
     for (const row of otherRows) this.take(row);
     this.report(`  ${counted(rows)} rows in all`);
   }
 
-  private takeProduct(row: ProductRow, tally: Tally): void {
-    this.packWords.addProduct(row);
-    for (const key of productKeys(row, tally)) {
-      this.staging.add(key, row);
-      this.labelled.add(key, row);
-    }
+  private takeProducts(rows: ProductRow[], tally: Tally): void {
+    for (const row of rows) this.packWords.addProduct(row);
+    const filed = rows.flatMap((row) => productKeys(row, tally).map((key) => ({ key, row })));
+    for (const { key, row } of filed) this.staging.add(key, row);
+    for (const { key, row } of filed) this.labelled.add(key, row);
   }
 
   private take(row: GenericRow | MenuRow): void {
@@ -78,14 +82,19 @@ export class Build {
     for (const food of menuFoods(this.menuRows.splice(0), tally)) writer.add(food);
 
     this.report('Merging products');
-    let products = 0;
-    for (const [key, rows] of this.staging.byKey()) {
-      const product = mergeProduct(key, rows, this.packWords, tally);
-      const food = product && finishProduct(product, labelled, this.generics, tally);
-      if (food) writer.add(food);
-      if (++products % ROWS_PER_REPORT === 0) this.report(`  ${counted(products)} so far`);
+    const { path: stagingPath, rows } = this.staging.finish();
+    const merge = rows < ROWS_WORTH_A_THREAD ? mergedBatches : mergedInThread;
+    let merged = 0;
+    for await (const batch of merge({ stagingPath, packWords: this.packWords })) {
+      const foods = batch.products.map(
+        (product) => product && finishProduct(product, labelled, this.generics, tally),
+      );
+      writer.add(...foods.filter((food) => food !== undefined));
+      tally.addAll(batch.tally);
+      merged += foods.length;
+      if (merged % ROWS_PER_REPORT === 0) this.report(`  ${counted(merged)} so far`);
       // Lets a builder notice that its server has gone.
-      if (products % PRODUCTS_BETWEEN_EVENTS === 0) await handlePendingEvents();
+      await handlePendingEvents();
     }
 
     this.report('Indexing');

@@ -16,12 +16,17 @@ export class CatalogueWriter {
     this.insertKey = db.prepare('INSERT INTO rows_by_key VALUES (?, ?)');
   }
 
-  add(food: CatalogueFood): void {
-    this.foods++;
-    const row = isBarcodeKey(food.key) ? Number(food.key) : -this.foods;
-    this.insert.run(row, storeFood(food));
-    if (row < 0) this.insertKey.run(food.key, row);
-    this.index.add(food, row);
+  add(...foods: CatalogueFood[]): void {
+    const stored = foods.map((food) => {
+      this.foods++;
+      const row = isBarcodeKey(food.key) ? Number(food.key) : -this.foods;
+      return { food, row, json: storeFood(food) };
+    });
+    for (const { food, row, json } of stored) {
+      this.insert.run(row, json);
+      if (row < 0) this.insertKey.run(food.key, row);
+    }
+    for (const { food, row } of stored) this.index.add(food, row);
   }
 
   finish(): { foods: number; listed: number } {
