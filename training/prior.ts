@@ -55,6 +55,8 @@ const AT_MOST = {
   'portion.secondOfItsKind': -1.2,
   'unasked.plain': 0,
   'source.cofid': 0,
+  'helping.kcal': 0.4,
+  'any.besidePlain': -1,
   'unasked.denied': -0.5,
   'list.skips.rare': -3,
   'list.skips.food': -1.5,

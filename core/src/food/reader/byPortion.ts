@@ -56,7 +56,7 @@ function countersFor({ food, holder, quantity, want }: Request): Counter[] {
     if (holder?.word === 'serving' && (!isUsual || count !== 1)) continue;
 
     const isDivided = kind === 'item' ? quantity !== undefined : count < 1 && lacks(kind);
-    const isHeaped = holder !== undefined || portions[0]!.kind !== 'whole';
+    const isHeaped = holder !== undefined || !['whole', 'slice'].includes(portions[0]!.kind);
     if (!isMeasuredOut && (count === 1 || isDivided)) add(kind, 1 / count);
     else if (isCup && isHeaped && lacks('cup') && !(isUsual && count === 1)) add('cup', 1 / count);
   }

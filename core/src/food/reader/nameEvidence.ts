@@ -3,7 +3,7 @@ import { isEveryday, isWhatWasAsked, makerOf, wordsOf, type NameMatch } from './
 import { ROLE, ROLE_NAMES } from './nameRoles';
 import type { Line } from './senses';
 import { isBoundary } from './tokens';
-import { COOKING_WORDS, PROCESSING_WORDS, VARIANT_WORDS } from './wordLists';
+import { COOKING_WORDS, PROCESSING_WORDS, UNCOOKED_WORDS, VARIANT_WORDS } from './wordLists';
 
 const JOINS_FOODS = / (?:and|&|'?n'?|with|on|in) /i;
 
@@ -42,8 +42,9 @@ function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, maker: 
     evidence.add(fact`explains.${kind}`, 1);
     evidence.add(fact`${maker}.explains.${kind}`, 1);
     evidence.add(fact`prose.explains.${kind}`, line.isProse);
-    evidence.add(fact`as.${ROLE_NAMES[role]}`, 1);
-    if (role >= ROLE.brand) evidence.add(fact`as.${ROLE_NAMES[role]}.${kind}`, 1);
+    evidence.add(fact`as.${ROLE_NAMES[role]}`, !UNCOOKED_WORDS.has(token.word));
+    if (role >= ROLE.brand && role !== ROLE.implied)
+      evidence.add(fact`as.${ROLE_NAMES[role]}.${kind}`, 1);
     evidence.add('name.deniesWrongly', Boolean(token.isDenied) !== (role === ROLE.denied));
     if (sense.how === 'typed') continue;
     evidence.add(fact`by.${sense.how}`, 1 / sense.places.length);
@@ -95,7 +96,7 @@ function addWordOrder(evidence: Evidence, line: Line, match: NameMatch, maker: s
     isLead &&= !isBoundary(token) || token.word === 'and';
     const word = match.explained.get(at)?.sense.meant.at(-1);
     if (word && isLead && (line.kinds[at] !== 'describing' || !typedHead)) typedHead = word;
-    const place = word ? inOrder.indexOf(word) : -1;
+    const place = word && !UNCOOKED_WORDS.has(word) ? inOrder.indexOf(word) : -1;
     if (place < 0) continue;
     evidence.add(fact`${maker}.inOrder`, before >= 0 && place === before + 1);
     evidence.add(fact`${maker}.outOfOrder`, place < before);

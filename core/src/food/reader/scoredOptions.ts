@@ -31,9 +31,10 @@ function groupedBy<Item>(items: Item[], keyOf: (item: Item) => number): Item[][]
   return [...groups.values()];
 }
 
+/** The food of someone who says just these words. */
+const isPlain = (match: NameMatch) => (match.nominee.listed?.standing ?? 0) > 0 && isExact(match);
+
 function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Weights): Option[] {
-  // The survey's own amount for someone who named the food and said no more.
-  const isPlain = (match.nominee.listed?.standing ?? 0) > 0 && isExact(match);
   return askedAmounts(line, match).flatMap((asked) => {
     const ofWording = new Evidence(weights);
     addWordingEvidence(ofWording, line, match, asked);
@@ -49,7 +50,7 @@ function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Wei
           helping.measure === match.food.portions?.[0];
         ofHelping.add(
           'plain.usual',
-          isUsual && isPlain && !helping.measure.estimated && !asked.holder && !asked.unit,
+          isUsual && isPlain(match) && !helping.measure.estimated && !asked.holder && !asked.unit,
         );
         const score = ofName.score + ofWording.score + ofHelping.score;
         const kcal = kcalIn(match.food, helping);
@@ -82,6 +83,9 @@ function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Op
   const hasGeneric = complete.some(
     (match) => makerOf(match.food) === 'generic' && isWhatWasAsked(match),
   );
+  const hasPlain = complete.some(
+    (match) => isPlain(match) && [...match.asked].every((word) => match.roles.has(word)),
+  );
   const hasProduct = complete.some(({ food }) => makerOf(food) === 'product');
   return matches
     .map((match) => {
@@ -90,6 +94,7 @@ function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Op
       addNameEvidence(evidence, line, match);
       const isRelated = [...match.explained.values()].some(({ role }) => role === ROLE.related);
       evidence.add('related.besideProduct', isRelated && hasProduct);
+      evidence.add('any.besidePlain', hasPlain && !isExact(match));
       if (maker !== 'generic') {
         const isAsked = isBrandAsked(line, match);
         evidence.add(fact`${maker}.brandAsked`, isAsked);
