@@ -8,7 +8,7 @@ import { pauseBetweenClicks } from './support/taps';
 
 const output = (program, ...args) => execFileSync(program, args, { encoding: 'utf8' }).trim();
 
-test('the packed command serves the app outside the checkout, and a food can be logged', async ({
+test('the packed command serves the app outside the checkout, and a meal can be logged', async ({
   page,
 }) => {
   const folder = mkdtempSync(join(tmpdir(), 'health-tracker-package-'));
@@ -35,12 +35,9 @@ test('the packed command serves the app outside the checkout, and a food can be 
     .getByLabel('6-digit code')
     .fill(await server.printed(`Sign-in code for ${email}: `, linesBefore));
   await page.getByRole('button', { name: /^Search/ }).click();
-  await page.keyboard.type('banana');
-  await page
-    .getByRole('button', { name: /^Add .*Banana/ })
-    .first()
-    .click();
-  await expect.poll(async () => (await server.call('GET', '/me', token)).totalXp).toBe(5);
+  await page.keyboard.type('a banana and 2 eggs');
+  await page.getByRole('button', { name: /^Add all/ }).click();
+  await expect.poll(async () => (await server.call('GET', '/me', token)).totalXp).toBe(10);
 
   await server.stop();
   rmSync(folder, { recursive: true });
