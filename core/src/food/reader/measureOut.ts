@@ -103,6 +103,8 @@ export function measureOut(line: Line, food: Loggable, asked: AskedAmount): Help
     const helping = savable(food, option.helping);
     return helping ? { ...option, helping } : [];
   });
-  if (allowed.length > 0) return allowed;
+  // A knob or a splash is never a whole helping.
+  const isSlight = asked.holder?.family === 'dab' && allowed.some(({ fit }) => fit === 'measured');
+  if (allowed.length > 0) return allowed.filter(({ fit }) => !isSlight || fit === 'measured');
   return [{ helping: defaultHelping(food), facts: [], fit: 'unknown' }];
 }

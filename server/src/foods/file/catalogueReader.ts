@@ -1,6 +1,7 @@
 import { readBarcode } from '@tracker/core/food/barcode';
 import type { Food, FoodSearchAnswer } from '@tracker/core/food/food';
 import Database from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
 import { GenericFoods } from '../build/genericFoods';
 import { Tally } from '../build/tally';
 import { FoodSearch } from '../search/foodSearch';
@@ -8,6 +9,8 @@ import { loadIndex } from '../search/searchIndex';
 import { CatalogueWriter } from './catalogueWriter';
 import { isIntact } from './checksum';
 import { FORMAT, isBarcodeKey, keyOfId, loadFood } from './format';
+
+const RECENT_FOODS = 4000;
 
 export class OtherFormat extends Error {
   constructor(readonly newer: boolean) {
@@ -23,6 +26,12 @@ export class CatalogueReader {
   hasFailed = false;
   private readonly select: Database.Statement<[number], string>;
   private readonly selectRow: Database.Statement<[string], number>;
+
+  /** One keystroke's foods are mostly the next one's, and the reader remembers them by identity. */
+  private readonly recent = new LRUCache<number, Food[]>({
+    max: RECENT_FOODS,
+    memoMethod: (row) => this.select.all(row).map(loadFood),
+  });
 
   private constructor(private readonly db: Database.Database) {
     const format = Number(db.pragma('user_version', { simple: true }));
@@ -63,10 +72,7 @@ export class CatalogueReader {
 
   foodsAt(rows: number[]): Food[] {
     try {
-      return rows
-        .map((row) => this.select.get(row))
-        .filter((stored) => stored !== undefined)
-        .map(loadFood);
+      return rows.flatMap((row) => this.recent.memo(row));
     } catch (error) {
       this.hasFailed = true;
       throw error;

@@ -1,5 +1,4 @@
 import { readBarcode } from '@tracker/core/food/barcode';
-import type { Food } from '@tracker/core/food/food';
 import { cutLine } from '@tracker/core/food/reader/cutLine';
 import { MODEL } from '@tracker/core/food/reader/model';
 import { catalogueNominees } from '@tracker/core/food/reader/nominees';
@@ -10,7 +9,6 @@ import { takeQuickCalories } from '@tracker/core/food/reader/quickCalories';
 import type { Candidate, Findings, LineOptions } from '@tracker/core/food/reader/reading';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { nameEnds, withSenses, type Line } from '@tracker/core/food/reader/senses';
-import { LRUCache } from 'lru-cache';
 import type { CatalogueReader } from '../file/catalogueReader';
 import type { FoodSearch } from '../search/foodSearch';
 import { roleOf, termOf } from '../search/searchIndex';
@@ -24,7 +22,6 @@ const TRIED = { generic: 14, product: 9 };
 const TRIED_WITHIN = { generic: 2, product: 0 };
 /** How many foods an answer holds for each part, and about how many in all. */
 const SENT = { most: 10, fewest: 4, inAll: 50 };
-const REMEMBERED_FOODS = 4000;
 
 const brief = (value: number) => Math.round(value * 100) / 100;
 
@@ -35,17 +32,11 @@ export class LineFinder {
   private readonly search: FoodSearch;
   private readonly notes: WordNotes;
   private readonly generics: GenericFinder;
-  /** The reader remembers what it has worked out for as long as a food's object lives. */
-  private readonly foods: LRUCache<number, Food>;
 
   constructor(private readonly catalogue: CatalogueReader) {
     const { index, lexicon } = (this.search = catalogue.foodSearch);
     this.generics = new GenericFinder(index, lexicon);
     this.notes = new WordNotes(index, lexicon, this.generics);
-    this.foods = new LRUCache({
-      max: REMEMBERED_FOODS,
-      memoMethod: (food) => catalogue.foodsAt([index.rows[food]!])[0]!,
-    });
   }
 
   /** The candidates for the best way to cut the line, with their closest rivals. */
@@ -129,7 +120,7 @@ export class LineFinder {
       else if (role === ROLE.otherName) otherWords.push(spelling);
     }
     return {
-      food: this.foods.memo(food),
+      food: this.catalogue.foodsAt([index.rows[food]!])[0]!,
       start: tokens[span.first]!.start,
       end: tokens[span.last]!.end,
       standing: brief(index.standings[food]!),
