@@ -22,6 +22,7 @@ export interface AskedAmount {
 }
 
 const MOST_WORDS_BETWEEN = 6;
+const MOST_WORDS_IN_AN_AMOUNT = 10;
 const isLink = (token?: Token) => token?.word === 'of' || token?.word === 'x';
 const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
 
@@ -46,7 +47,7 @@ function startsBefore(line: Line, first: number): number[] {
 
   const starts = [first];
   const isApart = kinds.slice(at + 1, first).some((kind) => kind && kind !== 'describing');
-  for (; ; at--) {
+  for (const limit = at - MOST_WORDS_IN_AN_AMOUNT; at > limit; at--) {
     const isBracketed = text[tokens[at]!.start - 1] === '(' && isAmountWord(tokens[at - 1]);
     if (isBracketed || goTogether(tokens, at - 1)) {
       if (tokens[at - 1]!.role !== 'number' && isAmountWord(tokens[at])) starts.push(at);
@@ -57,7 +58,7 @@ function startsBefore(line: Line, first: number): number[] {
     at -= between;
   }
   while (!isAmountWord(tokens[at])) at++;
-  if (kinds[at - 1] && !line.isProse) return [...new Set([...starts, at])];
+  if (kinds[at - 1] && !line.isProse) return [...new Set([...starts.slice(0, 2), at])];
   return isApart ? [first, at] : [at];
 }
 
@@ -81,12 +82,13 @@ function endsAfter({ tokens }: Line, last: number): number[] {
 
   const isApart = hasComma || tokens.slice(last + 1, at).some(({ role }) => role === 'name');
   const ends = [last];
-  for (; goTogether(tokens, at); at++) {
+  for (const limit = at + MOST_WORDS_IN_AN_AMOUNT; at < limit && goTogether(tokens, at); at++) {
     if (tokens[at]!.role === 'unit' || tokens[at]!.role === 'holder') ends.push(at);
   }
   if (tokens[at]!.word === 'of') return ends.filter((end) => end < at - 1 || end === last);
   const next = tokens[at + 1];
-  if (next?.role === 'name' && !saysHowCooked(next)) return hasComma ? [last] : [...ends, at];
+  if (next?.role === 'name' && !saysHowCooked(next))
+    return hasComma ? [last] : [...ends.slice(0, 2), at];
   return isApart ? [last, at] : [at];
 }
 

@@ -14,6 +14,7 @@ import {
   LINE_REFUSALS,
   LONGEST_LINE,
   MOST_FOODS_IN_A_LINE,
+  MOST_NAME_WORDS,
   type Findings,
   type LineOptions,
   type LinePart,
@@ -73,6 +74,10 @@ export function readLine(text: string, sources: Sources): LineReading {
   const quick = takeQuickCalories(parsed);
   const guesses = [...(findings?.guesses ?? []), ...ownCompletions(parsed, known)];
   const line = withSenses(parsed, { words: findings?.words ?? [], guesses });
+  const { occasion } = line;
+  const refused = { parts: [], occasion, refusal: LINE_REFUSALS.tooManyFoods };
+  if (findings && line.nameWords > MOST_NAME_WORDS) return refused;
+
   const listed = catalogueNominees(line, findings?.candidates ?? []);
   const player = { habitOf: (mine: KnownFood) => known.habitOf(mine, meal), isOffline: !findings };
   const stretches = scoredOptions(line, withOwnNominees(line, listed, known), model.score).map(
@@ -84,7 +89,5 @@ export function readLine(text: string, sources: Sources): LineReading {
     .sort((a, b) => a.first - b.first)
     .map(({ first, ...part }) => part);
 
-  const { occasion } = line;
-  if (parts.length <= MOST_FOODS_IN_A_LINE) return { parts, occasion };
-  return { parts: [], occasion, refusal: LINE_REFUSALS.tooManyFoods };
+  return parts.length <= MOST_FOODS_IN_A_LINE ? { parts, occasion } : refused;
 }

@@ -5,9 +5,11 @@ import type { Helping } from '../helpings';
 
 export const LONGEST_LINE = 1000;
 export const MOST_FOODS_IN_A_LINE = 30;
+/** More than that many foods need. Such a line is refused unread. */
+export const MOST_NAME_WORDS = 100;
 export const LINE_REFUSALS = {
   tooLong: 'A line can be up to 1,000 characters. Log it in two parts',
-  tooManyFoods: 'A line can hold up to 30 foods. Log it in two parts',
+  tooManyFoods: 'A line can hold up to 30 foods, named in up to 100 words. Log it in two parts',
 };
 
 /** A food with the amount that one tap would log. */

@@ -23,10 +23,16 @@ export interface Line extends ParsedLine {
   /** A sentence, where most words name no food. */
   isProse: boolean;
   isWeighed: boolean;
+  nameWords: number;
   firstAmount: number;
 }
 
-const MOST_WORDS_IN_A_NAME = 12;
+/** With more name words than this, less is tried for each, so that no line holds the server long. */
+const LONG_LINE = 25;
+const LONGEST_NAME = {
+  usual: { tokens: 16, amountWords: 2 },
+  inALongLine: { tokens: 5, amountWords: 0 },
+};
 
 /** The 7 of "7 up" and the pound of "pound cake" may be part of a name, but not "7 g" or "cup of". */
 function mayName(tokens: Token[], at: number) {
@@ -89,6 +95,7 @@ export function withSenses(parsed: ParsedLine, notes: Pick<Findings, 'words' | '
   const { tokens } = line;
   return {
     ...line,
+    nameWords: line.kinds.filter(Boolean).length,
     firstAmount: [...tokens, undefined].findIndex((token) => !token || isAmountWord(token)),
     isWeighed: tokens.some(({ role, word }) => role === 'unit' && UNITS.get(word)?.name === 'g'),
     senses: tokens.map(({ word }, at) =>
@@ -101,12 +108,14 @@ export const saysHowCooked = ({ word }: Token) =>
   UNCOOKED_WORDS.has(word) || COOKING_WORDS.has(word);
 
 /** The tokens at which a food's name that starts at `first` may end. */
-export function nameEnds({ tokens, senses }: Line, first: number): number[] {
+export function nameEnds({ tokens, senses, nameWords }: Line, first: number): number[] {
   const ends: number[] = [];
   if (!senses[first]?.length || tokens[first]!.isDenied) return ends;
   let isNamed = false;
   let isMeasured = false;
-  for (let at = first; at < tokens.length && ends.length < MOST_WORDS_IN_A_NAME; at++) {
+  const longest = LONGEST_NAME[nameWords > LONG_LINE ? 'inALongLine' : 'usual'];
+  const end = Math.min(tokens.length, first + longest.tokens);
+  for (let at = first; at < end && (isNamed || at <= first + longest.amountWords); at++) {
     const token = tokens[at]!;
     const next = tokens[at + 1];
     // "and 2" starts another food, where "on a bun" need not.
@@ -116,6 +125,7 @@ export function nameEnds({ tokens, senses }: Line, first: number): number[] {
       !(isArticle(next) && /^(?:with|on|in)$/.test(token.word));
     if (token.role === 'break' || token.role === 'energy' || startsAnother) break;
     if (isBoundary(token) && !isNamed) break;
+    if (nameWords > LONG_LINE && token.role === 'number') break;
     if (isMeasured && token.role === 'name' && !saysHowCooked(token)) break;
     isNamed ||= token.role === 'name';
     isMeasured ||= token.role === 'unit' && at > first;

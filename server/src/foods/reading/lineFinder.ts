@@ -6,7 +6,12 @@ import { bestOfEachFood } from '@tracker/core/food/reader/option';
 import { scoredOptions } from '@tracker/core/food/reader/scoredOptions';
 import { parseLine } from '@tracker/core/food/reader/parseLine';
 import { takeQuickCalories } from '@tracker/core/food/reader/quickCalories';
-import type { Candidate, Findings, LineOptions } from '@tracker/core/food/reader/reading';
+import {
+  MOST_NAME_WORDS,
+  type Candidate,
+  type Findings,
+  type LineOptions,
+} from '@tracker/core/food/reader/reading';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { nameEnds, withSenses, type Line } from '@tracker/core/food/reader/senses';
 import type { CatalogueReader } from '../file/catalogueReader';
@@ -20,6 +25,8 @@ import { WordNotes } from './wordNotes';
 /** How many foods are scored for some words, and for words within a longer name that fits. */
 const TRIED = { generic: 14, product: 9 };
 const TRIED_WITHIN = { generic: 2, product: 0 };
+/** In a whole line. Past this, each stretch keeps only its best few. */
+const MOST_TRIED = 300;
 /** How many foods an answer holds for each part, and about how many in all. */
 const SENT = { most: 10, fewest: 4, inAll: 50 };
 
@@ -72,13 +79,14 @@ export class LineFinder {
     takeQuickCalories(parsed);
     const notes = this.notes.on(parsed);
     const line = withSenses(parsed, notes);
+    if (line.nameWords > MOST_NAME_WORDS) return { line, findings: { ...notes, candidates: [] } };
     const spansFrom = line.tokens.map((_, first): Span[] => {
       const ends = nameEnds(line, first);
       if (ends.length === 0) return [];
       return this.generics.find(line, first, ends).map((found) => ({ ...found, first }));
     });
 
-    const candidates: Candidate[] = [];
+    const found: { span: Span; hit: Hit; rank: number }[] = [];
     let explainedTo = -1;
     for (const spans of spansFrom) {
       const longest = spans.findLast(({ isExplained }) => isExplained)?.last ?? -1;
@@ -87,25 +95,35 @@ export class LineFinder {
         const isPhrase = isWholePhrase(line, span);
         const isWithin = (span.last <= explainedTo || span.last < longest) && !isPhrase;
         const tried = isWithin ? TRIED_WITHIN : TRIED;
-        const hits = span.hits.slice(0, isPhrase ? tried.generic : Math.min(tried.generic, 5));
+        const add = (hits: Hit[]) =>
+          hits.forEach((hit, place) =>
+            found.push({ span, hit, rank: place + (isPhrase ? 0 : span.isExplained ? 1 : 3) }),
+          );
+        add(span.hits.slice(0, isPhrase ? tried.generic : Math.min(tried.generic, 5)));
         if (hasProducts && tried.product > 0 && (isPhrase || !span.isExplained)) {
           const readings = productReadings(line, span.first, span.last, this.search.lexicon);
           const products = this.search.products(readings);
           hasProducts = products.length > 0;
           const isWanted = isPhrase && !span.isExplained;
-          hits.push(...products.slice(0, isWanted ? tried.product : tried.product / 3));
+          add(products.slice(0, isWanted ? tried.product : tried.product / 3));
         }
-        if (hits.length === 0) continue;
-        const senses = line.senses.slice(span.first, span.last + 1).flat();
-        const asked = new Set(senses.flatMap(({ meant }) => meant));
-        for (const hit of hits) candidates.push(this.candidate(line, span, hit, asked));
       }
       explainedTo = Math.max(explainedTo, longest);
     }
+    const candidates = found
+      .sort((a, b) => a.rank - b.rank)
+      .slice(0, MOST_TRIED)
+      .map(({ span, hit }) => this.candidate(line, span, hit));
     return { line, findings: { ...notes, candidates } };
   }
 
-  private candidate({ tokens }: Line, span: Span, hit: Hit, asked: Set<string>): Candidate {
+  private candidate({ tokens, senses }: Line, span: Span, hit: Hit): Candidate {
+    const asked = new Set(
+      senses
+        .slice(span.first, span.last + 1)
+        .flat()
+        .flatMap(({ meant }) => meant),
+    );
     const { food, oddness } = hit;
     const { index, lexicon } = this.search;
     let strayFood = 0;

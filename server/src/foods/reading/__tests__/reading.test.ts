@@ -156,6 +156,12 @@ it('gives proposals that can be saved, or none, for any text', async () => {
   await fc.assert(canBeSaved, { seed: 7, numRuns: 400 });
 });
 
+it('refuses more words than thirty foods need, and gets through a line of nothing but amounts', async () => {
+  expect((await read('egg ham '.repeat(60))).refusal).toMatch(/30 foods/);
+  const { parts } = await read(`${'1 '.repeat(490)}egg`);
+  expect(parts.map(({ proposals }) => proposals[0].food.name)).toEqual(['Egg']);
+});
+
 it('refuses a line that is too long, and serves foods by id', async () => {
   const { status, body } = await server.get(`/foods/read?q=${'a'.repeat(1001)}`);
   expect([status, body.error.message]).toEqual([400, expect.stringMatching(/1,000 characters/)]);
