@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
+import pRetry from 'p-retry';
 import { codeOf } from '../db/faults';
 import { migrate } from '../db/migrate';
 import { schemaOf } from '../db/playerTables';
@@ -84,7 +85,8 @@ export async function requireNoRestore(db: Database) {
 }
 
 async function restoreInto(db: Database, url: string, file: string, reconcile: Reconcile) {
-  await requireUnused(db);
+  // PostgreSQL goes on listing a connection for a moment after a stopped server has closed it.
+  await pRetry(() => requireUnused(db), { minTimeout: 25, retries: 7 });
   const schema = await schemaOf(db);
   if (!(await schemasWithAccounts(file)).includes(schema)) {
     throw notABackup(file, 'PostgreSQL', `it has none in the schema ${schema}`);

@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { accountsFile } from '../../db/open';
@@ -65,6 +66,15 @@ it.each(
   await site.start();
   expect(await server.tryToken(player.token)).toBe('session_lost');
 });
+
+it.runIf(process.env.TEST_DATABASE_URL)(
+  'a restore waits for a server that is stopping',
+  async () => {
+    const { site, server } = await backedUp('PostgreSQL');
+    const [printed] = await Promise.all([site.restore(), setTimeout(200).then(server.close)]);
+    expect(printed).toMatch(/1 account/);
+  },
+);
 
 it.runIf(process.env.TEST_DATABASE_URL)(
   'no server runs on a restore that was cut short',
