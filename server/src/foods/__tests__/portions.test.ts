@@ -148,6 +148,21 @@ describe('a generic food', () => {
       expect(named(name)).not.toHaveProperty('family');
     }
   });
+
+  it('under a short name, has the raw form of the cooked food most like it', async () => {
+    const { named } = await built({
+      legacy: [
+        legacyFood('1', 'Pork, loin, chops, lean, broiled', [180, 27, 0, 7.5]),
+        legacyFood('2', 'Pork, loin, chops, lean, raw', [127, 22, 0, 4]),
+        legacyFood('3', 'Pork, rib, chops, broiled', [280, 22, 0, 21]),
+        legacyFood('4', 'Pork, rib, chops, raw', [220, 17, 0, 17]),
+        legacyFood('5', 'Beans, lima, boiled', [105, 5, 21, 0.4]),
+        legacyFood('6', 'Beans, lima, raw', [338, 21, 63, 1]),
+      ],
+    });
+    expect(named('Pork chop').counterpartId).toBe('f_usda-sr-legacy-2');
+    expect(named('Baked beans')).not.toHaveProperty('counterpartId');
+  });
 });
 
 describe('borrowing', () => {
