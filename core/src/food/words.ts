@@ -13,21 +13,24 @@ const ENDS_IN_IE = /(?:cook|brown|smooth|vegg|blond|hoag|calor|krisp|twink|pot|b
 const ENDS_IN_F = /(?:lea|loa|hal|cal)ves$/;
 const DROPS_ES = /(?:[^hl]o|[^i]cho|chio|ss|sh|x|(?<!qui|brio|gana)ch)es$/;
 
-/** The words of `text` in lower case, without accents, punctuation or a possessive "'s". */
-export function foldedWords(text: string): string[] {
-  // Most text is plain, and a catalogue build reads millions of names.
-  if (!/[^\w ,.%()-]/.test(text)) return text.toLowerCase().match(/\d+|[a-z]+/g) ?? [];
-  const folded = text
+const withoutAccents = (text: string) =>
+  text
     .replace(/[™℠]/g, ' ')
-    .replace(/['’`´](?:s\b)?/gi, '')
     .normalize('NFKD')
     .toLowerCase()
     // Without its accent it would be an article, which searches leave out.
     .replace(/\bthe\u0301(?=s?(?![a-z]))/g, 'tea')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    // Initials such as M&M's and A&W are one word.
-    .replace(/\b([a-z]) ?& ?([a-z])s?\b/g, '$1$2');
+    .replace(/[ßæœøłđı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
+
+/** The words of `text` in lower case, without accents, punctuation or a possessive "'s". */
+export function foldedWords(text: string): string[] {
+  // Most text is plain, and a catalogue build reads millions of names.
+  if (!/[^\w ,.%()-]/.test(text)) return text.toLowerCase().match(/\d+|[a-z]+/g) ?? [];
+  const bare = text.replace(/['’`´](?:s\b)?/gi, '');
+  const lower = /[^ -~]/.test(bare) ? withoutAccents(bare) : bare.toLowerCase();
+  // Initials such as M&M's and A&W are one word.
+  const folded = lower.includes('&') ? lower.replace(/\b([a-z]) ?& ?([a-z])s?\b/g, '$1$2') : lower;
   return folded.match(/\d+|[\p{L}\p{M}]+/gu) ?? [];
 }
 

@@ -1,3 +1,4 @@
+import { Column } from '../build/column';
 import type { FoodDraft } from '../catalogueFood';
 import type { NameParts } from '../clean/nameParts';
 import type { Figures } from '../sources/sourceRow';
@@ -35,8 +36,8 @@ export class Lenders {
   private readonly lenders: Lender[] = [];
   /** By term: how many lenders have it, then the number and traits of each in an even sample. */
   private readonly samples = new Map<number, number[]>();
-  /** By lender, and 0 between look-ups. */
-  private readonly scores: number[] = [];
+  /** By lender: its place among those that a look-up has found, from 1. Small, to stay in cache. */
+  private readonly places = new Column(Int16Array);
 
   /** A look-up reads up to `sampleSize` lenders for each term. */
   constructor(private readonly sampleSize: number) {}
@@ -60,7 +61,7 @@ export class Lenders {
       sodium,
       traits,
     });
-    this.scores.push(0);
+    this.places.push(0);
     for (const { key } of termsOf(parts)) this.list(key, number, traits);
     this.list(neighbourhoodOf(traits), number, traits);
     return number;
@@ -94,10 +95,9 @@ export class Lenders {
 
   /** The likest first. */
   like(parts: NameParts, figures: Figures): LikeFood[] {
-    const { scores } = this;
+    const places = this.places.values();
     const wanted = traitsOf(figures);
-    const found: number[] = [];
-    const sameThings: number[] = [];
+    const found: { number: number; score: number; isSameThing: boolean }[] = [];
     let possible = 0;
     const terms = termsOf(parts);
     // A name may say nothing, while the figures are plainly a biscuit's.
@@ -112,20 +112,25 @@ export class Lenders {
       // So small a sample of a word like "organic" would only add noise.
       if (share <= 1 && key >= 0 && sample[0]! > COMMONEST * this.sampleSize) continue;
       for (let at = 1; at < sample.length; at += 2) {
-        const apart = traitsApart(sample[at + 1]!, wanted);
+        const apart = traitsApart(wanted, sample[at + 1]!);
         if (apart > FARTHEST) continue;
         const number = sample[at]!;
-        if (scores[number] === 0) found.push(number);
-        if (isTelling && apart < FARTHEST_SAME) sameThings.push(number);
-        scores[number]! += weight / (1 + apart / HALF_AS_LIKE);
+        const score = weight / (1 + apart / HALF_AS_LIKE);
+        const isSameThing = isTelling && apart < FARTHEST_SAME;
+        if (places[number] === 0) places[number] = found.push({ number, score, isSameThing });
+        else {
+          const earlier = found[places[number]! - 1]!;
+          earlier.score += score;
+          earlier.isSameThing ||= isSameThing;
+        }
       }
     }
-    const likest = highest(found, (number) => scores[number]!).map((number) => ({
+    for (const { number } of found) places[number] = 0;
+    const likest = highest(found, ({ score }) => score).map(({ number, score, isSameThing }) => ({
       lender: this.lenders[number]!,
-      likeness: scores[number]! / possible,
-      isSameThing: sameThings.includes(number),
+      likeness: score / possible,
+      isSameThing,
     }));
-    for (const number of found) scores[number] = 0;
     return likest.filter(({ likeness }) => likeness >= LEAST_LIKENESS);
   }
 }

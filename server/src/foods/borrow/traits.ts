@@ -14,15 +14,23 @@ export const traitsOf = ({ protein, carbs, fat, sugar, sodium }: Figures): numbe
     0,
   );
 
+/** By two values of one trait, side by side: the square of their gap, or 0 if either is unknown. */
+const SQUARED_GAPS = new Uint16Array(2 ** (2 * BITS)).map((_, pair) => {
+  const [one, other] = [pair >> BITS, pair & UNKNOWN];
+  return one === UNKNOWN || other === UNKNOWN ? 0 : (one - other) ** 2;
+});
+
 /** The squared distance between two foods' traits: about 1 for two cookies, 16 for cola and diet cola. */
 export function traitsApart(one: number, other: number): number {
-  let sum = 0;
-  for (; one | other; one >>= BITS, other >>= BITS) {
-    const a = one & UNKNOWN;
-    const b = other & UNKNOWN;
-    if (a !== UNKNOWN && b !== UNKNOWN) sum += (a - b) * (a - b);
-  }
-  return sum / STEPS ** 2;
+  // Written out, since a build asks a hundred million times.
+  const gaps = SQUARED_GAPS;
+  const sum =
+    gaps[((one & 63) << 6) | (other & 63)]! +
+    gaps[(((one >> 6) & 63) << 6) | ((other >> 6) & 63)]! +
+    gaps[(((one >> 12) & 63) << 6) | ((other >> 12) & 63)]! +
+    gaps[(((one >> 18) & 63) << 6) | ((other >> 18) & 63)]! +
+    gaps[((one >> 24) << 6) | (other >> 24)]!;
+  return sum / (STEPS * STEPS);
 }
 
 /** The same for foods whose figures are all close, and never a key of a name's term. */

@@ -1,23 +1,22 @@
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
-import { setImmediate as handlePendingEvents } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { LabelledProducts } from '../borrow/labelledProducts';
 import { CatalogueWriter } from '../file/catalogueWriter';
-import { mergedInThread } from '../mergeThread';
-import { readSource } from '../sources/readSource';
-import { isProductRow, type MenuRow, type ProductRow, type GenericRow } from '../sources/sourceRow';
+import { inSecondThread, inThisThread } from '../secondThread';
+import type { GenericRow, MenuRow } from '../sources/sourceRow';
 import { finishProduct } from './finishProduct';
 import { GenericFoods } from './genericFoods';
+import { mergeProducts, readRows } from './jobs';
 import { menuFoods } from './menuFoods';
-import { BATCH, mergedBatches } from './mergedBatches';
+import { unpackProduct, unpackRow } from './packing';
 import { PackWords } from './packWords';
 import { productKeys } from './productKeys';
 import { Staging } from './staging';
 import { counted, Tally } from './tally';
 
 const ROWS_PER_REPORT = 200_000;
-/** Fewer rows are merged sooner than a thread starts. */
-const ROWS_WORTH_A_THREAD = 20_000;
+const WORTH_A_THREAD = { bytes: 1_000_000, rows: 20_000 };
 
 export type Report = (line: string) => void;
 
@@ -44,28 +43,30 @@ export class Build {
     this.report(`Reading ${name}`);
     const tally = new Tally();
     const otherRows: (GenericRow | MenuRow)[] = [];
-    const products: ProductRow[] = [];
+    const run = statSync(path).size < WORTH_A_THREAD.bytes ? inThisThread : inSecondThread;
     let rows = 0;
     await this.staging.allOrNone(async () => {
-      await readSource(name, path, (row) => {
-        if (!row) tally.add('notAFood');
-        else if (isProductRow(row)) products.push(row);
-        else otherRows.push(row);
-        if (products.length === BATCH) this.takeProducts(products.splice(0), tally);
-        if (++rows % ROWS_PER_REPORT === 0) this.report(`  ${counted(rows)} rows so far`);
-      });
-      this.takeProducts(products, tally);
+      for await (const batch of run(readRows, { name, path })) {
+        this.takeProducts(batch.products, tally);
+        otherRows.push(...batch.otherRows);
+        tally.add('notAFood', batch.rows - batch.products.length - batch.otherRows.length);
+        rows += batch.rows;
+        if (rows % ROWS_PER_REPORT === 0) this.report(`  ${counted(rows)} rows so far`);
+      }
     });
     this.tally.addAll(tally);
     for (const row of otherRows) this.take(row);
     this.report(`  ${counted(rows)} rows in all`);
   }
 
-  private takeProducts(rows: ProductRow[], tally: Tally): void {
-    for (const row of rows) this.packWords.addProduct(row);
-    const filed = rows.flatMap((row) => productKeys(row, tally).map((key) => ({ key, row })));
-    for (const { key, row } of filed) this.staging.add(key, row);
-    for (const { key, row } of filed) this.labelled.add(key, row);
+  private takeProducts(jsons: string[], tally: Tally): void {
+    const filed = jsons.map((json) => {
+      const row = unpackRow(JSON.parse(json));
+      return { json, row, keys: productKeys(row, tally) };
+    });
+    for (const { row } of filed) this.packWords.addProduct(row);
+    for (const { keys, json } of filed) for (const key of keys) this.staging.add(key, json);
+    for (const { keys, row } of filed) for (const key of keys) this.labelled.add(key, row);
   }
 
   private take(row: GenericRow | MenuRow): void {
@@ -76,25 +77,25 @@ export class Build {
 
   async write(): Promise<{ path: string; foods: number }> {
     const { tally } = this;
+    const { path: stagingPath, rows } = this.staging.finish();
+    const run = rows < WORTH_A_THREAD.rows ? inThisThread : inSecondThread;
+    const batches = run(mergeProducts, { stagingPath, packWords: this.packWords });
+
     const writer = new CatalogueWriter(this.db);
     const labelled = this.labelled.finish();
     for (const food of this.generics.finish(labelled)) writer.add(food);
     for (const food of menuFoods(this.menuRows.splice(0), tally)) writer.add(food);
 
     this.report('Merging products');
-    const { path: stagingPath, rows } = this.staging.finish();
-    const merge = rows < ROWS_WORTH_A_THREAD ? mergedBatches : mergedInThread;
     let merged = 0;
-    for await (const batch of merge({ stagingPath, packWords: this.packWords })) {
+    for await (const batch of batches) {
       const foods = batch.products.map(
-        (product) => product && finishProduct(product, labelled, this.generics, tally),
+        (packed) => packed && finishProduct(unpackProduct(packed), labelled, this.generics, tally),
       );
       writer.add(...foods.filter((food) => food !== undefined));
       tally.addAll(batch.tally);
       merged += foods.length;
       if (merged % ROWS_PER_REPORT === 0) this.report(`  ${counted(merged)} so far`);
-      // Lets a builder notice that its server has gone.
-      await handlePendingEvents();
     }
 
     this.report('Indexing');

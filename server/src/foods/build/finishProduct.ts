@@ -42,6 +42,7 @@ function impliedState(
   if (parts.category) return 'ready';
   const isSeasoning = (per100.sodium ?? 0) > 2800 && (per100.carbs ?? 0) > 30;
   if (isSeasoning) return 'ingredient';
+  if (likes.every(({ lender }) => lender.state === 'ready')) return 'ready';
   const asRich = likes.filter(({ lender }) => distance(lender.kcal + 20, per100.kcal + 20) < 0.2);
   return UNREADY.find((one) => shareOf(asRich, ({ state }) => state === one) > 0.6) ?? 'ready';
 }

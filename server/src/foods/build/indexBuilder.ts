@@ -6,7 +6,7 @@ import { COST_UNASKED, FAMILIARITY, UNWEIGHED } from '../search/weights';
 import { Column } from './column';
 import { hashOf, listingsOf, type Namesake } from './lookAlikes';
 import { Vocabulary } from './vocabulary';
-import { wordRoles } from './wordRoles';
+import { wordRolesIn } from './wordRoles';
 
 /** How many words a listed product may take on from the look-alikes that it hides. */
 const MOST_INHERITED_WORDS = 12;
@@ -18,6 +18,7 @@ const numbersBelow = (count: number) => new Uint32Array(count).map((_, at) => at
 /** Gathers foods in compact columns, and turns them into a search index. */
 export class IndexBuilder {
   private readonly vocabulary = new Vocabulary();
+  private readonly rolesOf = wordRolesIn(this.vocabulary);
   private readonly words = new Column(Uint32Array);
   private readonly wordEnds = new Column(Uint32Array);
   private readonly rows = new Column(Float64Array);
@@ -33,7 +34,7 @@ export class IndexBuilder {
     const volunteered = food.english ? FAMILIARITY.english : FAMILIARITY.foreign;
     const productFamiliarity =
       food.source === 'openfoodfacts' ? volunteered : FAMILIARITY.fromMaker;
-    const roles = wordRoles(food, vocabulary);
+    const roles = this.rolesOf(food);
     let name = 0;
     let wording = 0;
     let brand = 0;

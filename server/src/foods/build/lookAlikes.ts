@@ -38,17 +38,15 @@ export const hashOf = (wordNumber: number) =>
  * name leaves unsaid: the survey's "Trout" is fried, and its "Rhubarb" stewed with sugar.
  */
 function withOddOnesLowered(namesakes: Namesake[], share: number) {
+  if (namesakes.length === 0) return [];
+  const kcals = namesakes.map(({ kcal }) => kcal).filter((kcal) => kcal !== UNWEIGHED);
   // The lower middle, so that of raw and cooked rice the cooked one is typical.
-  const typical = -median(namesakes.flatMap(({ kcal }) => (kcal === UNWEIGHED ? [] : -kcal)));
-  return namesakes.map((namesake) => ({
-    ...namesake,
-    standing:
-      namesake.standing -
-      (namesake.standing >= STANDING.starter
-        ? 0
-        : share * costOfOddCalories(namesake.kcal, typical)),
-    hidden: new Array<number>(),
-  }));
+  const typical = -median(kcals.map((kcal) => -kcal));
+  return namesakes.map(({ food, wording, brand, kcal, generic, standing }) => {
+    const cost = standing >= STANDING.starter ? 0 : share * costOfOddCalories(kcal, typical);
+    const hidden: number[] = [];
+    return { food, wording, brand, kcal, generic, standing: standing - cost, hidden };
+  });
 }
 
 /** Of foods with the same name, lists the most typical one of each brand, and hides the rest. */

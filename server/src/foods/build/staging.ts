@@ -1,51 +1,10 @@
 import Database from 'better-sqlite3';
 import type { ProductRow } from '../sources/sourceRow';
+import { unpackRow, type PackedRow } from './packing';
 
 /** More rows than this for one barcode add nothing but time. */
 const MOST_ROWS_PER_KEY = 50;
 const CACHE = 'PRAGMA cache_size = -64000;';
-
-// Field names would double the time that a row takes to write and read back.
-const packed = (row: ProductRow, f = row.figures) =>
-  [
-    [row.source, row.code, row.name, row.brand, row.owner, row.english, row.published, row.scans],
-    [
-      row.unit,
-      row.servingAmount,
-      row.servingText,
-      row.alcohol,
-      row.category,
-      row.packText,
-      row.estimated,
-    ],
-    [f.kcal, f.protein, f.carbs, f.fat, f.fiber, f.sugar, f.sodium],
-  ] as const;
-type PackedRow = ReturnType<typeof packed>;
-
-function unpacked([product, serving, values]: PackedRow): ProductRow {
-  const [source, code, name, brand, owner, english, published, scans] = product;
-  const [unit, servingAmount, servingText, alcohol, category, packText, estimated] = serving;
-  const [kcal, protein, carbs, fat, fiber, sugar, sodium] = values;
-  const figures = { kcal, protein, carbs, fat, fiber, sugar, sodium };
-  return {
-    source,
-    code,
-    name,
-    brand,
-    owner,
-    category,
-    figures,
-    estimated,
-    alcohol,
-    unit,
-    servingAmount,
-    servingText,
-    packText,
-    english,
-    published,
-    scans,
-  };
-}
 
 /** Product rows waiting on disk, so that sources of any size are grouped in bounded memory. */
 export class Staging {
@@ -64,8 +23,8 @@ export class Staging {
     this.insert = this.db.prepare('INSERT INTO rows VALUES (?, ?)');
   }
 
-  add(key: string, row: ProductRow): void {
-    this.insert.run(key, JSON.stringify(packed(row)));
+  add(key: string, packedJson: string): void {
+    this.insert.run(key, packedJson);
   }
 
   /** Takes back the rows that `addRows` added, if it fails. */
@@ -106,7 +65,7 @@ export function* stagedByKey(path: string, batchSize: number): Generator<Group[]
     const batch: Group[] = [];
     for (const json of groups.pluck().iterate()) {
       const [key, rows]: [string, PackedRow[]] = JSON.parse(json);
-      batch.push([key, rows.slice(-MOST_ROWS_PER_KEY).map(unpacked)]);
+      batch.push([key, rows.slice(-MOST_ROWS_PER_KEY).map(unpackRow)]);
       if (batch.length === batchSize) yield batch.splice(0);
     }
     if (batch.length > 0) yield batch;

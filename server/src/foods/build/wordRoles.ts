@@ -2,10 +2,11 @@ import { giveRole, nameRoles, ROLE, type Roles } from '@tracker/core/food/reader
 import { SMALL_WORDS } from '@tracker/core/food/reader/wordLists';
 import { foldedWords, singular } from '@tracker/core/food/words';
 import type { CatalogueFood } from '../catalogueFood';
+import { remembered } from '../clean/remembered';
 import type { Vocabulary } from './vocabulary';
 
-/** The words that a food is indexed under: those of its name, and then of its other names. */
-export function wordRoles(food: CatalogueFood, vocabulary: Vocabulary): Roles {
+/** Gives the words that a food is indexed under: those of its name, and then of its other names. */
+export function wordRolesIn(vocabulary: Vocabulary) {
   function wordsOf(text: string): string[] {
     const words: string[] = [];
     for (const spelling of foldedWords(text)) {
@@ -17,8 +18,14 @@ export function wordRoles(food: CatalogueFood, vocabulary: Vocabulary): Roles {
     return words;
   }
 
-  const roles = nameRoles(food, wordsOf, (word) => vocabulary.isEveryday(word));
-  for (const name of food.otherNames) giveRole(roles, wordsOf(name), ROLE.otherName);
-  for (const name of food.relatedNames ?? []) giveRole(roles, wordsOf(name), ROLE.related);
-  return roles;
+  const wordsOfBrand = remembered(wordsOf);
+  const isEveryday = (word: string) => vocabulary.isEveryday(word);
+
+  return (food: CatalogueFood): Roles => {
+    const wordsIn = (text: string) => (text === food.brand ? wordsOfBrand : wordsOf)(text);
+    const roles = nameRoles(food, wordsIn, isEveryday);
+    for (const name of food.otherNames) giveRole(roles, wordsOf(name), ROLE.otherName);
+    for (const name of food.relatedNames ?? []) giveRole(roles, wordsOf(name), ROLE.related);
+    return roles;
+  };
 }

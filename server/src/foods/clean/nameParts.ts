@@ -66,10 +66,12 @@ export function nameParts(name: string, category = ''): NameParts {
       if (!isPastHead) lead.push(spelling);
     }
     const head = headOf(lead);
+    if (!head) continue;
+    const noun = plainWord(head);
     // "Chocolate cookies, chocolate" names a flavour twice.
-    if (!head || parts.words.indexOf(plainWord(head)) < earlier) continue;
-    parts.heads.push(plainWord(head));
-    if (singular(head) !== head) parts.counted ??= plainWord(head);
+    if (parts.words.indexOf(noun) < earlier) continue;
+    parts.heads.push(noun);
+    if (singular(head) !== head) parts.counted ??= noun;
   }
   return parts;
 }

@@ -5,10 +5,8 @@ import { foodCodeField } from './fields';
 import type { MenuRow, TakeRow } from './sourceRow';
 
 const NEEDED_COLUMNS = ['menu_item_id', 'year', 'restaurant', 'item_name', 'calories'];
-const READ_COLUMNS =
-  /^(?:menu_item_id|year|restaurant|item_name|food_category|serving_size.*|(?:calories|protein|carbohydrates|total_fat|dietary_fiber|sugar|sodium)(?:_text)?)$/;
 
-type Cells = Partial<Record<string, string>>;
+type Cell = (column: string) => string | undefined;
 
 function columnsOf(header: string[]) {
   const columns = header.map((title) => title.trim().toLowerCase());
@@ -16,7 +14,7 @@ function columnsOf(header: string[]) {
   if (lacking) {
     throw new Error(`it is not MenuStat's CSV: its first line has no ${lacking} between commas`);
   }
-  return columns.map((column) => READ_COLUMNS.test(column) && column);
+  return new Map(columns.map((column, at) => [column, at]));
 }
 
 function number(text = ''): number | null {
@@ -25,20 +23,21 @@ function number(text = ''): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
-function rowOf(cells: Cells): MenuRow | null {
+function rowOf(cell: Cell): MenuRow | null {
   // Labels write "<1" for what rounds to nothing. A range is no figure.
   const amount = (column: string) =>
-    number(cells[column]) ?? (cells[`${column}_text`]?.startsWith('<') ? 0 : null);
-  const code = foodCodeField.safeParse(number(cells.menu_item_id)).data;
-  const year = number(cells.year) ?? 0;
-  if (!code || !cells.restaurant || !/^20\d\d$/.test(String(year))) return null;
+    number(cell(column)) ?? (cell(`${column}_text`)?.startsWith('<') ? 0 : null);
+  const code = foodCodeField.safeParse(number(cell('menu_item_id'))).data;
+  const year = number(cell('year')) ?? 0;
+  const chain = cell('restaurant');
+  if (!code || !chain || !/^20\d\d$/.test(String(year))) return null;
   return {
     source: 'menustat',
     code,
-    name: cells.item_name ?? '',
-    chain: cells.restaurant,
+    name: cell('item_name') ?? '',
+    chain,
     year,
-    category: cells.food_category?.trim() ?? '',
+    category: cell('food_category')?.trim() ?? '',
     figures: {
       kcal: amount('calories'),
       protein: amount('protein'),
@@ -48,9 +47,9 @@ function rowOf(cells: Cells): MenuRow | null {
       sugar: amount('sugar'),
       sodium: amount('sodium'),
     },
-    servingAmount: number(cells.serving_size),
-    servingUnit: cells.serving_size_unit?.trim() ?? '',
-    servingText: cells.serving_size_household ?? '',
+    servingAmount: number(cell('serving_size')),
+    servingUnit: cell('serving_size_unit')?.trim() ?? '',
+    servingText: cell('serving_size_household') ?? '',
   };
 }
 
@@ -60,11 +59,14 @@ export async function readMenuStat(bytes: Readable, take: TakeRow): Promise<void
     bom: true,
     ltrim: true,
     record_delimiter: ['\r\n', '\n', '\r'],
-    columns: columnsOf,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
   });
-  await pipeline(bytes, records, async (rows: AsyncIterable<Cells>) => {
-    for await (const cells of rows) take(rowOf(cells));
+  await pipeline(bytes, records, async (rows: AsyncIterable<string[]>) => {
+    let columns: Map<string, number> | undefined;
+    for await (const row of rows) {
+      if (columns) take(rowOf((column) => row[columns?.get(column) ?? -1]));
+      else columns = columnsOf(row);
+    }
   });
 }

@@ -29,7 +29,7 @@ function readFile(name: string, path: string, take: TakeRow): Promise<void> {
   // A failure on either side ends the last stream with that error, where the reader meets it.
   return readRecords(
     name,
-    /\.gz$/i.test(name) ? chain(bytes, createGunzip(), () => {}) : bytes,
+    /\.gz$/i.test(name) ? chain(bytes, createGunzip({ chunkSize: 2 ** 18 }), () => {}) : bytes,
     take,
   );
 }
