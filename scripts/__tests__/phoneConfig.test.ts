@@ -68,9 +68,10 @@ test("only Android links Google's sign-in", () => {
   expect(onIos).not.toContain('nitro');
 });
 
-test('the phone command names the Expo Go that fits', () => {
+test('the phone command names the Expo Go that fits, and the sign-in that it needs on an iPhone', () => {
   const sdk = parseInt(JSON.parse(read('node_modules/expo/package.json')).version);
   expect(PHONE_HELP).toContain(`expo.dev/go?sdkVersion=${sdk}\n`);
+  expect(PHONE_HELP).toContain('npx expo login');
 });
 
 test('Android declares only the permissions in use', () => {
