@@ -1,6 +1,5 @@
 import { helpingOf } from '@tracker/core/food/helpings';
 import { router, useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AboveKeyboard } from '@/components/ui/AboveKeyboard';
@@ -29,7 +28,7 @@ const HINTS = {
 
 export function Scanner() {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const isInFront = useIsFocused();
   const { flow, diaryMeal, list, destinationLabel, justSaved } = useLogFlow();
   const kept = useCodesToLookUp(diaryMeal);
@@ -48,9 +47,9 @@ export function Scanner() {
     },
   });
 
+  // The camera stays clear of the status bar, whose ink React Native cannot change on iOS 27.
   return (
-    <View role="main" style={[styles.page, { paddingBottom: bottom }]}>
-      {isInFront && <StatusBar style="light" />}
+    <View role="main" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <AboveKeyboard style={styles.page}>
         <Viewfinder
           subtitle={destinationLabel}

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCROLLING } from '@/components/ui/scrolling';
 import { Text, Unscrolled } from '@/components/ui/Text';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
@@ -37,7 +36,6 @@ interface ViewfinderProps {
 
 /** The camera with its frame and buttons, or the reason that there is none. */
 export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
-  const { top } = useSafeAreaInsets();
   const isInFront = useIsFocused();
   const access = useCameraAccess();
   const [hasFailed, setFailed] = useState(false);
@@ -54,7 +52,7 @@ export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
       {state === 'ready' && isInFront && (
         <BarcodeCamera isTorchOn={isTorchOn} onRead={onRead} onFailure={() => setFailed(true)} />
       )}
-      <View style={[styles.bar, { paddingTop: top + space.sm }]}>
+      <View style={styles.bar}>
         <View style={styles.titles}>
           <Unscrolled>
             <Text role="heading" variant="heading" style={styles.ink}>
@@ -99,6 +97,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingTop: space.sm,
     paddingBottom: space.md,
     backgroundColor: OVER_CAMERA.scrim,
   },
