@@ -1,6 +1,7 @@
 import type { MealRow } from '@tracker/core/food/mealRows';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { useShownOn } from '@/components/ui/FormScroll';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
@@ -24,6 +25,7 @@ export function MealCardRow({ row, noFood, ...surroundings }: MealCardRowProps) 
   const { offer, words } = row;
   const label = words || offer?.food.name;
   const isOpen = card.openKey === row.key;
+  const whole = useShownOn(isOpen);
 
   if (row.isRemoved) {
     return (
@@ -48,7 +50,7 @@ export function MealCardRow({ row, noFood, ...surroundings }: MealCardRowProps) 
   }
 
   return (
-    <View role="group" aria-label={label}>
+    <View ref={whole} collapsable={false} role="group" aria-label={label}>
       <Row gap="none" style={styles.row}>
         <Touchable aria-expanded={isOpen} onPress={toggle} style={styles.summary}>
           <RowSummary row={row} noFood={noFood} isOpen={isOpen} />

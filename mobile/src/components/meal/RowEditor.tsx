@@ -3,9 +3,11 @@ import type { MealRow } from '@tracker/core/food/mealRows';
 import { HOW_MUCH, offerOfItem, type Offer } from '@tracker/core/food/offers';
 import type { Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { HelpingFields } from '@/components/food/HelpingFields';
 import { SearchStatus, SlowSearch } from '@/components/search/SearchStatus';
 import { Button } from '@/components/ui/Button';
+import { useShownOn } from '@/components/ui/FormScroll';
 import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
 import { useHelping } from '@/hooks/useHelping';
@@ -14,6 +16,7 @@ import type { MealRows } from '@/hooks/useMealRows';
 import { logTo } from '@/store/logFlow';
 import { Inert } from './Inert';
 import { OfferChoices } from './OfferChoices';
+import { space } from '@/theme/tokens';
 
 const SWAPS_SHOWN = 3;
 
@@ -29,6 +32,7 @@ export function RowEditor({ row, card, context, screen }: RowSurroundings & { ro
   const { offer } = row;
   const [words, setWords] = useState(row.words);
   const retyped = useLineReading(words === row.words ? '' : words, context);
+  const swapping = useShownOn(retyped.text);
   const parts = retyped.text.trim() ? retyped.parts : [row];
   const swaps = parts.flatMap(({ proposals }) =>
     proposals
@@ -56,25 +60,27 @@ export function RowEditor({ row, card, context, screen }: RowSurroundings & { ro
           onDone={settle}
         />
       )}
-      <TextField
-        label={offer ? 'Swap for' : 'Other words for it'}
-        icon="search"
-        placeholder="Another food"
-        hint={swaps.length > 0 ? undefined : 'Or give its calories: “stew 400 kcal”.'}
-        value={words}
-        onChangeText={setWords}
-        autoFocus={!offer}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-      {!!retyped.text && <SearchStatus call={retyped.call} refusal={retyped.refusal} />}
-      {retyped.call.isSlow && <SlowSearch call={retyped.call} />}
-      {swaps.length > 0 && (
-        <Inert when={retyped.isStale}>
-          <OfferChoices offers={swaps} onChoose={settle} />
-        </Inert>
-      )}
+      <View ref={swapping} collapsable={false} style={{ gap: space.md }}>
+        <TextField
+          label={offer ? 'Swap for' : 'Other words for it'}
+          icon="search"
+          placeholder="Another food"
+          hint={swaps.length > 0 ? undefined : 'Or give its calories: “stew 400 kcal”.'}
+          value={words}
+          onChangeText={setWords}
+          autoFocus={!offer}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        {!!retyped.text && <SearchStatus call={retyped.call} refusal={retyped.refusal} />}
+        {retyped.call.isSlow && <SlowSearch call={retyped.call} />}
+        {swaps.length > 0 && (
+          <Inert when={retyped.isStale}>
+            <OfferChoices offers={swaps} onChoose={settle} />
+          </Inert>
+        )}
+      </View>
       <Button label="Enter it manually" look="text" compact onPress={enterManually} />
     </Column>
   );
