@@ -29,10 +29,19 @@ export function servingsStatedIn(text: string) {
   return servingsMadeSchema.safeParse(Number(after ?? before)).data;
 }
 
+const TITLE =
+  /^[\s#]*(?!ingredients)(\p{L}[^\d\n]{0,79}?)[\s(:,–-]+(?:ingredients:?|(?:serves|feeds|servings|makes|yields?)[ :]*\d.*)[ \r]?\n\s*\S/iu;
+
+/** A first line with no amount, which the yield or the heading "Ingredients" follows. */
+export const titleStatedIn = (text: string) => TITLE.exec(text)?.[1];
+
+/** Then its weights mean raw or dry food. A long list alone may be what was eaten in a day. */
+export const isPlainlyRecipe = (text: string) =>
+  Boolean(servingsStatedIn(text) ?? titleStatedIn(text));
+
 const FEWEST_LINES_OF_A_RECIPE = 5;
 
 export const looksLikeRecipe = (text: string) =>
-  servingsStatedIn(text) !== undefined ||
-  text.trim().split(/\n\s*/).length >= FEWEST_LINES_OF_A_RECIPE;
+  isPlainlyRecipe(text) || text.trim().split(/\n\s*/).length >= FEWEST_LINES_OF_A_RECIPE;
 
 export const YIELD_NEEDED = { path: ['servings'], error: 'Give the servings or the cooked weight' };

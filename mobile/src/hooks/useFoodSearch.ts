@@ -7,6 +7,7 @@ import { foodKey } from '@tracker/core/food/knownFoods';
 import { rowsOfItems, rowsOfParts } from '@tracker/core/food/mealRows';
 import { usualOrAsking, withHistory, type Offer } from '@tracker/core/food/offers';
 import type { LinePart } from '@tracker/core/food/reader/reading';
+import { isPlainlyRecipe } from '@tracker/core/food/recipe';
 import { useState } from 'react';
 import { listingsOf, sectionsOfLine } from '@/lib/searchSections';
 import { useCatalogueSearch } from './useCatalogueSearch';
@@ -38,7 +39,7 @@ interface Asked {
 export function useFoodSearch(meal: Meal, initialQuery = '') {
   const [{ query, byName, opened }, ask] = useState<Asked>({ query: initialQuery });
   const [known, refreshKnown] = useKnownFoods();
-  const line = useLineReading(query, { known, meal });
+  const line = useLineReading(query, { known, meal, recipe: isPlainlyRecipe(query) });
   const { parts } = line;
   const isBlank = !line.text.trim();
   const hasFoods = parts.some(({ proposals }) => proposals.length > 0);

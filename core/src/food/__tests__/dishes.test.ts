@@ -5,7 +5,8 @@ import { fromOwnFood, ownFoodSchema } from '../entries';
 import { defaultHelping, hasUsualAmount, itemFor, unitMeasure, unitsOf } from '../helpings';
 import { KnownFoods } from '../knownFoods';
 import { kcalOf } from '../nutrients';
-import { looksLikeRecipe, servingsStatedIn } from '../recipe';
+import { readLine } from '../reader/readLine';
+import { looksLikeRecipe, servingsStatedIn, titleStatedIn } from '../recipe';
 import { egg, sampleFood } from './sampleFoods';
 
 const ID = '0194c0de-0000-7000-8000-000000000001';
@@ -100,6 +101,18 @@ describe('a pasted recipe', () => {
     ['2 servings of rice', undefined],
     ['rice 2 servings 3 eggs', undefined],
   ])('%j states %s servings', (text, servings) => expect(servingsStatedIn(text)).toBe(servings));
+
+  it.each([
+    ['Baked ziti\r\nServes 4\r\n1 onion', 'Baked ziti'],
+    ['\n# Dal, red (serves 4-6)\n1 onion', 'Dal, red'],
+    ['Breakfast hash\n\nIngredients:\n1 onion', 'Breakfast hash'],
+    ['Ingredients\nServes 4\n1 onion', undefined],
+    ['1 onion\nServes 4\n', undefined],
+  ])('%j has the title %j, which is no ingredient', (text, title) => {
+    expect(titleStatedIn(text)).toBe(title);
+    const { parts } = readLine(text, { known: knowing(), recipe: true });
+    expect(parts.map(({ words }) => words)).toEqual(['1 onion']);
+  });
 
   it('is told from a meal by its servings or its many lines', () => {
     const texts = ['rice\nserves 2', 'a\nb\nc\nd\ne', 'a, b, c, d, e', 'a\n\nb\n\nc\n'];

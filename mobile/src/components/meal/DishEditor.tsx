@@ -8,6 +8,7 @@ import {
   saysYield,
   servingsMadeSchema,
   servingsStatedIn,
+  titleStatedIn,
   YIELD_NEEDED,
 } from '@tracker/core/food/recipe';
 import { carryHelping } from '@tracker/core/food/remeasure';
@@ -67,7 +68,7 @@ export function DishEditor() {
   const card = useMealRows([...earlier, ...rowsOfParts(line.parts)], text, draft?.changes);
 
   const opening = {
-    name: saved?.name ?? '',
+    name: saved?.name ?? titleStatedIn(draft?.text ?? '') ?? '',
     servings: editableNumber(recipe?.servings ?? servingsStatedIn(draft?.text ?? '')),
     cookedGrams: editableNumber(recipe?.cookedGrams),
   };
@@ -94,11 +95,16 @@ export function DishEditor() {
     (form.dirty || text !== '' || card.changes.size > 0) && !form.busy,
   );
 
-  // The servings follow what the list states, until the player gives their own.
+  // The name and servings follow what the list states, until the player gives their own.
+  const title = useController({ control: form.control, name: 'name' }).field;
   const servings = useController({ control: form.control, name: 'servings' }).field;
   function changeText(typed: string) {
-    const [before, after] = [text, typed].map((list) => editableNumber(servingsStatedIn(list)));
-    if (after && (servings.value === before || !servings.value)) servings.onChange(after);
+    function follow(field: typeof title | typeof servings, statedIn: (list: string) => unknown) {
+      const stated = statedIn(typed);
+      if (stated && (!field.value || field.value === statedIn(text))) field.onChange(stated);
+    }
+    follow(title, titleStatedIn);
+    follow(servings, (list) => editableNumber(servingsStatedIn(list)));
     setText(typed);
   }
 
@@ -139,7 +145,7 @@ export function DishEditor() {
       }
     >
       {saved && <Notice message="Entries already in your diary keep their numbers." />}
-      <FormField control={form.control} name="name" label="Name" autoFocus={!saved} />
+      <FormField control={form.control} name="name" label="Name" autoFocus={!opening.name} />
       <Column gap="sm">
         <Row align="flex-start" wrap>
           <FormField

@@ -1,4 +1,4 @@
-import { looksLikeRecipe } from '@tracker/core/food/recipe';
+import { isPlainlyRecipe, looksLikeRecipe } from '@tracker/core/food/recipe';
 import { formatCount } from '@tracker/core/format';
 import { MealCard } from '@/components/meal/MealCard';
 import { Button } from '@/components/ui/Button';
@@ -50,7 +50,7 @@ export function FoundMeal({ search, logging, card }: FoundMealProps) {
         destination={list ? undefined : destinationLabel}
         card={card}
         call={call}
-        context={{ known, meal: diaryMeal.meal }}
+        context={{ known, meal: diaryMeal.meal, recipe: isPlainlyRecipe(search.answered) }}
         screen={flow.href('/food/search')}
       />
       <Row gap="none" spread wrap>

@@ -28,6 +28,8 @@ export function SearchResults({ search, logging, ...actions }: SearchResultsProp
   const code = readBarcode(answered);
   const [best] = search.offers;
   const sharedNote = best && wordsNote(best);
+  const isPoorlyMatched =
+    listings[0]?.result === best && !!best?.question && !!best.unmatched?.length;
   const scroller = useRef<FlatList<Listing>>(null);
   const [arrivedAt] = useState(Date.now);
 
@@ -52,7 +54,7 @@ export function SearchResults({ search, logging, ...actions }: SearchResultsProp
       ListHeaderComponent={
         <Column gap="none" style={styles.header}>
           <SearchStatus call={call} refusal={search.refusal} />
-          {call.isAnswered && !!best?.question && !!best.unmatched?.length && (
+          {call.isAnswered && isPoorlyMatched && (
             <Notice message="No food matches all of that." action={manualEntry} />
           )}
           <Row gap="none" wrap>
@@ -103,7 +105,7 @@ export function SearchResults({ search, logging, ...actions }: SearchResultsProp
             title="What did you eat?"
             help="Type or dictate one food or a whole meal: “150g rice”, “2 eggs, toast and a latte”. What you log will wait here for next time."
           />
-        ) : call.isAnswered ? (
+        ) : search.refusal ? null : call.isAnswered ? (
           <EmptyState
             icon="search"
             title="No food found"

@@ -54,3 +54,16 @@ it("offers a logged food with the catalogue's present figures, and pours the reg
   await type('Search foods', 'pint of beer');
   await screen.findAllByText(/568 ml/);
 });
+
+it('reads a pasted recipe as one, and names its dish after it', async () => {
+  await openApp('/food/search');
+  await type('Search foods', '1 egg, '.repeat(31));
+  await screen.findByText(/^A line can hold up to 30 foods/);
+  expect(screen.queryByText('No food found')).toBeNull();
+
+  await type('Search foods', 'Egg rice\nServes 2\n100g white rice\n2 eggs');
+  await (await row('100g white rice')).findByText('White rice, dry');
+  await press('Keep as a dish');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Egg rice');
+  await screen.findByText('2 ingredients');
+});
