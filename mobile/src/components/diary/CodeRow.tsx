@@ -12,6 +12,8 @@ import { logTo } from '@/store/logFlow';
 import { useSyncStatus } from '@/store/sync';
 import { deleteWithUndo } from '@/store/undo';
 
+const RETRY_MS = 5000;
+
 const NEXT_STEPS: Partial<Record<ScanOutcome['kind'], string>> = {
   found: 'Tap to choose the amount',
   several: 'Two products have this code. Tap to choose',
@@ -33,6 +35,8 @@ export function CodeRow({ code }: { code: CodeToLookUp }) {
   const { data: outcome, error } = useQuery({
     queryKey: ['barcode', barcode, offline],
     queryFn: lookUp,
+    // A weak signal or a Wi-Fi login page can fail a call without the app's ever going offline.
+    refetchInterval: ({ state }) => state.error !== null && RETRY_MS,
   });
   const name = outcome?.kind === 'found' ? outcome.offer.food.name : barcode;
   const item = sureItem(outcome);

@@ -1,9 +1,11 @@
+import { correctedItems } from '@tracker/core/food/corrections';
 import type { DiaryMeal } from '@tracker/core/food/entries';
 import { useState } from 'react';
 import { CopyMeal } from '@/components/meal/CopyMeal';
 import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useKnownFoods } from '@/hooks/useKnownFoods';
 import { itemsSummary } from '@/lib/itemText';
 import { MEAL_NAMES } from '@/lib/mealNames';
 import type { SavedEntry } from '@/store/diary';
@@ -19,6 +21,8 @@ interface MealMenuProps {
 
 export function MealMenu({ diaryMeal, entries, dayBefore, onCopy, onClose }: MealMenuProps) {
   const [isCopying, setCopying] = useState(false);
+  const [known] = useKnownFoods();
+  const asCopied = (items: SavedEntry[]) => itemsSummary(correctedItems(items, known));
   const go = (pathname: '/food/scan' | '/templates' | '/templates/edit') => () => {
     onClose();
     logTo(diaryMeal).open(pathname);
@@ -39,7 +43,7 @@ export function MealMenu({ diaryMeal, entries, dayBefore, onCopy, onClose }: Mea
         {dayBefore.length > 0 && (
           <ListRow
             title="Copy from the day before"
-            detail={itemsSummary(dayBefore)}
+            detail={asCopied(dayBefore)}
             icon="copy-outline"
             onPress={() => {
               onClose();
@@ -50,7 +54,7 @@ export function MealMenu({ diaryMeal, entries, dayBefore, onCopy, onClose }: Mea
         {entries.length > 0 && (
           <ListRow
             title="Copy to another meal"
-            detail={itemsSummary(entries)}
+            detail={asCopied(entries)}
             icon="arrow-redo-outline"
             onPress={() => setCopying(true)}
           />
@@ -58,7 +62,7 @@ export function MealMenu({ diaryMeal, entries, dayBefore, onCopy, onClose }: Mea
         {entries.length > 0 && (
           <ListRow
             title="Save as a template"
-            detail={itemsSummary(entries)}
+            detail={asCopied(entries)}
             icon="bookmark-outline"
             onPress={go('/templates/edit')}
           />
