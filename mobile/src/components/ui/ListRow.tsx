@@ -4,6 +4,7 @@ import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
 import { Icon, IconSquare } from './Icon';
+import { LongWord } from './LongWord';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,6 +26,8 @@ interface ListRowProps {
 }
 
 const ICON_ROOM = 52;
+const CHEVRON_ROOM = 30;
+const AROUND_WORDS = 4 * space.lg + ICON_ROOM + CHEVRON_ROOM;
 /** Left less than this, the words take the line, and what is beside them goes below. */
 const LEAST_FOR_WORDS = 90;
 
@@ -38,9 +41,13 @@ export function ListRow(props: ListRowProps) {
       {mark}
       <View style={styles.body}>
         <View style={[styles.words, roomWith(0)]}>
-          <Text variant="row" numberOfLines={unbroken ? 1 : undefined}>
-            {title}
-          </Text>
+          {unbroken ? (
+            <LongWord variant="row" numberOfLines={1} besides={AROUND_WORDS}>
+              {title}
+            </LongWord>
+          ) : (
+            <Text variant="row">{title}</Text>
+          )}
           {!!detail && (
             <Text variant="note" tone="muted">
               {detail}

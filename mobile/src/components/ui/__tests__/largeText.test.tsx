@@ -1,5 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ListRow } from '../ListRow';
 import { Screen } from '../Screen';
 import { SheetFrame } from '../SheetFrame';
 import { Text } from '../Text';
@@ -28,4 +30,14 @@ test('text that scrolls may double, and text that stays on screen leaves it room
   const growth = (text) => screen.getByText(text).props.maxFontSizeMultiplier;
   expect(['Body', 'Sheet body'].map(growth)).toEqual([2, 2]);
   expect(['Title', 'Pinned', 'Foot', 'Sheet title'].map(growth)).toEqual([1.3, 1.3, 1.3, 1.3]);
+});
+
+test.each([
+  ['kim', 320, 2],
+  ['twenty_characters_20', 390, 1.5],
+  ['twenty_characters_20', 320, 1.1],
+])('the username %s, on a screen %i wide, grows %d times at most', (name, width, growth) => {
+  Dimensions.set({ window: { width, height: 568, scale: 2, fontScale: 2 } });
+  render(<ListRow unbroken title={name} />);
+  expect(screen.getByText(name).props.maxFontSizeMultiplier).toBeCloseTo(growth, 1);
 });
