@@ -1,17 +1,21 @@
-import { roundTo } from '../format';
+import { formatQuantity, roundTo } from '../format';
 import type { Loggable } from './entries';
 import {
   defaultHelping,
   isAllowed,
+  itemFor,
   likeMeasure,
   unitsOf,
+  type FoodHelping,
   type Helping,
   type Measure,
 } from './helpings';
+import { kcalOf } from './nutrients';
 
 /** More portions than this are rarely meant, unless they are small. */
-export const MANY_PORTIONS = 12;
+const MANY_PORTIONS = 12;
 const HEAPED_PLATE_GRAMS = 750;
+const HEAPED_PLATE_KCAL = 1500;
 
 /** The quantity to show after a change of measure: 100 g becomes 2 eggs, never 100. */
 export function quantityIn(target: Measure, { quantity, measure }: Helping) {
@@ -37,6 +41,17 @@ export function isLikely(helping: Helping) {
   const { quantity, measure } = helping;
   const isFew = quantity <= MANY_PORTIONS || quantity * (measure.amount ?? 0) <= HEAPED_PLATE_GRAMS;
   return isAllowed(helping) && (Boolean(measure.unit) || isFew);
+}
+
+/** A question about a number of servings that is more like a weight, or null. */
+export function doubtAboutAmount({ food, helping }: FoodHelping) {
+  const { quantity, measure } = helping;
+  if (measure.unit || quantity <= MANY_PORTIONS) return null;
+  const kcal = kcalOf(itemFor(food, helping));
+  const areCounted = ['whole', 'piece', 'slice'].includes(measure.kind ?? '');
+  if (areCounted && kcal <= HEAPED_PLATE_KCAL) return null;
+  const weight = formatQuantity(quantity, food.servingUnit ?? 'g');
+  return `${formatQuantity(quantity, 'servings')} come to ${formatQuantity(kcal, 'kcal', 0)}. Did you mean ${weight}?`;
 }
 
 /** An amount that was chosen for one food, for its correction or its raw or cooked form. */

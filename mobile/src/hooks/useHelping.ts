@@ -53,6 +53,7 @@ export function useHelping(food: Loggable, initial: Helping) {
     text,
     helping,
     error,
+    isJustTyped: !settled,
     item: error ? undefined : itemFor(food, helping),
     type: (typed: string) => setState({ measure, text: typed }),
     step(direction: 1 | -1) {

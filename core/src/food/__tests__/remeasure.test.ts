@@ -1,10 +1,20 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { isAllowed, portionsOf, unitMeasure } from '../helpings';
-import { carryHelping, isLikely, quantityIn, stepQuantity } from '../remeasure';
+import { carryHelping, doubtAboutAmount, isLikely, quantityIn, stepQuantity } from '../remeasure';
 import { cookies, egg, measuresOf, portions, sampleFood, weighed } from './sampleFoods';
 
 const nuggets = sampleFood('Chicken nuggets', 296, { '1 nugget': 16 });
+
+it.each([
+  [20, 'whole', false],
+  [45, 'whole', true],
+  [12, 'volume', false],
+  [15, 'volume', true],
+] as const)('of %i portions of the %s kind, asks if they are grams: %s', (quantity, kind, asks) => {
+  const helping = { quantity, measure: { label: '1 of them', amount: 16, kind } };
+  expect(doubtAboutAmount({ food: nuggets, helping }) !== null).toBe(asks);
+});
 
 describe('changing the measure', () => {
   it.each([

@@ -1,16 +1,6 @@
 import { z } from 'zod';
 import { typedAmount } from '../../amounts';
-import { formatQuantity } from '../../format';
-import {
-  defaultHelping,
-  itemFor,
-  portionsOf,
-  quantityLimits,
-  unitsOf,
-  type FoodHelping,
-} from '../helpings';
-import { kcalOf } from '../nutrients';
-import { MANY_PORTIONS } from '../remeasure';
+import { defaultHelping, portionsOf, quantityLimits, unitsOf } from '../helpings';
 import type { TypedLabel } from './fields';
 import type { LabelOrigin } from './filledIn';
 import { packetLabelSchema } from './packetLabel';
@@ -49,11 +39,3 @@ export const manualEntrySchema = (origin?: LabelOrigin) =>
     });
 
 export type ManualEntrySchema = ReturnType<typeof manualEntrySchema>;
-
-/** A question about a number of servings that is more like a weight, or null. */
-export function doubtAboutAmount({ food, helping }: FoodHelping) {
-  if (helping.measure.unit || helping.quantity <= MANY_PORTIONS) return null;
-  const kcal = formatQuantity(kcalOf(itemFor(food, helping)), 'kcal', 0);
-  const weight = formatQuantity(helping.quantity, food.servingUnit ?? 'g');
-  return `${formatQuantity(helping.quantity, 'servings')} come to ${kcal}. Did you mean ${weight}?`;
-}

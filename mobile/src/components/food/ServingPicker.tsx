@@ -1,12 +1,14 @@
 import type { Loggable, MealItem } from '@tracker/core/food/entries';
-import type { FoodHelping } from '@tracker/core/food/helpings';
+import { itemFor, unitsOf, type FoodHelping } from '@tracker/core/food/helpings';
 import { withNamedPortions } from '@tracker/core/food/namedPortions';
-import { carryHelping } from '@tracker/core/food/remeasure';
+import { describeAmount } from '@tracker/core/food/portionLabels';
+import { carryHelping, doubtAboutAmount } from '@tracker/core/food/remeasure';
 import { creditLine } from '@tracker/core/food/sources';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/Confirm';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -54,10 +56,27 @@ function Picker({ picked }: { picked: PickedFood }) {
     return saveRecords([put('foodEntry', { ...chosen, ...diaryMeal, id })]);
   }
 
-  function saveThen(leave: (saved: MealItem) => void) {
+  /** A weight read off the scales is easily typed while a portion is still chosen. */
+  async function asMeant(typed: MealItem) {
+    const [unit] = unitsOf(food);
+    const doubt = amount.isJustTyped && doubtAboutAmount({ food, helping });
+    if (!unit || !doubt) return typed;
+    const weighed = { ...helping, measure: unit };
+    const isWeight = await confirm({
+      title: 'Servings, or a weight?',
+      message: doubt,
+      confirmLabel: `Save ${describeAmount(itemFor(food, weighed))}`,
+      cancelLabel: 'No, servings',
+    });
+    amount.settle(isWeight ? weighed : helping);
+    return isWeight ? itemFor(food, weighed) : undefined;
+  }
+
+  async function saveThen(leave: (saved: MealItem) => void) {
     // On a small phone the keyboard can hide the field's own message.
     if (!item) return showToast(`Not saved. ${amount.error}`, { kind: 'error' });
-    return store(item).then(() => leave(item));
+    const meant = await asMeant(item);
+    if (meant) await store(meant).then(() => leave(meant));
   }
   const save = useSingleTap(() => saveThen(flow.finish));
 

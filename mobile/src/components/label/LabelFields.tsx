@@ -1,3 +1,4 @@
+import type { FigureKey } from '@tracker/core/food/label/fields';
 import { figuresFollowWeight } from '@tracker/core/food/label/filledIn';
 import { use } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -67,7 +68,13 @@ export function EssentialFields({ control }: { control: LabelControl }) {
   );
 }
 
-export function OptionalFields({ control }: { control: LabelControl }) {
+interface OptionalFieldsProps {
+  control: LabelControl;
+  /** Told which nutrient has the keypad, if any. */
+  onTyping: (figure?: FigureKey) => void;
+}
+
+export function OptionalFields({ control, onTyping }: OptionalFieldsProps) {
   const [basis, saltUnit, servingUnit] = useWatch({
     control,
     name: ['label.basis', 'label.saltUnit', 'label.servingUnit'],
@@ -75,6 +82,12 @@ export function OptionalFields({ control }: { control: LabelControl }) {
   const origin = use(FilledFrom);
   const areFollowing = basis === 'serving' && origin && figuresFollowWeight(origin);
   const isSalt = saltUnit === 'salt';
+  const nutrient = (figure: FigureKey) => ({
+    control,
+    figure,
+    onFocus: () => onTyping(figure),
+    onBlur: () => onTyping(),
+  });
   return (
     <>
       <SectionHeading overline="Optional" title="The rest of the label" />
@@ -91,20 +104,13 @@ export function OptionalFields({ control }: { control: LabelControl }) {
       {NUTRIENT_ROWS.map((keys) => (
         <Row key={keys[0]} align="flex-start" wrap>
           {keys.map((key) => (
-            <FigureField
-              key={key}
-              control={control}
-              figure={key}
-              label={NUTRIENT_NAMES[key]}
-              suffix="g"
-            />
+            <FigureField key={key} {...nutrient(key)} label={NUTRIENT_NAMES[key]} suffix="g" />
           ))}
         </Row>
       ))}
       <Row align="flex-start" wrap>
         <FigureField
-          control={control}
-          figure="sodium"
+          {...nutrient('sodium')}
           label={isSalt ? 'Salt' : 'Sodium'}
           suffix={isSalt ? 'g' : 'mg'}
         />

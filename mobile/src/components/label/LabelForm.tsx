@@ -1,6 +1,6 @@
 import { fromOwnFood, type Loggable, type OwnFood } from '@tracker/core/food/entries';
 import { itemFor, type Helping } from '@tracker/core/food/helpings';
-import { BLANK_LABEL, type TypedLabel } from '@tracker/core/food/label/fields';
+import { BLANK_LABEL, type FigureKey, type TypedLabel } from '@tracker/core/food/label/fields';
 import { typedLabelOf } from '@tracker/core/food/label/filledIn';
 import {
   manualEntrySchema,
@@ -9,6 +9,7 @@ import {
 } from '@tracker/core/food/label/manualEntry';
 import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { SaveButtons } from '@/components/food/SaveButtons';
 import { FormError, useZodForm } from '@/components/ui/Form';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,6 +24,7 @@ import { deleteWithUndo } from '@/store/undo';
 import { AmountEaten } from './AmountEaten';
 import { FilledFrom, type LabelControl } from './FigureField';
 import { BarcodeField, EssentialFields, OptionalFields } from './LabelFields';
+import { LabelKeys } from './LabelKeys';
 import { claimBarcode, isMeant } from './questions';
 
 interface SavedLabel {
@@ -57,6 +59,7 @@ function formFor({ own, copyOf, typed }: LabelFormProps['start']) {
 export function LabelForm({ title, start, notice, logging, onSave, onDeleted }: LabelFormProps) {
   const { own } = start;
   const [{ origin, identity, schema, label }] = useState(() => formFor(start));
+  const [typingIn, setTypingIn] = useState<FigureKey>();
   const wantsNext = useRef(false);
   const form = useZodForm(schema, { label, eaten: NOTHING_TYPED }, async (entry) => {
     const food = { ...identity, ...entry.food };
@@ -93,6 +96,9 @@ export function LabelForm({ title, start, notice, logging, onSave, onDeleted }: 
       footer={
         <>
           <FormError control={control} />
+          {Platform.OS === 'android' && typingIn && (
+            <LabelKeys key={typingIn} control={control} figure={typingIn} />
+          )}
           <LabelButtons
             control={control}
             schema={logging && schema}
@@ -109,7 +115,7 @@ export function LabelForm({ title, start, notice, logging, onSave, onDeleted }: 
         <EssentialFields control={control} />
         {logging && <AmountEaten control={control} />}
         {logging?.destination}
-        <OptionalFields control={control} />
+        <OptionalFields control={control} onTyping={setTypingIn} />
         {!label.barcode && <BarcodeField control={control} />}
       </FilledFrom>
     </Screen>

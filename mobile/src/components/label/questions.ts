@@ -2,7 +2,7 @@ import { isSameItem } from '@tracker/core/food/barcode';
 import type { OwnFood } from '@tracker/core/food/entries';
 import type { FoodHelping } from '@tracker/core/food/helpings';
 import { doubtAbout } from '@tracker/core/food/label/checks';
-import { doubtAboutAmount } from '@tracker/core/food/label/manualEntry';
+import { doubtAboutAmount } from '@tracker/core/food/remeasure';
 import { confirm } from '@/components/ui/Confirm';
 import { put, recordsOf } from '@/store/records';
 

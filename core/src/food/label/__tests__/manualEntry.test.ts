@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { itemFor } from '../../helpings';
 import { BLANK_LABEL } from '../fields';
-import { doubtAboutAmount, manualEntrySchema, NOTHING_TYPED } from '../manualEntry';
+import { doubtAboutAmount } from '../../remeasure';
+import { manualEntrySchema, NOTHING_TYPED } from '../manualEntry';
 
 const GRANOLA = {
   ...BLANK_LABEL,

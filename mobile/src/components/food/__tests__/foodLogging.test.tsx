@@ -4,7 +4,7 @@ import * as Camera from 'expo-camera';
 import { router } from 'expo-router';
 import { openDatabaseAsync } from 'expo-sqlite';
 import fc from 'fast-check';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform, StatusBar } from 'react-native';
 import { useHelping } from '@/hooks/useHelping';
 import { api } from '@/lib/api';
 import { recordsOf } from '@/store/records';
@@ -61,6 +61,40 @@ it('shows a save that the phone could not store, and keeps the amount for anothe
   await press('Save');
   await screen.findByText('+5 XP');
   expect(await player.records('foodEntry')).toMatchObject([{ name: 'Banana', servings: 3 }]);
+});
+
+it('asks whether very many servings are a weight, and takes either answer', async () => {
+  await openApp('/diary');
+  async function saveTwenty(answer: string) {
+    act(() => router.push('/food/search?q=honey'));
+    fireEvent.press((await screen.findAllByText('Honey'))[0]!);
+    await type('Quantity', '20');
+    await press('Save');
+    await press(answer);
+  }
+  await saveTwenty('No, servings');
+  await act(async () => {});
+  expect(recordsOf('foodEntry').size).toBe(0);
+  await press('Save');
+  await waitForPath('/diary');
+  await saveTwenty('Save 20 g');
+  await waitForPath('/diary');
+  const saved = [...recordsOf('foodEntry').values()].sort((a, b) => a.kcal - b.kcal);
+  expect(saved).toMatchObject([{ servings: 1, servingAmount: 20 }, { servings: 20 }]);
+});
+
+it("adds the keys that labels need to Android's keypad", async () => {
+  await openApp('/food/manual');
+  const fat = await screen.findByLabelText('Fat');
+  fireEvent(fat, 'focus');
+  if (Platform.OS === 'ios') return expect(screen.queryByText('Trace')).toBeNull();
+  await press('Trace');
+  expect(fat).toHaveDisplayValue('trace');
+  await type('Fat', '0,5');
+  await press('Less than');
+  fireEvent(fat, 'blur');
+  expect(fat).toHaveDisplayValue('<0,5');
+  expect(screen.queryByText('Trace')).toBeNull();
 });
 
 it('converts a settled amount, and gives a number just typed the unit chosen next', () => {
@@ -149,6 +183,8 @@ it('looks an unknown code up once, and opens the form only after a second read',
   await Promise.allSettled(jest.mocked(api.get).mock.results.map(({ value }) => value));
   await screen.findByText('Hold the barcode inside the frame');
   expect(pathname()).toBe('/food/scan');
+  // iOS 27 ignores a screen's own status bar, so the scanner must do with the app's.
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('dark-content');
 
   await show('ean13', '4006381333931', 29);
   await waitForPath('/food/manual');
