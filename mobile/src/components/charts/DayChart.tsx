@@ -52,6 +52,7 @@ export function DayChart({ summary, dates, values, unit, look, hue, goalOn }: Da
   const ticks = axisTicks([
     ...[...points, ...goals].map(({ y }) => y),
     ...(look === 'bars' ? [0] : []),
+    ...(unit.name === '%' ? [100] : []),
   ]);
   const frame: Frame = {
     width,

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { DayChart } from '@/components/charts/DayChart';
 import { openApp, waitForPath } from '../../../../jest/app';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -36,4 +37,11 @@ it('saves water, a habit and a weight, and charts them', async () => {
   await screen.findByLabelText(/^Water chart. Average 1,500 ml on 1 logged day/);
   await waitFor(async () => expect((await player.me()).totalXp).toBe(15));
   expect(await player.records('habit')).toMatchObject([{ name: 'Stretch', archived: true }]);
+});
+
+it('draws a share against the whole, however small it is', () => {
+  const values = new Map([['2027-01-06', 25]]);
+  const chart = { dates: ['2027-01-05', '2027-01-06'], values, unit: { name: '%', decimals: 0 } };
+  render(<DayChart summary="Habits" look="bars" hue="second" {...chart} />);
+  expect(screen.getByText('100')).toBeTruthy();
 });
