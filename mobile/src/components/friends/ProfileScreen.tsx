@@ -6,13 +6,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Confirm';
 import { IconSquare } from '@/components/ui/Icon';
-import { LongWord } from '@/components/ui/LongWord';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { ServerRead } from '@/components/ui/ServerRead';
 import { Column, Row } from '@/components/ui/Stack';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
+import { WholeWords } from '@/components/ui/WholeWords';
 import { api } from '@/lib/api';
 import { showToast } from '@/store/toast';
 import { space } from '@/theme/tokens';
@@ -51,9 +51,9 @@ function ProfileBody(profile: Profile) {
         <Column align="center">
           <IconSquare name="person" size={64} />
         </Column>
-        <LongWord role="heading" variant="heading" center besides={4 * space.lg}>
+        <WholeWords role="heading" variant="heading" center besides={4 * space.lg}>
           {username}
-        </LongWord>
+        </WholeWords>
         <Row gap="sm" wrap>
           <StatTile label="Level" value={String(level)} />
           <StatTile label="XP" value={formatNumber(totalXp)} />

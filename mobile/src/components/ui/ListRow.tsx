@@ -4,8 +4,8 @@ import type { IconName } from '@/theme/icons';
 import type { Hue } from '@/theme/palettes';
 import { space } from '@/theme/tokens';
 import { Icon, IconSquare } from './Icon';
-import { LongWord } from './LongWord';
 import { Text } from './Text';
+import { WholeWords } from './WholeWords';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -41,13 +41,9 @@ export function ListRow(props: ListRowProps) {
       {mark}
       <View style={styles.body}>
         <View style={[styles.words, roomWith(0)]}>
-          {unbroken ? (
-            <LongWord variant="row" numberOfLines={1} besides={AROUND_WORDS}>
-              {title}
-            </LongWord>
-          ) : (
-            <Text variant="row">{title}</Text>
-          )}
+          <WholeWords variant="row" numberOfLines={unbroken ? 1 : undefined} besides={AROUND_WORDS}>
+            {title}
+          </WholeWords>
           {!!detail && (
             <Text variant="note" tone="muted">
               {detail}

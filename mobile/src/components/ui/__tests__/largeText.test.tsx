@@ -35,9 +35,9 @@ test('text that scrolls may double, and text that stays on screen leaves it room
 test.each([
   ['kim', 320, 2],
   ['twenty_characters_20', 390, 1.5],
-  ['twenty_characters_20', 320, 1.1],
-])('the username %s, on a screen %i wide, grows %d times at most', (name, width, growth) => {
+  ['twenty_characters_20 reached level 2', 320, 1.1],
+])('the title %j, on a screen %i wide, grows %d times at most', (name, width, growth) => {
   Dimensions.set({ window: { width, height: 568, scale: 2, fontScale: 2 } });
-  render(<ListRow unbroken title={name} />);
+  render(<ListRow title={name} />);
   expect(screen.getByText(name).props.maxFontSizeMultiplier).toBeCloseTo(growth, 1);
 });
