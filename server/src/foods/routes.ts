@@ -20,6 +20,13 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
   { catalogue },
 ) => {
   const finders = new WeakMap<object, LineFinder>();
+  function finder() {
+    const { reader } = catalogue;
+    if (!finders.has(reader)) finders.set(reader, new LineFinder(reader));
+    return finders.get(reader)!;
+  }
+  // The first line read takes ten times as long as later ones, and players would wait behind it.
+  app.addHook('onListen', async () => void finder().find('2 slices of toast and a cup of tea'));
   const isBuilding = () => catalogue.status().catalogue === 'building';
   const allowCaching = (reply: FastifyReply, allowed: boolean) =>
     reply.header('cache-control', allowed ? `public, max-age=${CACHE_SECONDS}` : 'no-store');
@@ -52,9 +59,7 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
       },
     },
     ({ query: { q, ...options } }, reply) => {
-      const { reader } = catalogue;
-      if (!finders.has(reader)) finders.set(reader, new LineFinder(reader));
-      const findings = finders.get(reader)!.find(q, options);
+      const findings = finder().find(q, options);
       allowCaching(reply, findings.candidates.length > 0 && !isBuilding());
       return findings;
     },

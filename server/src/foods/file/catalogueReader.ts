@@ -53,6 +53,8 @@ export class CatalogueReader {
     try {
       // The file never changes, so keep its read lock instead of taking one for every row.
       db.pragma('locking_mode = EXCLUSIVE');
+      // The index is read once, and rows come from the mapped file.
+      db.pragma('cache_size = 100');
       const reader = new CatalogueReader(db);
       db.pragma('mmap_size = 2000000000');
       return reader;
