@@ -14,7 +14,16 @@ import { friendIdsOf } from './pairs';
 
 type Players = SelectQueryBuilder<Tables, 'users', object>;
 
-/** Who is on a board, and the score and tie-breaker that order it. */
+/** The week and its score as one number, spelled as in the index `users_by_week`. */
+const WEEK_AND_XP = sql<number>`(cast(replace(week_start, '-', '') as bigint) * 100000000 + week_xp)`;
+const ABOVE_ANY_SCORE = 100_000_000;
+
+async function countOf(players: Players) {
+  const query = players.select(sql<number>`count(*)`.as('count'));
+  return (await query.executeTakeFirstOrThrow()).count;
+}
+
+/** Who can be on a board, and what orders it. `merit` is the score, counted from `zero`. */
 function boardFor(db: Database, userId: string, { period, scope }: LeaderboardQuery, week: string) {
   const named: Players = db.selectFrom('users').where('username', 'is not', null);
   const total = sql.ref<number>('total_xp');
@@ -27,18 +36,14 @@ function boardFor(db: Database, userId: string, { period, scope }: LeaderboardQu
     );
     // Players have had a score of nothing since they joined, whatever they won and lost meanwhile.
     const since = sql<number>`case when ${xp} > 0 then ${reachedAt} else created_at end`;
-    return { players: named.where('id', 'in', circle), xp, indexedXp: xp, reachedAt: since };
+    const rivals = named.where('id', 'in', circle);
+    return { rivals, players: rivals, xp, merit: xp, zero: 0, reachedAt: since };
   }
-  // The global boards leave out players with no score, and read a bare column to use its index.
-  const indexedXp = period === 'all' ? total : sql.ref<number>('week_xp');
-  const scoring = named.where(indexedXp, '>', 0);
-  const players = period === 'all' ? scoring : scoring.where('week_start', '=', week);
-  return { players, xp, indexedXp, reachedAt };
-}
-
-async function countOf(players: Players) {
-  const query = players.select(sql<number>`count(*)`.as('count'));
-  return (await query.executeTakeFirstOrThrow()).count;
+  const merit = period === 'all' ? total : WEEK_AND_XP;
+  const zero = period === 'all' ? 0 : Number(week.replaceAll('-', '')) * ABOVE_ANY_SCORE;
+  // The global boards leave out players with no score.
+  const players = named.where(merit, '>', zero).where(merit, '<', zero + ABOVE_ANY_SCORE);
+  return { rivals: named, players, xp, merit, zero, reachedAt };
 }
 
 export async function readLeaderboard(
@@ -46,17 +51,13 @@ export async function readLeaderboard(
   userId: string,
   query: LeaderboardQuery,
 ): Promise<Leaderboard> {
-  const { players, xp, indexedXp, reachedAt } = boardFor(
-    db,
-    userId,
-    query,
-    leaderboardWeekOf(now()),
-  );
+  const week = leaderboardWeekOf(now());
+  const { rivals, players, xp, merit, zero, reachedAt } = boardFor(db, userId, query, week);
   const columns = ['id', 'username', 'total_xp', xp.as('xp'), reachedAt.as('reached_at')] as const;
   const skipped = (query.page - 1) * LEADERBOARD_PAGE_SIZE;
   const rows = await players
     .select(columns)
-    .orderBy(indexedXp, 'desc')
+    .orderBy(merit, 'desc')
     .orderBy(reachedAt)
     .orderBy('id')
     .limit(LEADERBOARD_PAGE_SIZE + 1)
@@ -68,10 +69,13 @@ export async function readLeaderboard(
     .select(columns)
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(notSignedIn);
-  const ahead = await countOf(players.where(indexedXp, '>', me.xp));
+  // Both counts run to the end of an index, so that no row needs a check.
+  const ahead =
+    (await countOf(rivals.where(merit, '>', zero + me.xp))) -
+    (await countOf(rivals.where(merit, '>=', zero + ABOVE_ANY_SCORE)));
   const levelButSooner = await countOf(
     players
-      .where(indexedXp, '=', me.xp)
+      .where(merit, '=', zero + me.xp)
       .where(sql<boolean>`(${reachedAt}, id) < (${me.reached_at}, ${userId})`),
   );
 

@@ -3,11 +3,13 @@ import { levelFor } from '@tracker/core/game/levels';
 import { MOST_FRIENDS, type Profile, type PublicPlayer } from '@tracker/core/social/players';
 import { currentStreakOf } from '../account/users';
 import type { Context } from '../context';
+import { hasRowLocks } from '../db/open';
 import type { Database } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { relationIn, tiesOf } from './pairs';
 
 const MOST_SEARCH_RESULTS = 20;
+const NAME_LENGTHS = Array.from({ length: 18 }, (_, more) => sql.lit(3 + more));
 
 export const noSuchPlayer = () => new Refusal(404, 'no_such_player', 'There is no such player');
 
@@ -31,11 +33,14 @@ const describePlayer = (row: SeenRow, viewerId: string, now: number): PublicPlay
 });
 
 export async function searchPlayers({ db, now }: Context, viewerId: string, start: string) {
+  // As in the index `users_by_name`, of which it reads one run for each length.
+  const name = hasRowLocks(db) ? sql`username collate "C"` : sql`username`;
   const rows = await seenBy(db, viewerId)
-    .where(sql<boolean>`username like ${`${start.replaceAll('_', '!_')}%`} escape '!'`)
+    .where(sql<boolean>`length(username) in (${sql.join(NAME_LENGTHS)})`)
+    .where(sql<boolean>`${name} between ${start} and ${`${start}~`}`)
     .where('id', '!=', viewerId)
     .orderBy(sql`length(username)`)
-    .orderBy('username')
+    .orderBy(name)
     .limit(MOST_SEARCH_RESULTS)
     .execute();
   return rows.map((row) => describePlayer(row, viewerId, now()));

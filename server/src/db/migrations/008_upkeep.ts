@@ -1,5 +1,24 @@
-import { sql, type Kysely } from 'kysely';
+import { PostgresAdapter, sql, type Kysely } from 'kysely';
 import { player, primaryKey, required } from './columns';
+
+async function indexPlayers(db: Kysely<unknown>) {
+  const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;
+  for (const [name, columns] of Object.entries({
+    // Best last: counting to the end of an index is twice as quick as counting to a point in it.
+    users_by_total: sql`total_xp, total_reached_at desc`,
+    users_by_week: sql`(cast(replace(week_start, '-', '') as bigint) * 100000000 + week_xp),
+      week_reached_at desc`,
+    users_by_name: sql`length(username), username ${sql.raw(isPostgres ? 'collate "C"' : '')}`,
+  })) {
+    await db.schema.dropIndex(name).ifExists().execute();
+    await db.schema
+      .createIndex(name)
+      .on('users')
+      .expression(columns)
+      .where(sql.ref('username'), 'is not', null)
+      .execute();
+  }
+}
 
 export async function up(db: Kysely<unknown>) {
   const { schema } = db;
@@ -8,6 +27,7 @@ export async function up(db: Kysely<unknown>) {
     .addColumn('settings_at', 'bigint', (column) => column.notNull().defaultTo(0))
     .execute();
   await schema.alterTable('users').addColumn('sign_ins_pruned_to', 'bigint').execute();
+  await indexPlayers(db);
 
   await schema
     .alterTable('sessions')
