@@ -1,20 +1,21 @@
 import { tzOffset } from '@date-fns/tz';
 import type { LocalDate } from '@tracker/core/dates';
 import { UNKNOWN_TIMEZONE } from '@tracker/core/sync/protocol';
+import { LRUCache } from 'lru-cache';
 import { Refusal } from './http/refusal';
 
 const MINUTE_MS = 60_000;
 const WIDEST_OFFSET_MINUTES = 14 * 60;
 
-let last = { timezone: 'UTC', minute: NaN, offset: 0 };
+/** Intl is slow, and syncs keep asking about the same few zones and minutes. */
+const offsets = new LRUCache<string, number>({ max: 1000 });
 
-/** Intl is slow, and one sync asks several times about one zone and minute. */
 function offsetMinutes(timezone: string, instant: number) {
-  const minute = Math.floor(instant / MINUTE_MS);
-  if (timezone !== last.timezone || minute !== last.minute) {
-    last = { timezone, minute, offset: tzOffset(timezone, new Date(instant)) };
-  }
-  return last.offset;
+  const key = `${Math.floor(instant / MINUTE_MS)} ${timezone}`;
+  // The library keeps a formatter for each spelling of a zone, for good.
+  const offset = offsets.get(key) ?? tzOffset(timezone.toLowerCase(), new Date(instant));
+  offsets.set(key, offset);
+  return offset;
 }
 
 export const localDayOf = (instant: number, timezone: string): LocalDate =>

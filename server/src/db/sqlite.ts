@@ -41,8 +41,8 @@ export function sqliteDialect(path: string) {
   sqlite.pragma('temp_store = MEMORY');
   // Room for the pages that thousands of players keep changing, so that each is copied less often.
   sqlite.pragma('cache_size = -64000');
-  // Everyone waits while the log is copied, so it is no longer than 32 MB.
-  sqlite.pragma('wal_autocheckpoint = 8000');
+  // Everyone waits while the log is copied, so it is no longer than 16 MB.
+  sqlite.pragma('wal_autocheckpoint = 4000');
   const dialect = new SqliteDialect({ database: reusingStatements(sqlite) });
   dialect.createAdapter = () => new TransactionalDdlAdapter();
   return dialect;

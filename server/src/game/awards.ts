@@ -4,6 +4,7 @@ import type { Kind, RecordOf } from '@tracker/core/sync/kinds';
 import { waterGoalOn } from '@tracker/core/water/water';
 import { recordAwardKey } from '@tracker/core/workouts/records';
 import type { LockedPlayer } from '../sync/lockedPlayer';
+import { selectKeysOn } from '../sync/queries';
 
 export interface Award {
   source: ActivitySource;
@@ -17,13 +18,25 @@ type Judge<K extends Kind> = (record: RecordOf<K>, key: string) => string | fals
 // Sips of water and empty workouts can pile up without earning, and each change reads them again.
 const MOST_JUDGED_A_DAY = 300;
 
-const everyRecord = () => (_record: unknown, key: string) => key;
+/** Pays the first of a day's records, whatever they hold. */
+const firstOfDay = (kind: Kind, source: ActivitySource): Award => ({
+  source,
+  async owed({ db, user }, day) {
+    const rows = await selectKeysOn(db, {
+      user_id: user.id,
+      kind,
+      day,
+      most: PAID_PER_DAY[source],
+    });
+    return new Map(rows.map(({ key, created_at }) => [key, created_at!]));
+  },
+});
 
 /** Pays the first of a day's records that earn, and reads few beyond them however many there are. */
-const firstOfDay = <K extends Kind>(
+const firstToEarn = <K extends Kind>(
   kind: K,
   source: ActivitySource,
-  judgeFor: (day: LocalDate, player: LockedPlayer) => Judge<K> | Promise<Judge<K>> = everyRecord,
+  judgeFor: (day: LocalDate, player: LockedPlayer) => Judge<K> | Promise<Judge<K>>,
 ): Award => ({
   source,
   async owed(player, day) {
@@ -63,10 +76,18 @@ async function reachesWaterGoal(
 
 export const AWARDS: Partial<Record<Kind, Award>> = {
   foodEntry: firstOfDay('foodEntry', 'food'),
-  habitCheck: firstOfDay('habitCheck', 'habit', (day) => (check, key) => check.date === day && key),
+  habitCheck: firstToEarn(
+    'habitCheck',
+    'habit',
+    (day) => (check, key) => check.date === day && key,
+  ),
   weightEntry: firstOfDay('weightEntry', 'weight'),
-  waterEntry: firstOfDay('waterEntry', 'water', reachesWaterGoal),
+  waterEntry: firstToEarn('waterEntry', 'water', reachesWaterGoal),
   checkIn: firstOfDay('checkIn', 'checkIn'),
-  workout: firstOfDay('workout', 'workout', () => (workout, key) => workout.sets.length > 0 && key),
-  personalRecord: firstOfDay('personalRecord', 'personalRecord', () => recordAwardKey),
+  workout: firstToEarn(
+    'workout',
+    'workout',
+    () => (workout, key) => workout.sets.length > 0 && key,
+  ),
+  personalRecord: firstToEarn('personalRecord', 'personalRecord', () => recordAwardKey),
 };

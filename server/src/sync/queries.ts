@@ -21,23 +21,30 @@ const recordsOf = (db: Database, { user_id, kind }: OfKind) =>
 
 // SQLite uses a partial index only for a literal.
 const surviving = (db: Database, input: OfKind) =>
-  recordsOf(db, input)
-    .select(['key', 'data', 'created_at', 'day'])
-    .where('deleted', '=', sql.lit(0));
+  recordsOf(db, input).select(['key', 'created_at']).where('deleted', '=', sql.lit(0));
+
+type OfDay = OfKind & { day: string; most: number };
+
+const survivingOn = (db: Database, input: OfDay) =>
+  surviving(db, input)
+    .where('day', '=', input.day)
+    .orderBy('first_seq')
+    // SQLite plans a statement anew each time if its limit is a bare parameter.
+    .limit((eb) => eb.cast<number>(eb.val(input.most), 'bigint'));
 
 export const selectRecord = prepared((db, input: OfKind & { key: string }) =>
   recordsOf(db, input).selectAll().where('key', '=', input.key),
 );
 
-export const selectSurviving = prepared(surviving);
-
-export const selectSurvivingOn = prepared((db, input: OfKind & { day: string; most: number }) =>
-  surviving(db, input)
-    .where('day', '=', input.day)
-    .orderBy('first_seq')
-    // SQLite plans a statement anew each time if its limit is a bare parameter.
-    .limit((eb) => eb.cast<number>(eb.val(input.most), 'bigint')),
+export const selectSurviving = prepared((db, input: OfKind) =>
+  surviving(db, input).select(['data', 'day']),
 );
+
+export const selectSurvivingOn = prepared((db, input: OfDay) =>
+  survivingOn(db, input).select(['data', 'day']),
+);
+
+export const selectKeysOn = prepared(survivingOn);
 
 /** A record that exists keeps its `first_seq`. */
 export const upsertRecord = prepared((db, row: RecordRow) => {
