@@ -30,6 +30,19 @@ describe('sizes', () => {
     expect(await player.records('foodEntry')).toHaveLength(500);
   });
 
+  it('refuses a body of more objects than any records have', async () => {
+    const player = await server.newPlayer();
+    const dense = put('mealTemplate', { items: Array(100_000).fill({}) });
+    await expect(player.sync(dense)).rejects.toThrow(/413.*up to 100,000 objects/);
+  });
+
+  it('rejects a write with more list items than any record has, and takes the next', async () => {
+    const player = await server.newPlayer();
+    const items = Array(2).fill({ portions: Array(1500).fill({}) });
+    const { results } = await player.sync(put('mealTemplate', { items }), ...entries(1));
+    expect(results).toMatchObject([{ error: { code: 'too_large' } }, { status: 'applied' }]);
+  });
+
   const letters = (length) => ({ name: 'é'.repeat(length) });
   const copies = (field) => (length, record) => ({ [field]: Array(length).fill(record[field][0]) });
 

@@ -12,6 +12,7 @@ import type { z } from 'zod';
 import type { RecordRow } from '../db/tables';
 import { Refusal } from '../http/refusal';
 import { isTimezone, localDayOf } from '../localDay';
+import { problemWithLists } from './listSizes';
 import type { LockedPlayer } from './lockedPlayer';
 import { insertWrite, selectWrite } from './queries';
 import { checkRoom, isOverflowing, WRITE_BYTES } from './quota';
@@ -53,7 +54,8 @@ async function applyWrite(player: LockedPlayer, write: Write, call: SyncRequest)
   const previous = before && !before.deleted ? JSON.parse(before.data) : undefined;
   if (op === 'delete' && !previous && isOverflowing(user.stored_bytes)) return;
   if (op === 'put') {
-    checkRoom(user.stored_bytes, record, before);
+    const { derivedBytes = () => 0 } = rule;
+    checkRoom(user.stored_bytes, record, before, derivedBytes(record) - derivedBytes(previous));
     const actedOn = [createdOn, localDayOf(at, timezone)];
     await rule.check?.(player, record, { previous, actedOn });
   }
@@ -120,7 +122,7 @@ export async function applyWrites(
   const results: WriteResult[] = [];
   for (const write of call.writes.slice(from)) {
     const { id } = write;
-    const error = await applyOnce(player, write, call);
+    const error = problemWithLists(write) ?? (await applyOnce(player, write, call));
     results.push(error ? { id, status: 'rejected', error } : { id, status: 'applied' });
     if (isEnough()) break;
   }

@@ -2,7 +2,7 @@ import type { RecordRow } from '../db/tables';
 import { Refusal } from '../http/refusal';
 
 /** Over ten times twenty years of twenty foods a day, with everything else. */
-export const QUOTA_BYTES = 2_000_000_000;
+export const QUOTA_BYTES = 3_000_000_000;
 /** So that any record fits in an answer. */
 const LARGEST_RECORD_BYTES = 500_000;
 
@@ -20,10 +20,16 @@ export const storedBytesOf = (row?: Pick<RecordRow, 'data'>) =>
  */
 export const isOverflowing = (storedBytes: number) => storedBytes > QUOTA_BYTES * 1.05;
 
-/** An edit that does not grow its record passes even when the account is full. */
-export function checkRoom(storedBytes: number, record: object, before?: RecordRow) {
+/** An edit that grows neither its record nor what is derived from it passes even when full. */
+export function checkRoom(
+  storedBytes: number,
+  record: object,
+  before: RecordRow | undefined,
+  derivedGrowth: number,
+) {
   const bytes = storedBytesOf({ data: JSON.stringify(record) });
-  const growth = bytes - storedBytesOf(before) + (isOverflowing(storedBytes) ? WRITE_BYTES : 0);
+  const growth =
+    bytes - storedBytesOf(before) + derivedGrowth + (isOverflowing(storedBytes) ? WRITE_BYTES : 0);
   if (growth <= 0) return;
   if (bytes > LARGEST_RECORD_BYTES) {
     throw new Refusal(413, 'too_large', `A record can be up to ${LARGEST_RECORD_BYTES / 1000} KB`);

@@ -9,13 +9,16 @@ import { isCausedByData } from '../db/faults';
 import { describeFault } from '../http/errors';
 import { Refusal } from '../http/refusal';
 import { checkTimezone } from '../localDay';
+import { dropExcessWrites, refuseDenseBodies } from './listSizes';
 import { sync } from './sync';
 
 export const syncRoutes: FastifyPluginAsyncZod<Context> = async (app, context) => {
+  refuseDenseBodies(app);
   app.post(
     '/sync',
     {
       bodyLimit: LARGEST_BODY_BYTES,
+      preValidation: async ({ body }) => dropExcessWrites(body),
       schema: {
         summary: 'Push queued writes and pull what has changed',
         body: syncRequestSchema,

@@ -9,6 +9,8 @@ export interface Rule<Value> {
     record: Value,
     write: { previous: Value | undefined; actedOn: LocalDate[] },
   ): Promise<void>;
+  /** What `afterChange` stores for the record outside the table of records. */
+  derivedBytes?(record: Value | undefined): number;
   /** Keeps derived records in step. It never refuses. */
   afterChange?(
     player: LockedPlayer,

@@ -39,10 +39,17 @@ function setStaleMeasures(user: UserRow, stale: Map<Measure, Judged>) {
   user.stale_measures = stale.size > 0 ? JSON.stringify([...stale]) : null;
 }
 
+/** About what a row of scores and its three index entries take. */
+const SCORE_BYTES = 600;
+
+export const scoreBytesOf = (workout?: Workout) =>
+  effortsIn(workout?.sets ?? []).size * SCORE_BYTES;
+
 /** Stores the scores of a workout that was logged, edited or deleted, for `judgeRecords`. */
 export async function scoreWorkout(player: LockedPlayer, before?: Workout, after?: Workout) {
   const { db, user } = player;
   const [lost, gained] = [effortsIn(before?.sets ?? []), effortsIn(after?.sets ?? [])];
+  user.stored_bytes += (gained.size - lost.size) * SCORE_BYTES;
   const hasMoved = before?.startedAt !== after?.startedAt || before?.endedAt !== after?.endedAt;
   for (const [measure, effort] of lost) {
     if (hasMoved || !isDeepStrictEqual(effort, gained.get(measure))) continue;

@@ -8,7 +8,7 @@ import {
 import { Refusal } from '../http/refusal';
 import type { LockedPlayer } from '../sync/lockedPlayer';
 import type { Rule } from '../sync/rule';
-import { scoreWorkout } from './personalRecords';
+import { scoreBytesOf, scoreWorkout } from './personalRecords';
 
 /**
  * The exercises that `uses` name. One of the player's own that was deleted is allowed and left
@@ -52,5 +52,6 @@ export const workoutRule: Rule<Workout> = {
       if (problem) throw new Refusal(422, 'set_does_not_fit', problem);
     }
   },
+  derivedBytes: scoreBytesOf,
   afterChange: scoreWorkout,
 };

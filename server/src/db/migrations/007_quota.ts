@@ -8,7 +8,8 @@ export async function up(db: Kysely<unknown>) {
   await sql`
     UPDATE users SET stored_bytes =
       (SELECT coalesce(sum(octet_length(data) + 200), 0) FROM records WHERE user_id = users.id) +
-      (SELECT count(*) * 100 FROM writes WHERE user_id = users.id)
+      (SELECT count(*) * 100 FROM writes WHERE user_id = users.id) +
+      (SELECT count(*) * 600 FROM workout_scores WHERE user_id = users.id)
   `.execute(db);
 
   const isPostgres = db.getExecutor().adapter instanceof PostgresAdapter;

@@ -77,11 +77,30 @@ it('refuses only what would grow a full account', async () => {
     put('foodEntry', { ...kept, kcal: 151 }),
   );
   expect(outcomes(full)).toEqual(['account_full', 'applied']);
-  expect(full.results[0].error.message).toMatch(/up to 2 GB/);
+  expect(full.results[0].error.message).toMatch(/up to 3 GB/);
   expect(await player.records('foodEntry')).toHaveLength(9);
   const deletes = others.map(({ id }) => remove('foodEntry', { id }));
   const freed = await player.sync(...deletes, put('foodEntry', foodEntry()));
   expect(outcomes(freed)).toEqual(Array(9).fill('applied'));
+});
+
+it("counts a workout's scores, which can take many times its own size", async () => {
+  const { db } = server.context;
+  const player = await server.newPlayer();
+  const at = '2026-01-01T00:00:00Z';
+  const workoutOf = (...lifts) => {
+    const sets = lifts.map((exerciseId) => ({ exerciseId, reps: 1 }));
+    return put('workout', { id: player.id, startedAt: at, endedAt: at, sets }, { at });
+  };
+  await player.sync(workoutOf('bench-press', 'bench-press'));
+  const account = db.updateTable('users').where('id', '=', player.id);
+  await account.set({ stored_bytes: QUOTA_BYTES }).execute();
+  const shorter = workoutOf('bench-press', 'deadlift');
+  expect(outcomes(await player.sync(shorter))).toEqual(['account_full']);
+
+  await player.sync(remove('workout', { id: player.id }));
+  const [user] = await db.selectFrom('users').selectAll().where('id', '=', player.id).execute();
+  expect(QUOTA_BYTES - user.stored_bytes).toBeGreaterThan(1000);
 });
 
 it('lets no write grow an account without end, and still takes its deletes', async () => {
