@@ -14,11 +14,6 @@ const on = (platform) => ({
   ],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    // From source, as Metro takes it. Babel finds no worklets in the compiled gestures.
-    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-    '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
-    '^react-native-gesture-handler/(ReanimatedSwipeable)$':
-      'react-native-gesture-handler/src/components/$1',
     // React Native's networking is native code, so calls go through Node's.
     '^axios$': require.resolve('axios'),
   },

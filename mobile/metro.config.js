@@ -11,6 +11,8 @@ config.resolver.assetExts.push('wasm');
 const isUnused = ({ originModulePath }, name, platform) =>
   // The router's native tabs would add a 1 MB icon font on Android.
   (name === 'expo-symbols' && platform === 'android') ||
+  // The router needs Reanimated installed, and the gestures load it if they can. It is 770 KB.
+  name === 'react-native-reanimated' ||
   // zod's translations are 270 KB. It imports English by another path.
   (name === '../locales/index.js' && /[\\/]zod[\\/]/.test(originModulePath));
 

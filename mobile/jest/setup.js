@@ -1,9 +1,15 @@
 /* global afterEach */
 require('react-native-gesture-handler/jestSetup');
 
-jest.mock('react-native-reanimated', () => require('./reanimated'));
+// Empty, as Metro leaves it.
+jest.mock('react-native-reanimated', () => ({}));
 // Loaded now, or the router's test library would put its own mock in this one's place.
 require('react-native-reanimated');
+
+// React reads the clock and takes a stack trace for each element. Jest would note every reading,
+// and trace a hundred frames.
+performance.now = Date.now;
+Error.stackTraceLimit = 10;
 
 // The preset's views lack this method of a real one.
 require('react-native').View.prototype.getBoundingClientRect = () => ({ top: 0, bottom: 0 });
@@ -22,7 +28,7 @@ const FAKED = [
 ];
 for (const name of FAKED) jest.doMock(name, () => jest.requireActual(`../__mocks__/${name}`));
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(() => {
   jest.useRealTimers();

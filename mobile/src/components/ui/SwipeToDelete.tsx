@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Animated, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useScreenReader } from '@/hooks/useScreenReader';
 import { radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
@@ -19,11 +19,20 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
+const ACTION_WIDTH = 84;
+/** Less than this sideways is a tap or a scroll. */
+const LEAST_DRAG = 10;
+/** A flick counts as far as it would carry in this time. */
+const FLICK_SECONDS = 0.05;
+const SLIDE_MS = 150;
+
 /** A swipe to the left uncovers Delete. Keyboards and screen readers need no swipe. */
 export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDeleteProps) {
   const styles = useStyles();
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [restsAt, setRestsAt] = useState(0);
   // The end of a swipe, or the tap that closes the row, must not also open it.
-  const [swiped, setSwiped] = useState(false);
+  const [isAside, setAside] = useState(false);
   // Phones do not read out the covered button.
   if (useScreenReader()) {
     return (
@@ -33,41 +42,71 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
       </Row>
     );
   }
+
+  function setOpen(isOpen: boolean) {
+    const toValue = isOpen ? -ACTION_WIDTH : 0;
+    setRestsAt(toValue);
+    setAside(true);
+    Animated.timing(translateX, { toValue, duration: SLIDE_MS, useNativeDriver: false }).start(
+      ({ finished }) => finished && setAside(isOpen),
+    );
+  }
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-LEAST_DRAG, LEAST_DRAG])
+    .onStart(() => setAside(true))
+    .onUpdate(({ translationX }) =>
+      translateX.setValue(Math.max(-ACTION_WIDTH, Math.min(restsAt + translationX, 0))),
+    )
+    .onEnd(({ translationX, velocityX }) =>
+      setOpen(restsAt + translationX + velocityX * FLICK_SECONDS < -ACTION_WIDTH / 2),
+    );
+  // Or its red would show along the edges of a row at rest.
+  const opacity = translateX.interpolate({
+    inputRange: [-1, 0],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  });
+
   return (
-    <Swipeable
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
-      overshootRight={false}
-      containerStyle={rounded && styles.rounded}
-      renderRightActions={(_progress, _offset, row) => (
-        <Touchable
-          aria-label={`Delete ${name}`}
-          onFocus={() => row.openRight()}
-          onPress={() => {
-            row.close();
-            return onDelete();
-          }}
-          style={styles.action}
+    <GestureDetector gesture={drag} touchAction="pan-y">
+      <View style={[styles.frame, rounded && styles.rounded]}>
+        <Animated.View style={[styles.behind, { opacity }]}>
+          <Touchable
+            aria-label={`Delete ${name}`}
+            onFocus={() => setOpen(true)}
+            onPress={() => {
+              setOpen(false);
+              return onDelete();
+            }}
+            style={styles.action}
+          >
+            <Icon name="trash-outline" tone="onSolid" />
+            <Text variant="label" tone="onSolid">
+              Delete
+            </Text>
+          </Touchable>
+        </Animated.View>
+        <Animated.View
+          onStartShouldSetResponderCapture={() => isAside}
+          onResponderRelease={() => setOpen(false)}
+          style={[styles.front, { transform: [{ translateX }] }]}
         >
-          <Icon name="trash-outline" tone="onSolid" />
-          <Text variant="label" tone="onSolid">
-            Delete
-          </Text>
-        </Touchable>
-      )}
-    >
-      <View style={styles.front}>
-        <PressesIgnored value={swiped}>{children}</PressesIgnored>
+          <PressesIgnored value={isAside}>{children}</PressesIgnored>
+        </Animated.View>
       </View>
-    </Swipeable>
+    </GestureDetector>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  frame: { overflow: 'hidden' },
   rounded: { borderRadius: radius.card },
   front: { backgroundColor: palette.card },
+  behind: { position: 'absolute', top: 0, right: 0, bottom: 0, width: ACTION_WIDTH },
   action: {
-    width: 84,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: palette.badFill,

@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSingleTap } from './useSingleTap';
 
-/** True inside a swiped row, since a browser ends a swipe with a click. */
+/** True in a swiped row, and around controls whose meaning is about to change. */
 export const PressesIgnored = createContext(false);
 
 export interface TapProps {

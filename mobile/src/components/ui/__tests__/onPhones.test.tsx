@@ -23,19 +23,20 @@ test('a long enough swipe uncovers Delete, and does not open the entry', async (
   const name = await screen.findByText('Toast');
   const row = screen.getByLabelText('Toast');
   const front = nearest(name, ({ props }) => StyleSheet.flatten(props.style)?.transform);
-  const restsAt = (translateX) => expect(front).toHaveStyle({ transform: [{ translateX }] });
+  const restsAt = (translateX) =>
+    waitFor(() => expect(front).toHaveStyle({ transform: [{ translateX }] }));
 
   await swipe(row, -60);
-  restsAt(-84);
+  await restsAt(-84);
   fireEvent.press(name);
   await swipe(row, 60);
-  restsAt(0);
+  await restsAt(0);
   await swipe(row, -30);
-  restsAt(0);
+  await restsAt(0);
   expect(pathname()).toBe('/diary');
 
   await swipe(row, -300);
-  restsAt(-84);
+  await restsAt(-84);
   expect(await account.records('foodEntry')).toHaveLength(1);
   await press('Delete Toast');
   await screen.findByRole('button', { name: 'Undo' });
