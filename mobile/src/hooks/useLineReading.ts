@@ -32,8 +32,8 @@ export function useLineReading(fieldText: string, { known, meal, recipe }: Readi
   const queryKey = ['foodLine', typed, british, recipe];
   const query = useQuery({
     queryKey,
-    queryFn: async ({ signal }) =>
-      fetchFindings(api, typed, { british, recipe }, await afterTypingPause(signal)),
+    queryFn: ({ signal }) =>
+      afterTypingPause(signal, (sent) => fetchFindings(api, typed, { british, recipe }, sent)),
     enabled: typed.trim() !== '' && typed.length <= LONGEST_LINE,
     ...SEARCH_CACHING,
   });
