@@ -6,6 +6,7 @@ import { haptics } from '@/lib/haptics';
 import { itemsKcalText } from '@/lib/itemText';
 import { localDateOf } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
+import { dotted } from '@/lib/offerText';
 import type { Edit } from '@/lib/sync/edits';
 import { waitingCode } from './codesToLookUp';
 import { turnDiaryTo } from './diary';
@@ -22,9 +23,7 @@ function addedMessage(items: readonly MealItem[], { date, meal }: DiaryMeal) {
   const today = localDateOf(Date.now());
   const day = date !== today && dayLabel(date, today);
   const amount = only && describeAmount(only);
-  return [`${what} added to ${meal}`, day, amount, itemsKcalText(items)]
-    .filter(Boolean)
-    .join(' · ');
+  return dotted(`${what} added to ${meal}`, day, amount, itemsKcalText(items));
 }
 
 export interface LogOptions {

@@ -12,7 +12,6 @@ import type { SavedEntry } from '@/store/diary';
 import { openEntry } from '@/store/logFlow';
 import { useXpByRef } from '@/store/records';
 import { discardRefused, useSyncStatus } from '@/store/sync';
-import { showFailure } from '@/store/toast';
 import { deleteWithUndo } from '@/store/undo';
 import { space } from '@/theme/tokens';
 
@@ -28,7 +27,7 @@ export const EntryRow = memo(function EntryRow({ entry, ref }: EntryRowProps) {
     <View ref={ref} role="group" aria-label={entry.name} collapsable={false}>
       <SwipeToDelete
         name={entry.name}
-        onDelete={() => deleteWithUndo('foodEntry', entry, entry.name).catch(showFailure)}
+        onDelete={() => deleteWithUndo('foodEntry', entry, entry.name)}
       >
         <Touchable onPress={() => openEntry(entry)} style={styles.row}>
           <View style={styles.words}>
@@ -75,7 +74,7 @@ function Refusal({ entry }: { entry: SavedEntry }) {
         message="The server did not take this. Tap the food to fix it."
         action={{
           label: 'Discard',
-          onPress: () => writeId && discardRefused(writeId).catch(showFailure),
+          onPress: () => writeId && discardRefused(writeId),
         }}
       />
     </View>

@@ -5,7 +5,6 @@ import { Segmented } from '@/components/ui/Segmented';
 import { readKnownFoods } from '@/hooks/useKnownFoods';
 import { foodsWithIds } from '@/lib/foodCatalogue';
 import { queryClient } from '@/lib/queryClient';
-import { showFailure } from '@/store/toast';
 
 async function foodWithId(id: string) {
   const [food] = await foodsWithIds([id]);
@@ -53,7 +52,7 @@ export function RawOrCooked({ food, counterpartId, counterpart, onSwitch }: RawO
         { value: 'cooked', label: 'Cooked' },
       ]}
       value={value}
-      onChange={(form) => void choose(form).catch(showFailure)}
+      onChange={choose}
     />
   );
 }

@@ -2,7 +2,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { openCameraSettings } from '@/lib/barcodeReader';
-import { showFailure } from '@/store/toast';
 
 const TROUBLES = {
   denied: {
@@ -32,9 +31,7 @@ export function CameraTrouble({ trouble, canAskAgain, onRetry }: CameraTroublePr
   return (
     <Card role="alert">
       <EmptyState icon="videocam-off-outline" hue="warn" {...TROUBLES[trouble]} />
-      {openSettings && (
-        <Button label="Open Settings" onPress={() => openSettings().catch(showFailure)} />
-      )}
+      {openSettings && <Button label="Open Settings" onPress={openSettings} />}
       {(trouble !== 'denied' || canAskAgain) && (
         <Button label="Try again" look="wash" onPress={onRetry} />
       )}

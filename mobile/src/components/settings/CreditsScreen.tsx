@@ -4,7 +4,6 @@ import { CardList } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { showFailure } from '@/store/toast';
 
 const SOURCES = [
   ...FOOD_PUBLISHERS.map(({ name, covers, credit, url }) => ({
@@ -30,7 +29,7 @@ export function CreditsScreen() {
       </Text>
       <CardList>
         {SOURCES.map(({ url, ...source }) => (
-          <ListRow key={url} {...source} onPress={() => Linking.openURL(url).catch(showFailure)} />
+          <ListRow key={url} {...source} onPress={() => Linking.openURL(url)} />
         ))}
       </CardList>
     </Screen>
