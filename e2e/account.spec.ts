@@ -1,4 +1,5 @@
 import { freshName } from './support/account';
+import { tab } from './support/controls';
 import { enterCode, expect, test } from './support/test';
 
 test('Acceptance check 1: New account', async ({ page, server }) => {
@@ -18,7 +19,7 @@ test('Acceptance check 1: New account', async ({ page, server }) => {
     await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
   }
 
-  await page.getByRole('tab', { name: 'Diary' }).click();
+  await tab(page, 'Diary').click();
   for (const name of ['Breakfast', 'Lunch', 'Dinner', 'Snack']) {
     await expect(page.getByRole('region', { name })).toContainText(`${name}0 kcal`);
   }

@@ -1,7 +1,8 @@
-import { button, field, heading, press, shown } from './support/controls';
-import { expect, row, searchFor, test } from './support/food';
+import { button, field, heading, press, shown, tab } from './support/controls';
+import { row, searchFor } from './support/food';
 import { followLink } from './support/links';
 import { HURRIED_TAPS, tapHurriedly, tapInQuickTurn } from './support/taps';
+import { expect, test } from './support/test';
 
 // The clock is left alone here, since Playwright's own would redate the touches.
 test.use({ hasTouch: true });
@@ -35,7 +36,7 @@ test('a double tap logs a food once, and only when it was on Save or +', async (
 test('a double tap invents no set, and keeps the finished workout', async ({ player }) => {
   const { page } = player;
   const sets = button(page, /^Set \d: 60 kg/);
-  await page.getByRole('tab', { name: 'Workouts' }).click();
+  await tab(page, 'Workouts').click();
   await hurry(page, 'Start workout');
   await hurry(page, 'Add exercise');
   await field(page, 'Search exercises').fill('bench');
@@ -98,8 +99,7 @@ test('a double tap accepts one friend, keeps a request and deletes no account', 
     await asker.call('POST', '/friends/requests', { username: account.username });
   }
   const page = await signIn(account);
-  const tab = (name) => page.getByRole('tab', { name });
-  await tapInQuickTurn(tab('Workouts'), tab('Friends'));
+  await tapInQuickTurn(tab(page, 'Workouts'), tab(page, 'Friends'));
   const accept = button(page, /^Accept /);
   await expect(accept).toHaveCount(2);
   await tapHurriedly(accept.first());

@@ -25,7 +25,9 @@ const misfits = (page) =>
     );
 
 async function audit(page, name) {
-  const { violations } = await new AxeBuilder({ page })
+  // Left alone, the builder would send all of axe to the page again for each audit.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();

@@ -1,3 +1,5 @@
+import { tab } from './support/controls';
+import { holdBack } from './support/holdBack';
 import { expect, test } from './support/test';
 
 test('a first visit shows a splash, and signing in waits for neither fonts nor SQLite', async ({
@@ -6,14 +8,8 @@ test('a first visit shows a splash, and signing in waits for neither fonts nor S
   server,
   newAccount,
 }) => {
-  async function holdBack(files: RegExp) {
-    let letThrough;
-    const released = new Promise((resolve) => (letThrough = resolve));
-    await context.route(files, (route) => released.then(() => route.continue()));
-    return letThrough;
-  }
-  const sendApp = await holdBack(/entry-\w+\.js$/);
-  const sendTheRest = await holdBack(/(worker-\w+\.js|\.woff2|\.ttf)$/);
+  const sendApp = await holdBack(context, /entry-\w+\.js$/);
+  const sendTheRest = await holdBack(context, /(worker-\w+\.js|\.woff2|\.ttf)$/);
   await page.goto('/', { waitUntil: 'commit' });
   await expect(page.getByRole('status')).toHaveText('Loading Health Tracker…');
 
@@ -29,5 +25,5 @@ test('a first visit shows a splash, and signing in waits for neither fonts nor S
   await page.getByLabel('6-digit code').fill(await server.codeFor(email));
 
   sendTheRest();
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await expect(tab(page, 'Home')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { button, field, heading, radio, region, shown } from './support/controls';
-import { entry, expect, openDiary, openRow, row, searchFor, test } from './support/food';
+import { entry, openDiary, openRow, row, searchFor } from './support/food';
+import { expect, test } from './support/test';
 
 test.describe('in Los Angeles', () => {
   test.use({ timezoneId: 'America/Los_Angeles' });

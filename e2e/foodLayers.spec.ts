@@ -1,5 +1,6 @@
 import { button, field, heading, radio, region, shown } from './support/controls';
-import { entry, expect, openRow, row, searchFor, test } from './support/food';
+import { entry, openRow, row, searchFor } from './support/food';
+import { expect, test } from './support/test';
 
 test('Back from the picker leads through search to Home, with nothing logged', async ({
   player,

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { button, field, radio, region, shown } from './support/controls';
-import { expect, openDiary, openRow, row, searchFor, test } from './support/food';
+import { openDiary, openRow, row, searchFor } from './support/food';
+import { expect, test } from './support/test';
 
 test('Acceptance check 2: Meal entry', async ({ player }) => {
   const { page } = player;
@@ -64,11 +65,11 @@ test('logging from Home takes two taps, and three foods take four', async ({ pla
     taps += 1;
   }
   async function fromHome(tapsAllowed: number, entriesAfter: number, log: () => Promise<void>) {
+    if (taps > 0) await page.goto('/');
     taps = 0;
     await log();
     await expect.poll(saved).toHaveLength(entriesAfter);
     expect(taps).toBe(tapsAllowed);
-    await page.goto('/');
   }
 
   await fromHome(2, 1, async () => {

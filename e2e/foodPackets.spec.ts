@@ -1,5 +1,6 @@
 import { button, field, heading, radio, region, shown } from './support/controls';
-import { expect, openDiary, openRow, row, searchFor, test, typeCode } from './support/food';
+import { openDiary, openRow, row, searchFor, typeCode } from './support/food';
+import { expect, test } from './support/test';
 
 test('codes scanned with no connection wait in their meal, and take one tap once online', async ({
   player,

@@ -1,5 +1,7 @@
 import { button, field, region, shown } from './support/controls';
-import { expect, row, searchFor, test } from './support/food';
+import { row, searchFor } from './support/food';
+import { holdBack } from './support/holdBack';
+import { expect, test } from './support/test';
 
 test('search puts a logged food first, treats any text as text, and undoes a quick add', async ({
   player,
@@ -56,11 +58,7 @@ test('a slow search can be cancelled, a late answer is dropped, and the list pag
   faults,
 }) => {
   const { page } = player;
-  const { promise: released, resolve: release } = held();
-  await page.route(/q=chi$/, async (route) => {
-    await released;
-    await route.continue();
-  });
+  const release = await holdBack(page, /q=chi$/);
   await searchFor(page, 'chi');
   await expect(page.getByRole('progressbar', { name: 'Searching' })).toBeVisible();
   await button(page, 'Cancel search').click();
@@ -108,9 +106,3 @@ test('a slow search can be cancelled, a late answer is dropped, and the list pag
   await secondPage.finally(() => clearInterval(scrolling));
   expect(faults.splice(0).filter((fault) => !fault.includes('status of 500'))).toEqual([]);
 });
-
-function held() {
-  let resolve = () => {};
-  const promise = new Promise<void>((done) => (resolve = done));
-  return { promise, resolve };
-}

@@ -1,4 +1,4 @@
-import { press, shown } from './support/controls';
+import { press, shown, tab } from './support/controls';
 import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
@@ -14,7 +14,7 @@ const meals = (date, count) =>
 test('Acceptance check 9: Nudge limit and deep link', async ({ newAccount, signIn, newPage }) => {
   const [a, b] = [await newAccount(), await newAccount()];
   const pageA = await signIn(a);
-  await pageA.getByRole('tab', { name: 'Friends' }).click();
+  await tab(pageA, 'Friends').click();
   await pageA.getByLabel('Search by username').fill(b.username);
   await press(pageA, `Add ${b.username}`);
   await expect(shown(pageA, 'Cancel request')).toBeVisible();

@@ -1,5 +1,6 @@
 import { button, field, heading, radio, region, shown } from './support/controls';
-import { entry, expect, openRow, row, searchFor, test } from './support/food';
+import { entry, openRow, row, searchFor } from './support/food';
+import { expect, test } from './support/test';
 
 const NOON = '2027-03-02T12:00:00Z';
 const [YESTERDAY, TODAY] = ['2027-03-01', '2027-03-02'];

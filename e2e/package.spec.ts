@@ -3,8 +3,11 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { expect, test } from '@playwright/test';
-import { startServer } from '../bench/support/server';
+import { press } from './support/controls';
+import { searchFor } from './support/food';
+import { startTestServer } from './support/server';
 import { pauseBetweenClicks } from './support/taps';
+import { enterCode } from './support/test';
 
 const output = (program, ...args) => execFileSync(program, args, { encoding: 'utf8' }).trim();
 
@@ -24,19 +27,12 @@ test('the packed command serves the app outside the checkout, and a meal can be 
   expect(output(command, '--version')).toBe(manifest.version);
   expect(output(command, '--help')).toMatch(/serve[^]*foods[^]*places/);
 
-  const server = await startServer({ WEB_DIR: '' }, { program: [command] });
+  const server = await startTestServer({ WEB_DIR: '' }, command);
   const { email, token } = await server.newPlayer();
-  const linesBefore = server.lines.length;
   await pauseBetweenClicks(page.context());
-  await page.goto(server.url);
-  await page.getByLabel('Email').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page
-    .getByLabel('6-digit code')
-    .fill(await server.printed(`Sign-in code for ${email}: `, linesBefore));
-  await page.getByRole('button', { name: /^Search/ }).click();
-  await page.keyboard.type('a banana and 2 eggs');
-  await page.getByRole('button', { name: /^Add all/ }).click();
+  await enterCode(page, server, email);
+  await searchFor(page, 'a banana and 2 eggs');
+  await press(page, 'Add all');
   await expect.poll(async () => (await server.call('GET', '/me', token)).totalXp).toBe(10);
 
   await server.stop();

@@ -1,5 +1,5 @@
 import { datesUpTo } from '@tracker/core/dates';
-import { press, radio, shown } from './support/controls';
+import { press, radio, shown, tab } from './support/controls';
 import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
@@ -57,7 +57,7 @@ test('past days keep their own figures, and a late check mends a long streak', a
   await press(page, 'Archive habit');
   await press(page, 'Back');
 
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await tab(page, 'Progress').click();
   const tapFirstDay = (name) =>
     page.getByRole('img', { name }).click({ position: { x: 60, y: 80 } });
   await tapFirstDay('Calories chart');

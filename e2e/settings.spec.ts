@@ -1,3 +1,4 @@
+import { tab } from './support/controls';
 import { enterCode, expect, test } from './support/test';
 
 const water = () => ({ date: new Date().toISOString().slice(0, 10), amountMl: 2000 });
@@ -50,7 +51,7 @@ test('goals and units are saved, and a failed save keeps what was typed', async 
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page).toHaveURL('/settings');
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+  await expect(tab(page, 'Home')).toBeVisible();
 });
 
 test('an unsent change outlasts signing out', async ({ player, signIn }) => {

@@ -1,6 +1,7 @@
 import { button, field, shown } from './support/controls';
 import { searchFor } from './support/food';
-import { followLink } from './support/links';
+import { holdBack } from './support/holdBack';
+import { followLink, returnToApp } from './support/links';
 import { enterCode, expect, test } from './support/test';
 
 test('a refused change shows its reason, and can be tried again or discarded', async ({
@@ -47,12 +48,7 @@ test('a long history shows its progress, and today, while it arrives', async ({
   const glasses = Array(500).fill({ date: '2020-01-01', amountMl: 1 });
   for (let batch = 0; batch < 4; batch++) await player.seed('waterEntry', glasses);
   await player.seed('habit', { name: 'Floss', icon: 'walk' });
-  let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
-  await page.route('**/sync', async (route) => {
-    if (route.request().postDataJSON().cursor > 0) await held;
-    await route.continue();
-  });
+  const release = await holdBack(page, '**/sync', (call) => call.postDataJSON().cursor > 0);
 
   await enterCode(page, server, player.email);
   const bar = page.getByRole('progressbar', { name: 'History fetched' });
@@ -69,10 +65,8 @@ test('a server fault, a Wi-Fi login and a wrong clock are each told as what they
   faults,
 }) => {
   const { page } = player;
-  const returnToApp = () =>
-    page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await page.route('**/sync', (route) => route.fulfill({ status: 503, body: '' }));
-  await returnToApp();
+  await returnToApp(page);
   await expect(shown(page, 'Not synced. The server is not working')).toBeVisible();
   await searchFor(page, 'banana');
   await expect(page.getByRole('group', { name: /banana/i }).first()).toBeVisible();
@@ -85,7 +79,7 @@ test('a server fault, a Wi-Fi login and a wrong clock are each told as what they
 
   await page.unrouteAll();
   await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + 3 * 86_400_000);
-  await returnToApp();
+  await returnToApp(page);
   await expect(shown(page, "This device's date is 3 days ahead")).toBeVisible();
 
   await followLink(page, '/settings');

@@ -1,4 +1,4 @@
-import { press, shown } from './support/controls';
+import { press, shown, tab } from './support/controls';
 import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
@@ -128,7 +128,7 @@ test('charts average over logged days only, for the chosen period', async ({
     meal('2027-02-20', 1500),
   ]);
   const page = await signIn(account);
-  await page.getByRole('tab', { name: 'Progress' }).click();
+  await tab(page, 'Progress').click();
   await expect(shown(page, 'Average 1,500 kcal on 2 logged days')).toBeVisible();
   await page.getByRole('radio', { name: '30 days' }).click();
   await expect(shown(page, 'Average 2,000 kcal on 3 logged days')).toBeVisible();

@@ -1,4 +1,5 @@
 import { datesUpTo } from '@tracker/core/dates';
+import { returnToApp } from './support/links';
 import { expect, test } from './support/test';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
@@ -17,7 +18,7 @@ test('a week of evenings in an app left open: days turn, the streak grows, and a
   const streak = (days) => page.getByRole('group', { name: `Streak: ${days} day` });
   async function returnOn(date) {
     await setClock(`${date}T19:00:00-08:00`);
-    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await returnToApp(page);
   }
 
   for (const [day, date] of week.entries()) {

@@ -9,6 +9,8 @@ interface Step {
 }
 
 const BY_CONTENT = '--cache --cache-strategy content --cache-location';
+// With Node's small default, the tools spend a tenth of their time collecting garbage.
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 const KNIP = 'npx knip --cache --cache-location .cache/knip';
 
 /** The checks that only read the source. Each remembers the files that it has passed. */
@@ -28,7 +30,10 @@ export const TYPES_AND_STYLE: Step[] = [
 async function runStep({ name, command, env }: Step) {
   console.log(`== ${name}: started`);
   const start = Date.now();
-  const options = { env: { ...process.env, ...EXPO_QUIET, ...env }, maxBuffer: Infinity };
+  const options = {
+    env: { ...process.env, ...EXPO_QUIET, NODE_OPTIONS, ...env },
+    maxBuffer: Infinity,
+  };
   const result = await promisify(exec)(`(${command}) 2>&1`, options).catch(
     (failure: Error & { stdout: string }) => failure,
   );

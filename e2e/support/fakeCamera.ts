@@ -20,11 +20,9 @@ function writeFrame(file: string, brightness: Buffer, width = WIDTH, height = HE
 
 export const showNothing = (file: string) => writeFrame(file, Buffer.alloc(WIDTH * HEIGHT, 110));
 
-export function showBarcode(
-  file: string,
-  format: 'ean13' | 'ean8' | 'upca' | 'upce',
-  code: string,
-) {
+export type BarcodeFormat = 'ean13' | 'ean8' | 'upca' | 'upce';
+
+export function showBarcode(file: string, format: BarcodeFormat, code: string) {
   const widths = bwip.raw(format, code, {}).flatMap((part) => ('sbs' in part ? part.sbs : []));
   const picture = Buffer.alloc(WIDTH * HEIGHT, 235);
   let left = Math.round((WIDTH - MODULE_PIXELS * widths.reduce((a, b) => a + b)) / 2);

@@ -10,3 +10,6 @@ export async function followLink(page: Page, path: string) {
   }, path);
   await leftScreen!.waitForElementState('hidden');
 }
+
+export const returnToApp = (page: Page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

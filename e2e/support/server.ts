@@ -2,11 +2,11 @@ import { inCheckout } from '../../bench/support/paths';
 import { startServer } from '../../bench/support/server';
 
 /** The built server with the web build, a clock that tests can move, and its sign-in codes. */
-export async function startTestServer(environment: Record<string, string>) {
-  const server = await startServer(environment, {
-    program: [inCheckout('dist/cli.js')],
-    movableClock: true,
-  });
+export async function startTestServer(
+  environment: Record<string, string>,
+  command = inCheckout('dist/cli.js'),
+) {
+  const server = await startServer(environment, { program: [command], movableClock: true });
   const readUpTo = new Map<string, number>();
   let shift = 0;
   return {

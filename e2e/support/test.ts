@@ -1,5 +1,12 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import config from '../../playwright.config';
 import { createAccount, type Account } from './account';
+import { tab } from './controls';
+import { fakeCameraArgs, showBarcode, showNothing, type BarcodeFormat } from './fakeCamera';
+import { PRODUCTS_JSONL } from './products';
 import { startTestServer, type TestServer } from './server';
 import { pauseBetweenClicks } from './taps';
 import { watchForFaults } from './watch';
@@ -22,19 +29,33 @@ interface Fixtures {
   newPage: (options?: BrowserContextOptions) => Promise<Page>;
   /** Sets the date on the server and in every browser of the test. Time runs on from there. */
   setClock: (now: Date | string) => Promise<void>;
+  /** Shows a barcode to the camera. */
+  holdUp: (format: BarcodeFormat, code: string) => void;
 }
 
-interface WorkerFixtures {
-  /** Extra settings, such as FOOD_SOURCES. Each distinct value costs a server start. */
-  serverEnv: Record<string, string>;
-  server: TestServer;
-}
+const folder = mkdtempSync(join(tmpdir(), 'health-tracker-e2e-'));
+process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
+const [products, film] = [join(folder, 'products.jsonl'), join(folder, 'camera.y4m')];
+writeFileSync(products, PRODUCTS_JSONL);
+showNothing(film);
+const { launchOptions } = config.use ?? {};
 
-export const test = base.extend<Fixtures, WorkerFixtures>({
-  serverEnv: [{}, { scope: 'worker', option: true }],
+// Every test has the same kind of server and browser, since each other kind would start its own.
+export const test = base.extend<Fixtures, { server: TestServer }>({
+  launchOptions: [
+    { ...launchOptions, args: [...(launchOptions?.args ?? []), ...fakeCameraArgs(film)] },
+    { scope: 'worker' },
+  ],
+  permissions: ['camera'],
   server: [
-    async ({ serverEnv }, use) => {
-      const server = await startTestServer(serverEnv);
+    async ({}, use) => {
+      const server = await startTestServer({
+        FOOD_SOURCES: products,
+        PLACE_SOURCES: 'e2e/fixtures/places.geojson',
+      });
+      const health = () => server.call('GET', '/health');
+      await server.printed('The food catalogue has');
+      await expect.poll(health).toMatchObject({ catalogue: 'ready' });
       await use(server);
       await server.stop();
     },
@@ -59,10 +80,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
   signIn: ({ page: ownPage, server }, use) =>
     use(async ({ email }, page = ownPage) => {
       await enterCode(page, server, email);
-      await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-      await expect(page.getByRole('main')).toHaveAttribute('aria-busy', 'false', {
-        timeout: 60_000,
-      });
+      await expect(tab(page, 'Home')).toBeVisible();
+      await expect(page.getByRole('main')).toHaveAttribute('aria-busy', 'false');
       return page;
     }),
 
@@ -92,11 +111,16 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     });
     await server.setClock(null);
   },
+
+  async holdUp({}, use) {
+    await use((format, code) => showBarcode(film, format, code));
+    showNothing(film);
+  },
 });
 
 /** Goes through Sign in as a person does. */
 export async function enterCode(page: Page, server: TestServer, email: string) {
-  if (!page.url().endsWith('/sign-in')) await page.goto('/');
+  if (!page.url().endsWith('/sign-in')) await page.goto(server.url);
   await page.getByLabel('Email').fill(email);
   await page.getByRole('button', { name: 'Send code' }).click();
   const field = page.getByLabel('6-digit code');
