@@ -1,5 +1,6 @@
 import { button, field, heading, radio, region, shown } from './support/controls';
 import { entry, openDiary, openRow, row, searchFor } from './support/food';
+import { swipeLeft } from './support/taps';
 import { expect, test } from './support/test';
 
 test.describe('in Los Angeles', () => {
@@ -93,11 +94,17 @@ test('a meal is copied, changed, deleted and kept as a template', async ({
   await expect(row(page, 'Latte')).toHaveCount(0);
   await button(page, 'Previous day').click();
 
-  await row(page, 'Porridge').hover();
-  const { y } = (await row(page, 'Porridge').boundingBox())!;
-  await page.mouse.down();
-  await page.mouse.move(40, y + 30, { steps: 8 });
-  await page.mouse.up();
+  const porridge = row(page, 'Porridge');
+  const name = porridge.getByText('Porridge');
+  await swipeLeft(porridge);
+  await expect(name).not.toBeInViewport({ ratio: 1 });
+  await porridge.click();
+  await expect(name).toBeInViewport({ ratio: 1 });
+  await button(page, 'Delete Porridge').focus();
+  await expect(name).not.toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Tab');
+  await expect(name).toBeInViewport({ ratio: 1 });
+  await swipeLeft(porridge);
   await button(page, 'Delete Porridge').click();
   await expect(breakfast).toContainText('Breakfast0 kcal');
   await button(page, 'Undo').click();

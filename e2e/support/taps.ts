@@ -59,3 +59,12 @@ export async function tapInQuickTurn(...controls: Locator[]) {
     taps.push({ ...(await middleOf(control)), at: taps.length * 100 });
   await touch(controls[0].page(), taps);
 }
+
+export async function swipeLeft(row: Locator) {
+  const { mouse } = row.page();
+  await row.hover();
+  const { y, height } = (await row.boundingBox())!;
+  await mouse.down();
+  await mouse.move(40, y + height / 2, { steps: 8 });
+  await mouse.up();
+}

@@ -31,7 +31,8 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
   const styles = useStyles();
   const [translateX] = useState(() => new Animated.Value(0));
   const [restsAt, setRestsAt] = useState(0);
-  // The end of a swipe, or the tap that closes the row, must not also open it.
+  const [wasDragged, setDragged] = useState(false);
+  // The end of a swipe, or the tap that closes the row, must not also press it.
   const [isAside, setAside] = useState(false);
   // Phones do not read out the covered button.
   if (useScreenReader()) {
@@ -55,7 +56,10 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-LEAST_DRAG, LEAST_DRAG])
-    .onStart(() => setAside(true))
+    .onStart(() => {
+      setAside(true);
+      setDragged(true);
+    })
     .onUpdate(({ translationX }) =>
       translateX.setValue(Math.max(-ACTION_WIDTH, Math.min(restsAt + translationX, 0))),
     )
@@ -76,6 +80,7 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
           <Touchable
             aria-label={`Delete ${name}`}
             onFocus={() => setOpen(true)}
+            onBlur={() => setOpen(false)}
             onPress={() => {
               setOpen(false);
               return onDelete();
@@ -89,9 +94,10 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
           </Touchable>
         </Animated.View>
         <Animated.View
-          onStartShouldSetResponderCapture={() => isAside}
-          onResponderRelease={() => setOpen(false)}
-          style={[styles.front, { transform: [{ translateX }] }]}
+          onStartShouldSetResponder={() => isAside}
+          onResponderGrant={() => setDragged(false)}
+          onResponderRelease={() => wasDragged || setOpen(false)}
+          style={[styles.front, isAside && styles.aside, { transform: [{ translateX }] }]}
         >
           <PressesIgnored value={isAside}>{children}</PressesIgnored>
         </Animated.View>
@@ -104,6 +110,7 @@ const useStyles = themedStyles((palette) => ({
   frame: { overflow: 'hidden' },
   rounded: { borderRadius: radius.card },
   front: { backgroundColor: palette.card },
+  aside: { pointerEvents: 'box-only' },
   behind: { position: 'absolute', top: 0, right: 0, bottom: 0, width: ACTION_WIDTH },
   action: {
     flex: 1,
