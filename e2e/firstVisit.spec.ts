@@ -8,7 +8,7 @@ test('a first visit shows a splash, and signing in waits for neither fonts nor S
   server,
   newAccount,
 }) => {
-  const sendApp = await holdBack(context, /entry-\w+\.js$/);
+  const sendApp = await holdBack(context, /entry-.+\.js$/);
   const sendTheRest = await holdBack(context, /(worker-\w+\.js|\.woff2|\.ttf)$/);
   await page.goto('/', { waitUntil: 'commit' });
   await expect(page.getByRole('status')).toHaveText('Loading Health Tracker…');

@@ -5,6 +5,7 @@ import { brotliCompress, gzipSync } from 'node:zlib';
 import { filesIn } from '../files';
 import { addFonts } from './fonts';
 import { SPLASH } from './splash';
+import { splitScript } from './splitScript';
 
 async function compress(file: string) {
   const bytes = readFileSync(file);
@@ -17,6 +18,7 @@ export async function finishWebApp(folder: string) {
   const index = join(folder, 'index.html');
   const page = readFileSync(index, 'utf8')
     .replace('</head>', `${await addFonts(folder)}</head>`)
+    .replace(/<script src="(.+?)" defer><\/script>/, (_, address) => splitScript(folder, address))
     .replace('<div id="root">', `<div id="root">${SPLASH}`);
   writeFileSync(index, page);
   await Promise.all(
