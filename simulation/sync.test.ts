@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { Overlay } from '../mobile/src/lib/sync/overlay';
 import { Replica } from '../mobile/src/lib/sync/replica';
 import * as settings from '../mobile/src/lib/sync/settings';
@@ -19,6 +19,10 @@ beforeAll(async () => void (server = await startSimulatedServer()));
 afterAll(() => server.close());
 
 async function runSeeds(tally = {}) {
+  // Tracing each simulated failure takes a tenth of the time, and a real one names its seed.
+  const { stackTraceLimit } = Error;
+  Error.stackTraceLimit = 0;
+  onTestFinished(() => void (Error.stackTraceLimit = stackTraceLimit));
   for (let seed = 1; seed <= RUNS; seed++) await simulate(server, seed, tally);
   return tally;
 }

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { z } from 'zod';
 import { counted } from './build/tally';
 import { messageOf } from './errorMessage';

@@ -11,15 +11,14 @@ export interface Builder {
   ended: Promise<{ hasBuilt: boolean; skipped: string[] }>;
 }
 
-const extension = extname(import.meta.url);
-export const BUILDER_ENTRY = new URL(`builderProcess${extension}`, import.meta.url);
+export const BUILDER_ENTRY = new URL(`builderProcess${extname(import.meta.url)}`, import.meta.url);
 
 /** Runs `replaceCatalogue` in a process of its own. */
 export function forkBuilder({ report, ...order }: BuildOptions): Builder {
   // A build makes millions of short-lived objects, which a larger nursery collects more cheaply.
   const execArgv = [
     '--max-semi-space-size=48',
-    ...(extension === '.ts' ? ['--import', 'tsx'] : []),
+    ...(BUILDER_ENTRY.href.endsWith('.ts') ? ['--import', 'tsx'] : []),
   ];
   const child = fork(fileURLToPath(BUILDER_ENTRY), [JSON.stringify(order)], { execArgv });
   const skipped: string[] = [];

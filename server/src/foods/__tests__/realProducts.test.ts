@@ -1,11 +1,12 @@
-import { createReadStream } from 'node:fs';
+import { hash } from 'node:crypto';
+import { createReadStream, existsSync, mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { createGunzip } from 'node:zlib';
 import { readBarcode } from '@tracker/core/food/barcode';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { openPromise } from 'yauzl';
-import { realData } from '../../../../bench/support/paths';
+import { inCheckout, realData } from '../../../../bench/support/paths';
 import { replaceCatalogue, openCatalogue } from '../catalogue';
 import { temporaryFolders, written } from './support/sourceFiles';
 
@@ -27,23 +28,30 @@ async function wantedLines(input) {
   return lines;
 }
 
+/** A folder of them, kept for the next run, since finding them means reading 600 MB. */
+async function wantedRows() {
+  const folder = inCheckout(`.cache/real-products-${hash('sha1', `${data} ${WANTED}`)}`);
+  if (existsSync(join(folder, '.whole'))) return folder;
+  mkdirSync(folder, { recursive: true });
+  const zip = await openPromise(join(data, 'usda-branded-2026-04.zip'));
+  for await (const entry of zip.eachEntry()) {
+    const lines = await wantedLines(await zip.openReadStreamPromise(entry));
+    written(folder, 'branded.json', `{"BrandedFoods":[${lines.join('')}null]}`);
+  }
+  const open = createReadStream(join(data, 'openfoodfacts-2019-06.jsonl.gz')).pipe(createGunzip());
+  written(folder, 'open.jsonl', (await wantedLines(open)).join('\n'));
+  const menus = await wantedLines(createReadStream(join(data, 'menustat-2018.csv')));
+  written(folder, 'menus.csv', menus.join('\n'));
+  written(folder, '.whole', '');
+  return folder;
+}
+
 describe.skipIf(!data)("the publishers' own rows", () => {
   let catalogue;
   const lookUp = (code) => catalogue.reader.withBarcode(readBarcode(code).keys)[0];
 
   beforeAll(async () => {
-    const [source, folder] = [newFolder(), newFolder()];
-    const zip = await openPromise(join(data, 'usda-branded-2026-04.zip'));
-    for await (const entry of zip.eachEntry()) {
-      const lines = await wantedLines(await zip.openReadStreamPromise(entry));
-      written(source, 'branded.json', `{"BrandedFoods":[${lines.join('')}null]}`);
-    }
-    const open = createReadStream(join(data, 'openfoodfacts-2019-06.jsonl.gz')).pipe(
-      createGunzip(),
-    );
-    written(source, 'open.jsonl', (await wantedLines(open)).join('\n'));
-    const menus = await wantedLines(createReadStream(join(data, 'menustat-2018.csv')));
-    written(source, 'menus.csv', menus.join('\n'));
+    const [source, folder] = [await wantedRows(), newFolder()];
     await replaceCatalogue({
       folder,
       sources: [source, join(data, 'cofid-2021.xlsx')],
