@@ -5,6 +5,7 @@ import { judge } from './verdict';
 import { World } from './world';
 
 const STEPS = 70;
+const MS_A_READING = 5;
 const WEIGHTED = Object.entries(EVENTS).flatMap(([name, [weight]]) => Array(weight).fill(name));
 
 async function step(world, count) {
@@ -34,6 +35,9 @@ export async function simulate(server, seed, tally = {}) {
   const count = (name) => (tally[name] = (tally[name] ?? 0) + 1);
   const world = new World(server, seed, count);
   world.clocksWereRight = world.random.chance(0.5);
+  // The server slices its work by this clock, and a seed's story must not depend on the machine.
+  let ticks = 0;
+  performance.now = () => (ticks += MS_A_READING);
   try {
     await world.begin();
     for (let steps = 0; steps < STEPS; steps++) await step(world, count);
@@ -42,6 +46,7 @@ export async function simulate(server, seed, tally = {}) {
   } catch (cause) {
     throw new Error(`Seed ${seed}: ${cause.message}`, { cause });
   } finally {
+    delete performance.now;
     server.logged.length = 0;
     for (const phone of world.phones) {
       phone.dieAfter(-1);

@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { LockedPlayer } from '../sync/lockedPlayer';
 import { startTestServer } from './support/testServer';
 import { foodEntry, put } from './support/writes';
@@ -16,6 +16,8 @@ it('logs faults without tokens, diary contents, search text or coordinates', asy
   await useTheApp();
   expect(server.logged.filter((line) => line.includes('/'))).toEqual([]);
 
+  // Later files share this module.
+  onTestFinished(() => void vi.restoreAllMocks());
   // Database drivers quote the values that they choke on.
   vi.spyOn(LockedPlayer.prototype, 'store').mockImplementation(async (kind, op, record) => {
     throw new Error(`invalid input:\n    at ${JSON.stringify(record)}`);

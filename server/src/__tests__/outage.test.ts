@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { emptyDatabase } from './support/database';
 import { startForTest } from './support/testServer';
 
@@ -56,7 +56,7 @@ it.runIf(process.env.TEST_DATABASE_URL)('follows PostgreSQL as it comes and goes
   const health = async () => (await server.call('GET', '/health')).status;
 
   line.mend();
-  await vi.waitFor(async () => expect(await health()).toBe(200), 10_000);
+  await expect.poll(health).toBe(200);
   const { token } = await server.newPlayer();
   line.cut();
   await expectOnlyFoods(server);

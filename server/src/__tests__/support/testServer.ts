@@ -103,6 +103,8 @@ export async function startTestServer(environment = {}) {
       rmSync(folder, { recursive: true, force: true });
     },
   };
+  // Upkeep too runs only when the test asks, or its first round would race the test.
+  server.upkeep.start = () => {};
   return server;
 }
 

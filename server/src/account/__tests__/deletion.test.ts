@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { datesUpTo } from '@tracker/core/dates';
 import { startForTest, withTestServer } from '../../__tests__/support/testServer';
 import { foodEntry, put } from '../../__tests__/support/writes';
@@ -94,5 +94,5 @@ it('answers while a backup reads SQLite, and clears the files when that ends', a
   expect((await player.call('DELETE', '/me')).status).toBe(204);
   expect(traces()).toHaveLength(2);
   backup.exec('COMMIT');
-  await vi.waitFor(() => expect(traces()).toEqual([]), 5000);
+  await expect.poll(traces).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { createServer } from 'node:http';
-import { expect, it, onTestFinished } from 'vitest';
+import { join } from 'node:path';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { replaceCatalogue } from '../catalogue';
 import { download } from '../sources/download';
 import { locateSources } from '../sources/locate';
@@ -16,6 +17,16 @@ import {
 const newFolder = temporaryFolders();
 const FILE = Buffer.from(Array.from({ length: 4000 }, (_, at) => at % 251));
 
+let folder;
+beforeEach(() => void (folder = newFolder()));
+
+const hasSaved = (bytes) =>
+  readdirSync(folder, { recursive: true }).some(
+    (name) =>
+      name.endsWith('.part') &&
+      statSync(join(folder, name), { throwIfNoEntry: false })?.size === bytes,
+  );
+
 async function publisher(answer) {
   const requests = [];
   const server = createServer((request, response) =>
@@ -26,8 +37,8 @@ async function publisher(answer) {
   return { url: `http://127.0.0.1:${server.address().port}/`, requests };
 }
 
-/** Answers as a file server does, but hangs up after `most` bytes. */
-function serve(
+/** Answers as a file server does, but hangs up once `most` bytes of it are saved. */
+async function serve(
   { headers },
   response,
   { file = FILE, etag = '"a"', most = Infinity, ranges = true } = {},
@@ -40,10 +51,11 @@ function serve(
   });
   if (from + most >= file.length) return response.end(file.subarray(from));
   response.write(file.subarray(from, from + most));
-  setTimeout(() => response.destroy(), 60);
+  await vi.waitUntil(() => hasSaved(from + most), { timeout: 45_000, interval: 5 });
+  response.destroy();
 }
 
-async function fetched(url, folder = newFolder(), report = () => {}) {
+async function fetched(url, report = () => {}) {
   return readFileSync(await download(new URL(url), { folder, report, firstPauseMs: 1 }));
 }
 
@@ -52,7 +64,7 @@ it('resumes as often as it gets further, names the product and shows progress', 
     serve(request, response, { most: 500 }),
   );
   const lines = [];
-  expect(await fetched(url, newFolder(), (line) => lines.push(line))).toEqual(FILE);
+  expect(await fetched(url, (line) => lines.push(line))).toEqual(FILE);
   expect(requests.at(-1).headers).toMatchObject({
     range: 'bytes=3500-',
     'user-agent': expect.stringMatching(/^health-tracker\/\d/),
@@ -74,10 +86,9 @@ it('gives up on a server that stays down, and resumes at the next build', async 
     if (count > 1 && isDown) response.writeHead(503).end();
     else serve(request, response, { most: 3000 });
   });
-  const folder = newFolder();
-  await expect(fetched(url, folder)).rejects.toThrow('answered 503');
+  await expect(fetched(url)).rejects.toThrow('answered 503');
   isDown = false;
-  expect(await fetched(url, folder)).toEqual(FILE);
+  expect(await fetched(url)).toEqual(FILE);
   expect(requests.at(-1).headers.range).toBe('bytes=3000-');
 });
 
@@ -85,7 +96,7 @@ it('gives up on a server that always hangs up and cannot resume', async () => {
   const { url } = await publisher((request, response) =>
     serve(request, response, { most: 500, ranges: false }),
   );
-  const options = { folder: newFolder(), report: () => {}, firstPauseMs: 1 };
+  const options = { folder, report: () => {}, firstPauseMs: 1 };
   await expect(replaceCatalogue({ ...options, sources: [`${url}foods.zip`] })).rejects.toThrow(
     'Could not read foods.zip',
   );
@@ -102,7 +113,7 @@ it('builds without a missing file, fetches only that one again, and then keeps n
       ? serve(request, response, { file: files[request.url] })
       : response.writeHead(404).end(),
   );
-  const [folder, lines] = [newFolder(), []];
+  const lines = [];
   const build = () =>
     replaceCatalogue({
       folder,

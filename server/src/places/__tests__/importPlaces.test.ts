@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { startTestServer, withTestServer } from '../../__tests__/support/testServer';
 import { backgroundImport, importPlaces } from '../importPlaces';
 import { collection, feature } from './features';
@@ -68,11 +68,22 @@ test('requests are answered during an import, and a stopped one is taken up agai
   const sources = [file('large.geojson', manyParks(10_000))];
   const player = await server.newPlayer();
   const count = async () => (await stored()).filter(({ name }) => name === 'Many').length;
-  const { start, stop } = backgroundImport({ ...server.context, sources });
+  // PostgreSQL imports beside the requests and could outrun them, so there the first piece waits.
+  let letGo = () => {};
+  const gate = process.env.TEST_DATABASE_URL && new Promise((resolve) => (letGo = resolve));
+  const db = server.context.db.withPlugin({
+    transformQuery: ({ node }) => node,
+    async transformResult({ result }) {
+      if (result.numAffectedRows) await gate;
+      return result;
+    },
+  });
+  const { start, stop } = backgroundImport({ ...server.context, db, sources });
   start();
   while ((await player.call('GET', '/places?lat=-30&lon=20')).body.places.length === 0) {
     await new Promise(setImmediate);
   }
+  letGo();
   await stop();
   expect(await count()).toBeLessThan(3000);
   await load(...sources);
@@ -82,6 +93,6 @@ test('requests are answered during an import, and a stopped one is taken up agai
 test('a missing source is reported, and the server runs on', async () => {
   const other = await startTestServer({ PLACE_SOURCES: join(folder, 'gone') });
   expect(await namesAt(52.358, 4.8686, other)).toEqual(['Vondelpark']);
-  await vi.waitFor(() => expect(other.logged.join()).toMatch(/no place source at .*gone/));
+  await expect.poll(() => other.logged.join()).toMatch(/no place source at .*gone/);
   await other.close();
 });

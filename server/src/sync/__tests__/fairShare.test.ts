@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, it, vi } from 'vitest';
 import { LARGEST_ANSWER_BYTES } from '@tracker/core/sync/protocol';
-import { withTestServer } from '../../__tests__/support/testServer';
+import { startForTest, withTestServer } from '../../__tests__/support/testServer';
 import { foodEntry, put, remove } from '../../__tests__/support/writes';
+import { lockUser } from '../queries';
 import { QUOTA_BYTES, storedBytesOf, WRITE_BYTES } from '../quota';
 
 const server = withTestServer();
@@ -124,9 +125,25 @@ it('lets no write grow an account without end, and still takes its deletes', asy
 });
 
 it("serves others between one player's simultaneous calls", async () => {
-  const [player, other] = [await server.newPlayer(), await server.newPlayer()];
+  const inMemory = await startForTest({ DATABASE_URL: ':memory:' });
+  const [player, other] = [await inMemory.newPlayer(), await inMemory.newPlayer()];
   const order = [];
   const log = async (who) => order.push((await who.sync(put('foodEntry', foodEntry()))).me.id);
   await Promise.all([...Array(30).fill(player), other].map(log));
   expect(order.indexOf(other.id)).toBeLessThan(15);
 });
+
+it.runIf(process.env.TEST_DATABASE_URL)(
+  "leaves others a connection, however many of one player's calls wait",
+  async () => {
+    const [player, other] = [await server.newPlayer(), await server.newPlayer()];
+    const log = (who) => who.sync(put('foodEntry', foodEntry()));
+    const waiting = await server.context.db.transaction().execute(async (tx) => {
+      await lockUser(tx, { id: player.id });
+      const calls = Array(30).fill(player).map(log);
+      expect(outcomes(await log(other))).toEqual(['applied']);
+      return calls;
+    });
+    expect((await Promise.all(waiting)).flatMap(outcomes)).toEqual(Array(30).fill('applied'));
+  },
+);
