@@ -200,7 +200,7 @@ describe('borrowing', () => {
       branded,
       cofid: [['19-001', 'Curry, chicken jalfrezi, homemade', 'MR', 110, 9, 5, 6, 3, 300]],
     });
-    expect(portionsOf(named('Chicken jalfrezi, homemade'))).toEqual(['~1 cup (240 g) volume']);
+    expect(portionsOf(named('Chicken jalfrezi, homemade'))).toEqual(['~1 1/2 cups (360 g) volume']);
     expect(named('Chicken jalfrezi, homemade')).not.toHaveProperty('state');
     expect(named('Jalfrezi').state).toBe('ingredient');
   });

@@ -7,7 +7,7 @@ import { usualMeasure } from '../measures/usualMeasure';
 
 // A label's serving, and what the survey assumes when no amount is given, are often one part of a
 // plate. Someone who names only a dish has had it as the meal, or as a full side.
-const MAIN_DISH = { grams: 300, kcal: 550 };
+const MAIN_DISH = { grams: 340, kcal: 550 };
 const SIDE_DISH = { grams: 180, kcal: 320 };
 
 const MAIN_CATEGORY =
@@ -50,7 +50,8 @@ export function serveAsDish(food: FoodDraft, dishWords: Set<string>): void {
   if (parts.heads.some((head) => NO_MEALS.has(head))) return;
 
   const isNamedSo = isMealLike(per100) && parts.words.some((word) => dishWords.has(word));
-  const isMain = isNamedSo || isMainDish(parts);
+  const isFilling = /rice mixed/i.test(parts.category) && (per100.protein ?? 0) >= 5;
+  const isMain = isNamedSo || isFilling || isMainDish(parts);
   if (!isMain && !(SIDE_CATEGORY.test(parts.category) && !parts.counted)) return;
   const helping = isMain ? MAIN_DISH : SIDE_DISH;
   const amount = Math.min(helping.grams, Math.round((10 * helping.kcal) / per100.kcal) * 10);

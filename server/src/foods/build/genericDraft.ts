@@ -14,6 +14,9 @@ import type { Tally } from './tally';
 const UNSPECIFIED = /\bNFS\b|\bNS as to (?!form)/;
 const SPECIALIST =
   /^baby|^infant|^toddler|as ingredient|for use |\((?:alaska|navajo|apache|hopi|northern plains|shoshone)|school|industrial|imported|unprepared|dry mix|no dressing|mature seeds, raw|weighed with/i;
+const FAT_ASSUMED = /with or without fat|NS as to (?:fat|form)|NFS|from dried|\bcooked$/;
+const LEAN_CATEGORY =
+  /^(?:beans, peas|other .*vegetables|spinach|carrots|broccoli|cabbage|corn$|string beans|onions|tomatoes$)/i;
 /** Below USDA's foods, since all of its portions are borrowed. */
 const COFID_STANDING = -0.65;
 
@@ -39,9 +42,16 @@ function partsOf(shownName: string, { name, category }: GenericRow): NameParts {
   return { ...shown, heads: [...shown.heads, filedUnder], words: [...shown.words, filedUnder] };
 }
 
+/** Where nobody said, the survey cooks vegetables and beans in fat, which can double their calories. */
+function withFatSaid({ name, otherNames, category, figures }: GenericRow) {
+  const isAssumed = FAT_ASSUMED.test([name, ...otherNames].join(', '));
+  const hasFat = isAssumed && LEAN_CATEGORY.test(category) && (figures.fat ?? 0) > 2.3;
+  return hasFat && !/fat added|fried|avocado/i.test(name) ? `${name}, fat added` : name;
+}
+
 export function genericDraft(row: GenericRow, tally: Tally): FoodDraft | void {
   const { kcal } = row.figures;
-  const { name, brand, lead } = genericName(row.name);
+  const { name, brand, lead } = genericName(withFatSaid(row));
   if (!name) return tally.add('noName');
   if (kcal === null) return tally.add('noCalories');
   if (!isPossible(row.figures)) return tally.add('impossible');
@@ -66,7 +76,7 @@ export function genericDraft(row: GenericRow, tally: Tally): FoodDraft | void {
     state: stateOf({ text: row.name, parts, figures: row.figures }),
     family: (!branded && lead) || undefined,
     otherNames: [row.name.replace(/\bNS as to[^,]*|\bNFS\b/g, '')],
-    relatedNames: row.otherNames.filter((other) => !/^NS\b/.test(other)),
+    relatedNames: row.otherNames.flatMap((other) => other.replace(/(?:^|, )NF?S\b.*/, '') || []),
     generic: !branded,
     english: true,
     standing: standingOf(row, name, branded),

@@ -19,7 +19,7 @@ const KIND_OF_CATEGORY: Record<string, string> = {
   Burgers: 'burger',
   Pizza: 'pizza',
   Salads: 'salad',
-  Sandwiches: 'sandwich',
+  Sandwiches: 'sandwich sub',
   Soup: 'soup',
 };
 /** A party tray, in hundreds of grams. */
@@ -32,7 +32,8 @@ const LEADING_COUNT = /^(\d+) (?!(?:oz|in|inch|lb|for|cheese|meat|topping)\b)(?=
 function nameAndPieces(published: string): { name: string; pieces?: number } {
   const name = plainText(published)
     .replace(/\bw\/o(?:ut)?\b/gi, 'without')
-    .replace(/\bw\/ ?/gi, 'with ');
+    .replace(/\bw\/ ?/gi, 'with ')
+    .replace(/(?<=\d) in\b/, ' inch');
   // "2 Eggs & 4 Pancakes" is one meal.
   if (/(?:&|,|with) \d+ (?!oz|fl)\w/.test(name.replace(SAID_PIECES, ''))) return { name };
   const leading = LEADING_COUNT.exec(name);

@@ -13,7 +13,7 @@ const NO_NOUNS = new Set([
   ...wordSet(`
     fresh frozen canned plain regular original classic natural organic homemade takeaway
     restaurant whole sliced diced chopped lean light fat free salted unsalted sweetened unsweetened
-    flavor flavored style type only mini small medium large size white red green brown bio`),
+    flavor flavored style type food only mini small medium large size white red green brown bio`),
 ]);
 
 /** Where the food itself ends and what comes with it begins. */

@@ -26,6 +26,7 @@ export class CatalogueReader {
   hasFailed = false;
   private readonly select: Database.Statement<[number], string>;
   private readonly selectRow: Database.Statement<[string], number>;
+  private readonly selectRelated: Database.Statement<[number], string>;
 
   /** One keystroke's foods are mostly the next one's, and the reader remembers them by identity. */
   private readonly recent = new LRUCache<number, Food[]>({
@@ -45,6 +46,9 @@ export class CatalogueReader {
     this.select = db.prepare<[number], string>('SELECT food FROM foods WHERE row = ?').pluck();
     this.selectRow = db
       .prepare<[string], number>('SELECT row FROM rows_by_key WHERE key = ?')
+      .pluck();
+    this.selectRelated = db
+      .prepare<[number], string>('SELECT names FROM related_names WHERE row = ?')
       .pluck();
   }
 
@@ -79,6 +83,11 @@ export class CatalogueReader {
       this.hasFailed = true;
       throw error;
     }
+  }
+
+  /** The other foods and brands that the publisher says this row's figures serve for. */
+  relatedNamesAt(row: number): string[] {
+    return this.selectRelated.get(row)?.split('\n') ?? [];
   }
 
   /** The foods with these ids, in their order. An unknown id is left out. */

@@ -8,12 +8,14 @@ export class CatalogueWriter {
   private readonly index = new IndexBuilder();
   private readonly insert: Database.Statement<[number, string]>;
   private readonly insertKey: Database.Statement<[string, number]>;
+  private readonly insertRelated: Database.Statement<[number, string]>;
   private foods = 0;
 
   constructor(private readonly db: Database.Database) {
     db.exec(`BEGIN; ${TABLES} PRAGMA user_version = ${FORMAT};`);
     this.insert = db.prepare('INSERT INTO foods VALUES (?, ?)');
     this.insertKey = db.prepare('INSERT INTO rows_by_key VALUES (?, ?)');
+    this.insertRelated = db.prepare('INSERT INTO related_names VALUES (?, ?)');
   }
 
   add(...foods: CatalogueFood[]): void {
@@ -25,6 +27,7 @@ export class CatalogueWriter {
     for (const { food, row, json } of stored) {
       this.insert.run(row, json);
       if (row < 0) this.insertKey.run(food.key, row);
+      if (food.relatedNames?.length) this.insertRelated.run(row, food.relatedNames.join('\n'));
     }
     for (const { food, row } of stored) this.index.add(food, row);
   }

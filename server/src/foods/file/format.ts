@@ -17,6 +17,7 @@ export const FORMAT = 6;
 export const TABLES = `
   CREATE TABLE foods (row INTEGER PRIMARY KEY, food TEXT NOT NULL);
   CREATE TABLE rows_by_key (key TEXT PRIMARY KEY, row INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE related_names (row INTEGER PRIMARY KEY, names TEXT NOT NULL);
   CREATE TABLE search_index (part TEXT PRIMARY KEY, bytes BLOB NOT NULL);
   CREATE TABLE summary (foods INTEGER NOT NULL);
 `;

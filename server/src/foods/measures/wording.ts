@@ -34,6 +34,7 @@ const PLAIN_WORDS: Rewordings = [
   [/\bsharing\/movie theater size/, 'sharing bag'],
   [/\bprepackaged single serving/, 'packet'],
   [/\b100 calorie package/, 'mini package'],
+  [/\blarge rectangular piece/, 'whole'],
   [/\bpiece\/slice|\b(?:wedge|section)\/slice/, 'slice'],
   [/\bpiece, (\S+) pizza/, '$1 slice'],
   [/\bfull circle/, 'whole'],
@@ -57,7 +58,7 @@ const PLAIN_WORDS: Rewordings = [
   // A later number belongs to another measure: "1 can 12 fl oz".
   [/(?<=[a-z],?) [\d#.].*/, ''],
   [/\bmedium slice,?$/, 'slice'],
-  [/ (?:of|with|per|from|as|yields?)$/, ''],
+  [/ (?:of|or|with|per|from|as|yields?)$/, ''],
 ];
 
 const reworded = (text: string, rewordings: Rewordings) =>

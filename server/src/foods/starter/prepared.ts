@@ -18,14 +18,14 @@ Quesadilla | 58104700 | g | 316 13.4 28.6 16.2 2 2.4 676 | 1 quesadilla=140
 Nachos | 58104105 | g | 265 7.6 23.9 15.9 1.7 0.4 488 | 1 order=170
 Mac and cheese | 58145110 | g | 223 8.7 23.1 10.5 1.2 2.4 358 | 1 cup=230
 Lasagna | 58130011 | g | 139 7.5 16.2 5 1.6 3.3 390 | 1 piece=206; 1 cup=250
-Spaghetti with meat sauce | 58146322 | g | 125 5.9 19.2 2.6 1.6 2.4 199 | 1 cup=250
+Spaghetti with meat sauce | 58146322 | g | 125 5.9 19.2 2.6 1.6 2.4 199 | 1 1/2 cups=375; 1 cup=250
 Fried rice | 58150310 | g | 174 3.8 32.5 3.2 1.1 0.6 361 | 1 cup=166
 Risotto | 58164520 | g | 166 5.2 20 7 0.3 0.1 322 | 1 cup=204
 Egg roll, meatless; Spring roll | 58110110 | g | 270 5.6 30 14.1 2.3 5.6 463 | 1 roll=64; 1 mini roll=13
-Pho | 28310330 | g | 77 5.8 5.6 3.3 0.4 0.5 365 | 1 cup=245
+Pho | 28310330 | g | 77 5.8 5.6 3.3 0.4 0.5 365 | 1 bowl=490; 1 cup=245
 Sushi | 58151100 | g | 94 2.9 18.4 0.7 1 2.1 428 | 6 pieces=180; 1 piece=30
 Pad thai | 58137210 | g | 154 8.1 14.4 7.5 1.2 4.1 384 | 1 plate=400; 1 cup=200
-Chicken curry | 27146150 | g | 107 6.5 6.5 6.5 1.4 2.6 376 | 1 cup=240
+Chicken curry | 27146150 | g | 107 6.5 6.5 6.5 1.4 2.6 376 | 1 1/2 cups=360; 1 cup=240
 Ramen | 58407030 | g | 66 1.5 9 2.6 0.4 0.3 282 | 1 bowl=490; 1 cup=245
 Chili | 27111400 | g | 118 9.8 10.3 4.3 3 1.5 340 | 1 cup=255
 Chicken noodle soup | 58403040 | g | 53 3.8 6.2 1.4 0.7 0.8 248 | 1 cup=245; 1 can=525
@@ -38,7 +38,7 @@ Falafel | 16138 | g | 333 13.3 31.8 17.8 ? ? 294 | 3 pieces=51; 1 piece=17
 `;
 
 export const SNACKS = `
-*Potato chips | 71200100 | g | 532 6.4 53.8 34 3.1 0.3 527 | 1 oz=28; 1 small bag=43; 1 chip=2
+*Potato chips | 71200100 | g | 532 6.4 53.8 34 3.1 0.3 527 | 1 oz=28; 1 small bag=28; 1 chip=2
 Tortilla chips | 54401075 | g | 472 7.1 67.8 20.7 5.4 0.8 328 | 1 oz=28; 1 chip=3
 Popcorn | 54403001 | g | 518 9.1 55 30.6 10.2 0.6 764 | 3 cups=33; 1 cup=11
 Pretzels | 54408000 | g | 384 10 80.4 2.9 3.4 2.2 1120 | 1 oz=28
