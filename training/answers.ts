@@ -1,8 +1,7 @@
 import type { Weights } from '@tracker/core/food/reader/evidence';
 import { junctionOf } from '@tracker/core/food/reader/junction';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
-import { isBrandAsked } from '@tracker/core/food/reader/nameEvidence';
-import { isPackaged } from '@tracker/core/food/reader/nameMatch';
+import { isBrandAsked, isPackaged, shownName } from '@tracker/core/food/reader/nameMatch';
 import { bestFirst, type Option } from '@tracker/core/food/reader/option';
 import type { Line } from '@tracker/core/food/reader/senses';
 import { isArticle } from '@tracker/core/food/reader/tokens';
@@ -15,9 +14,9 @@ const LEEWAY = 1.5;
 /** A right answer that is far-fetched hardly needs to lose. */
 const HARM = { right: -2.2, wrong: 0, far: 1 };
 
-export const asLogged = ({ match: { food }, kcal }: Option) => ({
-  name: food.name,
-  brand: food.brand,
+export const asLogged = ({ match, kcal }: Option) => ({
+  name: shownName(match),
+  brand: match.food.brand,
   kcal,
 });
 
@@ -27,13 +26,19 @@ export const foodsUnder = ({ tokens }: Line, { match }: Option, foods: LabelledF
   );
 
 /** In words: those that the food adds, less those that it accounts for. */
-function howFarFetched(line: Line, { match }: Option) {
+function howFarFetched(line: Line, { match, fit, asked }: Option) {
   const added = [...match.roles].filter(
     ([word, role]) => role < ROLE.plain && !match.asked.has(word),
   );
   const explained = [...match.explained.keys()].filter((at) => line.kinds[at]).length;
   const isNamesake = isPackaged(match.food) && !isBrandAsked(line, match);
-  return 2 * Math.log1p(added.length) - 2 * explained + (isNamesake ? 3.6 : 0);
+  const isAlias = shownName(match) !== match.food.name;
+  return (
+    2 * Math.log1p(isAlias ? Math.min(2, added.length) : added.length) +
+    (fit === 'guessed' && asked.holder?.family !== 'dish' ? 2 : 0) -
+    2 * explained +
+    (isNamesake ? 3.4 : 0)
+  );
 }
 
 /** The best ways to cut a line, where the reader itself wants only the very best. */

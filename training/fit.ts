@@ -16,15 +16,17 @@ interface Settings {
   prior: Weights;
   /** How strongly. */
   pull: number;
+  /** How often an answer is right by luck. One that is less likely than this teaches little. */
+  luck?: number;
   boundsOf?(feature: string): [least: number, most: number];
   /** A feature met in fewer questions than this keeps its prior. */
   fewestUses: number;
 }
 
 const SEED = 1;
-const PASSES = 14;
+const PASSES = 24;
 const STEP = 0.25;
-const SMALLEST_WEIGHT = 0.08;
+const SMALLEST_WEIGHT = 0.12;
 
 /** Fits weights under which the right answers are likeliest: a log-linear model, by AdaGrad. */
 export class Fit {
@@ -62,7 +64,13 @@ export class Fit {
     return this.numbers.get(name)!;
   }
 
-  solve({ prior, pull, fewestUses, boundsOf = () => [-Infinity, Infinity] }: Settings): Weights {
+  solve({
+    prior,
+    pull,
+    luck = 0,
+    fewestUses,
+    boundsOf = () => [-Infinity, Infinity],
+  }: Settings): Weights {
     const names = [...this.numbers.keys()];
     const start = Float64Array.from(names, (name) => prior.get(name) ?? 0);
     const pulls = Float64Array.from(this.uses, (uses) => pull / uses);
@@ -85,9 +93,11 @@ export class Fit {
       );
       const wanted = softmax(scores.map((score, at) => (answers[at]!.isRight ? score : -Infinity)));
       const given = softmax(scores);
+      const chance = answers.reduce((sum, { isRight }, at) => sum + (isRight ? given[at]! : 0), 0);
+      const trust = (chance * (1 + luck)) / (chance + luck);
       ofPiece.fill(0);
       answers.forEach(({ parts }, at) => {
-        for (const part of parts) ofPiece[part]! += wanted[at]! - given[at]!;
+        for (const part of parts) ofPiece[part]! += trust * (wanted[at]! - given[at]!);
       });
       for (const at of distinct) slopes[at] = (start[at]! - weights[at]!) * pulls[at]!;
       for (let at = 0; at < features.length; at++) {

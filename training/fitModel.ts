@@ -8,6 +8,7 @@ import { scoredOptions } from '@tracker/core/food/reader/scoredOptions';
 import type { LineFinder } from '../server/src/foods/reading/lineFinder';
 import { answersTo, asLogged, foodsUnder } from './answers';
 import { Fit } from './fit';
+import { joined } from './joined';
 import { verdictOn } from './judge';
 import type { LabelledFood, LabelledLine } from './labels';
 import { mistyped } from './mistyped';
@@ -15,6 +16,7 @@ import { boundsOf, PRIOR } from './prior';
 
 /** Which readings are tried, and which agree, depends on the weights, so a rough fit comes first. */
 const ONE_EXAMPLE_IN = [6, 1];
+const JOINED_LINES = 400;
 /** The share of foods that the risk asks about. */
 const ASKED_SHARE = 0.09;
 /** A question is worth a tap where it prevents a far miss, and hardly for one within a label's noise. */
@@ -35,7 +37,7 @@ function fitScore(examples: Example[]): Weights {
     for (const { line, foods, scored } of examples.filter((_, at) => at % step === 0)) {
       fit.add(answersTo(line, scored(weights), foods, weights));
     }
-    weights = fit.solve({ prior: PRIOR, boundsOf, pull: 2, fewestUses: 8 });
+    weights = fit.solve({ prior: PRIOR, boundsOf, luck: 0.3, pull: 2.5, fewestUses: 8 });
   }
   return weights;
 }
@@ -73,7 +75,9 @@ function fitRisk(examples: Example[], score: Weights) {
 }
 
 export function fitModel(finder: LineFinder, foods: LabelledLine[], meals: LabelledLine[]): Model {
-  const examples = [...foods, ...mistyped(foods), ...meals].map((each) => exampleOf(finder, each));
+  const examples = [...foods, ...mistyped(foods), ...joined(foods, JOINED_LINES), ...meals].map(
+    (each) => exampleOf(finder, each),
+  );
   const score = fitScore(examples);
   return { score, ...fitRisk(examples, score) };
 }

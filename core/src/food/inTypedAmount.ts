@@ -23,7 +23,7 @@ export function inTypedAmount(offers: Offer[], typed: TypedLine, known: KnownFoo
   const { text, name, findings, ...options } = typed;
   const spaced = text.replace(/\s+/g, ' ');
   const words = findings?.words ?? [];
-  const line = withSenses(parseLine(spaced, options), { words, guesses: [] });
+  const line = withSenses(parseLine(spaced, options), { words, guesses: [], bonds: [] });
   const start = spaced.indexOf(name);
   const naming = line.tokens.filter(({ end }) => end > start && end <= start + name.length);
   const first = line.tokens.findIndex(({ end }) => end > start);

@@ -1,9 +1,11 @@
 import { fact } from './evidence';
-import { makerOf } from './nameMatch';
+import { isWhatWasAsked, makerOf } from './nameMatch';
 import { bestFirst, bestOfEachFood, type Option } from './option';
 
 /** How many of the best foods have a say. */
 const VOTERS = 10;
+/** A lone voter is no consensus. */
+const DOUBT = 0.3;
 
 const logOf = (kcal: number) => Math.log(kcal + 15);
 const closeness = (log: number, other: number) => Math.exp(-8 * (log - other) ** 2) || 0;
@@ -17,32 +19,68 @@ const figuresOf = ({ match: { food }, kcal, helping }: Option) => ({
   weight: Math.log(helping.quantity * (helping.measure.amount ?? NaN)),
 });
 
-/** Favours the figures that the other good readings of the same words share. */
-export function addAgreement(rivals: Option[]) {
+function votersOf(rivals: Option[]) {
   const best = bestOfEachFood(rivals.sort(bestFirst)).slice(0, VOTERS);
-  const voters = best.map((voter) => ({
-    ...figuresOf(voter),
-    food: voter.match.food,
-    say: Math.exp((voter.score - best[0]!.score) / 4),
-    isMeasured: voter.fit === 'measured',
+  return best.map((option) => ({
+    option,
+    figures: figuresOf(option),
+    say: Math.exp((option.score - best[0]!.score) / 4),
   }));
-  for (const option of rivals) {
-    const own = figuresOf(option);
-    // A lone voter is no consensus.
-    let [all, onKcal, onDensity, onWeight] = [0.3, 0, 0, 0];
-    for (const voter of voters) {
-      if (voter.food === option.match.food) continue;
-      all += voter.say;
-      onDensity += voter.say * closeness(own.density, voter.density);
-      if (!voter.isMeasured) continue;
-      onKcal += voter.say * closeness(own.kcal, voter.kcal);
-      onWeight += voter.say * closeness(own.weight, voter.weight);
-    }
-    const evidence = option.evidence[2];
-    option.score -= evidence.score;
-    evidence.add(option.asked.unit ? 'agrees.measured' : 'agrees.kcal', onKcal / all);
-    evidence.add('agrees.weight', !option.asked.unit && onWeight / all);
-    evidence.add(fact`agrees.${makerOf(option.match.food)}`, onDensity / all);
-    option.score += evidence.score;
+}
+type Voter = ReturnType<typeof votersOf>[number];
+
+/** The shares of the vote that are cast by other foods, and that agree with each of its figures. */
+function votesOn(option: Option, voters: Voter[]) {
+  const own = figuresOf(option);
+  let [cast, kcal, density, weight] = [0, 0, 0, 0];
+  for (const { option: voter, figures, say } of voters) {
+    if (voter.match.food === option.match.food) continue;
+    cast += say;
+    density += say * closeness(own.density, figures.density);
+    if (voter.fit !== 'measured') continue;
+    kcal += say * closeness(own.kcal, figures.kcal);
+    weight += say * closeness(own.weight, figures.weight);
   }
+  const all = (cast + DOUBT) / 2;
+  return { cast: cast / all, kcal: kcal / all, density: density / all, weight: weight / all };
+}
+
+const isLonger = ({ match: one }: Option, { match: other }: Option) =>
+  one.first <= other.first &&
+  one.last >= other.last &&
+  one.last - one.first > other.last - other.first;
+
+/**
+ * Favours the figures that the other good readings of the same words share. The readings of more
+ * words tell whether those matter: strawberry jam is much like any jam, but kettle corn is no corn.
+ */
+export function addAgreement(stretches: Option[][]) {
+  const electorates = stretches.map(votersOf);
+  const complete = electorates
+    .map((voters) =>
+      voters.filter(({ option: { match } }) => match.isComplete && isWhatWasAsked(match)),
+    )
+    .filter((voters) => voters.length > 0);
+  stretches.forEach((rivals, at) => {
+    const [longer = []] = complete
+      .filter(([voter]) => isLonger(voter!.option, rivals[0]!))
+      .sort(([a], [b]) => bestFirst(a!.option, b!.option));
+    for (const option of rivals) {
+      const { match, asked, evidence } = option;
+      const maker = makerOf(match.food);
+      const votes = votesOn(option, electorates[at]!);
+      option.score -= evidence[2].score;
+      evidence[2].add(fact`${maker}.agrees.${asked.unit ? 'measured' : 'kcal'}`, votes.kcal);
+      evidence[2].add('agrees.weight', !asked.unit && votes.weight);
+      evidence[2].add(fact`${maker}.agrees.density`, votes.density);
+      evidence[2].add('agrees.cast', votes.cast);
+      if (longer[0]?.option.match.last === match.last) {
+        const { cast, density, kcal } = votesOn(option, longer);
+        evidence[2].add('shortened.otherDensity', cast - density);
+        evidence[2].add('shortened.otherKcal', cast - kcal);
+        evidence[2].add('shortened.alike', density);
+      } else evidence[2].add('shortened.atTheEnd', longer.length > 0);
+      option.score += evidence[2].score;
+    }
+  });
 }

@@ -15,6 +15,9 @@ function leadTo({ tokens, kinds }: Line, from: number) {
   let at = from - 1;
   while (isDetail(kinds[at])) at--;
   const { role = 'break', word } = tokens[at] ?? {};
+  if (word === 'some') return word;
+  if (word === 'the' || word === 'my') return 'the';
+  if (role === 'joiner' && tokens[at - 1]?.asides) return 'wordy';
   if (role !== 'joiner') return role;
   return word === 'with' || word === 'and' || word === 'or' ? word : role;
 }
@@ -37,9 +40,16 @@ export function addWordingEvidence(
     const side = at < match.first ? 'before' : at > match.last ? 'after' : 'inside';
     if (side !== 'inside' && kinds[at]) evidence.add(fact`amount.${side}.past.${kinds[at]}`, 1);
     if (match.explained.has(at) || !isAmountWord(token)) continue;
+    if (token.role === 'holder' && !asked.holder) continue;
     evidence.add(fact`amount.${side}.${isArticle(token) ? 'article' : token.role}`, 1);
     hasAmount = true;
   }
+  const isWholePhrase =
+    !kinds[asked.from - 1] && !kinds[asked.to + 1] && !kinds[match.first - 1] && match.isComplete;
+  evidence.add(
+    fact`${line.isProse ? 'prose' : 'list'}.wholePhrase.${hasAmount ? 'counted' : 'uncounted'}`,
+    isWholePhrase,
+  );
   evidence.add('amount.twice', asked.given > 1);
   evidence.add('amount.beforeAName', asked.to > match.last && Boolean(kinds[asked.to + 1]));
   if (!hasAmount) {
@@ -50,7 +60,13 @@ export function addWordingEvidence(
       line.isProse && tokens[asked.from]!.isIngredient && match.explained.size,
     );
     evidence.add('amount.missingAmongWeighed', line.isWeighed);
-    evidence.add('prose.noAmount.later', line.isProse && asked.from > line.firstAmount);
+    const isLater = line.isProse && asked.from > line.firstAmount;
+    evidence.add('prose.noAmount.later', isLater);
+    evidence.add('prose.noAmount.wordy', line.isProse && Math.log(line.text.length / 70));
+    evidence.add(
+      'prose.noAmount.beforeAnAmount',
+      isLater && line.tokens.slice(asked.to).some(isAmountWord),
+    );
     evidence.add(fact`prose.noAmount.${makerOf(match.food)}`, line.isProse);
   }
 
@@ -97,11 +113,14 @@ export function addSizeEvidence(
   const isOneHelping = !asked.holder && !asked.size && asked.quantity === undefined;
   const typed = isOneHelping ? 'helping' : (asked.quantity ?? 1) < 1 ? 'part' : 'count';
   evidence.add(fact`${typed}.kcal.high`, beyond(kcal, 600));
-  evidence.add(fact`${typed}.kcal.low`, beyond(150, kcal + 20));
+  const trust = makerOf(food) === 'generic' && !helping.measure.estimated ? 'published' : 'other';
+  // Some foods really are had by the spoonful.
+  const most = trust === 'published' ? 1 : Infinity;
+  evidence.add(fact`${typed}.${trust}.kcal.low`, Math.min(most, beyond(150, kcal + 20)));
   evidence.add(fact`${typed}.kcal`, Math.log1p(kcal / 150) - Math.LN2);
   evidence.add(fact`${typed}.weight.high`, beyond(weight, 500));
   if (!isOneHelping || weight === 0) return;
   const [sort, usual] = sortOf(food);
-  evidence.add(fact`helping.${sort}.light`, beyond(usual, weight));
+  evidence.add(fact`helping.${trust}.${sort}.light`, Math.min(most, beyond(usual, weight)));
   evidence.add(fact`helping.${sort}.heavy`, beyond(weight, usual));
 }

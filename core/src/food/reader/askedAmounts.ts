@@ -23,7 +23,7 @@ export interface AskedAmount {
 
 const MOST_WORDS_BETWEEN = 6;
 const MOST_WORDS_IN_AN_AMOUNT = 10;
-const isLink = (token?: Token) => token?.word === 'of' || token?.word === 'x';
+const isLink = (token?: Token) => /^(?:of|x|my|the)$/.test(token?.word ?? '');
 const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
 
 /** Whether `token` and the one after it can belong to one amount, as in "half of a 12 oz can". */
@@ -71,11 +71,14 @@ function wordsWithinAmount({ tokens, kinds }: Line, measure: number) {
 }
 
 /** Where the amount after a name may end, as in "rice 150 g", "eggs x2" or "salmon, 150 g". */
-function endsAfter({ tokens }: Line, last: number): number[] {
+function endsAfter({ tokens, isProse }: Line, last: number): number[] {
   let at = last + 1;
   while (isWordy(tokens[at]) && at - last <= MOST_WORDS_BETWEEN) at++;
-  const hasComma = tokens[at]?.role === 'comma';
+  const hasComma = tokens[at]?.role === 'comma' || (isProse && tokens[at]?.role === 'joiner');
   if (hasComma) at++;
+  // A sentence may describe the food at length before it says how much there was.
+  const isDescribing = (token?: Token) => token && !isAmountWord(token) && token.role !== 'break';
+  while (isProse && isDescribing(tokens[at]) && at - last <= 2 * MOST_WORDS_BETWEEN) at++;
   if (!isAmountWord(tokens[at]) || isArticle(tokens[at]) || tokens[at + 1]?.role === 'energy') {
     return [last];
   }
@@ -85,7 +88,8 @@ function endsAfter({ tokens }: Line, last: number): number[] {
   for (const limit = at + MOST_WORDS_IN_AN_AMOUNT; at < limit && goTogether(tokens, at); at++) {
     if (tokens[at]!.role === 'unit' || tokens[at]!.role === 'holder') ends.push(at);
   }
-  if (tokens[at]!.word === 'of') return ends.filter((end) => end < at - 1 || end === last);
+  if (tokens[at]!.word === 'of' && tokens[at + 1]?.word !== 'it')
+    return ends.filter((end) => end < at - 1 || end === last);
   const next = tokens[at + 1];
   if (next?.role === 'name' && !saysHowCooked(next))
     return hasComma ? [last] : [...ends.slice(0, 2), at];
@@ -119,17 +123,22 @@ function readAmount(line: Line, match: NameMatch, from: number, to: number): Ask
   const { tokens } = line;
   const asked: AskedAmount = { from, to, given: 0 };
   let count: number | undefined;
+  let isPluralHolder = false;
   let isEach = tokens[to + 1]?.word === 'each';
   for (let at = from; at <= to; at++) {
     const { role, word, value = 1 } = tokens[at]!;
     const next = tokens[at + 1];
     // A "single serving bag" is a bag.
-    if (role === 'holder' && (asked.holder?.family ?? 'serving') === 'serving')
+    const isInName = match.explained.has(at) && at < match.last && match.food.source !== 'menustat';
+    if (role === 'holder' && !isInName && (asked.holder?.family ?? 'serving') === 'serving')
       asked.holder = { ...HOLDERS.get(word)!, word };
+    if (word === asked.holder?.word) isPluralHolder = tokens[at]!.spelling !== word;
     if (match.explained.has(at)) continue;
     if (role === 'size') asked.size ??= SIZES.get(word);
     if (role === 'unit' && !asked.unit) asked.unit = UNITS.get(word);
-    if (role !== 'number') continue;
+    // Nor is the "a" of "chicken a la king" a count.
+    if (role !== 'number' || (isArticle(tokens[at]) && at > match.first && at < match.last))
+      continue;
 
     const follows = isAmountWord(tokens[at - 1]) || goTogether(tokens, at - 1);
     const isWeight = next?.role === 'unit' && !UNITS.get(next.word)?.isHousehold;
@@ -147,6 +156,8 @@ function readAmount(line: Line, match: NameMatch, from: number, to: number): Ask
   }
   asked.quantity =
     asked.quantity === undefined ? count : asked.quantity * (isEach ? (count ?? 1) : 1);
+  // "Apple slices" says how it was cut, and not how many.
+  if (asked.quantity === undefined && isPluralHolder) asked.holder = undefined;
   if (!asked.unit && !asked.holder && isStirredIn(tokens, from, to)) {
     const { servingUnit, sugar, servingAmount } = match.food;
     if (servingUnit === 'ml' && from === match.first)

@@ -1,5 +1,5 @@
 import type { ParsedLine } from './parseLine';
-import type { WordKind } from './reading';
+import { isDetail, type WordKind } from './reading';
 import { isAmountWord, type Token } from './tokens';
 import {
   DENYING_WORDS,
@@ -46,8 +46,10 @@ function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
   const isProperName =
     /\p{Lu}/u.test(text.charAt(start)) && at > 0 && tokens[at - 1]!.role !== 'break';
   // In "a can of sprite" it is all that the amount could be of.
-  const isMeasured = isAmountWord(before) && !isAmountWord(after[0]) && after[0]?.word !== 'of';
-  return !isProperName && !(isMeasured && isAllOrdinary);
+  const next = after[0]?.role === 'holder' ? after[1] : after[0];
+  const isMeasured =
+    isAmountWord(before) && !isAmountWord(next) && next?.word !== 'of' && next?.role !== 'name';
+  return !isProperName && !(isMeasured && run.every(isDetail));
 }
 
 /** Leaves out of a sentence the plain English that packets use too: "refreshing", "hearty". */
@@ -65,6 +67,11 @@ export function withoutChatter(line: ParsedLine, kindOf: Map<string, WordKind>) 
   const kept = tokens.map(
     ({ word }, at) => word !== '-' && !(isProse && kinds[at] && isChatter(line, kinds, at)),
   );
+  let before: Token | undefined;
+  tokens.forEach((token, at) => {
+    if (kept[at]) before = token;
+    else if (before) (before.asides ??= []).push(token.word);
+  });
   const isKept = (_: unknown, at: number) => kept[at];
   return { tokens: tokens.filter(isKept), kinds: kinds.filter(isKept), isProse };
 }

@@ -1,6 +1,7 @@
 import type { Weights } from './evidence';
 import { junctionOf, REACH } from './junction';
 import { bestFirst, type Option } from './option';
+import { isDetail } from './reading';
 import type { Line } from './senses';
 
 /** The option chosen for one food, and all that could take its place. */
@@ -24,6 +25,15 @@ interface Path {
 
 const better = (one: Path, other: Path) => (other.sum > one.sum ? other : one);
 
+/** A phrase that plainly names a food of its own is offered its best option, however poor. */
+function worthOf({ tokens, kinds, isProse }: Line, { score, asked, match }: Option) {
+  const hasAmount =
+    asked.from < match.first || asked.to > match.last || tokens[asked.from - 1]?.word === 'some';
+  const isPhrase = !kinds[match.first - 1] && !kinds[asked.to + 1] && match.isComplete;
+  const namesAFood = !isDetail(kinds[match.last]);
+  return isPhrase && namesAFood && (hasAmount || !isProse) ? Math.max(score, 0.01) : score;
+}
+
 /** The options, none overlapping, whose scores sum highest: dynamic programming over the tokens. */
 function bestSequence(line: Line, stretches: Option[][], weights: Weights): Option[] {
   const endingAt = line.tokens.map((): Option[] => []);
@@ -36,7 +46,7 @@ function bestSequence(line: Line, stretches: Option[][], weights: Weights): Opti
       const near = Math.max(0, last.asked.from - REACH - 1);
       const joinedTo = (before: Path): Path => {
         const junction = before.last ? junctionOf(line, before.last, last, weights).score : 0;
-        return { sum: before.sum + junction + last.score, last, before };
+        return { sum: before.sum + junction + worthOf(line, last), last, before };
       };
       return [upTo[near]!, ...pathsTo.slice(near, last.asked.from).flat()]
         .map(joinedTo)

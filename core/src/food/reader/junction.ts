@@ -40,6 +40,14 @@ export function junctionOf(line: Line, before: Option, after: Option, weights: W
     'cut.afterBrand',
     !hasAmountBetween && isPackaged(before.match.food) && isLoose(before),
   );
+  // A food that only describes the next is in the singular: "oat latte", but "oats latte".
+  const { word, spelling } = line.tokens[before.match.last]!;
+  const isUsuallyPlural = /^[^,(]*[^su]s(?:$|,)/.test(before.match.food.name);
+  evidence.add(fact`cut.${parted}.afterPlural`, word !== spelling);
+  evidence.add(fact`cut.${parted}.afterSingular`, word === spelling && isUsuallyPlural);
+  const isAlone =
+    isBoundary(line.tokens[before.asked.from - 1]) && isBoundary(line.tokens[after.asked.to + 1]);
+  evidence.add(fact`cut.${parted}.ofTwo`, isAlone);
   evidence.add(fact`cut.${parted}.shortLine`, line.tokens.length <= 4);
   return evidence;
 }

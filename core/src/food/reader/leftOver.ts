@@ -1,7 +1,8 @@
 import type { Option } from './option';
+import { wordsOfOwn } from './portionFacts';
 import { isDetail } from './reading';
 import { saysHowCooked, type Line } from './senses';
-import { isArticle, isBoundary } from './tokens';
+import { isArticle, isBoundary, type Token } from './tokens';
 import { DENYING_WORDS } from './wordLists';
 
 /** Whether leaving this token out could change what was eaten. */
@@ -9,20 +10,29 @@ function matters({ tokens, kinds, isProse }: Line, at: number): boolean {
   const token = tokens[at]!;
   if (token.role === 'number' || token.role === 'unit') return !isArticle(token);
   if (!kinds[at] || token.isDenied || DENYING_WORDS.has(token.word)) return false;
-  if (kinds[at] === 'filler' || token.word === 'raw' || token.word.length < 2) return false;
+  if (kinds[at] === 'filler' || /^(?:raw|whole)$/.test(token.word) || token.word.length < 2)
+    return false;
   return kinds[at] === 'food' || kinds[at] === 'rare' || !isProse;
 }
 
 /** The phrase around an option, as far as `from` and `to` allow. */
-export function phraseAround({ tokens }: Line, { asked }: Option, from: number, to: number) {
+export function phraseAround(line: Line, { asked, match }: Option, from: number, to: number) {
+  const { tokens, isProse } = line;
+  // In a sentence, what lies beyond the amount, or a word such as "at", is about something else.
+  const ends = (token?: Token) =>
+    isBoundary(token) ||
+    (isProse && token!.role === 'grammar' && !/^(?:of|percent)$/.test(token!.word));
   let [first, last] = [asked.from, asked.to];
-  while (first > from && !isBoundary(tokens[first - 1])) first--;
-  while (last < to && !isBoundary(tokens[last + 1])) last++;
+  const startsWithAmount = isProse && first < match.first;
+  while (first > from && !startsWithAmount && !ends(tokens[first - 1])) first--;
+  while (last < to && !ends(tokens[last + 1])) last++;
   return { first, last };
 }
 
 /** The tokens from `first` to `last` that matter, and that an option does not account for. */
-export function unmatchedBy(line: Line, { match, asked }: Option, first: number, last: number) {
+export function unmatchedBy(line: Line, option: Option, first: number, last: number) {
+  const { match, asked, helping } = option;
+  const ofPortion = wordsOfOwn(helping.measure);
   const { state = 'ready', counterpartId } = match.food;
   const isInState = asked.state === 'cooked' ? state === 'ready' : !counterpartId;
   const unmatched: number[] = [];
@@ -32,6 +42,7 @@ export function unmatchedBy(line: Line, { match, asked }: Option, first: number,
       token.role === 'name'
         ? match.explained.has(at) ||
           match.roles.has(token.word) ||
+          ofPortion.includes(token.word) ||
           (isInState && saysHowCooked(token) && token.word.endsWith('cooked'))
         : at >= asked.from && at <= asked.to;
     if (!isAccountedFor && matters(line, at)) unmatched.push(at);
@@ -39,8 +50,19 @@ export function unmatchedBy(line: Line, { match, asked }: Option, first: number,
   return unmatched;
 }
 
+function isMeasuredOut(tokens: Token[], at: number) {
+  const { role } = tokens[at - (tokens[at - 1]?.word === 'of' ? 2 : 1)] ?? {};
+  return role === 'unit' || role === 'holder';
+}
+
 /** The phrases from `from` to `to` that look like a food, as their first and last tokens. */
-export function foodlikePhrases({ tokens, kinds }: Line, from: number, to: number) {
+export function foodlikePhrases({ text, tokens, kinds, isProse }: Line, from: number, to: number) {
+  // In a sentence, an unknown word with a capital after "at" or "on" is a day, a place or a person.
+  const isProperName = (at: number) =>
+    isProse &&
+    kinds[at] === 'rare' &&
+    /\p{Lu}/u.test(text[tokens[at]!.start]!) &&
+    /^(?:at|on|in|from|to|for|after|before)$/.test(tokens[at - 1]?.word ?? '');
   const phrases: { first: number; last: number }[] = [];
   let first = from;
   let isFoodlike = false;
@@ -48,8 +70,8 @@ export function foodlikePhrases({ tokens, kinds }: Line, from: number, to: numbe
     if (at > to || isBoundary(tokens[at])) {
       if (isFoodlike) phrases.push({ first, last: at - 1 });
       [first, isFoodlike] = [at + 1, false];
-    } else if (kinds[at] && (!isDetail(kinds[at]) || tokens[at - 1]?.role === 'unit')) {
-      isFoodlike ||= !tokens[at]!.isDenied && !tokens[at]!.isIngredient;
+    } else if (kinds[at] && (!isDetail(kinds[at]) || isMeasuredOut(tokens, at))) {
+      isFoodlike ||= !tokens[at]!.isDenied && !tokens[at]!.isIngredient && !isProperName(at);
     }
   }
   return phrases;

@@ -14,11 +14,13 @@ import type { AskedAmount } from './askedAmounts';
 import { byPortion } from './byPortion';
 import { fact } from './evidence';
 import { madeUp, type HelpingOption } from './helpingOption';
-import type { Unit } from './measureWords';
-import { amountPerMl, portionFacts, wordsOfOwn } from './portionFacts';
+import { UNITS, type Unit } from './measureWords';
+import { amountPerMl, isCutInHelpings, portionFacts, wordsOfOwn } from './portionFacts';
 import type { Line } from './senses';
+import type { Token } from './tokens';
 
 const MOST_SERVINGS = 50;
+const FEWEST_BARE_GRAMS = 25;
 const isAmount = (amount: number) => amount >= 0.1 && amount <= 5000;
 
 /** A helping within an entry's limits: 60 almonds are one serving of 60. */
@@ -63,18 +65,24 @@ function byUnit(food: Loggable, unit: Unit, quantity: number, line: Line): Helpi
 
 /** What a bowl or a handful holds of any food. */
 function byHolder(food: Loggable, { holder, size, quantity = 1 }: AskedAmount, line: Line) {
-  if (!holder || !food.servingAmount) return [];
+  if (!holder || !food.servingAmount || isCutInHelpings(food, holder)) return [];
   const ml = (line.british && holder.britishMl) || holder.ml;
   const sort = food.servingUnit === 'ml' ? 'drink' : 'volume';
+  // A splash of oil is less than one of milk, and a handful of nuts than one of berries.
+  const isRich = food.kcal > 3 * food.servingAmount && (amountPerMl(food) ?? 1) > 0.3;
+  const isWeighed =
+    sort !== 'drink' &&
+    holder.g &&
+    (holder.family === 'dab' || (holder.family === 'heap' && isRich));
   const amounts = {
-    [sort]: ml && ml * (amountPerMl(food) ?? 0),
-    weight: sort === 'drink' && holder.family !== 'dab' ? 0 : holder.g,
+    [sort]: isWeighed ? 0 : ml && ml * (amountPerMl(food) ?? 0),
+    weight: sort === 'drink' && (ml || !['dab', 'pack'].includes(holder.family)) ? 0 : holder.g,
   };
   return Object.entries(amounts).flatMap(([by, amount]): HelpingOption[] => {
     if (!amount) return [];
     const label = ['1', size?.name, holder.word].filter(Boolean).join(' ');
     const measure = madeUp(food, label, amount * (size?.factor ?? 1), 'container');
-    const facts = [fact`${holder.family}.typical.${by}`, fact`${holder.word}.asTypical.${by}`];
+    const facts = [fact`${holder.family}.typical.${by}`];
     // Nothing says that a food with no portions at all comes in slices.
     const varies = holder.family === 'slice' && !hasUsualAmount(food);
     return [{ helping: { quantity, measure }, facts, fit: varies ? 'guessed' : 'measured' }];
@@ -92,19 +100,35 @@ function byOwnPortion(food: Loggable, asked: AskedAmount, { tokens }: Line): Hel
   return [{ helping, facts: ['holder.same'], fit: 'measured' }];
 }
 
+/** "Cheddar 30" leaves off the unit, where "30 almonds" counts. */
+function mayBeGrams({ tokens }: Line, { from, to, quantity = 0, unit, holder }: AskedAmount) {
+  const isPlural = ({ word, spelling, role }: Token) => role === 'name' && word !== spelling;
+  return (
+    quantity >= FEWEST_BARE_GRAMS && !unit && !holder && !tokens.slice(from, to + 1).some(isPlural)
+  );
+}
+
 /** Every way to give `food` the amount asked for; the default, marked so, if there is none. */
 export function measureOut(line: Line, food: Loggable, asked: AskedAmount): HelpingOption[] {
   const options = asked.unit
     ? byUnit(food, asked.unit, asked.quantity ?? 1, line)
-    : [...byPortion(food, asked, line.tokens), ...byHolder(food, asked, line)];
+    : byPortion(food, asked, line.tokens);
+  const isListed = ({ facts }: HelpingOption) =>
+    facts.includes('holder.same') && !facts.some((one) => /^size.unasked|estimated/.test(one));
+  if (!asked.unit && !options.some(isListed)) options.push(...byHolder(food, asked, line));
+
+  if (mayBeGrams(line, asked)) {
+    options.push(...byUnit(food, UNITS.get(food.servingUnit ?? 'g')!, asked.quantity!, line));
+    for (const option of options) option.fit = 'guessed';
+  }
 
   const own = food.namedPortions ? byOwnPortion(food, asked, line) : [];
   const allowed = (own.length > 0 ? own : options).flatMap((option) => {
     const helping = savable(food, option.helping);
     return helping ? { ...option, helping } : [];
   });
-  // A knob or a splash is never a whole helping.
-  const isSlight = asked.holder?.family === 'dab' && allowed.some(({ fit }) => fit === 'measured');
-  if (allowed.length > 0) return allowed.filter(({ fit }) => !isSlight || fit === 'measured');
+  // A bowl may well be the usual helping. Otherwise a guess is the last resort.
+  const mayGuess = asked.holder?.family === 'dish' || allowed.every(({ fit }) => fit === 'guessed');
+  if (allowed.length > 0) return allowed.filter(({ fit }) => mayGuess || fit === 'measured');
   return [{ helping: defaultHelping(food), facts: [], fit: 'unknown' }];
 }

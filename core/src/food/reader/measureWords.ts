@@ -39,7 +39,7 @@ export const UNITS = bySpelling<Unit>([
 /** A word that measures food out, with what it typically holds where a food does not say. */
 export interface Holder {
   /** Holders of one family can stand in for each other. */
-  family: 'slice' | 'piece' | 'pack' | 'vessel' | 'dish' | 'heap' | 'dab' | 'serving';
+  family: 'slice' | 'piece' | 'shape' | 'pack' | 'vessel' | 'dish' | 'heap' | 'dab' | 'serving';
   g?: number;
   ml?: number;
   britishMl?: number;
@@ -47,10 +47,14 @@ export interface Holder {
 
 export const HOLDERS = bySpelling<Holder>([
   ['slice rasher strip wedge sliver', { family: 'slice', g: 30 }],
-  ['piece pc pcs link spear stalk floret fillet filet ear leaf sheet', { family: 'piece' }],
-  ['clove segment head bunch sprig stick bar ball loaf rack slab', { family: 'piece' }],
-  ['square cube chunk', { family: 'piece', g: 10 }],
-  ['pack package packet bag pouch box sachet', { family: 'pack' }],
+  ['piece pc pcs', { family: 'piece' }],
+  ['square cube chunk segment', { family: 'piece', g: 10 }],
+  [
+    'link spear stalk stem floret fillet filet ear leaf sheet clove head bunch',
+    { family: 'shape' },
+  ],
+  ['sprig stick bar ball loaf rack slab wheel', { family: 'shape' }],
+  ['pack package packet bag pouch box sachet sleeve tube', { family: 'pack' }],
   ['pot tub container', { family: 'pack', g: 150 }],
   ['block', { family: 'pack', g: 350 }],
   ['jar', { family: 'pack', g: 400 }],
@@ -59,18 +63,21 @@ export const HOLDERS = bySpelling<Holder>([
   ['bottle', { family: 'vessel', ml: 500 }],
   ['glass carton tumbler', { family: 'vessel', ml: 250 }],
   ['mug', { family: 'vessel', ml: 300 }],
+  ['pitcher jug carafe', { family: 'vessel', ml: 1500 }],
   ['flute', { family: 'vessel', ml: 125 }],
   ['shot jigger', { family: 'dab', ml: 44, britishMl: 25 }],
   ['bowl bowlful', { family: 'dish', ml: 350, g: 300 }],
   ['plate plateful', { family: 'dish', ml: 450, g: 350 }],
   ['katori ramekin', { family: 'dish', ml: 150, g: 150 }],
-  ['handful fistful', { family: 'heap', ml: 90, g: 30 }],
+  ['handful fistful palmful', { family: 'heap', ml: 90, g: 30 }],
   ['scoop', { family: 'heap', ml: 120, g: 30 }],
   ['ladle ladleful', { family: 'heap', ml: 120, g: 120 }],
-  ['dollop splash', { family: 'dab', ml: 30, g: 30 }],
-  ['knob drizzle squirt squeeze smear glug', { family: 'dab', ml: 11, g: 10 }],
-  ['pat dab sprinkle sprinkling pump', { family: 'dab', g: 5 }],
-  ['pinch dash', { family: 'dab', g: 0.5 }],
+  ['dollop schmear', { family: 'dab', ml: 30, g: 30 }],
+  ['splash', { family: 'dab', ml: 30, g: 9 }],
+  ['knob drizzle squirt squeeze smear', { family: 'dab', ml: 11, g: 10 }],
+  ['glug', { family: 'dab', ml: 40, g: 18 }],
+  ['pat dab scrape sprinkle sprinkling pump', { family: 'dab', g: 5 }],
+  ['pinch dash', { family: 'dab', ml: 15, g: 0.5 }],
   ['serving portion helping order side', { family: 'serving' }],
 ]);
 
@@ -86,6 +93,7 @@ export const SIZES = bySpelling<Size>([
   ['small sm little tall thin', { name: 'small', factor: 0.7 }],
   ['medium med grande', { name: 'medium', factor: 1 }],
   ['large lg lrg big venti thick', { name: 'large', factor: 1.35 }],
+  ['footlong', { name: 'footlong', factor: 2 }],
   ['extralarge xl jumbo huge giant kingsize trenta', { name: 'extra large', factor: 1.7 }],
 ]);
 

@@ -1,4 +1,5 @@
 import type { Loggable } from '../entries';
+import { LONGEST_FOOD_NAME } from '../food';
 import type { KnownFood } from '../knownFoods';
 import { nameRoles, namingWords, ROLE, type Role, type Roles } from './nameRoles';
 import type { Candidate } from './reading';
@@ -23,6 +24,8 @@ export interface NameMatch extends Pick<Nominee, 'food' | 'first' | 'last'> {
   explained: Map<number, { sense: Sense; role: Role }>;
   /** The food's words that were asked for. */
   asked: Set<string>;
+  /** It has every word, under a name of its own and with no great guess. */
+  isComplete: boolean;
 }
 
 /** Entries saved by release 0.1.0 do not say. */
@@ -40,6 +43,7 @@ function analyse(food: Loggable) {
   return {
     roles,
     inOrder: [...roles.keys()],
+    choices: isPackaged(food) ? [] : (name.match(/\w+ or \w+/g) ?? []).map(namingWords),
     /** What the food is, before anything is said about it. */
     lead,
     /** What it is a variety of. */
@@ -57,7 +61,7 @@ export function wordsOf(food: Loggable) {
 /** Pairs typed words with the food's, the most direct first. Both ends must find one. */
 export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
   const { first, last, otherWords, listed } = nominee;
-  const { roles, inOrder } = wordsOf(nominee.food);
+  const { roles, inOrder, choices } = wordsOf(nominee.food);
   // "Pot pie" and "7 up" start with an amount's word, but "slice bread" is not "Bread slices".
   if (!line.kinds[first] && nominee.food.source !== 'menustat') {
     const alone = line.senses[first]!.filter(({ places }) => places.length === 1);
@@ -101,19 +105,47 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
   if ([...asked].some((word) => UNCOOKED_WORDS.has(word)) && nominee.food.state) {
     for (const word of UNCOOKED_WORDS) asked.add(word);
   }
-  return explained.has(first) && explained.has(last)
-    ? { nominee, food: nominee.food, first, last, roles, explained, asked }
-    : undefined;
+  // To ask for one of "tenders or strips" is to ask for both.
+  for (const pair of first < last ? choices : [])
+    if (pair.some((word) => asked.has(word))) pair.forEach((word) => asked.add(word));
+  if (!explained.has(first) || !explained.has(last)) return undefined;
+
+  let isComplete = true;
+  for (let at = first; at <= last; at++) {
+    const { sense, role = ROLE.related } = explained.get(at) ?? {};
+    if (line.kinds[at] && (role === ROLE.related || sense!.cost > 0.5)) isComplete = false;
+  }
+  return { nominee, food: nominee.food, first, last, roles, explained, asked, isComplete };
+}
+
+export const isRelated = ({ explained }: NameMatch) =>
+  [...explained.values()].some(({ role }) => role === ROLE.related);
+
+/** Someone who had havarti should not find only "Brick cheese" in the diary. */
+export function shownName(match: NameMatch) {
+  const { nominee, explained } = match;
+  const { name, source } = match.food;
+  const related = nominee.listed?.relatedName;
+  if (!related || !isRelated(match) || source === 'own') return name;
+  const both =
+    namingWords(related).length >= explained.size
+      ? `${related[0]!.toUpperCase()}${related.slice(1)} (${name})`
+      : `${name} (${related})`;
+  return both.length > LONGEST_FOOD_NAME ? name : both;
 }
 
 /** Its name says nothing that was not asked for. */
 export const isExact = ({ roles, asked }: NameMatch) =>
   [...roles].every(([word, role]) => role >= ROLE.plain || asked.has(word));
 
+export const isInOwnName = ({ explained }: NameMatch) =>
+  [...explained.values()].every(({ role }) => role < ROLE.otherName);
+
 /** An everyday food, named in full. */
 export const isEveryday = (match: NameMatch) =>
   match.food.source === 'starter' &&
   isExact(match) &&
+  isInOwnName(match) &&
   [...match.explained.values()].every(({ sense }) => sense.cost <= 0.1);
 
 /** As opposed to a food that only has those words: a jam sandwich is no jam. */
@@ -121,5 +153,17 @@ export function isWhatWasAsked({ food, asked }: NameMatch) {
   const { family, lead } = wordsOf(food);
   return (
     family.every((word) => asked.has(word) || KIND_WORDS.has(word)) || asked.has(lead.at(-1) ?? '')
+  );
+}
+
+export const isOfBrand = (role: number) => role >= ROLE.brand && role <= ROLE.chain;
+
+/** "Pizza" does not ask for Pizza Hut, but "hut" and "taco bell" ask for theirs. */
+export function isBrandAsked({ kinds }: Line, { explained, roles, asked }: NameMatch) {
+  const places = [...explained].filter(([, { role }]) => isOfBrand(role)).map(([at]) => at);
+  if (places.some((at) => kinds[at] === 'rare' || kinds[at] === 'ordinary')) return true;
+  return (
+    places.length > 1 ||
+    (places.length > 0 && [...roles].every(([word, role]) => !isOfBrand(role) || asked.has(word)))
   );
 }

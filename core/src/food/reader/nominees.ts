@@ -58,7 +58,7 @@ export function withOwnNominees(line: Line, listed: Nominee[], known: KnownFoods
   const current = new Map<KnownFood, { food: Loggable; spans: Set<string> }>();
   const nominees = listed.map((nominee): Nominee => {
     const mine = known.find(nominee.food);
-    if (!mine) return nominee;
+    if (!mine) return { ...nominee, food: known.withOwnPortions(nominee.food) };
     const { food, spans } = current.get(mine) ?? {
       food: known.withOwnPortions(mine.food.source === 'own' ? mine.food : nominee.food),
       spans: new Set(),

@@ -1,4 +1,4 @@
-import { isArticle, type Token } from './tokens';
+import { isAmountWord, isArticle, type Token } from './tokens';
 
 const valueOf = (token?: Token) => (token?.role === 'number' ? (token.value ?? NaN) : NaN);
 const isSpelt = (token?: Token) => /^[a-z]/.test(token?.word ?? '') && !isArticle(token);
@@ -21,6 +21,12 @@ function continued(number: Token, [first, second, third]: Token[]): [number, num
   return isRange && valueOf(second) > value ? [(value + valueOf(second)) / 2, 2] : undefined;
 }
 
+/** The end of "a cup and a half". */
+const isHalfMore = (before: Token[], after: Token[]) =>
+  valueOf(before.at(-2)) >= 1 &&
+  isAmountWord(before.at(-1)) &&
+  after.map(({ word }) => word).join(' ') === 'and a half';
+
 /** Makes one token of "two hundred and fifty" or "one and a half", and the middle of "2-3". */
 export function withWholeNumbers(tokens: Token[]): Token[] {
   const merged: Token[] = [];
@@ -32,6 +38,10 @@ export function withWholeNumbers(tokens: Token[]): Token[] {
       const { end, word } = tokens[at]!;
       // A word that no name has, and that still says whether it was spelt out.
       Object.assign(number, { value: found[0], end, word: `${word}…` });
+    } else if (isHalfMore(merged, tokens.slice(at, at + 3))) {
+      const count = merged.at(-2)!;
+      Object.assign(count, { value: count.value! + 0.5, word: `${count.word}…` });
+      number!.end = tokens[(at += 2)]!.end;
     } else merged.push(tokens[at]!);
   }
   return merged;

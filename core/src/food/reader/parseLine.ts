@@ -24,11 +24,16 @@ function roleInContext(tokens: Token[], at: number): TokenRole {
   if (role === 'number') {
     const isListMark = next?.word === '.' && (!before || before.word === '\n');
     if (isListMark) return 'break';
-    // "80/20 beef" and "00 flour" are names.
+    // "V8", "80/20 beef" and "00 flour" are names.
     const isRatio = (slash?: Token, other?: Token) => slash?.word === 'or' && other?.value;
     const isName =
       value === 0 ||
+      (before?.role === 'name' &&
+        before.end === tokens[at]!.start &&
+        before.word.length < 3 &&
+        next?.role !== 'unit') ||
       (next && /\d/.test(word) && NAMED_AFTER_A_NUMBER.has(next.word)) ||
+      (next?.spelling === 'inch' && value! > 1) ||
       isRatio(next, tokens[at + 2]) ||
       isRatio(before, tokens[at - 2]);
     return isName ? 'name' : role;

@@ -3,14 +3,24 @@ import type { Portion, PortionKind } from '../food';
 import { hasUsualAmount, portionsOf, type Measure } from '../helpings';
 import { readPortionLabel, WEIGHT_NOTE } from '../portionLabels';
 import { searchWords } from '../words';
-import { HOLDERS, joinedMeasure, SIZES, UNITS, type Size, type Unit } from './measureWords';
-import { GRAMMAR_WORDS } from './wordLists';
+import {
+  HOLDERS,
+  joinedMeasure,
+  NUMBER_WORDS,
+  SIZES,
+  UNITS,
+  type Holder,
+  type Size,
+  type Unit,
+} from './measureWords';
+import { GRAMMAR_WORDS, PLAIN_WORDS, SMALL_WORDS } from './wordLists';
 
 interface LabelFacts {
   /** How many it holds: 3 for "3 cookies". */
   count: number;
-  noun: string;
   words: string[];
+  /** Those that are no measure, size or small word. */
+  tellingWords: string[];
   size?: Size;
   unit?: Unit;
 }
@@ -21,12 +31,16 @@ export interface PortionFacts extends LabelFacts {
   /** `item` is a serving of unknown weight. */
   kind: PortionKind | 'item';
   isUsual: boolean;
+  /** Of no special size, or of the size that people usually have. */
+  isOrdinary: boolean;
 }
 
 const measureWordsOf = (text: string) =>
   searchWords(text).map((word, at, all) => joinedMeasure(word, all[at + 1] ?? '') ?? word);
 
 const sizeIn = (words: string[]) => SIZES.get(words.find((word) => SIZES.has(word)) ?? '');
+
+const COMMON_WORDS = [PLAIN_WORDS, SMALL_WORDS, HOLDERS, SIZES, UNITS, NUMBER_WORDS];
 
 /** The same few labels serve most foods. */
 const labels = new Map<string, LabelFacts>();
@@ -38,7 +52,14 @@ function labelFacts(label: string): LabelFacts {
     if (labels.size === MOST_LABELS_KEPT) labels.clear();
     const { count, noun } = readPortionLabel(text);
     const words = measureWordsOf(noun.replace(/\(.*/, ''));
-    labels.set(text, { count, noun, words, size: sizeIn(words), unit: UNITS.get(words[0] ?? '') });
+    const tellingWords = words.filter((word) => !COMMON_WORDS.some((list) => list.has(word)));
+    labels.set(text, {
+      count,
+      words,
+      tellingWords,
+      size: sizeIn(words),
+      unit: UNITS.get(words[0] ?? ''),
+    });
   }
   return labels.get(text)!;
 }
@@ -58,9 +79,21 @@ function readPortions(food: Loggable): PortionFacts[] {
   const isComplete = hasUsual && food.source !== 'own' && food.portions?.[0]?.kind;
   return (isComplete ? food.portions! : portionsOf(food)).map((measure, at) => {
     const label = labelFacts(measure.label);
-    const { count, noun, words, unit, size = sizeInName } = label;
+    const { count, words, tellingWords, unit, size = sizeInName } = label;
     const kind = measure.amount ? (measure.kind ?? kindOfTyped(label)) : 'item';
-    return { count, noun, words, unit, size, measure, kind, isUsual: hasUsual && at === 0 };
+    const ofUsual = hasUsual && !sizeInName ? measure.amount! / food.servingAmount! : 0;
+    const isOrdinary = (size?.factor ?? 1) === 1 || (ofUsual > 0.8 && ofUsual < 1.25);
+    return {
+      count,
+      words,
+      tellingWords,
+      unit,
+      size,
+      measure,
+      kind,
+      isOrdinary,
+      isUsual: hasUsual && at === 0,
+    };
   });
 }
 
@@ -72,7 +105,7 @@ export function portionFacts(food: Loggable): PortionFacts[] {
 }
 
 /** What must be typed to mean a portion that the player has named. */
-export function wordsOfOwn({ label }: Portion) {
+export function wordsOfOwn({ label }: Pick<Portion, 'label'>) {
   const { words } = labelFacts(label);
   const telling = words.filter((word) => !GRAMMAR_WORDS.has(word));
   return telling.length > 0 ? telling : words;
@@ -87,3 +120,11 @@ export function amountPerMl(food: Loggable): number | undefined {
   const poured = portionFacts(food).find(({ kind, unit }) => kind === 'volume' && unit?.ml);
   return poured && poured.measure.amount! / poured.count / poured.unit!.ml!;
 }
+
+/** A slice of cake or quiche is a helping, where one of ham or bread is not. */
+export const isCutInHelpings = (food: Loggable, { family }: Holder) =>
+  family === 'slice' &&
+  hasUsualAmount(food) &&
+  food.servingAmount! >= 60 &&
+  food.carbs! > 0.08 * food.servingAmount! &&
+  food.kcal > 1.3 * food.servingAmount!;

@@ -2,6 +2,7 @@ import { LONGEST_FOOD_NAME } from '../food';
 import type { Cut } from './cutLine';
 import { unmatchedBy } from './leftOver';
 import type { Model } from './model';
+import { shownName } from './nameMatch';
 import { bestOfEachFood, headOf, type Option } from './option';
 import { likeness } from './agreement';
 import { textOf } from './parseLine';
@@ -26,14 +27,14 @@ function overlap(one: Option, other: Option) {
 }
 
 /** The chosen option, then those that best cover what it leaves, then each other food once. */
-function inShownOrder(rivals: Option[]): Option[] {
+export function inShownOrder(rivals: Option[]): Option[] {
   // A food may come again in another amount, but not for fewer of the words.
   const best = new Map(bestOfEachFood(rivals).map((option) => [option.match.food, option]));
   const contenders = rivals
     .filter(({ match, asked }) => asked === best.get(match.food)!.asked)
     .slice(0, CONTENDERS);
   const shown = contenders.slice(0, 1);
-  let wanted = chancesOf(contenders).map((chance) => chance ** 0.6);
+  let wanted = chancesOf(contenders).map((chance) => chance ** 0.4);
   while (shown.length < DISTINCT_ANSWERS) {
     wanted = wanted.map((want, at) => want * (1 - overlap(contenders[at]!, shown.at(-1)!)));
     const most = Math.max(...wanted);
@@ -51,7 +52,7 @@ export function proposalsFor(line: Line, cut: Cut, first: number, last: number, 
     const places = unmatchedBy(line, option, first, last);
     const loggedAs = wordsFor(line, option).slice(0, LONGEST_FOOD_NAME).trim() || undefined;
     return {
-      food: { ...match.food, loggedAs },
+      food: { ...match.food, name: shownName(match), loggedAs },
       helping,
       question: questionOn(line, option, { cut, unmatched: places, runnerUp: shown[1], model }),
       unmatched: places.map((at) => textOf(line, at, at)),

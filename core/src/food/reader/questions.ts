@@ -1,7 +1,7 @@
 import { poursASolid } from './amountEvidence';
 import type { Cut } from './cutLine';
 import type { Model } from './model';
-import { isEveryday, isPackaged, wordsOf } from './nameMatch';
+import { isEveryday, isExact, isPackaged, wordsOf } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { headOf, isGuessed, isInWrongState, type Option } from './option';
 import { textOf } from './parseLine';
@@ -9,6 +9,8 @@ import { riskOf } from './risk';
 import { isDetail } from './reading';
 import type { Line } from './senses';
 
+/** A correction that costs more doubts a word that packets use, or changes two letters. */
+const LIKELY_SLIP = 2.2;
 const LEEWAY_IN_A_MEAL = 0.6;
 
 interface Setting {
@@ -37,7 +39,18 @@ function isFarFetched({ kinds, tokens }: Line, { chosen, from, to }: Cut) {
     from === 0 &&
     Boolean(kinds[match.last + 1]) &&
     kinds.filter(Boolean).length === 2;
-  return isForMakingIt || isGuessedProduct || isHalfOfAName || (poursASolid(asked, food) && isRich);
+  const isLastResort = chosen.score < 0 && (isPackaged(food) || !isExact(match));
+  const isDoubtfulSlip = [...match.explained.values()].some(
+    ({ sense }) => sense.how === 'respelt' && sense.cost > LIKELY_SLIP,
+  );
+  return (
+    isLastResort ||
+    isDoubtfulSlip ||
+    isForMakingIt ||
+    isGuessedProduct ||
+    isHalfOfAName ||
+    (poursASolid(asked, food) && isRich)
+  );
 }
 
 /** What the player must settle before an option is logged, or null if it is sure. */

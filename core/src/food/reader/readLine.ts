@@ -73,7 +73,7 @@ export function readLine(text: string, sources: Sources): LineReading {
   const parsed = parseLine(text, options);
   const quick = takeQuickCalories(parsed);
   const guesses = [...(findings?.guesses ?? []), ...ownCompletions(parsed, known)];
-  const line = withSenses(parsed, { words: findings?.words ?? [], guesses });
+  const line = withSenses(parsed, { words: [], bonds: [], ...findings, guesses });
   const { occasion } = line;
   const refused = { parts: [], occasion, refusal: LINE_REFUSALS.tooManyFoods };
   if (findings && line.nameWords > MOST_NAME_WORDS) return refused;

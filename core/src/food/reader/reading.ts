@@ -84,11 +84,11 @@ const candidateSchema = z.object({
   standing: z.number(),
   /** How far it is from the usual answer to these words. */
   oddness: z.number().optional(),
-  /** How surely a word of its name that was not typed makes it another food, out of 1. */
-  strayFood: z.number().optional(),
   /** Typed words that it also goes by, and those of foods that its figures also serve for. */
   otherWords: z.array(z.string()),
   relatedWords: z.array(z.string()),
+  /** The name of that other food, if it was typed in full. */
+  relatedName: z.string().optional(),
 });
 export type Candidate = z.infer<typeof candidateSchema>;
 
@@ -96,6 +96,8 @@ export type Candidate = z.infer<typeof candidateSchema>;
 export const findingsSchema = z.object({
   words: z.array(z.tuple([z.string(), wordKindSchema])),
   guesses: z.array(guessSchema),
+  /** How strongly two words in a row belong to one name: "kettle corn", but not "eggs toast". */
+  bonds: z.array(z.tuple([z.string(), z.number()])),
   candidates: z.array(candidateSchema),
 });
 export type Findings = z.infer<typeof findingsSchema>;

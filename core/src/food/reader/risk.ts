@@ -1,7 +1,6 @@
 import type { Cut } from './cutLine';
 import { Evidence, fact, type Weights } from './evidence';
-import { isBrandAsked } from './nameEvidence';
-import { isPackaged } from './nameMatch';
+import { isBrandAsked, isPackaged } from './nameMatch';
 import { likeness } from './agreement';
 import { type Option } from './option';
 import type { Line } from './senses';

@@ -4,16 +4,17 @@ import { askedAmounts } from './askedAmounts';
 import { Evidence, fact, type Weights } from './evidence';
 import { kcalIn } from './helpingOption';
 import { measureOut } from './measureOut';
-import { addNameEvidence, isBrandAsked } from './nameEvidence';
+import { addNameEvidence } from './nameEvidence';
 import {
+  isBrandAsked,
   isExact,
+  isInOwnName,
   isWhatWasAsked,
   makerOf,
   matchName,
   type NameMatch,
   type Nominee,
 } from './nameMatch';
-import { ROLE } from './nameRoles';
 import { bestFirst, type Option } from './option';
 import type { Line } from './senses';
 
@@ -32,7 +33,8 @@ function groupedBy<Item>(items: Item[], keyOf: (item: Item) => number): Item[][]
 }
 
 /** The food of someone who says just these words. */
-const isPlain = (match: NameMatch) => (match.nominee.listed?.standing ?? 0) > 0 && isExact(match);
+const isPlain = (match: NameMatch) =>
+  (match.nominee.listed?.standing ?? 0) > 0 && isExact(match) && isInOwnName(match);
 
 function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Weights): Option[] {
   return askedAmounts(line, match).flatMap((asked) => {
@@ -69,22 +71,21 @@ function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Wei
   });
 }
 
-function hasEveryWord({ kinds }: Line, { first, last, explained }: NameMatch) {
-  for (let at = first; at <= last; at++) {
-    const { sense, role = ROLE.related } = explained.get(at) ?? {};
-    if (kinds[at] && (role === ROLE.related || sense!.cost > 0.5)) return false;
-  }
-  return true;
-}
+const isName = (kind?: string) => kind !== undefined && kind !== 'filler';
+
+/** A Baconator is one chain's, but a mushroom omelette is anyone's. */
+const hasNameOfItsOwn = ({ kinds }: Line, { explained }: NameMatch) =>
+  [...explained.keys()].some((at) => kinds[at] !== 'food' && kinds[at] !== 'describing');
 
 /** The options of the foods that answer to the same words. */
 function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Option[] {
-  const complete = matches.filter((match) => hasEveryWord(line, match));
+  const complete = matches.filter(({ isComplete }) => isComplete);
   const hasGeneric = complete.some(
     (match) => makerOf(match.food) === 'generic' && isWhatWasAsked(match),
   );
-  const hasPlain = complete.some(
-    (match) => isPlain(match) && [...match.asked].every((word) => match.roles.has(word)),
+  const hasPlain = complete.some(isPlain);
+  const hasExact = complete.some(
+    (match) => match.food.source === 'usda-survey' && isExact(match) && isInOwnName(match),
   );
   const hasProduct = complete.some(({ food }) => makerOf(food) === 'product');
   return matches
@@ -92,13 +93,27 @@ function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Op
       const evidence = new Evidence(weights);
       const maker = makerOf(match.food);
       addNameEvidence(evidence, line, match);
-      const isRelated = [...match.explained.values()].some(({ role }) => role === ROLE.related);
-      evidence.add('related.besideProduct', isRelated && hasProduct);
       evidence.add('any.besidePlain', hasPlain && !isExact(match));
+      evidence.add(
+        'generic.besideExact',
+        hasExact && maker === 'generic' && !isExact(match) && match.food.source !== 'starter',
+      );
+      evidence.add(
+        fact`${line.isProse ? 'prose' : 'list'}.plain.followsAName`,
+        hasPlain && isName(line.kinds[match.first - 1]),
+      );
+      evidence.add(
+        fact`${line.isProse ? 'prose' : 'list'}.plain.precedesAName`,
+        hasPlain && isName(line.kinds[match.last + 1]),
+      );
       if (maker !== 'generic') {
         const isAsked = isBrandAsked(line, match);
         evidence.add(fact`${maker}.brandAsked`, isAsked);
         evidence.add(fact`${maker}.besideGeneric`, hasGeneric && !isAsked);
+        evidence.add(
+          'menu.notAskedFor',
+          maker === 'menu' && !isAsked && !hasNameOfItsOwn(line, match),
+        );
         evidence.add('menu.besideProduct', maker === 'menu' && hasProduct && !isAsked);
       }
       return { match, evidence, score: evidence.score };
@@ -115,6 +130,6 @@ export function scoredOptions(line: Line, nominees: Nominee[], weights: Weights)
   const stretches = groupedBy(matches, ({ first, last }) => keyOf(first, last)).flatMap((rivals) =>
     groupedBy(optionsOfRivals(line, rivals, weights), ({ asked }) => keyOf(asked.from, asked.to)),
   );
-  stretches.forEach(addAgreement);
+  addAgreement(stretches);
   return stretches.map((rivals) => rivals.sort(bestFirst));
 }

@@ -5,7 +5,7 @@ import type { ParsedLine } from './parseLine';
 import type { Findings, Guess, WordKind } from './reading';
 import { BRITISH_MEANINGS, SYNONYMS } from './synonyms';
 import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
-import { COOKING_WORDS, FOODS_ONLY_IN_THE_PLURAL, UNCOOKED_WORDS } from './wordLists';
+import { COOKING_WORDS, FOODS_ONLY_IN_THE_PLURAL, UNCOOKED_WORDS, VAGUE_WORDS } from './wordLists';
 
 /** Words that a food must have to account for some of a line's tokens. */
 export interface Sense {
@@ -20,6 +20,8 @@ export interface Line extends ParsedLine {
   /** By the token that they start at. */
   senses: Sense[][];
   kinds: (WordKind | undefined)[];
+  /** Of each token with the next, or with the one after a joiner. */
+  bonds: (number | undefined)[];
   /** A sentence, where most words name no food. */
   isProse: boolean;
   isWeighed: boolean;
@@ -39,7 +41,7 @@ function mayName(tokens: Token[], at: number) {
   const token = tokens[at]!;
   const next = tokens[at + 1];
   if (!isAmountWord(token)) return token.role === 'name';
-  if (isArticle(token) || next?.word === 'of') return false;
+  if (isArticle(token) || (next?.word === 'of' && tokens[at - 1]?.role !== 'name')) return false;
   if (token.role === 'number') return !isBoundary(next) && next?.role !== 'unit';
   return token.role !== 'unit' || token.word.length > 2;
 }
@@ -85,7 +87,15 @@ function sensesAt({ tokens, british, unfinished }: ParsedLine, at: number, guess
   return senses;
 }
 
-export function withSenses(parsed: ParsedLine, notes: Pick<Findings, 'words' | 'guesses'>): Line {
+/** The words of a token and the next, with any joiner between them left out, if they may be a name's. */
+export function pairAt(tokens: Token[], at: number): [string, string] | undefined {
+  const next = at + (tokens[at + 1]?.role === 'joiner' ? 2 : 1);
+  const [one, other] = [tokens[at]!, tokens[next]];
+  if (!other || !mayName(tokens, at) || !mayName(tokens, next)) return undefined;
+  return one.role === 'name' || other.role === 'name' ? [one.word, other.word] : undefined;
+}
+
+export function withSenses(parsed: ParsedLine, notes: Omit<Findings, 'candidates'>): Line {
   const guesses = new Map<string, Guess[]>();
   for (const guess of notes.guesses) {
     const first = singular(guess.typed[0] ?? '');
@@ -93,8 +103,10 @@ export function withSenses(parsed: ParsedLine, notes: Pick<Findings, 'words' | '
   }
   const line = { ...parsed, ...withoutChatter(parsed, new Map(notes.words)) };
   const { tokens } = line;
+  const bonds = new Map(notes.bonds);
   return {
     ...line,
+    bonds: tokens.map((_, at) => bonds.get(pairAt(tokens, at)?.join(' ') ?? '')),
     nameWords: line.kinds.filter(Boolean).length,
     firstAmount: [...tokens, undefined].findIndex((token) => !token || isAmountWord(token)),
     isWeighed: tokens.some(({ role, word }) => role === 'unit' && UNITS.get(word)?.name === 'g'),
@@ -129,7 +141,8 @@ export function nameEnds({ tokens, senses, nameWords }: Line, first: number): nu
     if (isMeasured && token.role === 'name' && !saysHowCooked(token)) break;
     isNamed ||= token.role === 'name';
     isMeasured ||= token.role === 'unit' && at > first;
-    if (isNamed && senses[at]!.length > 0) ends.push(at);
+    const isVague = at === first && nameWords > 1 && VAGUE_WORDS.has(token.word);
+    if (isNamed && !isVague && senses[at]!.length > 0) ends.push(at);
   }
   return ends;
 }

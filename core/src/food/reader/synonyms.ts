@@ -6,7 +6,7 @@ const TABLE = `
 aubergine = eggplant; brinjal > eggplant; courgette = zucchini; marrow squash > zucchini
 rocket > arugula; coriander = cilantro; beetroot > beet; swede > rutabaga; capsicum > bell pepper
 spring onion > green onion; scallion = green onion; sweet pepper = bell pepper
-red pepper > red bell pepper; green pepper > green bell pepper
+red pepper > sweet red pepper; green pepper > sweet green pepper
 sweetcorn > corn; sweet corn > corn
 maize > corn; mangetout > snow pea; string bean > green bean; french bean > green bean
 runner bean < green bean; haricot vert > green bean; broad bean > fava bean
@@ -45,12 +45,13 @@ pb > peanut butter; pbj > peanut butter jelly sandwich; pb j > peanut butter jel
 blt > bacon lettuce tomato sandwich; mac = macaroni; lasagne > lasagna; spag > spaghetti
 spag bol > spaghetti meat sauce; bolognese > meat sauce; sarnie > sandwich; hoagie > sub
 toastie > grilled sandwich; slaw > coleslaw; potsticker < dumpling; gyoza < dumpling
-kebab > kabob; dhal > dal; daal > dal; oj > orange juice; soda > cola; soda > soft drink
+kebab > kabob; portobello > portabella; dhal > dal; daal > dal; oj > orange juice; soda > cola; soda > soft drink
 pop > cola; soda pop > cola; fizzy drink > soft drink; coke = coca cola
 mtn = mountain; dr = doctor; seltzer > sparkling water; fizzy water > sparkling water
 club soda > sparkling water; h 2 o > water; black coffee > coffee; americano < coffee
 java > coffee; cuppa > tea; black tea > tea; cocoa > hot chocolate; hot cocoa > hot chocolate
 lager < beer; whisky > whiskey; bourbon < whiskey; scotch < whiskey; vino > wine; decaf > decaffeinated
+decaf > decaffeinated coffee
 champagne < sparkling wine; prosecco < sparkling wine; cava < sparkling wine; cognac < brandy
 boba > bubble tea; polenta > cornmeal mush; kasha > buckwheat groat; latke > potato pancake
 pitaya > dragon fruit; muskmelon > cantaloupe; purple cabbage > red cabbage; snail > escargot

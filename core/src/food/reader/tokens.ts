@@ -30,6 +30,8 @@ export interface Token {
   isDenied?: boolean;
   /** Follows "made with", and has no amount of its own. */
   isIngredient?: boolean;
+  /** The words after it that were left out as chatter. A portion may still go by one. */
+  asides?: string[];
 }
 
 const NUMBER = String.raw`(?:\d+[ -])?\d[/⁄]\d{1,2}(?!\d)|(?:\d+ ?)?[¼-¾⅐-⅞]|\d+(?:[.,]\d+)*|(?<![\p{L}.])\.\d+`;
@@ -92,6 +94,8 @@ export function tokensOf(line: string): Token[] {
     if (token.word === '.' && endsAbbreviation) continue;
     // "Fun-size" is "fun size".
     if (token.word === '-' && before?.end === token.start && before.role !== 'number') continue;
+    // Nothing is joined in "bone-in".
+    if (line[token.start - 1] === '-' && /^[io]n$/.test(token.word)) token.role = 'grammar';
     const joined = before && joinedMeasure(before.word, token.word);
     if (!joined) tokens.push(token);
     else Object.assign(before, { word: joined, role: roleOf(joined, joined), end: token.end });

@@ -10,7 +10,7 @@ export const SMALL_WORDS = wordSet(`
 /** Words that leave a food as people mean it when they name it and say no more. */
 export const PLAIN_WORDS = wordSet(`
   raw fresh plain regular cooked original classic natural whole ripe prepared unflavored
-  made eaten includes`);
+  made eaten includes added individual`);
 
 /** Two names that differ only in these look like the same food. */
 export const SILENT_WORDS = wordSet('raw fresh plain regular cooked');
@@ -22,7 +22,7 @@ export const KIND_WORDS = wordSet(`
 /** Words that mark a product as a special version, which people name when they mean it. */
 export const VARIANT_WORDS = wordSet(`
   diet zero light lite free reduced less low mini minis thin bites powder mix kids variety
-  treats marinade seasoning`);
+  treats marinade seasoning family party catering double triple holes`);
 
 export const UNCOOKED_WORDS = wordSet('raw dry uncooked');
 
@@ -45,7 +45,7 @@ export const FILLER_WORDS = wordSet(`
   fresh raw plain regular ripe organic homemade home made
   large medium small some my
   slice sliced chopped diced piece cup glass bowl plate bottle can serving handful scoop
-  boneless skinless classic leftover heaped level`);
+  boneless skinless classic leftover heaped level single entire`);
 
 /** Words that may stand between two foods, or inside the name of one. */
 export const JOINING_WORDS = wordSet('and n with plus then on in over alongside or but');
@@ -64,7 +64,9 @@ export const VAGUE_WORDS = wordSet(`
   topping filling style type flavor flavour mix blend combination`);
 
 /** After these a number is part of the name: "5 hour energy", "6 inch sub". */
-export const NAMED_AFTER_A_NUMBER = wordSet('percent hour minute min day year inch in cm am pm');
+export const NAMED_AFTER_A_NUMBER = wordSet(
+  'percent layer hour minute min day year inch in cm am pm',
+);
 
 export const FOODS_ONLY_IN_THE_PLURAL = wordSet('sweet crisp green savory');
 

@@ -1,3 +1,4 @@
+import { BestFew } from '../bestFew';
 import { Column } from '../build/column';
 import type { FoodDraft } from '../catalogueFood';
 import type { NameParts } from '../clean/nameParts';
@@ -135,15 +136,8 @@ export class Lenders {
   }
 }
 
-/** The few with the highest scores, in order. Inserting is quicker than sorting them all. */
 export function highest<Item>(items: Item[], scoreOf: (item: Item) => number): Item[] {
-  const best: Item[] = [];
-  for (const item of items) {
-    const score = scoreOf(item);
-    let place = best.length;
-    if (place === MOST_LIKE_FOODS && scoreOf(best[--place]!) >= score) continue;
-    for (; place > 0 && scoreOf(best[place - 1]!) < score; place--) best[place] = best[place - 1]!;
-    best[place] = item;
-  }
-  return best;
+  const best = new BestFew<Item>(MOST_LIKE_FOODS);
+  for (const item of items) best.offer(item, scoreOf(item));
+  return best.hits.map(({ food }) => food);
 }

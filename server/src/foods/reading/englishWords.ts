@@ -20,3 +20,6 @@ export const ENGLISH_WORDS: ReadonlySet<string> = new Set(
     english40,
   ].flat(),
 );
+
+/** The commonest few thousand, which mean a food only if many foods go by them. */
+export const COMMONEST_WORDS: ReadonlySet<string> = new Set(english10);

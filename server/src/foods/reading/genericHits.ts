@@ -1,5 +1,6 @@
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import type { Line, Sense } from '@tracker/core/food/reader/senses';
+import { BestFew } from '../bestFew';
 import type { Lexicon } from '../search/lexicon';
 import { firstProductIn, roleOf, termOf, type SearchIndex } from '../search/searchIndex';
 import type { Hit } from '../search/typicalFirst';
@@ -20,13 +21,6 @@ export interface GenericHits {
   hits: Hit[];
   /** One of them has every word in its own name. */
   isExplained: boolean;
-}
-
-function insert(hits: Hit[], food: number, score: number) {
-  let place = hits.length;
-  if (place === MOST_HITS && hits[--place]!.score >= score) return;
-  for (; place > 0 && hits[place - 1]!.score < score; place--) hits[place] = hits[place - 1]!;
-  hits[place] = { food, score };
 }
 
 /**
@@ -65,7 +59,9 @@ export class GenericFinder {
       return {
         senses: senses.flatMap((sense) => this.inTerms(sense, first)),
         skipCost: kind ? COST_SKIPPED[kind] : 0,
-        found: ends.includes(last) ? { last, hits: [], isExplained: false } : undefined,
+        found: ends.includes(last)
+          ? { last, best: new BestFew(MOST_HITS), isExplained: false }
+          : undefined,
       };
     });
 
@@ -102,14 +98,18 @@ export class GenericFinder {
         }
         const { found } = places[(at = best.end)] ?? {};
         if (!found) continue;
-        insert(found.hits, food, score - skipped);
+        found.best.offer(food, score - skipped);
         found.isExplained ||= isExplained && skipped === 0;
       }
       for (let at = from; at < to; at++) roles[termOf(index.words[at]!)] = 0;
     }
-    const found: GenericHits[] = places.flatMap((place) => place.found ?? []);
-    for (const { hits } of found) for (const hit of hits) hit.oddness = hits[0]!.score - hit.score;
-    return found;
+    return places
+      .flatMap((place) => place.found ?? [])
+      .map(({ last, isExplained, best: { hits } }) => ({
+        last,
+        isExplained,
+        hits: hits.map(({ food, score }) => ({ food, score, oddness: hits[0]!.score - score })),
+      }));
   }
 
   private inTerms({ meant, places, cost }: Sense, first: number) {
@@ -117,7 +117,14 @@ export class GenericFinder {
     return terms.includes(-1) ? [] : { terms, cost, end: places.at(-1)! - first };
   }
 
-  foodsWith(terms: number[]): Set<number> {
+  anyHas(one: number, other: number): boolean {
+    const { words, wordStarts } = this.index;
+    return [...this.foodsWith([one])].some((food) =>
+      words.subarray(wordStarts[food], wordStarts[food + 1]).some((word) => termOf(word) === other),
+    );
+  }
+
+  private foodsWith(terms: number[]): Set<number> {
     const { postings, postingStarts } = this.index;
     const foods = new Set<number>();
     for (const term of terms) {

@@ -5,6 +5,7 @@ import { catalogueNominees } from '@tracker/core/food/reader/nominees';
 import { bestOfEachFood } from '@tracker/core/food/reader/option';
 import { scoredOptions } from '@tracker/core/food/reader/scoredOptions';
 import { parseLine } from '@tracker/core/food/reader/parseLine';
+import { inShownOrder } from '@tracker/core/food/reader/proposals';
 import { takeQuickCalories } from '@tracker/core/food/reader/quickCalories';
 import {
   MOST_NAME_WORDS,
@@ -20,6 +21,7 @@ import { roleOf, termOf } from '../search/searchIndex';
 import type { Hit } from '../search/typicalFirst';
 import { GenericFinder, type GenericHits } from './genericHits';
 import { productReadings } from './productReadings';
+import { relatedNameFor } from './relatedName';
 import { WordNotes } from './wordNotes';
 
 /** How many foods are scored for some words, and for words within a longer name that fits. */
@@ -52,7 +54,12 @@ export class LineFinder {
     if (code.kind !== 'invalid') {
       const whole = { start: 0, end: text.length, standing: 0, otherWords: [], relatedWords: [] };
       const products = code.kind === 'product' ? this.catalogue.withBarcode(code.keys) : [];
-      return { words: [], guesses: [], candidates: products.map((food) => ({ food, ...whole })) };
+      return {
+        words: [],
+        guesses: [],
+        bonds: [],
+        candidates: products.map((food) => ({ food, ...whole })),
+      };
     }
     const { line, findings } = this.findAll(text, options);
     const cuts = cutLine(
@@ -63,7 +70,7 @@ export class LineFinder {
     const each = Math.max(SENT.fewest, Math.min(SENT.most, Math.floor(SENT.inAll / cuts.length)));
     const kept = new Set(
       cuts
-        .flatMap(({ rivals }) => bestOfEachFood(rivals).slice(0, each))
+        .flatMap(({ rivals }) => bestOfEachFood(inShownOrder(rivals)).slice(0, each))
         .map(({ match: { food, first, last } }) =>
           [food.sourceId, line.tokens[first]!.start, line.tokens[last]!.end].join(),
         ),
@@ -126,26 +133,25 @@ export class LineFinder {
     );
     const { food, oddness } = hit;
     const { index, lexicon } = this.search;
-    let strayFood = 0;
     const otherWords: string[] = [];
     const relatedWords: string[] = [];
     for (const word of index.words.subarray(index.wordStarts[food], index.wordStarts[food + 1])) {
       const [role, spelling] = [roleOf(word), lexicon.spellingOf(termOf(word))];
-      if (!asked.has(spelling)) {
-        if (role < ROLE.plain)
-          strayFood = Math.max(strayFood, this.notes.shareAsHead(termOf(word)));
-      } else if (role === ROLE.related) relatedWords.push(spelling);
+      if (!asked.has(spelling)) continue;
+      if (role === ROLE.related) relatedWords.push(spelling);
       else if (role === ROLE.otherName) otherWords.push(spelling);
     }
+    const row = index.rows[food]!;
     return {
-      food: this.catalogue.foodsAt([index.rows[food]!])[0]!,
+      food: this.catalogue.foodsAt([row])[0]!,
       start: tokens[span.first]!.start,
       end: tokens[span.last]!.end,
       standing: brief(index.standings[food]!),
       oddness: oddness && brief(oddness),
-      strayFood: brief(Math.sqrt(strayFood)),
       otherWords,
       relatedWords,
+      relatedName:
+        relatedWords[0] && relatedNameFor(this.catalogue.relatedNamesAt(row), relatedWords, asked),
     };
   }
 }

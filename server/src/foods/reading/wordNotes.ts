@@ -1,6 +1,7 @@
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import type { ParsedLine } from '@tracker/core/food/reader/parseLine';
 import type { Findings, Guess, WordKind } from '@tracker/core/food/reader/reading';
+import { pairAt } from '@tracker/core/food/reader/senses';
 import { SYNONYMS } from '@tracker/core/food/reader/synonyms';
 import { isAmountWord, type Token } from '@tracker/core/food/reader/tokens';
 import {
@@ -12,7 +13,8 @@ import { singular } from '@tracker/core/food/words';
 import type { Lexicon, Meaning } from '../search/lexicon';
 import { bestSplit, joined, withParticiples, type Wording } from '../search/rewordings';
 import { firstProductIn, roleOf, termOf, type SearchIndex } from '../search/searchIndex';
-import { ENGLISH_WORDS } from './englishWords';
+import { bondOf } from './bonds';
+import { COMMONEST_WORDS, ENGLISH_WORDS } from './englishWords';
 import type { GenericFinder } from './genericHits';
 
 /** A word names a food if it ends this share of the generic names that have it. */
@@ -31,7 +33,7 @@ export class WordNotes {
   private readonly usesAsHead: Uint16Array;
 
   constructor(
-    index: SearchIndex,
+    private readonly index: SearchIndex,
     private readonly lexicon: Lexicon,
     private readonly generics: GenericFinder,
   ) {
@@ -43,9 +45,35 @@ export class WordNotes {
     }
   }
 
-  on({ tokens, unfinished }: ParsedLine): Pick<Findings, 'words' | 'guesses'> {
-    const { lexicon } = this;
+  on({ tokens: all, unfinished }: ParsedLine): Omit<Findings, 'candidates'> {
+    const tokens = all.filter(({ word }) => word !== '-');
     const names = new Map(tokens.filter(({ role }) => role === 'name').map((t) => [t.spelling, t]));
+    const kinds = new Map([...names].map(([spelling, token]) => [spelling, this.kindOf(token)]));
+    const bonds = new Map<string, number>();
+    tokens.forEach((token, at) => {
+      const pair = pairAt(tokens, at) ?? [];
+      const [one, other] = pair.map((word) => this.lexicon.termFor(word));
+      if (one === undefined || other === undefined) return;
+      const { strength, isSetPhrase } = bondOf(this.index, one, other);
+      if (strength > 0) bonds.set(pair.join(' '), strength);
+
+      // Plain English can describe a food after all: "shepherd's pie", "gummy bears".
+      const neighbours = [token, tokens[at + 1]!];
+      if (neighbours[1]!.role === 'joiner') return;
+      const areNames = neighbours.every(({ role }) => role === 'name');
+      for (const { spelling, word } of neighbours) {
+        if (kinds.get(spelling) !== 'ordinary' || VAGUE_WORDS.has(word)) continue;
+        if (isSetPhrase || (areNames && this.generics.anyHas(one, other))) {
+          kinds.set(spelling, 'describing');
+        }
+      }
+    });
+    const guesses = this.guessesAt(tokens, [...names.values()], unfinished);
+    return { words: [...kinds], guesses, bonds: [...bonds] };
+  }
+
+  private guessesAt(tokens: Token[], names: Token[], unfinished?: Token): Guess[] {
+    const { lexicon } = this;
     const guesses: Guess[] = [];
     const guess = (how: Guess['how'], { spelling }: Token, meanings: Meaning[]) => {
       for (const { term, cost } of meanings) {
@@ -68,10 +96,10 @@ export class WordNotes {
       completions[0] && lexicon.isBeyondDoubt(lexicon.spellingOf(completions[0].term));
 
     let corrected = 0;
-    for (const token of names.values()) {
+    for (const token of names) {
       const { spelling } = token;
       const isEnglish = ENGLISH_WORDS.has(spelling);
-      if (isEnglish && names.size > SHORT_LINE && this.kindOf(token) === 'ordinary') continue;
+      if (isEnglish && names.length > SHORT_LINE && this.kindOf(token) === 'ordinary') continue;
       respace([spelling], bestSplit(spelling, false, lexicon));
       if (lexicon.isBeyondDoubt(spelling) || (token === unfinished && isBeingTyped)) continue;
       // One letter turns most short words into others, so one that packets use stands as typed.
@@ -80,39 +108,15 @@ export class WordNotes {
       guess('respelt', token, lexicon.corrections(spelling, token === unfinished));
     }
 
-    const kinds = new Map([...names].map(([spelling, token]) => [spelling, this.kindOf(token)]));
-    const worded = tokens.filter(({ word }) => word !== '-');
-    worded.forEach((token, at) => {
-      const next = worded[at + 1];
+    tokens.forEach((token, at) => {
+      const next = tokens[at + 1];
       if (!next || ![token, next].every((each) => each.role === 'name' || isAmountWord(each)))
         return;
       const pair = [token.spelling, next.spelling];
-      for (const [one, other] of [
-        [token, next],
-        [next, token],
-      ] as const) {
-        const isOrdinary = kinds.get(one.spelling) === 'ordinary' && !VAGUE_WORDS.has(one.word);
-        if (isOrdinary && other.role === 'name' && this.nameOneFood(one, other))
-          kinds.set(one.spelling, 'describing');
-      }
       respace(pair, joined(pair, lexicon));
       if (token.role === 'name') respace(pair, withParticiples(pair, lexicon)[0]);
     });
-    return { words: [...kinds], guesses };
-  }
-
-  /** Plain English can describe a food after all: "shepherd's pie", "kettle corn". */
-  private nameOneFood(...tokens: [Token, Token]): boolean {
-    const [one, other] = tokens.map(({ word }) => this.lexicon.termFor(word));
-    const few = one === undefined ? [] : [...this.generics.foodsWith([one])];
-    if (few.length === 0 || other === undefined) return false;
-    const withOther = this.generics.foodsWith([other]);
-    return few.some((food) => withOther.has(food));
-  }
-
-  /** High for "pizza" and "sauce", which say what a food is, and low for "chicken". */
-  shareAsHead(term: number): number {
-    return this.usesAsHead[term]! / (this.genericUses[term]! + FEWEST_USES_TO_DESCRIBE);
+    return guesses;
   }
 
   private kindOf({ word, spelling }: Pick<Token, 'word' | 'spelling'>): WordKind {
@@ -126,7 +130,8 @@ export class WordNotes {
     });
     const { uses, asHead } = counts[counts[0]!.uses >= FEWEST_USES_TO_DESCRIBE ? 0 : 1]!;
     if (/^\d/.test(word)) return 'describing';
-    if (asHead > 0 && asHead >= uses * LEAST_SHARE_AS_HEAD) return 'food';
+    const fewestAsHead = COMMONEST_WORDS.has(spelling) && !synonym ? FEWEST_USES_TO_DESCRIBE : 1;
+    if (asHead >= fewestAsHead && asHead >= uses * LEAST_SHARE_AS_HEAD) return 'food';
     const isEnglish = (ENGLISH_WORDS.has(spelling) && !synonym) || word.length < 2;
     if (uses >= FEWEST_USES_TO_DESCRIBE * (isEnglish ? 2 : 1)) return 'describing';
     return isEnglish ? 'ordinary' : 'rare';

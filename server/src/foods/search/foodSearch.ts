@@ -1,8 +1,8 @@
 import { SEARCH_PAGE_SIZE } from '@tracker/core/food/food';
 import { foldedWords } from '@tracker/core/food/words';
+import { BestFew } from '../bestFew';
 import { Lexicon } from './lexicon';
 import { Matcher } from './matcher';
-
 import { Readings, type Reading } from './readings';
 import { Scorer } from './scorer';
 import type { SearchIndex } from './searchIndex';
@@ -16,16 +16,10 @@ const FIRST_PAGE_DEPTH = 36;
 const FEW_RESULTS = 3;
 const POOR_SCORE = -1;
 
-/** The `count` best, in order. Inserting is quicker than sorting, since most come in order. */
 function bestOf(scores: Map<number, number>, count: number): Hit[] {
-  const best: Hit[] = [];
-  scores.forEach((score, food) => {
-    let place = best.length;
-    if (place === count && best[--place]!.score >= score) return;
-    for (; place > 0 && best[place - 1]!.score < score; place--) best[place] = best[place - 1]!;
-    best[place] = { food, score };
-  });
-  return best;
+  const best = new BestFew(count);
+  scores.forEach((score, food) => best.offer(food, score));
+  return best.hits;
 }
 
 export class FoodSearch {

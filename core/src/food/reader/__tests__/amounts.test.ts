@@ -40,6 +40,7 @@ it.each([
   ['1 cup rice (150g)', 150],
   ['1½ Cups of Milk', 360],
   ['one and a half cups milk', 360],
+  ['a cup and a half of milk', 360],
   ['1 c milk', 240],
   ['260g milk', 250],
   ['1,500 ml milk', 1500],
@@ -79,6 +80,7 @@ it.each([
   'hazelnut spread',
   '9 kg egg',
   '20 milk',
+  'bread 40',
 ])('asks about %j', (line) => {
   expect(best(line).map(({ question }) => question)).toEqual([expect.stringMatching(/^How/)]);
 });

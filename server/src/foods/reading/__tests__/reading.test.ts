@@ -54,6 +54,12 @@ it.each([
   ['mac and cheese', /^Mac and cheese/, 300, 600],
   ['2 tbsp half and half', /^Half and half/, 30, 50],
   ['1 cup 2% milk', /^2% milk/, 110, 135],
+  ['whole avocado', /^Avocado/, 200, 330],
+  ['lettuce 2 leaves', /^Lettuce/, 1, 8],
+  ['apple slices', /^Apple$/, 60, 130],
+  ['tin of tuna', /^Tuna/, 80, 150],
+  ['bottle of white wine', /^White wine/, 550, 700],
+  ['splash of olive oil', /^Olive oil/, 30, 100],
   ['thé', /^Tea$/, 0, 5],
   ['strawb', /^Strawberries/, 20, 70],
 ])('logs %j with one tap', async (line, ...expected) =>
@@ -63,6 +69,8 @@ it.each([
 it.each([
   ['2 eggs, toast with butter and a latte', [/egg/i, /toast/i, /butter/i, /latte/i]],
   ['two eggs two slices of toast black coffee', [/egg/i, /toast/i, /coffee/i]],
+  ['tea with milk', [/^Tea$/, /milk/]],
+  ['i had some grapes and a yogurt at my desk on Monday', [/grape/i, /yogurt/i]],
   ['mac and cheese + an apple', [/mac and cheese/i, /apple/i]],
   ['After a long run I enjoyed a lovely banana with 30g of almonds.', [/banana/i, /almond/i]],
 ])('cuts %j into its foods', async (line, names) => {
@@ -129,7 +137,7 @@ it.each([
 it('is seldom sure and far wrong about labelled lines, with only the built-in foods', async () => {
   const lines = readLabels('foods').filter(({ group }, at) => group === 'generic' && at % 8 === 0);
   const rows = await Promise.all(lines.map(async (each) => judged(each, await offered(each.line))));
-  expect(shares(rows).right).toBeGreaterThan(35);
+  expect(shares(rows).right).toBeGreaterThan(40);
   expect(shares(rows).far).toBeLessThan(6);
 });
 
