@@ -78,17 +78,14 @@ test('sign-up names each mistake at its field and keeps what was typed', async (
     goalWeightKg: expect.closeTo(68.27, 1),
   });
   await expect(page.getByText('Level 1', { exact: true })).toBeVisible();
-});
 
-test('a second tab says why it cannot start, and starts once the first is closed', async ({
-  player,
-  context,
-}) => {
-  const second = await context.newPage();
-  await second.goto('/');
-  await expect(second.getByText('Open in another tab')).toBeVisible();
+  await test.step('a second tab says why it cannot start, and starts once the first is closed', async () => {
+    const second = await page.context().newPage();
+    await second.goto('/');
+    await expect(second.getByText('Open in another tab')).toBeVisible();
 
-  await player.page.close();
-  await second.getByRole('button', { name: 'Try again' }).click();
-  await expect(second.getByText('Level 1', { exact: true })).toBeVisible();
+    await page.close();
+    await second.getByRole('button', { name: 'Try again' }).click();
+    await expect(second.getByText('Level 1', { exact: true })).toBeVisible();
+  });
 });

@@ -10,54 +10,56 @@ test.use({ hasTouch: true });
 const hurry = (page, name) => tapHurriedly(button(page, name));
 const holds = (account, kind) => expect.poll(() => account.records(kind));
 
-test('a double tap logs a food once, and only when it was on Save or +', async ({ player }) => {
+test('a double tap logs once', async ({ player }) => {
   const { page } = player;
-  await press(page, 'Scan barcode');
-  await field(page, 'Barcode digits').fill('5901234123457');
-  await hurry(page, 'Look up');
-  await press(page, 'Fix these numbers');
-  await field(page, 'Calories').fill('110');
-  await hurry(page, 'Save');
-  await expect(heading(page, 'Choose a serving')).toBeVisible();
-  await holds(player, 'ownFood').toHaveLength(1);
-  expect(await player.records('foodEntry')).toEqual([]);
 
-  await hurry(page, 'Save');
-  await expect(row(page, 'Vanilla skyr yogurt')).toHaveCount(1);
-  await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Diary');
+  await test.step('a double tap logs a food once, and only when it was on Save or +', async () => {
+    await press(page, 'Scan barcode');
+    await field(page, 'Barcode digits').fill('5901234123457');
+    await hurry(page, 'Look up');
+    await press(page, 'Fix these numbers');
+    await field(page, 'Calories').fill('110');
+    await hurry(page, 'Save');
+    await expect(heading(page, 'Choose a serving')).toBeVisible();
+    await holds(player, 'ownFood').toHaveLength(1);
+    expect(await player.records('foodEntry')).toEqual([]);
 
-  await searchFor(page, 'banana');
-  await tapHurriedly(button(row(page, 'Banana'), /^Add /));
-  await press(page, 'Back');
-  await expect(row(page, 'Banana')).toHaveCount(1);
-  await holds(player, 'foodEntry').toHaveLength(2);
-});
+    await hurry(page, 'Save');
+    await expect(row(page, 'Vanilla skyr yogurt')).toHaveCount(1);
+    await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Diary');
 
-test('a double tap invents no set, and keeps the finished workout', async ({ player }) => {
-  const { page } = player;
-  const sets = button(page, /^Set \d: 60 kg/);
-  await tab(page, 'Workouts').click();
-  await hurry(page, 'Start workout');
-  await hurry(page, 'Add exercise');
-  await field(page, 'Search exercises').fill('bench');
-  await hurry(page.getByRole('dialog'), 'Bench press');
-  await field(page, 'Weight').fill('60');
-  await field(page, 'Reps').fill('5');
-  await press(page, 'Log set');
-  await hurry(page, 'Log set');
-  await expect(sets).toHaveCount(2);
+    await searchFor(page, 'banana');
+    await tapHurriedly(button(row(page, 'Banana'), /^Add /));
+    await press(page, 'Back');
+    await expect(row(page, 'Banana')).toHaveCount(1);
+    await holds(player, 'foodEntry').toHaveLength(2);
+  });
 
-  await sets.first().click();
-  await field(page, 'Reps').fill('8');
-  await hurry(page, 'Save set');
-  await expect(sets).toHaveCount(2);
-  await sets.last().click();
-  await hurry(page, 'Delete set');
-  await expect(sets).toHaveCount(1);
+  await test.step('a double tap invents no set, and keeps the finished workout', async () => {
+    const sets = button(page, /^Set \d: 60 kg/);
+    await tab(page, 'Workouts').click();
+    await hurry(page, 'Start workout');
+    await hurry(page, 'Add exercise');
+    await field(page, 'Search exercises').fill('bench');
+    await hurry(page.getByRole('dialog'), 'Bench press');
+    await field(page, 'Weight').fill('60');
+    await field(page, 'Reps').fill('5');
+    await press(page, 'Log set');
+    await hurry(page, 'Log set');
+    await expect(sets).toHaveCount(2);
 
-  await hurry(page, 'Finish');
-  await expect(button(page, 'Done')).toBeVisible();
-  await holds(player, 'workout').toMatchObject([{ sets: [{ weightKg: 60, reps: 8 }] }]);
+    await sets.first().click();
+    await field(page, 'Reps').fill('8');
+    await hurry(page, 'Save set');
+    await expect(sets).toHaveCount(2);
+    await sets.last().click();
+    await hurry(page, 'Delete set');
+    await expect(sets).toHaveCount(1);
+
+    await hurry(page, 'Finish');
+    await expect(button(page, 'Done')).toBeVisible();
+    await holds(player, 'workout').toMatchObject([{ sets: [{ weightKg: 60, reps: 8 }] }]);
+  });
 });
 
 test('water counts every quick glass, but a double tap saves, undoes or archives once', async ({

@@ -2,19 +2,41 @@ import { button, field, heading, radio, region, shown } from './support/controls
 import { entry, openRow, row, searchFor } from './support/food';
 import { expect, test } from './support/test';
 
-test('Back from the picker leads through search to Home, with nothing logged', async ({
-  player,
-}) => {
-  const { page } = player;
-  await searchFor(page, 'banana');
-  await openRow(page, 'Banana');
-  await expect(heading(page, 'Diary')).toHaveCount(0);
+test('a search can be left, or left open', async ({ setClock, newAccount, signIn }) => {
+  await setClock('2027-03-10T08:00:00Z');
+  const account = await newAccount();
+  const page = await signIn(account);
 
-  await button(page, 'Back').click();
-  await expect(page).toHaveURL(/search/);
-  await page.goBack();
-  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
-  await expect(region(page, "Today's calories")).toContainText('0 / 2,000 kcal');
+  await test.step('Back from the picker leads through search to Home, with nothing logged', async () => {
+    await searchFor(page, 'banana');
+    await openRow(page, 'Banana');
+    await expect(heading(page, 'Diary')).toHaveCount(0);
+
+    await button(page, 'Back').click();
+    await expect(page).toHaveURL(/search/);
+    await page.goBack();
+    await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+    await expect(region(page, "Today's calories")).toContainText('0 / 2,000 kcal');
+  });
+
+  await test.step('a search left open follows the clock, until a meal is chosen', async () => {
+    const saved = async () =>
+      (await account.records('foodEntry')).map(({ date, meal }) => `${date} ${meal}`);
+    async function addAt(now: string, meal: string, expected: string) {
+      await setClock(now);
+      await expect(button(page, `Meal: ${meal}`)).toBeVisible();
+      await button(page, 'Add Maple crunch bar').first().click();
+      await expect(shown(page, /added to .* · 1 bar \(40 g\) · 150 kcal$/)).toBeVisible();
+      await expect.poll(saved).toContain(expected);
+    }
+
+    await searchFor(page, 'maple crunch bar');
+    await addAt('2027-03-10T12:30:00Z', 'Lunch', '2027-03-10 lunch');
+    await addAt('2027-03-11T00:30:00Z', 'Snack', '2027-03-11 snack');
+    await button(page, 'Meal: Snack').click();
+    await radio(page, 'Dinner').click();
+    await addAt('2027-03-12T08:00:00Z', 'Dinner', '2027-03-11 dinner');
+  });
 });
 
 test('a row saved at the foot of a long day is in view, and the diary can be used at once', async ({
@@ -63,30 +85,4 @@ test('a half-filled form beneath the picker can still be kept', async ({
   await button(page, 'Back').click();
   await expect(field(page, 'Name')).toHaveValue('Stretch');
   await expect.poll(() => account.records('foodEntry')).toHaveLength(1);
-});
-
-test('a search left open follows the clock, until a meal is chosen', async ({
-  setClock,
-  newAccount,
-  signIn,
-}) => {
-  await setClock('2027-03-10T08:00:00Z');
-  const account = await newAccount();
-  const page = await signIn(account);
-  const saved = async () =>
-    (await account.records('foodEntry')).map(({ date, meal }) => `${date} ${meal}`);
-  async function addAt(now: string, meal: string, expected: string) {
-    await setClock(now);
-    await expect(button(page, `Meal: ${meal}`)).toBeVisible();
-    await button(page, 'Add Maple crunch bar').first().click();
-    await expect(shown(page, /added to .* · 1 bar \(40 g\) · 150 kcal$/)).toBeVisible();
-    await expect.poll(saved).toContain(expected);
-  }
-
-  await searchFor(page, 'maple crunch bar');
-  await addAt('2027-03-10T12:30:00Z', 'Lunch', '2027-03-10 lunch');
-  await addAt('2027-03-11T00:30:00Z', 'Snack', '2027-03-11 snack');
-  await button(page, 'Meal: Snack').click();
-  await radio(page, 'Dinner').click();
-  await addAt('2027-03-12T08:00:00Z', 'Dinner', '2027-03-11 dinner');
 });

@@ -25,61 +25,37 @@ test('Acceptance check 3: Unknown barcode', async ({ player, holdUp }) => {
   await expect(heading(page, 'Rice cakes')).toBeVisible();
 });
 
-test('the camera reads all four formats, and is off once the scanner is left', async ({
-  player,
-  holdUp,
-}) => {
+test('a product that is scanned again is known', async ({ player, holdUp }) => {
   const { page } = player;
-  const products = [
-    ['ean13', '5901234123457', 'Vanilla skyr yogurt'],
-    ['ean8', '96385074', 'Mint pastilles'],
-    ['upca', '036000291452', 'Maple crunch bar'],
-    ['upce', '01234565', 'Ginger chews'],
-    ['ean8', '01234565', 'Rye crispbread'],
-    ['upce', '04963406', 'Classic cola'],
-  ] as const;
-  for (const [format, code, name] of products) {
-    holdUp(format, code);
+
+  await test.step('"Save and scan next" passes over the product just saved', async () => {
+    holdUp('upce', '04963406');
     await scan(page);
-    await expect(heading(page, name)).toBeVisible();
-    await expect(page.locator('video')).toHaveCount(0);
+    await button(page, 'Save and scan next').click();
+    await expect(shown(page, 'That one is saved')).toBeVisible();
+    await button(page, 'Add the same again').click();
+    await expect(heading(page, 'Classic cola')).toBeVisible();
+
+    holdUp('upca', '036000291452');
+    await button(page, 'Save and scan next').click();
+    await expect(heading(page, 'Maple crunch bar')).toBeVisible();
+    await button(page, 'Save').click();
+    await expect(region(page, 'Day total')).toContainText('426.9 / 2,000 kcal');
+  });
+
+  await test.step('a product whose numbers were fixed scans as the own copy', async () => {
+    holdUp('upce', '04963406');
+    await scan(page);
+    await button(page, 'Fix these numbers').click();
+    await field(page, 'Calories').fill('150');
+    await button(page, 'Save').click();
+    await expect(shown(page, /^Your own food$/)).toBeVisible();
     await back(page);
-  }
 
-  await scan(page);
-  await expect(region(page, 'Preview')).toContainText('138.5 kcal');
-  await expect(radio(page, 'ml')).toBeVisible();
-});
-
-test('"Save and scan next" passes over the product just saved', async ({ player, holdUp }) => {
-  const { page } = player;
-  holdUp('upce', '04963406');
-  await scan(page);
-  await button(page, 'Save and scan next').click();
-  await expect(shown(page, 'That one is saved')).toBeVisible();
-  await button(page, 'Add the same again').click();
-  await expect(heading(page, 'Classic cola')).toBeVisible();
-
-  holdUp('upca', '036000291452');
-  await button(page, 'Save and scan next').click();
-  await expect(heading(page, 'Maple crunch bar')).toBeVisible();
-  await button(page, 'Save').click();
-  await expect(region(page, 'Day total')).toContainText('426.9 / 2,000 kcal');
-});
-
-test('a product whose numbers were fixed scans as the own copy', async ({ player, holdUp }) => {
-  const { page } = player;
-  holdUp('upce', '04963406');
-  await scan(page);
-  await button(page, 'Fix these numbers').click();
-  await field(page, 'Calories').fill('150');
-  await button(page, 'Save').click();
-  await expect(shown(page, /^Your own food$/)).toBeVisible();
-  await back(page);
-
-  holdUp('upca', '049000006346');
-  await scan(page);
-  await expect(region(page, 'Preview')).toContainText(/^150 kcal.*1 can/);
+    holdUp('upca', '049000006346');
+    await scan(page);
+    await expect(region(page, 'Preview')).toContainText(/^150 kcal.*1 can/);
+  });
 });
 
 test('typed codes work in every spelling, and say what is wrong', async ({ player }) => {
@@ -109,41 +85,60 @@ test('typed codes work in every spelling, and say what is wrong', async ({ playe
   await expect(field(page, 'Barcode')).toHaveValue('2406024003177');
 });
 
-test('a failed look-up is never "not found": it offers retry and manual entry', async ({
-  player,
-  holdUp,
-}) => {
+test('every code is read, whatever fails on the way', async ({ player, holdUp, faults }) => {
   const { page } = player;
-  await page.route('**/foods/barcode/*', (route) => route.abort());
-  holdUp('ean8', '96385074');
-  await scan(page);
-  await expect(shown(page, 'Needs connection')).toBeVisible();
-  await button(page, 'Manual entry').click();
-  await expect(field(page, 'Barcode')).toHaveValue('96385074');
-  await expect(shown(page, 'not in the catalogue')).toHaveCount(0);
 
-  await back(page);
-  await scan(page);
-  await expect(shown(page, 'Needs connection')).toBeVisible();
-  await page.unrouteAll();
-  await button(page, 'Try again').click();
-  await expect(heading(page, 'Mint pastilles')).toBeVisible();
-});
+  await test.step('a decoder that fails to load is reported, and loads on a second try', async () => {
+    await page.route('**/zxing_reader*.wasm', (route) => route.abort());
+    holdUp('ean8', '96385074');
+    await scan(page);
+    await expect(shown(page, 'The barcode reader did not load')).toBeVisible();
+    faults.length = 0;
+    await page.unrouteAll();
+    await button(page, 'Try again').click();
+    await expect(heading(page, 'Mint pastilles')).toBeVisible();
+    await back(page);
+  });
 
-test('a decoder that fails to load is reported, and loads on a second try', async ({
-  player,
-  holdUp,
-  faults,
-}) => {
-  const { page } = player;
-  await page.route('**/zxing_reader*.wasm', (route) => route.abort());
-  holdUp('ean8', '96385074');
-  await scan(page);
-  await expect(shown(page, 'The barcode reader did not load')).toBeVisible();
-  faults.length = 0;
-  await page.unrouteAll();
-  await button(page, 'Try again').click();
-  await expect(heading(page, 'Mint pastilles')).toBeVisible();
+  await test.step('a failed look-up is never "not found": it offers retry and manual entry', async () => {
+    await page.route('**/foods/barcode/*', (route) => route.abort());
+    holdUp('ean8', '96385074');
+    await scan(page);
+    await expect(shown(page, 'Needs connection')).toBeVisible();
+    await button(page, 'Manual entry').click();
+    await expect(field(page, 'Barcode')).toHaveValue('96385074');
+    await expect(shown(page, 'not in the catalogue')).toHaveCount(0);
+
+    await back(page);
+    await scan(page);
+    await expect(shown(page, 'Needs connection')).toBeVisible();
+    await page.unrouteAll();
+    await button(page, 'Try again').click();
+    await expect(heading(page, 'Mint pastilles')).toBeVisible();
+    await back(page);
+  });
+
+  await test.step('the camera reads all four formats, and is off once the scanner is left', async () => {
+    const products = [
+      ['ean13', '5901234123457', 'Vanilla skyr yogurt'],
+      ['ean8', '96385074', 'Mint pastilles'],
+      ['upca', '036000291452', 'Maple crunch bar'],
+      ['upce', '01234565', 'Ginger chews'],
+      ['ean8', '01234565', 'Rye crispbread'],
+      ['upce', '04963406', 'Classic cola'],
+    ] as const;
+    for (const [format, code, name] of products) {
+      holdUp(format, code);
+      await scan(page);
+      await expect(heading(page, name)).toBeVisible();
+      await expect(page.locator('video')).toHaveCount(0);
+      await back(page);
+    }
+
+    await scan(page);
+    await expect(region(page, 'Preview')).toContainText('138.5 kcal');
+    await expect(radio(page, 'ml')).toBeVisible();
+  });
 });
 
 test('with the camera denied, the code can still be typed', async ({ player }) => {

@@ -23,54 +23,56 @@ test('Acceptance check 12: Account deletion', async ({ newAccount, signIn, serve
   await expect(page.getByRole('heading', { name: 'What are your daily goals?' })).toBeVisible();
 });
 
-test('goals and units are saved, and a failed save keeps what was typed', async ({ player }) => {
+test('Settings lose nothing while offline', async ({ player, signIn }) => {
   const { page } = player;
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('radio', { name: 'Pounds (lb)' }).click();
-  await expect.poll(async () => (await player.me()).weightUnit).toBe('lb');
-  await page.getByRole('button', { name: 'Goals' }).click();
 
-  await page.getByLabel('Calorie goal').fill('2400');
-  await expect(page.getByRole('textbox', { name: 'Protein' })).toHaveValue('120');
-  await page.getByRole('textbox', { name: 'Protein' }).fill('150');
-  await page.getByLabel('Calorie goal').fill('2600');
-  await page.getByLabel('Goal weight (optional)').fill('165.5');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await test.step('goals and units are saved, and a failed save keeps what was typed', async () => {
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.getByRole('radio', { name: 'Pounds (lb)' }).click();
+    await expect.poll(async () => (await player.me()).weightUnit).toBe('lb');
+    await page.getByRole('button', { name: 'Goals' }).click();
 
-  await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Save goals' }).click();
-  await expect(page.getByRole('alert')).toContainText('Needs connection');
-  await page.context().setOffline(false);
-  await page.getByRole('button', { name: 'Save goals' }).click();
-  await expect(page).toHaveURL('/settings');
-  expect(await player.me()).toMatchObject({ calorieGoal: 2600, proteinGoal: 150, carbGoal: 300 });
+    await page.getByLabel('Calorie goal').fill('2400');
+    await expect(page.getByRole('textbox', { name: 'Protein' })).toHaveValue('120');
+    await page.getByRole('textbox', { name: 'Protein' }).fill('150');
+    await page.getByLabel('Calorie goal').fill('2600');
+    await page.getByLabel('Goal weight (optional)').fill('165.5');
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Keep editing' }).click();
 
-  await page.goto('/settings/goals');
-  await expect(page.getByLabel('Goal weight (optional)')).toHaveValue('165.5');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page).toHaveURL('/settings');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(tab(page, 'Home')).toBeVisible();
-});
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: 'Save goals' }).click();
+    await expect(page.getByRole('alert')).toContainText('Needs connection');
+    await page.context().setOffline(false);
+    await page.getByRole('button', { name: 'Save goals' }).click();
+    await expect(page).toHaveURL('/settings');
+    expect(await player.me()).toMatchObject({ calorieGoal: 2600, proteinGoal: 150, carbGoal: 300 });
 
-test('an unsent change outlasts signing out', async ({ player, signIn }) => {
-  const { page } = player;
-  await page.getByRole('button', { name: 'Settings' }).click();
-  await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Reminders' }).click();
-  await page.getByRole('button', { name: 'Add reminder' }).click();
-  await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await page.getByRole('button', { name: 'Save reminder' }).click();
-  await expect(page).toHaveURL('/reminders');
-  await expect(page.getByText('Offline. 1 change will sync later.')).toBeVisible();
+    await page.goto('/settings/goals');
+    await expect(page.getByLabel('Goal weight (optional)')).toHaveValue('165.5');
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page).toHaveURL('/settings');
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(tab(page, 'Home')).toBeVisible();
+  });
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
-  await expect(page.getByRole('dialog')).toContainText('keeps 1 unsent change');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(page).toHaveURL('/sign-in');
-  await page.context().setOffline(false);
-  await signIn(player);
-  await expect.poll(() => player.records('reminder')).toMatchObject([{ weekdays: [5] }]);
+  await test.step('an unsent change outlasts signing out', async () => {
+    await page.getByRole('button', { name: 'Settings' }).click();
+    await page.context().setOffline(true);
+    await page.getByRole('button', { name: 'Reminders' }).click();
+    await page.getByRole('button', { name: 'Add reminder' }).click();
+    await page.getByRole('checkbox', { name: 'Friday' }).click();
+    await page.getByRole('button', { name: 'Save reminder' }).click();
+    await expect(page).toHaveURL('/reminders');
+    await expect(page.getByText('Offline. 1 change will sync later.')).toBeVisible();
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+    await expect(page.getByRole('dialog')).toContainText('keeps 1 unsent change');
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await expect(page).toHaveURL('/sign-in');
+    await page.context().setOffline(false);
+    await signIn(player);
+    await expect.poll(() => player.records('reminder')).toMatchObject([{ weekdays: [5] }]);
+  });
 });

@@ -74,53 +74,12 @@ test('Acceptance check 11: Offline logging', async ({ player }) => {
   await expect(shown(page, /offline/i)).toBeHidden();
 });
 
-test('a weight in pounds reads back as typed, and can be edited and deleted', async ({
-  newAccount,
-  signIn,
-}) => {
+test('a player with many habits tracks meals and weight', async ({ newAccount, signIn }) => {
   const account = await newAccount({ weightUnit: 'lb', goalWeightKg: 75 });
-  const page = await signIn(account);
-  await followLink(page, '/weight');
-  await page.getByRole('textbox', { name: 'Weight' }).fill('181,3');
-  await press(page, 'Save weight');
-  await expect.poll(() => account.records('weightEntry')).toHaveLength(1);
-  await expect(page.getByRole('textbox', { name: 'Weight' })).toHaveValue('');
-  await page.reload();
-  const chart = page.getByRole('img', { name: /Latest 181.3 lb.*goal 165.35 lb/ });
-  await expect(chart).toContainText(/^185180175170165/);
-
-  await page.getByRole('button', { name: /^Today.*181.3 lb/ }).click();
-  await page.getByRole('dialog').getByRole('textbox', { name: 'Weight' }).fill('180');
-  await press(page, 'Save changes');
-  await page.getByRole('button', { name: /^Today.*180 lb/ }).click();
-  await press(page, 'Delete entry');
-  await expect.poll(() => account.records('weightEntry')).toEqual([]);
-});
-
-test('a thirty-first habit is refused, and what was typed stays', async ({
-  newAccount,
-  signIn,
-}) => {
-  const account = await newAccount();
   await account.seed(
     'habit',
     Array.from({ length: 30 }, (_, i) => ({ name: `Habit ${i}`, icon: 'leaf' })),
   );
-  const page = await signIn(account);
-  await expect(shown(page, 'Habit 29')).toBeVisible();
-  await followLink(page, '/habits/edit');
-  await page.getByLabel('Name').fill('One more');
-  await press(page, 'Save habit');
-  await expect(shown(page, 'You can have up to 30 active habits')).toBeVisible();
-  await expect(page.getByLabel('Name')).toHaveValue('One more');
-  expect(await account.records('habit')).toHaveLength(30);
-});
-
-test('charts average over logged days only, for the chosen period', async ({
-  newAccount,
-  signIn,
-}) => {
-  const account = await newAccount();
   const meal = (date, kcal) => ({ date, kcal, meal: 'lunch', name: 'Stew', servings: 2 });
   await account.seed('foodEntry', [
     meal(TODAY, 500),
@@ -128,9 +87,41 @@ test('charts average over logged days only, for the chosen period', async ({
     meal('2027-02-20', 1500),
   ]);
   const page = await signIn(account);
-  await tab(page, 'Progress').click();
-  await expect(shown(page, 'Average 1,500 kcal on 2 logged days')).toBeVisible();
-  await page.getByRole('radio', { name: '30 days' }).click();
-  await expect(shown(page, 'Average 2,000 kcal on 3 logged days')).toBeVisible();
-  await expect(shown(page, 'Average 15 XP on 1 logged day')).toBeVisible();
+
+  await test.step('charts average over logged days only, for the chosen period', async () => {
+    await tab(page, 'Progress').click();
+    await expect(shown(page, 'Average 1,500 kcal on 2 logged days')).toBeVisible();
+    await page.getByRole('radio', { name: '30 days' }).click();
+    await expect(shown(page, 'Average 2,000 kcal on 3 logged days')).toBeVisible();
+    await expect(shown(page, 'Average 15 XP on 1 logged day')).toBeVisible();
+  });
+
+  await test.step('a weight in pounds reads back as typed, and can be edited and deleted', async () => {
+    await followLink(page, '/weight');
+    await page.getByRole('textbox', { name: 'Weight' }).fill('181,3');
+    await press(page, 'Save weight');
+    await expect.poll(() => account.records('weightEntry')).toHaveLength(1);
+    await expect(page.getByRole('textbox', { name: 'Weight' })).toHaveValue('');
+    await page.reload();
+    const chart = page.getByRole('img', { name: /Latest 181.3 lb.*goal 165.35 lb/ });
+    await expect(chart).toContainText(/^185180175170165/);
+
+    await page.getByRole('button', { name: /^Today.*181.3 lb/ }).click();
+    await page.getByRole('dialog').getByRole('textbox', { name: 'Weight' }).fill('180');
+    await press(page, 'Save changes');
+    await page.getByRole('button', { name: /^Today.*180 lb/ }).click();
+    await press(page, 'Delete entry');
+    await expect.poll(() => account.records('weightEntry')).toEqual([]);
+  });
+
+  await test.step('a thirty-first habit is refused, and what was typed stays', async () => {
+    await followLink(page, '/');
+    await expect(shown(page, 'Habit 29')).toBeVisible();
+    await followLink(page, '/habits/edit');
+    await page.getByLabel('Name').fill('One more');
+    await press(page, 'Save habit');
+    await expect(shown(page, 'You can have up to 30 active habits')).toBeVisible();
+    await expect(page.getByLabel('Name')).toHaveValue('One more');
+    expect(await account.records('habit')).toHaveLength(30);
+  });
 });
