@@ -3,7 +3,7 @@ import type { NameMatch } from './nameMatch';
 import { isDetail } from './reading';
 import { saysHowCooked, type Line } from './senses';
 import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
-import { HOT_DRINKS, UNCOOKED_WORDS } from './wordLists';
+import { HOT_DRINKS, UNCOOKED_WORDS, wordSet } from './wordLists';
 
 /** How much of a food the tokens from `from` to `to` ask for. */
 export interface AskedAmount {
@@ -23,7 +23,8 @@ export interface AskedAmount {
 
 const MOST_WORDS_BETWEEN = 6;
 const MOST_WORDS_IN_AN_AMOUNT = 10;
-const isLink = (token?: Token) => /^(?:of|x|my|the)$/.test(token?.word ?? '');
+const LINKS = wordSet('of x my the');
+const isLink = (token?: Token) => LINKS.has(token?.word ?? '');
 const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
 
 /** Whether `token` and the one after it can belong to one amount, as in "half of a 12 oz can". */
@@ -121,7 +122,18 @@ function isStirredIn(tokens: Token[], from: number, to: number) {
 
 function readAmount(line: Line, match: NameMatch, from: number, to: number): AskedAmount {
   const { tokens } = line;
-  const asked: AskedAmount = { from, to, given: 0 };
+  // With every field from the start, all have one shape, which the engine reads far quicker.
+  const asked: AskedAmount = {
+    from,
+    to,
+    given: 0,
+    quantity: undefined,
+    unit: undefined,
+    holder: undefined,
+    size: undefined,
+    counted: undefined,
+    state: undefined,
+  };
   let count: number | undefined;
   let isPluralHolder = false;
   let isEach = tokens[to + 1]?.word === 'each';

@@ -2,6 +2,7 @@ import type { Loggable } from '../entries';
 import { LONGEST_FOOD_NAME } from '../food';
 import type { KnownFood } from '../knownFoods';
 import { nameRoles, namingWords, ROLE, type Role, type Roles } from './nameRoles';
+import { once } from './once';
 import type { Candidate } from './reading';
 import type { Line, Sense } from './senses';
 import { KIND_WORDS, UNCOOKED_WORDS } from './wordLists';
@@ -39,10 +40,13 @@ const leadOf = (name: string) => namingWords(name.replace(/(?:[,(]| (?:with|in|o
 function analyse(food: Loggable) {
   const { name, brand, source, state, family } = food;
   const roles = nameRoles({ name, brand, source, state, generic: !isPackaged(food) });
+  const inOrder = [...roles.keys()];
   const lead = leadOf(name);
   return {
     roles,
-    inOrder: [...roles.keys()],
+    inOrder,
+    head: inOrder.find((word) => roles.get(word) === ROLE.head),
+    /** Words of which the name says "one or other". */
     choices: isPackaged(food) ? [] : (name.match(/\w+ or \w+/g) ?? []).map(namingWords),
     /** What the food is, before anything is said about it. */
     lead,
@@ -51,12 +55,7 @@ function analyse(food: Loggable) {
   };
 }
 
-const analysed = new WeakMap<Loggable, ReturnType<typeof analyse>>();
-
-export function wordsOf(food: Loggable) {
-  if (!analysed.has(food)) analysed.set(food, analyse(food));
-  return analysed.get(food)!;
-}
+export const wordsOf = once(analyse);
 
 /** Pairs typed words with the food's, the most direct first. Both ends must find one. */
 export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {

@@ -1,20 +1,14 @@
 import { fromCatalogue, type Loggable } from '../entries';
-import type { Food } from '../food';
 import type { KnownFood, KnownFoods } from '../knownFoods';
 import { wordsOf, type Nominee } from './nameMatch';
+import { once } from './once';
 import type { ParsedLine } from './parseLine';
 import { wordsOfOwn } from './portionFacts';
 import type { Candidate, Guess } from './reading';
 import { nameEnds, type Line } from './senses';
 
-const loggables = new WeakMap<Food, Loggable>();
-
 /** The same object for the same food, under which its words and portions are remembered. */
-function loggableOf(food: Food) {
-  const loggable = loggables.get(food) ?? fromCatalogue(food);
-  loggables.set(food, loggable);
-  return loggable;
-}
+const loggableOf = once(fromCatalogue);
 
 export function catalogueNominees({ tokens }: Line, candidates: Candidate[]): Nominee[] {
   const starts = new Map(tokens.map(({ start }, at) => [start, at]));

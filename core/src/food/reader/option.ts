@@ -1,8 +1,7 @@
 import type { AskedAmount } from './askedAmounts';
 import type { Evidence } from './evidence';
 import type { HelpingOption } from './helpingOption';
-import type { NameMatch } from './nameMatch';
-import { ROLE } from './nameRoles';
+import { wordsOf, type NameMatch } from './nameMatch';
 import type { Sense } from './senses';
 import { COOKING_WORDS } from './wordLists';
 
@@ -26,8 +25,7 @@ export function bestOfEachFood(options: Option[]): Option[] {
   return options.filter(({ match }) => seen.size < seen.add(match.food).size);
 }
 
-export const headOf = ({ match }: Option) =>
-  [...match.roles].find(([, role]) => role === ROLE.head)?.[0];
+export const headOf = ({ match }: Option) => wordsOf(match.food).head;
 
 export const isGuessed = ({ match }: Option, how: Sense['how']) =>
   [...match.explained.values()].some(({ sense }) => sense.how === how);

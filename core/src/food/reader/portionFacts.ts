@@ -13,6 +13,7 @@ import {
   type Size,
   type Unit,
 } from './measureWords';
+import { once } from './once';
 import { GRAMMAR_WORDS, PLAIN_WORDS, SMALL_WORDS } from './wordLists';
 
 interface LabelFacts {
@@ -97,12 +98,7 @@ function readPortions(food: Loggable): PortionFacts[] {
   });
 }
 
-const read = new WeakMap<Loggable, PortionFacts[]>();
-
-export function portionFacts(food: Loggable): PortionFacts[] {
-  if (!read.has(food)) read.set(food, readPortions(food));
-  return read.get(food)!;
-}
+export const portionFacts = once(readPortions);
 
 /** What must be typed to mean a portion that the player has named. */
 export function wordsOfOwn({ label }: Pick<Portion, 'label'>) {

@@ -72,16 +72,18 @@ function valueOf(digits: string) {
 }
 
 function tokenOf({ 0: text, 1: digits, 2: letters, index: start }: RegExpExecArray): Token {
-  const place = { start, end: start + text.length };
-  if (digits) return { ...place, role: 'number', spelling: text, word: text, value: valueOf(text) };
+  const token = (role: TokenRole, spelling: string, word = spelling, value?: number): Token => {
+    return { role, spelling, word, start, end: start + text.length, value };
+  };
+  if (digits) return token('number', text, text, valueOf(text));
   const lowerCase = text.toLowerCase();
   if (!letters || Object.hasOwn(SIGNS, lowerCase)) {
     const [role, word] = SIGNS[lowerCase] ?? ['break', text];
-    return { ...place, role, spelling: word, word };
+    return token(role, word);
   }
   const spelling = foldedWords(text).join('');
   const word = singular(spelling);
-  return { ...place, role: roleOf(word, spelling), spelling, word, value: NUMBER_WORDS.get(word) };
+  return token(roleOf(word, spelling), spelling, word, NUMBER_WORDS.get(word));
 }
 
 /** A line's words, numbers and signs, each taken alone. */

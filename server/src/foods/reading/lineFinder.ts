@@ -25,7 +25,7 @@ import { relatedNameFor } from './relatedName';
 import { WordNotes } from './wordNotes';
 
 /** How many foods are scored for some words, and for words within a longer name that fits. */
-const TRIED = { generic: 14, product: 9 };
+const TRIED = { generic: 12, product: 9 };
 const TRIED_WITHIN = { generic: 2, product: 0 };
 /** In a whole line. Past this, each stretch keeps only its best few. */
 const MOST_TRIED = 300;
@@ -34,7 +34,7 @@ const SENT = { most: 10, fewest: 4, inAll: 50 };
 
 const brief = (value: number) => Math.round(value * 100) / 100;
 
-type Span = GenericHits & { first: number };
+type Span = GenericHits & { first: number; asked: Set<string> };
 
 /** Finds what the catalogue has for each stretch of a line. The reader in `core` ranks it. */
 export class LineFinder {
@@ -90,7 +90,9 @@ export class LineFinder {
     const spansFrom = line.tokens.map((_, first): Span[] => {
       const ends = nameEnds(line, first);
       if (ends.length === 0) return [];
-      return this.generics.find(line, first, ends).map((found) => ({ ...found, first }));
+      return this.generics
+        .find(line, first, ends)
+        .map((found) => ({ ...found, first, asked: wordsMeant(line, first, found.last) }));
     });
 
     const found: { span: Span; hit: Hit; rank: number }[] = [];
@@ -106,13 +108,13 @@ export class LineFinder {
           hits.forEach((hit, place) =>
             found.push({ span, hit, rank: place + (isPhrase ? 0 : span.isExplained ? 1 : 3) }),
           );
-        add(span.hits.slice(0, isPhrase ? tried.generic : Math.min(tried.generic, 5)));
+        add(span.hits.slice(0, isPhrase ? tried.generic : Math.min(tried.generic, 4)));
         if (hasProducts && tried.product > 0 && (isPhrase || !span.isExplained)) {
           const readings = productReadings(line, span.first, span.last, this.search.lexicon);
           const products = this.search.products(readings);
           hasProducts = products.length > 0;
           const isWanted = isPhrase && !span.isExplained;
-          add(products.slice(0, isWanted ? tried.product : tried.product / 3));
+          add(products.slice(0, isWanted ? tried.product : 2));
         }
       }
       explainedTo = Math.max(explainedTo, longest);
@@ -124,13 +126,8 @@ export class LineFinder {
     return { line, findings: { ...notes, candidates } };
   }
 
-  private candidate({ tokens, senses }: Line, span: Span, hit: Hit): Candidate {
-    const asked = new Set(
-      senses
-        .slice(span.first, span.last + 1)
-        .flat()
-        .flatMap(({ meant }) => meant),
-    );
+  private candidate({ tokens }: Line, span: Span, hit: Hit): Candidate {
+    const { asked } = span;
     const { food, oddness } = hit;
     const { index, lexicon } = this.search;
     const otherWords: string[] = [];
@@ -154,6 +151,14 @@ export class LineFinder {
         relatedWords[0] && relatedNameFor(this.catalogue.relatedNamesAt(row), relatedWords, asked),
     };
   }
+}
+
+function wordsMeant({ senses }: Line, first: number, last: number) {
+  const words = new Set<string>();
+  for (let at = first; at <= last; at++) {
+    for (const { meant } of senses[at]!) for (const word of meant) words.add(word);
+  }
+  return words;
 }
 
 /** Whether no other word that could name or describe a food stands next to it. */
