@@ -18,7 +18,7 @@ import { boundsOf, PRIOR } from './prior';
 const ONE_EXAMPLE_IN = [6, 1];
 const JOINED_LINES = 400;
 /** The share of foods that the risk asks about. */
-const ASKED_SHARE = 0.09;
+const ASKED_SHARE = 0.1;
 /** A question is worth a tap where it prevents a far miss, and hardly for one within a label's noise. */
 const COUNTS_AS = { right: 1, wrong: 1, far: 4 };
 const LABEL_NOISE = 1.2;

@@ -59,7 +59,7 @@ export function addWordingEvidence(
       'prose.ingredientWords',
       line.isProse && tokens[asked.from]!.isIngredient && match.explained.size,
     );
-    evidence.add('amount.missingAmongWeighed', line.isWeighed);
+    evidence.add('amount.missingAmongWeighed', line.isWeighed && line.isProse);
     const isLater = line.isProse && asked.from > line.firstAmount;
     evidence.add('prose.noAmount.later', isLater);
     evidence.add('prose.noAmount.wordy', line.isProse && Math.log(line.text.length / 70));

@@ -6,13 +6,14 @@ import { countersMeant } from './countersMeant';
 import { fact } from './evidence';
 import { madeUp, type HelpingOption } from './helpingOption';
 import { SIZES, type Size } from './measureWords';
-import { makerOf, wordsOf } from './nameMatch';
+import { isNamedInThePlural, makerOf, wordsOf } from './nameMatch';
 import { isCutInHelpings, type PortionFacts } from './portionFacts';
 import type { Token } from './tokens';
 import { wordSet } from './wordLists';
 
 /** What labels count where they do not say what shape it has. */
 const UNNAMED = wordSet('piece item whole medium small large');
+const SPOON_ML = 15;
 const ALL_OF_IT = wordSet('whole entire single');
 
 function wantOf({ quantity, holder, size, counted }: AskedAmount, isPlural: boolean) {
@@ -30,7 +31,7 @@ function fits(request: Request, counter: Counter) {
     return (
       holderFit(request, counter) ||
       want === 'serving' ||
-      isCutInHelpings(food, holder) ||
+      (want === 'slice' && isCutInHelpings(food)) ||
       (want === 'piece' && isCountable(counter)) ||
       (want === 'shape' &&
         (as === 'item' ||
@@ -40,11 +41,10 @@ function fits(request: Request, counter: Counter) {
   }
   // Half a pizza is not half a slice, and "a walnut" no helping of walnuts.
   if (isCountable(counter)) return want !== 'part' || as !== 'slice';
-  const isPlural = makerOf(food) === 'generic' && /^[^,(]*[^su]s(?:$|,)/.test(food.name);
-  const asksForOne =
-    want === 'single'
-      ? isPlural || as === 'several' || (counter.portion.unit?.ml ?? 99) < 20
-      : want === 'one' && isPlural;
+  const isNamed = request.typed.includes(wordsOf(food).lead.at(-1) ?? '');
+  const isPlural = (isNamed || makerOf(food) === 'generic') && isNamedInThePlural(food);
+  const isNoThing = as === 'several' || (counter.portion.unit?.ml ?? Infinity) <= SPOON_ML;
+  const asksForOne = want === 'single' ? isPlural || isNoThing : want === 'one' && isPlural;
   const comesSingly =
     as === 'container' || food.servingUnit === 'ml' || (food.source === 'own' && as === 'serving');
   return called > 0 || (quantity === 1 && !asksForOne) || (comesSingly && quantity <= 6);

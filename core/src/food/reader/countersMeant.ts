@@ -9,7 +9,7 @@ import {
 } from './counter';
 import { kcalIn } from './helpingOption';
 import { isPackaged } from './nameMatch';
-import { portionFacts } from './portionFacts';
+import { isCutInHelpings, portionFacts } from './portionFacts';
 
 /** A label's serving of a dish within these grams is often half of a plateful. */
 const MODEST_SERVING = { least: 50, most: 160 };
@@ -65,6 +65,8 @@ function forAHolder({ request, pick, usual, ofKinds, isForOne }: Choices) {
   const same = pick((one) => holderFit(request, one) === 'same', true);
   if (same[0] && holder?.word !== 'piece' && want !== 'serving') return same;
   const alike = pick((one) => holderFit(request, one), true);
+  // A piece of pizza is a slice.
+  if (alike[0] && want === 'piece' && isCutInHelpings(request.food)) return [...same, ...alike];
   const things = want === 'piece' || want === 'shape' ? ofKinds('whole', 'piece', 'item') : [];
   return [...same, ...alike, ...things.filter(isForOne), ...usual];
 }

@@ -1,5 +1,5 @@
 import { Evidence, fact, type Weights } from './evidence';
-import { isPackaged, wordsOf } from './nameMatch';
+import { isNamedInThePlural, isPackaged, wordsOf } from './nameMatch';
 import { ROLE } from './nameRoles';
 import type { Option } from './option';
 import type { Line } from './senses';
@@ -42,9 +42,11 @@ export function junctionOf(line: Line, before: Option, after: Option, weights: W
   );
   // A food that only describes the next is in the singular: "oat latte", but "oats latte".
   const { word, spelling } = line.tokens[before.match.last]!;
-  const isUsuallyPlural = /^[^,(]*[^su]s(?:$|,)/.test(before.match.food.name);
   evidence.add(fact`cut.${parted}.afterPlural`, word !== spelling);
-  evidence.add(fact`cut.${parted}.afterSingular`, word === spelling && isUsuallyPlural);
+  evidence.add(
+    fact`cut.${parted}.afterSingular`,
+    word === spelling && isNamedInThePlural(before.match.food),
+  );
   const isAlone =
     isBoundary(line.tokens[before.asked.from - 1]) && isBoundary(line.tokens[after.asked.to + 1]);
   evidence.add(fact`cut.${parted}.ofTwo`, isAlone);

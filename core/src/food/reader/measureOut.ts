@@ -65,7 +65,8 @@ function byUnit(food: Loggable, unit: Unit, quantity: number, line: Line): Helpi
 
 /** What a bowl or a handful holds of any food. */
 function byHolder(food: Loggable, { holder, size, quantity = 1 }: AskedAmount, line: Line) {
-  if (!holder || !food.servingAmount || isCutInHelpings(food, holder)) return [];
+  if (!holder || !food.servingAmount) return [];
+  if (holder.family === 'slice' && isCutInHelpings(food)) return [];
   const ml = (line.british && holder.britishMl) || holder.ml;
   const sort = food.servingUnit === 'ml' ? 'drink' : 'volume';
   // A splash of oil is less than one of milk, and a handful of nuts than one of berries.

@@ -89,9 +89,9 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
 
   const explained: NameMatch['explained'] = new Map();
   const asked = new Set<string>();
-  // A word is used once, unless the brand has it too: "taco bell soft taco".
+  // A word is used once, unless a sentence repeats it or the brand has it too: "taco bell soft taco".
   const isSpent = (word: string) =>
-    asked.has(word) && !nominee.food.brand?.toLowerCase().includes(word);
+    !line.isProse && asked.has(word) && !nominee.food.brand?.toLowerCase().includes(word);
   for (const fit of fitting.sort((a, b) => a.cost - b.cost)) {
     const { places, meant } = fit.sense;
     const open = places.filter((at) => !explained.has(at)).length;
@@ -166,3 +166,5 @@ export function isBrandAsked({ kinds }: Line, { explained, roles, asked }: NameM
     (places.length > 0 && [...roles].every(([word, role]) => !isOfBrand(role) || asked.has(word)))
   );
 }
+
+export const isNamedInThePlural = ({ name }: Loggable) => /^[^,(]*[^su]s(?:$|,)/.test(name);

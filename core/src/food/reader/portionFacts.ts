@@ -9,7 +9,6 @@ import {
   NUMBER_WORDS,
   SIZES,
   UNITS,
-  type Holder,
   type Size,
   type Unit,
 } from './measureWords';
@@ -118,8 +117,7 @@ export function amountPerMl(food: Loggable): number | undefined {
 }
 
 /** A slice of cake or quiche is a helping, where one of ham or bread is not. */
-export const isCutInHelpings = (food: Loggable, { family }: Holder) =>
-  family === 'slice' &&
+export const isCutInHelpings = (food: Loggable) =>
   hasUsualAmount(food) &&
   food.servingAmount! >= 60 &&
   food.carbs! > 0.08 * food.servingAmount! &&

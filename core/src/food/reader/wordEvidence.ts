@@ -21,6 +21,7 @@ export function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, 
     if (!sense || role === undefined) {
       const joiner = token.word === 'and' || token.word === 'with' ? token.word : kind;
       evidence.add(fact`${style}.skips.${joiner}`, 1);
+      evidence.add('product.spansAComma', token.role === 'comma' && maker === 'product');
       if (token.role !== 'joiner') continue;
       isJoined = true;
       // The survey's "tea with milk" is half milk.

@@ -76,7 +76,7 @@ export function genericDraft(row: GenericRow, tally: Tally): FoodDraft | void {
     state: stateOf({ text: row.name, parts, figures: row.figures }),
     family: (!branded && lead) || undefined,
     otherNames: [row.name.replace(/\bNS as to[^,]*|\bNFS\b/g, '')],
-    relatedNames: row.otherNames.flatMap((other) => other.replace(/(?:^|, )NF?S\b.*/, '') || []),
+    relatedNames: row.otherNames.flatMap((other) => other.replace(/,? ?\bNF?S\b.*/, '') || []),
     generic: !branded,
     english: true,
     standing: standingOf(row, name, branded),

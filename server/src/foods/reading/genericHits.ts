@@ -93,8 +93,8 @@ export class GenericFinder {
         score += bestGain - (best.end - at);
         for (const term of best.terms) {
           isExplained &&= best.cost < 0.5 && roles[term]! <= ROLE.otherName;
-          // A word is used once, though a synonym may bring in the next one early.
-          if (best.terms.length === 1) roles[term] = 0;
+          // A list uses a word once, though a synonym may bring in the next one early.
+          if (best.terms.length === 1 && !line.isProse) roles[term] = 0;
         }
         const { found } = places[(at = best.end)] ?? {};
         if (!found) continue;

@@ -132,7 +132,8 @@ export class WordNotes {
     if (/^\d/.test(word)) return 'describing';
     const fewestAsHead = COMMONEST_WORDS.has(spelling) && !synonym ? FEWEST_USES_TO_DESCRIBE : 1;
     if (asHead >= fewestAsHead && asHead >= uses * LEAST_SHARE_AS_HEAD) return 'food';
-    const isEnglish = (ENGLISH_WORDS.has(spelling) && !synonym) || word.length < 2;
+    const looksEnglish = ENGLISH_WORDS.has(spelling) || /...(?:[^e]ed|ful|ness)$/.test(spelling);
+    const isEnglish = (looksEnglish && !synonym) || word.length < 2;
     if (uses >= FEWEST_USES_TO_DESCRIBE * (isEnglish ? 2 : 1)) return 'describing';
     return isEnglish ? 'ordinary' : 'rare';
   }
