@@ -1,6 +1,6 @@
 import { daysBetween, weekdayOf, type LocalDate } from '../dates';
 import { MEALS, type DiaryMeal, type FoodEntry, type MealItem } from './entries';
-import { foodKey } from './knownFoods';
+import { foodKey } from './eatenFoods';
 import { wordSet } from './reader/wordLists';
 import { searchWords } from './words';
 

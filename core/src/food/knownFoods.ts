@@ -5,8 +5,6 @@ import { foodKey, type Dated, type EatenFoods } from './eatenFoods';
 import { fromOwnFood, type FoodEntry, type Loggable, type Meal, type OwnFood } from './entries';
 import { withNamedPortions, type NamedPortion } from './namedPortions';
 
-export { foodKey };
-
 /** A meal counts half as much towards "usual" after this many days. */
 const HALF_LIFE_DAYS = 14;
 /** Earlier entries of a food say nothing more about it. */

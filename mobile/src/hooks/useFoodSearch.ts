@@ -3,7 +3,7 @@ import type { Meal } from '@tracker/core/food/entries';
 import { LONGEST_QUERY } from '@tracker/core/food/food';
 import { inTypedAmount } from '@tracker/core/food/inTypedAmount';
 import type { KeptMeal } from '@tracker/core/food/keptMeals';
-import { foodKey } from '@tracker/core/food/knownFoods';
+import { foodKey } from '@tracker/core/food/eatenFoods';
 import { rowsOfItems, rowsOfParts } from '@tracker/core/food/mealRows';
 import { usualOrAsking, withHistory, type Offer } from '@tracker/core/food/offers';
 import type { LinePart } from '@tracker/core/food/reader/reading';

@@ -1,5 +1,5 @@
 import type { FoundMeal, KeptMeal } from '@tracker/core/food/keptMeals';
-import { foodKey } from '@tracker/core/food/knownFoods';
+import { foodKey } from '@tracker/core/food/eatenFoods';
 import type { Offer } from '@tracker/core/food/offers';
 
 /** About as many rows as show above the keyboard. */

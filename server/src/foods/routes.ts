@@ -26,7 +26,7 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
     return finders.get(reader)!;
   }
   // The first line read takes ten times as long as later ones, and players would wait behind it.
-  app.addHook('onListen', async () => void finder().find('2 slices of toast and a cup of tea'));
+  app.addHook('onListen', () => finder().find('2 slices of toast and a cup of tea'));
   const isBuilding = () => catalogue.status().catalogue === 'building';
   const allowCaching = (reply: FastifyReply, allowed: boolean) =>
     reply.header('cache-control', allowed ? `public, max-age=${CACHE_SECONDS}` : 'no-store');
@@ -58,8 +58,8 @@ export const foodRoutes: FastifyPluginAsyncZod<{ catalogue: Catalogue }> = async
         response: { 200: findingsSchema, 400: errorAnswerSchema },
       },
     },
-    ({ query: { q, ...options } }, reply) => {
-      const findings = finder().find(q, options);
+    async ({ query: { q, ...options } }, reply) => {
+      const findings = await finder().find(q, options);
       allowCaching(reply, findings.candidates.length > 0 && !isBuilding());
       return findings;
     },

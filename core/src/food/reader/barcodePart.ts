@@ -1,7 +1,8 @@
 import { readBarcode } from '../barcode';
 import { fromCatalogue } from '../entries';
 import { hasUsualAmount, usualHelping } from '../helpings';
-import { foodKey, type KnownFoods } from '../knownFoods';
+import { foodKey } from '../eatenFoods';
+import type { KnownFoods } from '../knownFoods';
 import type { Findings, LinePart, Proposal } from './reading';
 
 /** The products for a line that is a barcode, or undefined if it is none. */

@@ -95,13 +95,13 @@ function withUsualAmount(option: Option, { last }: KnownFood) {
   option.fit = 'measured';
 }
 
-interface Player {
+interface Habits {
   habitOf(mine: KnownFood): number;
   isOffline: boolean;
 }
 
 /** Puts what this player means by some words just ahead of what anyone else would. */
-export function withHabitsFirst(line: Line, rivals: Option[], { habitOf, isOffline }: Player) {
+export function withHabitsFirst(line: Line, rivals: Option[], { habitOf, isOffline }: Habits) {
   const expected = rivals.find(({ match }) => match.nominee.listed);
   const toBeat = rivals[0]!.score;
   for (const option of bestOfEachFood(rivals)) {

@@ -79,9 +79,9 @@ export function readLine(text: string, sources: Sources): LineReading {
   if (findings && line.nameWords > MOST_NAME_WORDS) return refused;
 
   const listed = catalogueNominees(line, findings?.candidates ?? []);
-  const player = { habitOf: (mine: KnownFood) => known.habitOf(mine, meal), isOffline: !findings };
+  const habits = { habitOf: (mine: KnownFood) => known.habitOf(mine, meal), isOffline: !findings };
   const stretches = scoredOptions(line, withOwnNominees(line, listed, known), model.score).map(
-    (rivals) => withHabitsFirst(line, rivals, player),
+    (rivals) => withHabitsFirst(line, rivals, habits),
   );
   // With no catalogue to compare with, only what the player is known to mean is sure.
   const asking = findings ? model : { ...model, askAbove: -Infinity };

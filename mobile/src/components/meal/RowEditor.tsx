@@ -1,4 +1,4 @@
-import { foodKey } from '@tracker/core/food/knownFoods';
+import { foodKey } from '@tracker/core/food/eatenFoods';
 import type { MealRow } from '@tracker/core/food/mealRows';
 import { HOW_MUCH, offerOfItem, type Offer } from '@tracker/core/food/offers';
 import type { Href } from 'expo-router';

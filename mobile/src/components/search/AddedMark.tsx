@@ -1,5 +1,5 @@
 import type { DiaryMeal } from '@tracker/core/food/entries';
-import { foodKey } from '@tracker/core/food/knownFoods';
+import { foodKey } from '@tracker/core/food/eatenFoods';
 import { kcalOf } from '@tracker/core/food/nutrients';
 import { formatCount } from '@tracker/core/format';
 import { View } from 'react-native';

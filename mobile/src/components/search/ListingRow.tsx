@@ -1,6 +1,6 @@
 import type { DiaryMeal, MealItem } from '@tracker/core/food/entries';
 import { itemFor } from '@tracker/core/food/helpings';
-import { foodKey } from '@tracker/core/food/knownFoods';
+import { foodKey } from '@tracker/core/food/eatenFoods';
 import { kcalOf } from '@tracker/core/food/nutrients';
 import { useIsFocused } from 'expo-router';
 import { useToday } from '@/hooks/useToday';

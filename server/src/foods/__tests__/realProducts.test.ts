@@ -6,7 +6,8 @@ import { createGunzip } from 'node:zlib';
 import { readBarcode } from '@tracker/core/food/barcode';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { openPromise } from 'yauzl';
-import { inCheckout, realData } from '../../../../bench/support/paths';
+import { realData } from '../../../../scripts/sampleData';
+import { inCheckout } from '../../../../bench/support/paths';
 import { replaceCatalogue, openCatalogue } from '../catalogue';
 import { temporaryFolders, written } from './support/sourceFiles';
 

@@ -2,7 +2,7 @@ import { basename, join } from 'node:path';
 import { Readable } from 'node:stream';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { realData } from '../../../../bench/support/paths';
+import { realData } from '../../../../scripts/sampleData';
 import { replaceCatalogue } from '../catalogue';
 import { locateSources } from '../sources/locate';
 import { readSource } from '../sources/readSource';

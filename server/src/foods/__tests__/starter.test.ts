@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { foodSchema } from '@tracker/core/food/food';
 import { expect, it } from 'vitest';
-import { realData } from '../../../../bench/support/paths';
+import { realData } from '../../../../scripts/sampleData';
 import { CatalogueReader } from '../file/catalogueReader';
 import { locateSources } from '../sources/locate';
 import { readSource } from '../sources/readSource';

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { readBarcode } from '@tracker/core/food/barcode';
 import { cutLine } from '@tracker/core/food/reader/cutLine';
 import { MODEL } from '@tracker/core/food/reader/model';
@@ -49,7 +50,7 @@ export class LineFinder {
   }
 
   /** The candidates for the best way to cut the line, with their closest rivals. */
-  find(text: string, options: LineOptions = {}, weights = MODEL.score): Findings {
+  async find(text: string, options: LineOptions = {}): Promise<Findings> {
     const code = readBarcode(text);
     if (code.kind !== 'invalid') {
       const whole = { start: 0, end: text.length, standing: 0, otherWords: [], relatedWords: [] };
@@ -62,11 +63,10 @@ export class LineFinder {
       };
     }
     const { line, findings } = this.findAll(text, options);
-    const cuts = cutLine(
-      line,
-      scoredOptions(line, catalogueNominees(line, findings.candidates), weights),
-      weights,
-    );
+    // Other players' calls go in between, since each half of a long meal takes a while.
+    if (findings.candidates.length === MOST_TRIED) await nextTurn();
+    const nominees = catalogueNominees(line, findings.candidates);
+    const cuts = cutLine(line, scoredOptions(line, nominees, MODEL.score), MODEL.score);
     const each = Math.max(SENT.fewest, Math.min(SENT.most, Math.floor(SENT.inAll / cuts.length)));
     const kept = new Set(
       cuts

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { realData } from '../../../../bench/support/paths';
+import { realData } from '../../../../scripts/sampleData';
 import { placeOfFeature } from '../osmPlace';
 import { parsePlaces, readPlaces } from '../readPlaces';
 import { collection, feature } from './features';

@@ -30,8 +30,8 @@ beforeAll(async () => {
 
 function offered(line) {
   const finder = new LineFinder(built.open());
-  return itemsFor({ line }, (text, known) =>
-    readLine(text, { findings: finder.find(text), known }),
+  return itemsFor({ line }, async (text, known) =>
+    readLine(text, { findings: await finder.find(text), known }),
   );
 }
 
