@@ -30,18 +30,27 @@ export function servingsStatedIn(text: string) {
 }
 
 const TITLE =
-  /^[\s#]*(?!ingredients)(\p{L}[^\d\n]{0,79}?)[\s(:,–-]+(?:ingredients:?|(?:serves|feeds|servings|makes|yields?)[ :]*\d.*)[ \r]?\n\s*\S/iu;
+  /^[\s#]*(?!ingredients)(\p{L}[^\d\n]{0,79}?)(:?[ \r]*\n| ?[(:,–-])\s*(?:ingredients:?|(?:serves|feeds|servings|makes|yields?)[ :]*\d.*)[ \r]?\n\s*\S/iu;
+const FEWEST_LINES_OF_A_RECIPE = 5;
 
-/** A first line with no amount, which the yield or the heading "Ingredients" follows. */
-export const titleStatedIn = (text: string) => TITLE.exec(text)?.[1];
+const linesIn = (text: string) => text.trim().split(/\n\s*/).length;
+
+/**
+ * A first line with no amount, which the yield or the heading "Ingredients" follows. Above only a
+ * line or two, "lasagne (serves 2)" is something that was eaten.
+ */
+export function titleStatedIn(text: string) {
+  const [, title, between = ''] = TITLE.exec(text) ?? [];
+  return between.includes('\n') || linesIn(text) >= FEWEST_LINES_OF_A_RECIPE ? title : undefined;
+}
 
 /** Then its weights mean raw or dry food. A long list alone may be what was eaten in a day. */
 export const isPlainlyRecipe = (text: string) =>
-  Boolean(servingsStatedIn(text) ?? titleStatedIn(text));
-
-const FEWEST_LINES_OF_A_RECIPE = 5;
+  Boolean(titleStatedIn(text)) || /^\s*(?:serves|feeds|servings|makes|yields?)[ :]*\d/im.test(text);
 
 export const looksLikeRecipe = (text: string) =>
-  isPlainlyRecipe(text) || text.trim().split(/\n\s*/).length >= FEWEST_LINES_OF_A_RECIPE;
+  isPlainlyRecipe(text) ||
+  Boolean(servingsStatedIn(text)) ||
+  linesIn(text) >= FEWEST_LINES_OF_A_RECIPE;
 
 export const YIELD_NEEDED = { path: ['servings'], error: 'Give the servings or the cooked weight' };

@@ -6,7 +6,7 @@ import { defaultHelping, hasUsualAmount, itemFor, unitMeasure, unitsOf } from '.
 import { KnownFoods } from '../knownFoods';
 import { kcalOf } from '../nutrients';
 import { readLine } from '../reader/readLine';
-import { looksLikeRecipe, servingsStatedIn, titleStatedIn } from '../recipe';
+import { isPlainlyRecipe, looksLikeRecipe, servingsStatedIn, titleStatedIn } from '../recipe';
 import { egg, sampleFood } from './sampleFoods';
 
 const ID = '0194c0de-0000-7000-8000-000000000001';
@@ -104,7 +104,7 @@ describe('a pasted recipe', () => {
 
   it.each([
     ['Baked ziti\r\nServes 4\r\n1 onion', 'Baked ziti'],
-    ['\n# Dal, red (serves 4-6)\n1 onion', 'Dal, red'],
+    ['\n# Dal, red\nserves 4-6\n1 onion', 'Dal, red'],
     ['Breakfast hash\n\nIngredients:\n1 onion', 'Breakfast hash'],
     ['Ingredients\nServes 4\n1 onion', undefined],
     ['1 onion\nServes 4\n', undefined],
@@ -112,6 +112,12 @@ describe('a pasted recipe', () => {
     expect(titleStatedIn(text)).toBe(title);
     const { parts } = readLine(text, { known: knowing(), recipe: true });
     expect(parts.map(({ words }) => words)).toEqual(['1 onion']);
+  });
+
+  it('takes a first line with its yield for a title only above a list of some length', () => {
+    expect(titleStatedIn(`Dal (serves 4)${'\n1 onion'.repeat(4)}`)).toBe('Dal');
+    expect(isPlainlyRecipe('lasagne (serves 2)\n150g rice')).toBe(false);
+    expect(isPlainlyRecipe(`the cafe makes 2 eggs${'\n1 onion'.repeat(4)}`)).toBe(false);
   });
 
   it('is told from a meal by its servings or its many lines', () => {

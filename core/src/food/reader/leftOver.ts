@@ -50,7 +50,7 @@ export function unmatchedBy(line: Line, option: Option, first: number, last: num
   return unmatched;
 }
 
-function isMeasuredOut(tokens: Token[], at: number) {
+function followsAMeasure(tokens: Token[], at: number) {
   const { role } = tokens[at - (tokens[at - 1]?.word === 'of' ? 2 : 1)] ?? {};
   return role === 'unit' || role === 'holder';
 }
@@ -70,7 +70,7 @@ export function foodlikePhrases({ text, tokens, kinds, isProse }: Line, from: nu
     if (at > to || isBoundary(tokens[at])) {
       if (isFoodlike) phrases.push({ first, last: at - 1 });
       [first, isFoodlike] = [at + 1, false];
-    } else if (kinds[at] && (!isDetail(kinds[at]) || isMeasuredOut(tokens, at))) {
+    } else if (kinds[at] && (!isDetail(kinds[at]) || followsAMeasure(tokens, at))) {
       isFoodlike ||= !tokens[at]!.isDenied && !tokens[at]!.isIngredient && !isProperName(at);
     }
   }

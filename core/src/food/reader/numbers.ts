@@ -21,11 +21,12 @@ function continued(number: Token, [first, second, third]: Token[]): [number, num
   return isRange && valueOf(second) > value ? [(value + valueOf(second)) / 2, 2] : undefined;
 }
 
-/** The end of "a cup and a half". */
+/** The end of "a cup and a half of rice", but not of "2 slices and a half banana". */
 const isHalfMore = (before: Token[], after: Token[]) =>
   valueOf(before.at(-2)) >= 1 &&
+  valueOf(before.at(-2)) < 10 &&
   isAmountWord(before.at(-1)) &&
-  after.map(({ word }) => word).join(' ') === 'and a half';
+  /^and a half(?: of(?! an?$)|$| [,.])/.test(after.map(({ word }) => word).join(' '));
 
 /** Makes one token of "two hundred and fifty" or "one and a half", and the middle of "2-3". */
 export function withWholeNumbers(tokens: Token[]): Token[] {
@@ -38,7 +39,7 @@ export function withWholeNumbers(tokens: Token[]): Token[] {
       const { end, word } = tokens[at]!;
       // A word that no name has, and that still says whether it was spelt out.
       Object.assign(number, { value: found[0], end, word: `${word}…` });
-    } else if (isHalfMore(merged, tokens.slice(at, at + 3))) {
+    } else if (isHalfMore(merged, tokens.slice(at, at + 5))) {
       const count = merged.at(-2)!;
       Object.assign(count, { value: count.value! + 0.5, word: `${count.word}…` });
       number!.end = tokens[(at += 2)]!.end;

@@ -32,14 +32,18 @@ interface FigureFieldProps extends TextFieldProps {
   figure: FigureKey | 'servingAmount';
 }
 
-/** Until it is typed in, it shows the food's own figure in the units that are chosen. */
-export function FigureField({ control, figure, ...field }: FigureFieldProps) {
+/** Until it is typed in, a field shows the food's own figure in the units that are chosen. */
+export function useShownFigure(control: LabelControl, figure: FigureFieldProps['figure']) {
   const origin = use(FilledFrom);
-  const value = useWatch({
+  return useWatch({
     control,
     name: 'label',
     compute: (label) => label[figure] ?? (origin ? filledTexts(origin, label)[figure] : ''),
   });
+}
+
+export function FigureField({ control, figure, ...field }: FigureFieldProps) {
+  const value = useShownFigure(control, figure);
   return (
     <FormField
       control={control}

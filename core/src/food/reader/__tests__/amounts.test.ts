@@ -89,6 +89,7 @@ it.each([
   ['2 eggs, 1 slice bread and a large latte', [100, 30, 590]],
   ['two eggs two slices of bread', [100, 60]],
   ['egg 200g rice 150g', [200, 150]],
+  ['bread 2 slices and a half egg', [60, 25]],
   ['200g egg 150g rice', [200, 150]],
   ['egg + 2 cups milk & 10 almonds', [50, 480, 12]],
   ['- 2 eggs\n• 100 g oats\n3. 1 cup milk', [100, 100, 240]],
