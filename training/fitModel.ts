@@ -23,12 +23,12 @@ const ASKED_SHARE = 0.1;
 const COUNTS_AS = { right: 1, wrong: 1, far: 4 };
 const LABEL_NOISE = 1.2;
 
-function exampleOf(finder: LineFinder, { line: text, foods }: LabelledLine) {
-  const { line, findings } = finder.findAll(text);
+async function exampleOf(finder: LineFinder, { line: text, foods }: LabelledLine) {
+  const { line, findings } = await finder.findAll(text);
   const nominees = catalogueNominees(line, findings.candidates);
   return { line, foods, scored: (weights: Weights) => scoredOptions(line, nominees, weights) };
 }
-type Example = ReturnType<typeof exampleOf>;
+type Example = Awaited<ReturnType<typeof exampleOf>>;
 
 function fitScore(examples: Example[]): Weights {
   let weights: Weights = PRIOR;
@@ -74,10 +74,15 @@ function fitRisk(examples: Example[], score: Weights) {
   return { risk, askAbove: Math.round(askAbove * 100) / 100 };
 }
 
-export function fitModel(finder: LineFinder, foods: LabelledLine[], meals: LabelledLine[]): Model {
-  const examples = [...foods, ...mistyped(foods), ...joined(foods, JOINED_LINES), ...meals].map(
-    (each) => exampleOf(finder, each),
-  );
+export async function fitModel(
+  finder: LineFinder,
+  foods: LabelledLine[],
+  meals: LabelledLine[],
+): Promise<Model> {
+  const examples = [];
+  for (const labelled of [...foods, ...mistyped(foods), ...joined(foods, JOINED_LINES), ...meals]) {
+    examples.push(await exampleOf(finder, labelled));
+  }
   const score = fitScore(examples);
   return { score, ...fitRisk(examples, score) };
 }

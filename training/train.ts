@@ -12,7 +12,7 @@ const WEIGHTS_FILE = 'core/src/food/reader/weights.json';
 
 const path = join(process.env.DATA_DIR ?? '.data', 'catalogue', CATALOGUE_FILE);
 const finder = new LineFinder(CatalogueReader.open(path));
-const { score, risk, askAbove } = fitModel(finder, readLabels('foods'), readLabels('meals'));
+const { score, risk, askAbove } = await fitModel(finder, readLabels('foods'), readLabels('meals'));
 
 const inOrder = (weights: Weights) => Object.fromEntries([...weights].sort());
 const fitted = { askAbove, score: inOrder(score), risk: inOrder(risk) };

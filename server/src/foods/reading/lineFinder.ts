@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { readBarcode } from '@tracker/core/food/barcode';
 import { cutLine } from '@tracker/core/food/reader/cutLine';
 import { MODEL } from '@tracker/core/food/reader/model';
@@ -23,6 +22,7 @@ import type { Hit } from '../search/typicalFirst';
 import { GenericFinder, type GenericHits } from './genericHits';
 import { productReadings } from './productReadings';
 import { relatedNameFor } from './relatedName';
+import { turnTaker } from './turns';
 import { WordNotes } from './wordNotes';
 
 /** How many foods are scored for some words, and for words within a longer name that fits. */
@@ -62,9 +62,7 @@ export class LineFinder {
         candidates: products.map((food) => ({ food, ...whole })),
       };
     }
-    const { line, findings } = this.findAll(text, options);
-    // Other players' calls go in between, since each half of a long meal takes a while.
-    if (findings.candidates.length === MOST_TRIED) await nextTurn();
+    const { line, findings } = await this.findAll(text, options);
     const nominees = catalogueNominees(line, findings.candidates);
     const cuts = cutLine(line, scoredOptions(line, nominees, MODEL.score), MODEL.score);
     const each = Math.max(SENT.fewest, Math.min(SENT.most, Math.floor(SENT.inAll / cuts.length)));
@@ -81,23 +79,19 @@ export class LineFinder {
     return { ...findings, candidates };
   }
 
-  findAll(text: string, options: LineOptions = {}): { line: Line; findings: Findings } {
+  async findAll(text: string, options: LineOptions = {}) {
+    const giveWay = turnTaker();
     const parsed = parseLine(text, options);
     takeQuickCalories(parsed);
     const notes = this.notes.on(parsed);
     const line = withSenses(parsed, notes);
     if (line.nameWords > MOST_NAME_WORDS) return { line, findings: { ...notes, candidates: [] } };
-    const spansFrom = line.tokens.map((_, first): Span[] => {
-      const ends = nameEnds(line, first);
-      if (ends.length === 0) return [];
-      return this.generics
-        .find(line, first, ends)
-        .map((found) => ({ ...found, first, asked: wordsMeant(line, first, found.last) }));
-    });
 
     const found: { span: Span; hit: Hit; rank: number }[] = [];
     let explainedTo = -1;
-    for (const spans of spansFrom) {
+    for (const first of line.tokens.keys()) {
+      await giveWay();
+      const spans = this.spansFrom(line, first);
       const longest = spans.findLast(({ isExplained }) => isExplained)?.last ?? -1;
       let hasProducts = true;
       for (const span of spans) {
@@ -123,7 +117,16 @@ export class LineFinder {
       .sort((a, b) => a.rank - b.rank)
       .slice(0, MOST_TRIED)
       .map(({ span, hit }) => this.candidate(line, span, hit));
+    await giveWay();
     return { line, findings: { ...notes, candidates } };
+  }
+
+  private spansFrom(line: Line, first: number): Span[] {
+    const ends = nameEnds(line, first);
+    if (ends.length === 0) return [];
+    return this.generics
+      .find(line, first, ends)
+      .map((found) => ({ ...found, first, asked: wordsMeant(line, first, found.last) }));
   }
 
   private candidate({ tokens }: Line, span: Span, hit: Hit): Candidate {
