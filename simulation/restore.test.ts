@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -9,7 +10,8 @@ import { emptyDatabase } from '../server/src/__tests__/support/database';
 import { startForTest } from '../server/src/__tests__/support/testServer';
 import { userIdForEmail } from '../server/src/account/users';
 import { openSession } from '../server/src/auth/sessions';
-import { connectedPhone, namesOf } from './support/connected';
+import { connectedPhone, manyNames, namesOf } from './support/connected';
+import { serve, withPagesOf } from './support/network';
 
 /** Each backs a running server up by hand, and starts another on the copy. */
 const BACKUPS = {
@@ -72,6 +74,38 @@ it.each(databases)('phones give back what a restored %s lacks', async (database)
     });
   }
   expect(namesOf(await player.records('foodEntry'))).not.toContain('After the restore');
+});
+
+/** A tablet that has pulled a habit's check, and loses its signal before the page with the habit. */
+async function halfPulledTablet(server, player) {
+  const phone = await connectedPhone(server, player);
+  const habit = { id: randomUUID(), name: 'Walk', icon: 'walk' };
+  const check = { habitId: habit.id, date: new Date(server.now).toISOString().slice(0, 10) };
+  const tablet = await connectedPhone(server, player);
+  await phone.device.save([put('habit', habit), put('habitCheck', check)]);
+  await phone.log(...manyNames(40));
+  await phone.device.save([put('habit', { ...habit, name: 'Long walk' })]);
+  await phone.device.syncNow();
+  tablet.link.answer = (request) => {
+    tablet.goOffline();
+    return serve(server.app, withPagesOf(1500, request));
+  };
+  await tablet.device.syncNow();
+  tablet.goOnline();
+  return { phone, tablet };
+}
+
+it('a check given back before its habit is taken from the device that has both', async () => {
+  const server = await startForTest({ DATABASE_URL: '' });
+  const player = await server.newPlayer();
+  const restored = await BACKUPS.SQLite(server.context.settings);
+  const { phone, tablet } = await halfPulledTablet(server, player);
+  phone.link.server = tablet.link.server = restored;
+  for (const each of [tablet, phone, tablet]) await each.device.syncNow();
+  for (const each of [phone, tablet, await connectedPhone(restored, player)]) {
+    expect(each.state()).toMatchObject({ unsentCount: 0, refused: [] });
+    expect([...each.state().records.habitCheck.values()]).toHaveLength(1);
+  }
 });
 
 it('a phone gives back its settings although no record has changed', async () => {

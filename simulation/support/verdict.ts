@@ -68,11 +68,12 @@ export async function judge(world) {
     phone.setDiskFull(false);
     phone.dieAfter(Infinity);
   }
+  // A sign-out that is still on its way must arrive before the phones ask where they stand.
+  await world.calm();
   for (const phone of world.phones) {
     if (phone.state().status === 'failed') await world.restart(phone);
-    void phone.device.syncNow();
+    await sync(world, phone);
   }
-  await world.calm();
 
   for (const user of await world.accounts()) {
     const diary = world.diaries.get(user.id);

@@ -107,6 +107,8 @@ async function applyOnce(player: LockedPlayer, write: { id: string }, call: Sync
   }
   const { cursor, stored_bytes } = player.user;
   const problem = await apply();
+  // A record given back after a restore may come again, from a device that holds what it refers to.
+  if (problem && 'createdAt' in write) return problem;
   if (player.user.cursor === cursor && isOverflowing(stored_bytes)) return problem;
   await insertWrite(player.db, { ...key, problem: problem && JSON.stringify(problem) });
   player.user.stored_bytes += WRITE_BYTES;

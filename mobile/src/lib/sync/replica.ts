@@ -11,7 +11,7 @@ import { addressOf, Overlay } from './overlay';
 import type { Ports } from './ports';
 import { dateOf } from './recordIndex';
 import { inheritingSettings, keepingNewerSettings } from './settings';
-import { settledBy, writesBehind, writesFor } from './writes';
+import { givingBack, settledBy, writesFor } from './writes';
 
 const RECENT_DAYS = 35;
 
@@ -157,10 +157,7 @@ export class Replica {
    * of which the server skips those it has, and starts the pull again.
    */
   async startOver() {
-    const held = writesBehind(await records.readAll(this.sql))
-      .filter(({ id }) => !this.overlay.queue.has(id))
-      .map((write) => ({ write, refusal: null }));
-    const queue = [...held, ...this.overlay.queue.values()];
+    const queue = givingBack(await records.readAll(this.sql), this.overlay);
     const account = { me: this.me, cursor: 0, hasPulled: false };
     await inTransaction(this.sql, async () => {
       await tables.clearCopy(this.sql);

@@ -65,12 +65,21 @@ export function settledBy({ changes, results, more }: SyncAnswer, overlay: Overl
 const rankOf = ({ kind }: Write) =>
   isWritable(kind) ? WRITABLE_KINDS.indexOf(kind) : WRITABLE_KINDS.length;
 
-/** The writes that made these versions, in an order in which a server can apply them again. */
-export const writesBehind = (changes: Change[]) =>
-  changes
-    .flatMap(({ kind, op, record, write, createdAt }): Write[] =>
-      write
-        ? [{ ...write, kind, op, record, replaces: null, createdAt: createdAt ?? undefined }]
-        : [],
-    )
-    .sort((a, b) => rankOf(a) - rankOf(b) || Date.parse(a.at) - Date.parse(b.at));
+const writeBehind = ({ kind, op, record, write, createdAt }: Change): Write[] =>
+  write ? [{ ...write, kind, op, record, replaces: null, createdAt: createdAt ?? undefined }] : [];
+
+/**
+ * The queue, led by the writes that made these versions, in an order in which a server can apply
+ * them again. Those still queued from an earlier restore take their turn among them.
+ */
+export function givingBack(changes: Change[], { queue }: Overlay): Queued[] {
+  const held = changes
+    .flatMap(writeBehind)
+    .filter(({ id }) => !queue.has(id))
+    .map((write) => ({ write, refusal: null }));
+  const queued = [...queue.values()];
+  const givenBack = [...held, ...queued.filter(({ write }) => write.createdAt)].sort(
+    ({ write: a }, { write: b }) => rankOf(a) - rankOf(b) || Date.parse(a.at) - Date.parse(b.at),
+  );
+  return [...givenBack, ...queued.filter(({ write }) => !write.createdAt)];
+}
