@@ -6,7 +6,7 @@ import { kcalIn } from './helpingOption';
 import { isWhatWasAsked, makerOf, type NameMatch } from './nameMatch';
 import { isInWrongState } from './option';
 import { isDetail } from './reading';
-import type { Line } from './senses';
+import { styleOf, type Line } from './senses';
 import { isAmountWord, isArticle } from './tokens';
 
 /** What leads to a food with no amount: "made with milk" seldom adds a glass of it. */
@@ -47,13 +47,13 @@ export function addWordingEvidence(
   const isWholePhrase =
     !kinds[asked.from - 1] && !kinds[asked.to + 1] && !kinds[match.first - 1] && match.isComplete;
   evidence.add(
-    fact`${line.isProse ? 'prose' : 'list'}.wholePhrase.${hasAmount ? 'counted' : 'uncounted'}`,
+    fact`${styleOf(line)}.wholePhrase.${hasAmount ? 'counted' : 'uncounted'}`,
     isWholePhrase,
   );
   evidence.add('amount.twice', asked.given > 1);
   evidence.add('amount.beforeAName', asked.to > match.last && Boolean(kinds[asked.to + 1]));
   if (!hasAmount) {
-    const style = line.isProse ? 'prose' : 'list';
+    const style = styleOf(line);
     evidence.add(fact`${style}.noAmount.after.${leadTo(line, asked.from)}`, 1);
     evidence.add(
       'prose.ingredientWords',

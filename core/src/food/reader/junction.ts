@@ -2,7 +2,7 @@ import { Evidence, fact, type Weights } from './evidence';
 import { isNamedInThePlural, isPackaged, wordsOf } from './nameMatch';
 import { ROLE } from './nameRoles';
 import type { Option } from './option';
-import type { Line } from './senses';
+import { styleOf, type Line } from './senses';
 import { isBoundary } from './tokens';
 
 /** Foods that are more tokens apart than this say nothing about each other. */
@@ -20,7 +20,7 @@ export function junctionOf(line: Line, before: Option, after: Option, weights: W
   const evidence = new Evidence(weights);
   const between = line.tokens.slice(before.asked.to + 1, after.asked.from);
   if (between.length > REACH) return evidence;
-  const style = line.isProse ? 'prose' : 'list';
+  const style = styleOf(line);
   const isCounted = after.asked.quantity !== undefined || after.asked.holder !== undefined;
   const counted = isCounted ? 'counted' : 'uncounted';
   evidence.add(

@@ -16,7 +16,7 @@ import {
   type Nominee,
 } from './nameMatch';
 import { bestFirst, type Option } from './option';
-import type { Line } from './senses';
+import { styleOf, type Line } from './senses';
 
 /** Only the best-named foods for some words are measured out. */
 const MOST_FOODS_MEASURED = 10;
@@ -99,11 +99,11 @@ function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Op
         hasExact && maker === 'generic' && !isExact(match) && match.food.source !== 'starter',
       );
       evidence.add(
-        fact`${line.isProse ? 'prose' : 'list'}.plain.followsAName`,
+        fact`${styleOf(line)}.plain.followsAName`,
         hasPlain && isName(line.kinds[match.first - 1]),
       );
       evidence.add(
-        fact`${line.isProse ? 'prose' : 'list'}.plain.precedesAName`,
+        fact`${styleOf(line)}.plain.precedesAName`,
         hasPlain && isName(line.kinds[match.last + 1]),
       );
       if (maker !== 'generic') {

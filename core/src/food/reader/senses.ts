@@ -119,6 +119,8 @@ export function withSenses(parsed: ParsedLine, notes: Omit<Findings, 'candidates
 export const saysHowCooked = ({ word }: Token) =>
   UNCOOKED_WORDS.has(word) || COOKING_WORDS.has(word);
 
+export const styleOf = ({ isProse }: Line) => (isProse ? 'prose' : 'list');
+
 /** The tokens at which a food's name that starts at `first` may end. */
 export function nameEnds({ tokens, senses, nameWords }: Line, first: number): number[] {
   const ends: number[] = [];

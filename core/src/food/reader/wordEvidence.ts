@@ -1,7 +1,7 @@
 import { fact, type Evidence } from './evidence';
 import { isOfBrand, wordsOf, type NameMatch } from './nameMatch';
 import { ROLE, ROLE_NAMES } from './nameRoles';
-import type { Line } from './senses';
+import { styleOf, type Line } from './senses';
 import { isBoundary } from './tokens';
 import { HOT_DRINKS, UNCOOKED_WORDS } from './wordLists';
 
@@ -10,7 +10,7 @@ const JOINS_FOODS = / (?:and|&|'?n'?|with|on|in) /i;
 /** What the food makes of each typed word. */
 export function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, maker: string) {
   const { tokens, kinds } = line;
-  const style = line.isProse ? 'prose' : 'list';
+  const style = styleOf(line);
   let namesAFood = false;
   let isOnlyBrand = true;
   let isJoined = false;
