@@ -40,8 +40,9 @@ export const pathname = () => routerStore.getRouteInfo().pathname;
 
 export const waitForPath = (path) => waitFor(() => expect(pathname()).toBe(path));
 
+/** Waits for a busy control, as a player would: it takes no press until its work is done. */
 export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

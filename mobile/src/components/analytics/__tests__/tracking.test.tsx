@@ -1,10 +1,8 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DayChart } from '@/components/charts/DayChart';
-import { openApp, waitForPath } from '../../../../jest/app';
+import { openApp, press, type, waitForPath } from '../../../../jest/app';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const go = (path) => act(() => router.navigate(path));
 
 it('saves water, a habit and a weight, and charts them', async () => {
@@ -22,7 +20,7 @@ it('saves water, a habit and a weight, and charts them', async () => {
   await type('Name', 'Stretch');
   await press('Save habit');
   await waitForPath('/habits');
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Stretch done today' }));
+  await press('Stretch done today', 'checkbox');
   fireEvent.press(await screen.findByText('Streak: 1 day'));
   await screen.findByLabelText('Last 30 days: 100%');
   await press('Archive habit');

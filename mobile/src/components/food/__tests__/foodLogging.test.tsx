@@ -8,13 +8,17 @@ import { AppState, Linking, Platform, StatusBar } from 'react-native';
 import { useHelping } from '@/hooks/useHelping';
 import { api } from '@/lib/api';
 import { recordsOf } from '@/store/records';
-import { newAccount, openApp, pathname, setOffline, waitForPath } from '../../../../jest/app';
+import {
+  newAccount,
+  openApp,
+  pathname,
+  press,
+  setOffline,
+  type,
+  waitForPath,
+} from '../../../../jest/app';
 
 const { fake } = Camera as any;
-const press = async (name: string, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label: string | RegExp, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 const inside = async (label: string) => within(await screen.findByLabelText(label));
 
 async function show(type: string, data: string, frames = 1) {

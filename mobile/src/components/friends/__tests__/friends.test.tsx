@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { newAccount, openApp, waitForPath } from '../../../../jest/app';
+import { newAccount, openApp, press, waitForPath } from '../../../../jest/app';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const go = (path) => act(() => router.navigate(path));
 
 it('claims the reward, accepts and nudges a friend, and shows boards and badges', async () => {
@@ -23,7 +22,7 @@ it('claims the reward, accepts and nudges a friend, and shows boards and badges'
   await screen.findByText(/^Already nudged/);
 
   go('/leaderboard');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Friends' }));
+  await press('Friends', 'radio');
   await screen.findByLabelText(`Rank 2, ${friend.username}, 0 XP`);
   go('/feed');
   await screen.findByText('Nothing here yet');
