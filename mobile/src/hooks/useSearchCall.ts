@@ -1,9 +1,8 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { describeFailure } from '@/lib/failures';
-
-/** A spinner sooner than this would flicker on every keystroke. */
-const SLOW_MS = 450;
+import { WAITS_MS } from '@/lib/waits';
+import { useLasting } from './useLasting';
 
 export const SEARCH_CACHING = { staleTime: 60_000, refetchOnWindowFocus: false };
 
@@ -23,15 +22,7 @@ export function useSearchCall(queryKey: QueryKey, call: Call, retry: () => unkno
   const [failure, setFailure] = useState(error);
   if (!isFetching && failure !== error) setFailure(error);
 
-  const [isSlow, setSlow] = useState(false);
-  if (isSlow && !isFetching) setSlow(false);
-  const asked = JSON.stringify(queryKey);
-  useEffect(() => {
-    if (!isFetching) return;
-    const timer = setTimeout(() => setSlow(true), SLOW_MS);
-    return () => clearTimeout(timer);
-  }, [isFetching, asked]);
-
+  const isSlow = useLasting(isFetching, WAITS_MS.slowSearch, JSON.stringify(queryKey));
   const isAnswered = data !== undefined;
   return {
     isAnswered,

@@ -32,6 +32,11 @@ export class BarcodeSession {
 
   constructor(private readonly options: SessionOptions) {}
 
+  /** Nothing was out of sight while the camera was starting, however long that took. */
+  cameraStarted() {
+    this.savedSeenAt = Date.now();
+  }
+
   /** A misread is dropped in silence: the next frame will do better. */
   scanned(data: string, type: string) {
     const reading = readBarcode(data, type);

@@ -4,9 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { haptics } from '@/lib/haptics';
 import type { DeviceState } from '@/lib/sync/state';
+import { WAITS_MS } from '@/lib/waits';
 import { device } from './device';
-
-const SHOWN_MS = 5000;
 
 /** What the player has just achieved: a level, a streak milestone or a badge. */
 export const useGameNews = create<{ lines: string[] }>(() => ({ lines: [] }));
@@ -37,5 +36,5 @@ device.store.subscribe((now, before) => {
   AccessibilityInfo.announceForAccessibility(news.join('\n'));
   useGameNews.setState(({ lines }) => ({ lines: [...new Set([...lines, ...news])] }));
   clearTimeout(timer);
-  timer = setTimeout(() => useGameNews.setState({ lines: [] }), SHOWN_MS);
+  timer = setTimeout(() => useGameNews.setState({ lines: [] }), WAITS_MS.gameNews);
 });

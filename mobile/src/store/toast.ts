@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { describeFailure } from '@/lib/failures';
+import { WAITS_MS } from '@/lib/waits';
 import type { IconName } from '@/theme/icons';
 
 interface ToastOptions {
@@ -22,7 +23,8 @@ export function showToast(message: string, options: ToastOptions = {}) {
   clearTimeout(timer);
   useToast.setState({ toast: { message, ...options } });
   AccessibilityInfo.announceForAccessibility(message);
-  timer = setTimeout(hideToast, options.action || options.kind === 'error' ? 7000 : 3500);
+  const isToActOn = options.action || options.kind === 'error';
+  timer = setTimeout(hideToast, isToActOn ? WAITS_MS.toastToActOn : WAITS_MS.toast);
 }
 
 /** For a failure that no form or tapped control shows. */

@@ -78,7 +78,7 @@ function Picker({ picked }: { picked: PickedFood }) {
     const meant = await asMeant(item);
     if (meant) await store(meant).then(() => leave(meant));
   }
-  const save = useSingleTap(() => saveThen(flow.finish));
+  const save = useSingleTap(() => saveThen(flow.finish)).tap;
 
   async function deleteEntry() {
     const entry = entryId && recordsOf('foodEntry').get(entryId);

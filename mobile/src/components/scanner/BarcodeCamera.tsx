@@ -8,16 +8,18 @@ const ZOOM = Platform.select({ ios: 0.13, default: 0 });
 
 export interface BarcodeCameraProps {
   isTorchOn: boolean;
+  onReady: () => void;
   onRead: (data: string, type: string) => void;
   onFailure: () => void;
 }
 
-export const BarcodeCamera = ({ isTorchOn, onRead, onFailure }: BarcodeCameraProps) => (
+export const BarcodeCamera = ({ isTorchOn, onReady, onRead, onFailure }: BarcodeCameraProps) => (
   <CameraView
     style={StyleSheet.absoluteFill}
     zoom={ZOOM}
     enableTorch={isTorchOn}
     barcodeScannerSettings={FOOD_CODES}
+    onCameraReady={onReady}
     onBarcodeScanned={({ data, type }) => onRead(data, type)}
     onMountError={onFailure}
   />

@@ -11,6 +11,7 @@ async function watch(
   video: HTMLVideoElement,
   signal: AbortSignal,
   onStart: (track?: MediaStreamTrack) => void,
+  onReady: () => void,
   onRead: BarcodeCameraProps['onRead'],
 ) {
   const stream = await navigator.mediaDevices.getUserMedia(CAMERA);
@@ -20,6 +21,7 @@ async function watch(
     onStart(track);
     for (let turn = 0; !signal.aborted;) {
       const read = video.readyState >= video.HAVE_CURRENT_DATA && (await readFrame(video, turn++));
+      if (turn === 1) onReady();
       if (read) onRead(read.data, read.type);
       await new Promise((resume) => setTimeout(resume, REST_MS));
     }
@@ -29,15 +31,16 @@ async function watch(
 }
 
 /** Most browsers read no barcodes, and expo-camera's stand-in takes no resolution or options. */
-export function BarcodeCamera({ isTorchOn, onRead, onFailure }: BarcodeCameraProps) {
+export function BarcodeCamera({ isTorchOn, onReady, onRead, onFailure }: BarcodeCameraProps) {
   const video = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
+  const ready = useEffectEvent(onReady);
   const read = useEffectEvent(onRead);
   const fail = useEffectEvent(onFailure);
 
   useEffect(() => {
     const leaving = new AbortController();
-    if (video.current) watch(video.current, leaving.signal, setTrack, read).catch(fail);
+    if (video.current) watch(video.current, leaving.signal, setTrack, ready, read).catch(fail);
     return () => leaving.abort();
   }, []);
 

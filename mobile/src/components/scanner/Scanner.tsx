@@ -54,6 +54,7 @@ export function Scanner() {
         <Viewfinder
           subtitle={destinationLabel}
           hint={HINTS[status.kind]}
+          onReady={() => session.current?.cameraStarted()}
           onRead={(data, type) => session.current?.scanned(data, type)}
         />
         <Unscrolled>

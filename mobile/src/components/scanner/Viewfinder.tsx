@@ -1,41 +1,33 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SCROLLING } from '@/components/ui/scrolling';
 import { Text, Unscrolled } from '@/components/ui/Text';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
+import { useLasting } from '@/hooks/useLasting';
 import { goBack } from '@/lib/navigation';
+import { WAITS_MS } from '@/lib/waits';
 import { darkPalette } from '@/theme/palettes';
 import { column, radius, space } from '@/theme/tokens';
-import { BarcodeCamera } from './BarcodeCamera';
+import { BarcodeCamera, type BarcodeCameraProps } from './BarcodeCamera';
 import { CameraButton } from './CameraButton';
 import { CameraTrouble } from './CameraTrouble';
 import { OVER_CAMERA } from './overCamera';
 
-/** After this long with no read, the code is most likely too close to be in focus. */
-const PATIENCE_MS = 4000;
-
-function AimingHint() {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isSlow
+const AimingHint = () =>
+  useLasting(true, WAITS_MS.slowScan)
     ? 'Not reading? Move back until the bars are sharp'
     : 'Hold the barcode inside the frame';
-}
 
-interface ViewfinderProps {
+interface ViewfinderProps extends Pick<BarcodeCameraProps, 'onReady' | 'onRead'> {
   /** Under the title: where the food will go. */
   subtitle: string;
   /** In place of the help with aiming. */
   hint?: string;
-  onRead: (data: string, type: string) => void;
 }
 
 /** The camera with its frame and buttons, or the reason that there is none. */
-export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
+export function Viewfinder({ subtitle, hint, ...camera }: ViewfinderProps) {
   const isInFront = useIsFocused();
   const access = useCameraAccess();
   const [hasFailed, setFailed] = useState(false);
@@ -50,7 +42,7 @@ export function Viewfinder({ subtitle, hint, onRead }: ViewfinderProps) {
   return (
     <View style={styles.viewfinder}>
       {state === 'ready' && isInFront && (
-        <BarcodeCamera isTorchOn={isTorchOn} onRead={onRead} onFailure={() => setFailed(true)} />
+        <BarcodeCamera {...camera} isTorchOn={isTorchOn} onFailure={() => setFailed(true)} />
       )}
       <View style={styles.bar}>
         <View style={styles.titles}>

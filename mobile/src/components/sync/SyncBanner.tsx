@@ -1,9 +1,10 @@
 import { formatCount } from '@tracker/core/format';
 import { router, usePathname } from 'expo-router';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useLasting } from '@/hooks/useLasting';
+import { WAITS_MS } from '@/lib/waits';
 import { useSession } from '@/store/session';
 import { syncNow, useSyncStatus } from '@/store/sync';
 import { column, space } from '@/theme/tokens';
@@ -12,26 +13,12 @@ import { useFirstPull } from './useFirstPull';
 
 const RETRY = { label: 'Retry', onPress: () => void syncNow() };
 
-/** Whether `active` has held for a moment, so that a quick sync flashes no banner. */
-function useLasting(active: boolean) {
-  const [lasted, setLasted] = useState(false);
-  useEffect(() => {
-    if (!active) return;
-    const timer = setTimeout(() => setLasted(true), 700);
-    return () => {
-      clearTimeout(timer);
-      setLasted(false);
-    };
-  }, [active]);
-  return active && lasted;
-}
-
 /** Under every screen's header: whatever keeps this device and the server apart. */
 export function SyncBanner() {
   const onboarded = useSession(({ status, me }) => status === 'signedIn' && !!me?.username);
   const offline = useSyncStatus((status) => status.offline);
   const failure = useSyncStatus((status) => status.syncFailure);
-  const slow = useLasting(useFirstPull());
+  const slow = useLasting(useFirstPull(), WAITS_MS.slowPull);
   const progress = useSyncStatus((status) => status.pullProgress) ?? (slow ? 0 : null);
   const refused = useSyncStatus((status) => status.refused.length);
   const daysAhead = useSyncStatus((status) => status.daysAhead);

@@ -25,7 +25,7 @@ export interface SheetFrameProps {
 export function SheetFrame({ title, icon, hue, onClose, children }: SheetFrameProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const tapScrim = useSingleTap(onClose);
+  const tapScrim = useSingleTap(onClose).tap;
   return (
     <Modal
       aria-label={title}

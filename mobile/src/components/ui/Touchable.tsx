@@ -19,7 +19,7 @@ interface TouchableProps extends TapProps, Omit<PressableProps, 'style' | 'onPre
 /** The base of everything tappable: a button to a screen reader, dimmed while pressed. */
 export function Touchable({ style, disabled, onPress, repeatable, ...rest }: TouchableProps) {
   const ignored = use(PressesIgnored);
-  const tap = useSingleTap(onPress, repeatable);
+  const { tap, isBusy } = useSingleTap(onPress, repeatable);
   return (
     <Pressable
       role="button"
@@ -27,6 +27,7 @@ export function Touchable({ style, disabled, onPress, repeatable, ...rest }: Tou
       onPress={ignored ? undefined : tap}
       style={({ pressed }) => [style, pressed && { opacity: 0.75 }, disabled && { opacity: 0.5 }]}
       {...rest}
+      aria-busy={isBusy || rest['aria-busy']}
     />
   );
 }

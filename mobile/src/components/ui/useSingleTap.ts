@@ -57,17 +57,26 @@ function countTap(control: Control, repeatable: boolean, event?: GestureResponde
 /**
  * Makes a double tap one tap. The second is dropped whatever it lands on: the same control, or
  * one that the first tap put under the finger. An action that returns a promise also runs one at a
- * time, and its failure is shown.
+ * time, `isBusy` meanwhile, and its failure is shown.
  */
 export function useSingleTap(action: () => unknown, repeatable = false) {
   const [control] = useState(newControl);
+  const [isBusy, setBusy] = useState(false);
+  // A second tap can come before `isBusy` has been drawn.
   const isRunning = useRef(false);
 
-  return (event?: GestureResponderEvent) => {
+  function setRunning(running: boolean) {
+    isRunning.current = running;
+    setBusy(running);
+  }
+
+  function tap(event?: GestureResponderEvent) {
     if (!countTap(control, repeatable, event) || isRunning.current) return;
     const result = action();
     if (!(result instanceof Promise)) return;
-    isRunning.current = !repeatable;
-    void result.catch(showFailure).finally(() => (isRunning.current = false));
-  };
+    setRunning(!repeatable);
+    return result.catch(showFailure).finally(() => setRunning(false));
+  }
+
+  return { tap, isBusy };
 }
