@@ -49,8 +49,8 @@ describe('old records', () => {
       eaten('Recent', MONDAY),
     ]);
     expect(phone.foods()).toEqual(['Recent']);
-    await phone.device.recallLoggedFoods();
-    await phone.device.recall({ kind: 'foodEntry', from: LONG_AGO, to: LONG_AGO });
+    await phone.device.history()?.recallLoggedFoods();
+    await phone.device.history()?.recall({ kind: 'foodEntry', from: LONG_AGO, to: LONG_AGO });
     const day = phone.state().records.foodEntry.on(LONG_AGO);
     expect(day.map(({ name }) => name)).toEqual(names);
     expect(phone.foods()).toHaveLength(302);
@@ -69,7 +69,7 @@ describe('old records', () => {
       remove: (all, { name }) => all.splice(all.indexOf(name), 1),
     };
     const folded = phone.state().records.foodEntry.folded(names);
-    await phone.device.recallLoggedFoods();
+    await phone.device.history()?.recallLoggedFoods();
     expect(phone.foods()).toEqual(['Oats 2', 'Pear', 'Pear', 'Stew', 'Tea']);
     const [tea] = phone.state().records.foodEntry.on(MONDAY);
     await phone.device.save([put('foodEntry', { ...tea, name: 'Coffee' })]);

@@ -7,7 +7,7 @@ type Phone = ReturnType<typeof createPhone>;
 /** Reads the whole history from the disk, as opening every screen would. */
 export async function recallAll({ device }: Phone) {
   for (const kind of KINDS.filter((each) => PILES_UP[each])) {
-    await device.recall({ kind, from: FIRST_DATE, to: LAST_DATE });
+    await device.history()?.recall({ kind, from: FIRST_DATE, to: LAST_DATE });
   }
 }
 

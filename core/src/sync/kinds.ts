@@ -59,7 +59,7 @@ export type RecordOf<K extends Kind> = Records[K];
 export type RecordInput<K extends WritableKind> = z.input<(typeof RECORD_SCHEMAS)[K]>;
 
 /** Whether the records of a kind pile up day by day. A phone opens only the recent ones of those. */
-export const PILES_UP: Record<Kind, boolean> = {
+export const PILES_UP = {
   ownFood: false,
   namedPortion: false,
   foodEntry: true,
@@ -80,7 +80,9 @@ export const PILES_UP: Record<Kind, boolean> = {
   checkIn: true,
   challengeProgress: true,
   userAchievement: false,
-};
+} as const satisfies Record<Kind, boolean>;
+/** The kinds that a screen may read whole. */
+export type SmallKind = { [K in Kind]: (typeof PILES_UP)[K] extends true ? never : K }[Kind];
 export const KINDS = Object.keys(PILES_UP) as Kind[];
 export const isKnownKind = (kind: string): kind is Kind => Object.hasOwn(PILES_UP, kind);
 

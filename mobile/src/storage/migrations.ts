@@ -52,4 +52,13 @@ export const MIGRATIONS = [
   UPDATE account SET has_pulled = cursor > 0;
   CREATE TABLE former_players (user_id TEXT PRIMARY KEY, me TEXT NOT NULL);
   `,
+  `
+  ALTER TABLE records ADD COLUMN series TEXT AS (CASE
+    WHEN change ->> 'op' != 'put' THEN NULL
+    WHEN kind = 'waterEntry' THEN kind
+    WHEN kind = 'habitCheck' THEN change ->> '$.record.habitId'
+  END);
+  ALTER TABLE records ADD COLUMN amount INTEGER AS (coalesce(change ->> '$.record.amountMl', 1));
+  CREATE INDEX records_by_series ON records (series, date, amount) WHERE series IS NOT NULL;
+  `,
 ];

@@ -41,6 +41,39 @@ export const readSince = (sql: Sql, wanted: [kind: string, from: string][]) =>
     JSON.stringify(wanted),
   );
 
+/** The last few records before a date that mention an id anywhere. */
+export const readLatestNaming = (sql: Sql, kind: string, id: string, before: string) =>
+  readChanges(
+    sql,
+    `SELECT change FROM records WHERE kind = ? AND date < ? AND instr(change, ?)
+     ORDER BY date DESC LIMIT 10`,
+    kind,
+    before,
+    JSON.stringify(id),
+  );
+
+/** How far back from a date `count` more records reach. Null if there are fewer. */
+export const readDateBack = (sql: Sql, kind: string, before: string, count: number) =>
+  readJson<string | null>(
+    sql,
+    `SELECT json_quote(date) AS json FROM records WHERE kind = ? AND date < ? AND date > ''
+     ORDER BY date DESC LIMIT 1 OFFSET ?`,
+    kind,
+    before,
+    count - 1,
+  );
+
+/** Each day's ml of `waterEntry`, or checks of the habit with that id. It reads only an index. */
+export const readDayTotals = (sql: Sql, series: string, before: string) =>
+  readJson<[date: string, total: number][]>(
+    sql,
+    `SELECT json_group_array(json_array(date, total)) AS json FROM (
+       SELECT date, sum(amount) AS total FROM records WHERE series = ? AND date < ? GROUP BY date
+     )`,
+    series,
+    before,
+  );
+
 /** Reads the next page at each call, and an empty one at the end. */
 export type Pager = (sql: Sql) => Promise<Change[]>;
 

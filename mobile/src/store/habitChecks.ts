@@ -1,14 +1,15 @@
-import { dayNumberOf, shiftDate, type LocalDate } from '@tracker/core/dates';
+import { dayNumberOf, type LocalDate } from '@tracker/core/dates';
 import { keyOf } from '@tracker/core/sync/kinds';
+import { useMemo } from 'react';
 import { haptics } from '@/lib/haptics';
 import { useDevice } from './device';
+import { useOlderDays, useRecentFrom } from './history';
 import {
   put,
   recordsOf,
   remove,
   saveRecords,
-  useHasRecords,
-  useRecords,
+  useInMemory,
   type Fold,
   type Saved,
 } from './records';
@@ -21,41 +22,51 @@ const CHECKED_DAYS: Fold<Saved<'habitCheck'>, Map<string, Set<number>>> = {
   remove: (days, { habitId, date }) => days.get(habitId)?.delete(dayNumberOf(date)),
 };
 
-const useMeasureOf = (habitId: string, measure: (days: ReadonlySet<number>) => number) =>
-  useDevice(({ records }) => {
-    const days = records.habitCheck?.folded(CHECKED_DAYS).get(habitId);
-    return days ? measure(days) : 0;
-  });
+type Days = ReadonlySet<number>;
 
-function runEndingOn(last: number, days: ReadonlySet<number>) {
+const NO_DAYS: Days = new Set();
+
+function useOlderChecks(habitId: string, isWanted?: boolean) {
+  const totals = useOlderDays(habitId, isWanted);
+  return useMemo(() => totals && new Set([...totals.keys()].map(dayNumberOf)), [totals]);
+}
+
+const useMeasureOf = (habitId: string, measure: (inMemory: Days) => number) =>
+  useDevice(({ records }) =>
+    measure(records.habitCheck?.folded(CHECKED_DAYS).get(habitId) ?? NO_DAYS),
+  );
+
+function runEndingOn(last: number, days: Days, older = NO_DAYS) {
   let length = 0;
-  while (days.has(last - length)) length++;
+  while (days.has(last - length) || older.has(last - length)) length++;
   return length;
 }
 
-const DAYS_READ = [30, 200, 1000];
-
-/** Null until known. Older checks are read only as far back as the streak goes. */
+/** Null until known. The older days are read only for a streak that reaches back to them. */
 export function useHabitStreak(habitId: string, today: LocalDate) {
   const day = dayNumberOf(today);
-  const streak = useMeasureOf(habitId, (days) => runEndingOn(days.has(day) ? day : day - 1, days));
-  const reach = DAYS_READ.find((days) => days > streak);
-  return useHasRecords('habitCheck', reach ? shiftDate(today, -reach) : undefined) ? streak : null;
+  const streakWith = (older?: Days) => (days: Days) =>
+    runEndingOn(days.has(day) ? day : day - 1, days, older);
+  const isLong = useMeasureOf(habitId, streakWith()) >= day - dayNumberOf(useRecentFrom());
+  const older = useOlderChecks(habitId, isLong);
+  const streak = useMeasureOf(habitId, streakWith(older));
+  const hasPulled = useDevice((state) => state.hasPulled);
+  return hasPulled && (older || !isLong) ? streak : null;
 }
 
-/** All of one habit's checks. The best streak is null until they are read. */
+/** All of one habit's checks. The best streak is null until the older days are read. */
 export function useHabitChecks(habitId: string) {
-  const checks = useRecords('habitCheck');
-  const best = useMeasureOf(habitId, (days) =>
-    Math.max(
-      0,
-      ...[...days].filter((day) => !days.has(day + 1)).map((end) => runEndingOn(end, days)),
-    ),
-  );
-  return {
-    checked: { has: (date: LocalDate) => !!checks.get(keyOf('habitCheck', { habitId, date })) },
-    best: useHasRecords('habitCheck') ? best : null,
-  };
+  const checks = useInMemory('habitCheck');
+  const older = useOlderChecks(habitId);
+  const best = useMeasureOf(habitId, (days) => {
+    const ends = [...days, ...(older ?? [])].filter(
+      (day) => !days.has(day + 1) && !older?.has(day + 1),
+    );
+    return Math.max(0, ...ends.map((end) => runEndingOn(end, days, older)));
+  });
+  const has = (date: LocalDate) =>
+    older?.has(dayNumberOf(date)) || !!checks.get(keyOf('habitCheck', { habitId, date }));
+  return { checked: { has }, best: older ? best : null };
 }
 
 export function toggleCheck(habitId: string, date: LocalDate) {

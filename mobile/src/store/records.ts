@@ -1,10 +1,10 @@
 import { shiftDate, type LocalDate } from '@tracker/core/dates';
-import { PILES_UP, type Kind } from '@tracker/core/sync/kinds';
+import { PILES_UP, type Kind, type SmallKind } from '@tracker/core/sync/kinds';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { RecordsByKind, Saved } from '@/lib/sync/overlay';
 import { RecordIndex, type Fold, type Records } from '@/lib/sync/recordIndex';
-import { covers, FIRST_DATE, LAST_DATE } from '@/lib/sync/spans';
+import { covers, LAST_DATE } from '@/lib/sync/spans';
 import { device, useDevice } from './device';
 import { showFailure } from './toast';
 
@@ -15,7 +15,7 @@ export type { Fold, Saved };
 export const saveRecords = device.save;
 
 /** Brings in the food entries of the last months, and the latest of each food ever logged. */
-export const { recallLoggedFoods } = device;
+export const recallLoggedFoods = async () => device.history()?.recallLoggedFoods();
 
 const NONE = new RecordIndex<never>().view();
 
@@ -25,10 +25,11 @@ const ofKind = <K extends Kind>(records: RecordsByKind, kind: K) =>
 /** The records of one kind that are in memory, by key. For event handlers; screens use the hooks. */
 export const recordsOf = <K extends Kind>(kind: K) => ofKind(device.store.getState().records, kind);
 
-const useInMemory = <K extends Kind>(kind: K) => useDevice((state) => ofKind(state.records, kind));
+/** Of a kind that piles up, the recent records and whichever older ones have been read. */
+export const useInMemory = <K extends Kind>(kind: K) => useDevice((state) => ofKind(state.records, kind));
 
 /** Whether the phone's records of these dates are in memory. If not, it has them read. */
-function useRecall(kind: Kind, from = FIRST_DATE, to = LAST_DATE) {
+function useRecall(kind: Kind, from: LocalDate, to = LAST_DATE) {
   const isInMemory = useDevice(
     ({ recentFrom, recalled }) =>
       !PILES_UP[kind] ||
@@ -36,7 +37,7 @@ function useRecall(kind: Kind, from = FIRST_DATE, to = LAST_DATE) {
       recalled.some((span) => covers(span, { kind, from, to })),
   );
   useEffect(() => {
-    if (!isInMemory) device.recall({ kind, from, to }).catch(showFailure);
+    if (!isInMemory) device.history()?.recall({ kind, from, to }).catch(showFailure);
   }, [isInMemory, kind, from, to]);
   return isInMemory;
 }
@@ -45,17 +46,14 @@ function useRecall(kind: Kind, from = FIRST_DATE, to = LAST_DATE) {
 const useRecallAround = (kind: Kind, date: LocalDate) =>
   useRecall(kind, shiftDate(date, -2), shiftDate(date, 2));
 
-/** Whether all records of a kind, or all since a date, are here. Until then a total would be wrong. */
-export function useHasRecords(kind: Kind, from?: LocalDate) {
+/** Whether all records of a kind since a date are here. Until then a total would be wrong. */
+export function useHasRecords(kind: Kind, from: LocalDate) {
   const hasPulled = useDevice((state) => state.hasPulled);
   return useRecall(kind, from) && hasPulled;
 }
 
-/** All records of one kind. The older ones of a kind that piles up arrive a moment later. */
-export function useRecords<K extends Kind>(kind: K) {
-  useRecall(kind);
-  return useInMemory(kind);
-}
+/** All records of one kind, by key. */
+export const useRecords = <K extends SmallKind>(kind: K) => useInMemory(kind);
 
 type Derive<K extends Kind, Value> = (records: Records<Saved<K>>) => Value;
 
@@ -70,10 +68,9 @@ function oncePerChange<K extends Kind, Value>(kind: K, derive: Derive<K, Value>)
 }
 
 /** Makes a hook that derives a value from all records of one kind. */
-export function derivedFrom<K extends Kind, Value>(kind: K, derive: Derive<K, Value>) {
+export function derivedFrom<K extends SmallKind, Value>(kind: K, derive: Derive<K, Value>) {
   const select = oncePerChange(kind, derive);
   return function useDerived() {
-    useRecall(kind);
     return useDevice(select);
   };
 }
@@ -85,7 +82,7 @@ export function useRecordsSince<K extends Kind>(kind: K, from: LocalDate) {
 }
 
 /** All records of one kind, in no set order. */
-export const useRecordList = <K extends Kind>(kind: K) => useRecords(kind).since('');
+export const useRecordList = <K extends SmallKind>(kind: K) => useRecords(kind).since('');
 
 /** A day's records of one kind, or those of them that are `wanted`, in the order they were logged. */
 export function useRecordsOn<K extends Kind>(

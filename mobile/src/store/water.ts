@@ -7,10 +7,10 @@ import { haptics } from '@/lib/haptics';
 import { localDateOf } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
 import { useDevice } from './device';
+import { useOlderDays } from './history';
 import {
   put,
   saveRecords,
-  useHasRecords,
   useRecordList,
   useRecordsOn,
   type Fold,
@@ -46,6 +46,8 @@ export const useWaterXp = (date: LocalDate) =>
     0,
   );
 
+const NO_DAYS: ByDate = new Map();
+
 interface Totals {
   byDate: Map<LocalDate, number>;
   /** A copy of the days before `today`, which stays the same object until one of them changes. */
@@ -70,16 +72,19 @@ function drunkBefore(today: LocalDate, totals: Totals) {
   return totals.past.byDate;
 }
 
-/** Null until the history is read. Past days are gone through once, and not for each glass. */
+/** Null until the older days are read. Past days are gone through once, and not for each glass. */
 export function useWaterStreaks(today: LocalDate) {
   const goalOn = useWaterGoals();
   const { drunk, goal } = useWaterOn(today);
-  const isLoaded = useHasRecords('waterEntry');
-  const past = useDevice(({ records: { waterEntry } }) =>
-    isLoaded && waterEntry ? drunkBefore(today, waterEntry.folded(TOTALS)) : null,
+  const onDisk = useOlderDays('waterEntry');
+  const inMemory = useDevice(({ records: { waterEntry } }) =>
+    waterEntry ? drunkBefore(today, waterEntry.folded(TOTALS)) : NO_DAYS,
   );
-  const pastRuns = useMemo(() => runsOf(past ? datesReaching(past, goalOn) : []), [past, goalOn]);
-  if (!isLoaded) return { current: null, best: null };
+  const pastRuns = useMemo(
+    () => onDisk && runsOf([onDisk, inMemory].flatMap((days) => datesReaching(days, goalOn))),
+    [onDisk, inMemory, goalOn],
+  );
+  if (!pastRuns) return { current: null, best: null };
   const { lastDate, lastLength, best } = runsOf(drunk >= goal ? [today] : [], pastRuns);
   return { current: streakOn(today, lastDate, lastLength), best };
 }

@@ -3,38 +3,34 @@ import { BUILT_IN_EXERCISES } from '@tracker/core/workouts/builtInExercises';
 import {
   nameOf,
   type Exercise,
-  type PersonalRecord,
   type Workout,
   type WorkoutSet,
 } from '@tracker/core/workouts/workouts';
-import { derivedFrom, useRecords } from './records';
+import { useLatestNaming, useRecentFrom } from './history';
+import { derivedFrom, useInMemory, useRecords, useRecordsOn } from './records';
 
-/** Newest first. */
-export const useWorkoutHistory = derivedFrom('workout', (workouts) =>
-  [...workouts.values()]
-    .map((workout) => ({ workout, startedAt: Date.parse(workout.startedAt) }))
-    .sort((a, b) => b.startedAt - a.startedAt)
-    .map(({ workout }) => workout),
-);
+/** `isKnown` is false while it may still be on disk. */
+export function useWorkout(id: string) {
+  const workout = useInMemory('workout').get(id);
+  return { workout, isKnown: useLatestNaming('workout', id, !workout) };
+}
 
-/** The first set of the last workout with this exercise. */
-export function useSetFromLastTime(exerciseId: string | undefined) {
+/** The first set of the last workout with this exercise. `isKnown` says that the disk was read. */
+export function useSetFromLastTime(exerciseId = '') {
   const isWanted = (set: WorkoutSet) => set.exerciseId === exerciseId;
-  return useWorkoutHistory()
-    .find(({ sets }) => sets.some(isWanted))
-    ?.sets.find(isWanted);
+  const [last] = [...useInMemory('workout').values()]
+    .filter(({ sets }) => sets.some(isWanted))
+    .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
+  const isRecent = (last?.startedAt ?? '') >= useRecentFrom();
+  const isKnown = useLatestNaming('workout', exerciseId, !!exerciseId && !isRecent);
+  return { set: last?.sets.find(isWanted), isKnown };
 }
 
 export const useWorkoutName = (workout: Workout) =>
   nameOf(workout, useRecords('routine').get(workout.routineId ?? ''));
 
-export const useRecordsByWorkout = derivedFrom('personalRecord', (records) => {
-  const byWorkout = new Map<string, PersonalRecord[]>();
-  for (const record of records.values()) {
-    byWorkout.set(record.workoutId, [...(byWorkout.get(record.workoutId) ?? []), record]);
-  }
-  return byWorkout;
-});
+export const useRecordsSetIn = ({ id, endedAt }: Workout) =>
+  useRecordsOn('personalRecord', endedAt.slice(0, 10), ({ workoutId }) => workoutId === id);
 
 export const useRoutines = derivedFrom('routine', (routines) =>
   [...routines.values()].sort(byName),

@@ -10,11 +10,7 @@ import { deleteCheckIn } from '@/hooks/useCheckIns';
 import { useToday } from '@/hooks/useToday';
 import { momentLabel } from '@/lib/dayLabel';
 import { goBack } from '@/lib/navigation';
-import { derivedFrom, useHasRecords } from '@/store/records';
-
-const useNewestFirst = derivedFrom('checkIn', (checkIns) =>
-  [...checkIns.values()].sort((a, b) => (a.at < b.at ? 1 : -1)),
-);
+import { useNewestFirst } from '@/store/history';
 
 async function askToDelete({ id, placeName }: CheckIn) {
   const isSure = await confirm({
@@ -28,11 +24,12 @@ async function askToDelete({ id, placeName }: CheckIn) {
 
 export function CheckInsScreen() {
   const today = useToday();
-  const isLoaded = useHasRecords('checkIn');
+  const { rows, isComplete, loadMore } = useNewestFirst('checkIn', ({ at }) => at);
   return (
     <Screen title="Check-ins" backTo="/explore" scroll={false}>
       <ScreenList
-        data={useNewestFirst()}
+        data={rows}
+        onEndReached={loadMore}
         renderItem={({ item: checkIn }) => (
           <CardList>
             <ListRow
@@ -51,7 +48,7 @@ export function CheckInsScreen() {
           </CardList>
         )}
         ListEmptyComponent={
-          isLoaded ? (
+          isComplete ? (
             <EmptyState
               icon="location"
               title="No check-ins yet"

@@ -12,7 +12,8 @@ import { Column } from '@/components/ui/Stack';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
-import { useRecordList, type Saved } from '@/store/records';
+import { useNewestFirst } from '@/store/history';
+import type { Saved } from '@/store/records';
 import { useMe } from '@/store/session';
 import { deleteWithUndo } from '@/store/undo';
 import { useWeightForm } from './useWeightForm';
@@ -26,18 +27,19 @@ export function WeightScreen() {
   const today = useToday();
   const unit = useMe().weightUnit;
   const [edited, setEdited] = useState<Entry | null>(null);
-  const newestFirst = [...useRecordList('weightEntry')].sort((a, b) => (a.date < b.date ? 1 : -1));
+  const { rows, loadMore } = useNewestFirst('weightEntry', ({ date }) => date);
   return (
     <Screen title="Weight" scroll={false}>
       <ScreenList
-        data={newestFirst}
+        data={rows}
+        onEndReached={loadMore}
         keyExtractor={({ date }) => date}
         initialNumToRender={1}
         windowSize={5}
         ListHeaderComponent={
           <Column gap="lg">
             <WeighIn />
-            {newestFirst.length > 0 && <SectionHeading title="Entries" />}
+            {rows.length > 0 && <SectionHeading title="Entries" />}
           </Column>
         }
         renderItem={({ item: entry }) => (

@@ -9,10 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { EXERCISE_KINDS } from '@/lib/workoutWords';
-import { useHasRecords } from '@/store/records';
 import { useRunningWorkout } from '@/store/runningWorkout';
 import { deleteWithUndo } from '@/store/undo';
-import { useOwnExercises, useRoutines, useWorkoutHistory } from '@/store/workouts';
+import { useOwnExercises, useRoutines, useSetFromLastTime } from '@/store/workouts';
 import { ExerciseForm } from './ExerciseForm';
 import { Refusable } from './Refusable';
 
@@ -62,12 +61,13 @@ export function OwnExercises() {
 }
 
 function DeleteExercise({ exercise, onDone }: { exercise: Exercise; onDone: () => void }) {
-  const isUsed = [
-    ...useWorkoutHistory().flatMap(({ sets }) => sets),
+  const lastTime = useSetFromLastTime(exercise.id);
+  const isPlanned = [
     ...useRoutines().flatMap(({ items }) => items),
     ...(useRunningWorkout()?.exercises ?? []),
   ].some(({ exerciseId }) => exerciseId === exercise.id);
-  if (!useHasRecords('workout')) return null;
+  const isUsed = isPlanned || !!lastTime.set;
+  if (!isUsed && !lastTime.isKnown) return null;
   return isUsed ? (
     <Text variant="note" tone="muted" center>
       It cannot be deleted while a workout or routine uses it.

@@ -23,7 +23,7 @@ interface SetsScreenProps {
 export function SetsScreen({ header, logging, children }: SetsScreenProps) {
   const { exercises, pointer, current } = logging;
   const findExercise = useExerciseFinder();
-  const lastTime = useSetFromLastTime(current?.exerciseId);
+  const lastTime = useSetFromLastTime(current?.exerciseId).set;
   const [picking, setPicking] = useState(false);
   const list = useRef<FlatList<RunningExercise>>(null);
   const shownIndex = current ? pointer.exercise : 0;
@@ -48,7 +48,7 @@ export function SetsScreen({ header, logging, children }: SetsScreenProps) {
       footer={
         current && (
           <SetEntry
-            key={`${current.exerciseId}:${pointer.set}`}
+            key={`${current.exerciseId}:${pointer.set}:${!!lastTime}`}
             exercise={findExercise(current.exerciseId)}
             number={openSet + 1}
             like={current.sets.at(pointer.set ?? -1) ?? lastTime}

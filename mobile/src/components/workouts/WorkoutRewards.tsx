@@ -6,14 +6,14 @@ import { describeRecord, exerciseIdsOf } from '@/lib/workoutWords';
 import { useXpByRef, type Saved } from '@/store/records';
 import { useMe } from '@/store/session';
 import { useSyncStatus } from '@/store/sync';
-import { useExerciseFinder, useRecordsByWorkout } from '@/store/workouts';
+import { useExerciseFinder, useRecordsSetIn } from '@/store/workouts';
 
 /** The XP and records that the server gave a workout, or why it has not yet. */
 export function WorkoutRewards({ workout }: { workout: Saved<'workout'> }) {
   const unit = useMe().weightUnit;
   const findExercise = useExerciseFinder();
   const xpByRef = useXpByRef(workout.createdAt);
-  const records = useRecordsByWorkout().get(workout.id) ?? [];
+  const records = useRecordsSetIn(workout);
   const offline = useSyncStatus((status) => status.offline);
   if (workout.refusal !== null)
     return (

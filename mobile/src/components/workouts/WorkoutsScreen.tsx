@@ -13,19 +13,18 @@ import { useToday } from '@/hooks/useToday';
 import { dayLabel } from '@/lib/dayLabel';
 import { localDateOf } from '@/lib/localDate';
 import { EXERCISE_KINDS, exerciseIdsOf, lengthText } from '@/lib/workoutWords';
-import { useHasRecords, type Saved } from '@/store/records';
+import { useNewestFirst } from '@/store/history';
+import type { Saved } from '@/store/records';
 import {
   useExerciseFinder,
-  useRecordsByWorkout,
-  useWorkoutHistory,
+  useRecordsSetIn,
   useWorkoutName,
 } from '@/store/workouts';
 import { Refusable } from './Refusable';
 import { StartWorkout, useStartWorkout } from './StartWorkout';
 
 export function WorkoutsScreen() {
-  const history = useWorkoutHistory();
-  const isLoaded = useHasRecords('workout');
+  const history = useNewestFirst('workout', ({ startedAt }) => startedAt);
   const today = useToday();
   const start = useStartWorkout();
   return (
@@ -43,7 +42,8 @@ export function WorkoutsScreen() {
       }
     >
       <ScreenList
-        data={history}
+        data={history.rows}
+        onEndReached={history.loadMore}
         keyExtractor={({ id }) => id}
         initialNumToRender={5}
         windowSize={5}
@@ -54,7 +54,7 @@ export function WorkoutsScreen() {
           </Column>
         }
         ListEmptyComponent={
-          !isLoaded ? (
+          !history.isComplete ? (
             <Spinner />
           ) : (
             <EmptyState
@@ -67,7 +67,7 @@ export function WorkoutsScreen() {
         }
         renderItem={({ item: workout, index }) => {
           const date = localDateOf(workout.startedAt);
-          const above = history[index - 1];
+          const above = history.rows[index - 1];
           return (
             <Column gap="sm">
               {(!above || localDateOf(above.startedAt) !== date) && (
@@ -88,7 +88,7 @@ function HistoryRow({ workout }: { workout: Saved<'workout'> }) {
   const { id, sets } = workout;
   const findExercise = useExerciseFinder();
   const name = useWorkoutName(workout);
-  const records = exerciseIdsOf(useRecordsByWorkout().get(id) ?? []).length;
+  const records = exerciseIdsOf(useRecordsSetIn(workout)).length;
   const [first, ...others] = exerciseIdsOf(sets).map(findExercise);
   const { icon, hue } =
     records > 0

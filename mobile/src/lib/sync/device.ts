@@ -6,7 +6,6 @@ import { addressOf } from './overlay';
 import type { Ports } from './ports';
 import type { Replica } from './replica';
 import { createSessions } from './sessions';
-import type { Span } from './spans';
 import { NO_PLAYER, type DeviceState } from './state';
 
 /** The sync engine as the app sees it: one store to read, and the actions that change it. */
@@ -50,8 +49,8 @@ export function createDevice(ports: Ports) {
       );
     },
 
-    recall: async (span: Span) => sessions.current()?.history.recall(span),
-    recallLoggedFoods: async () => sessions.current()?.history.recallLoggedFoods(),
+    /** The older records on disk, while a player is signed in. */
+    history: () => sessions.current()?.history,
 
     /** Resolves to whether the phone is now up to date. Never rejects. */
     async syncNow() {

@@ -1,6 +1,7 @@
-import { shiftDate } from '@tracker/core/dates';
+import { shiftDate, type LocalDate } from '@tracker/core/dates';
+import type { Kind } from '@tracker/core/sync/kinds';
 import type { Change } from '@tracker/core/sync/protocol';
-import { pageThroughDates, pageThroughFoods, type Pager } from '../../storage/recordsTable';
+import * as records from '../../storage/recordsTable';
 import { addressOf } from './overlay';
 import type { Session } from './session';
 import { LAST_DATE, type Span } from './spans';
@@ -10,8 +11,10 @@ const DAYS_OF_EATING_HABITS = 85;
 
 /** Reads older records from the disk when a screen asks for them, each lot once. */
 export function createHistory(session: Session) {
-  const { replica } = session;
+  const { replica, sql, inTurn } = session;
   const asked = new Map<string, Promise<void>>();
+  /** From these dates on, all records of the kind have been read. */
+  const wholeFrom = new Map<Kind, LocalDate>();
 
   function once(name: string, read: () => Promise<void>) {
     const reading = asked.get(name) ?? read();
@@ -21,19 +24,21 @@ export function createHistory(session: Session) {
   }
 
   // Each page takes its own turn, so that a save waits for one page at most.
-  async function readPages(nextPage: Pager, isWanted: (change: Change) => boolean = () => true) {
+  async function readPages(nextPage: records.Pager, isWanted: (change: Change) => boolean = () => true) {
     async function readPage() {
-      const page = await nextPage(session.sql);
+      const page = await nextPage(sql);
       replica.overlay.recall(page.filter(isWanted));
       return page.length > 0;
     }
-    while (session.isOpen && (await session.inTurn(readPage)));
+    while (session.isOpen && (await inTurn(readPage)));
   }
 
   const recall = (span: Span) =>
     once(`${span.kind} ${span.from} ${span.to}`, async () => {
-      const to = span.to < replica.recentFrom ? span.to : shiftDate(replica.recentFrom, -1);
-      await readPages(pageThroughDates(span.kind, span.from, to));
+      const { kind, from, to } = span;
+      const lastUnread = shiftDate(wholeFrom.get(kind) ?? replica.recentFrom, -1);
+      await readPages(records.pageThroughDates(kind, from, to < lastUnread ? to : lastUnread));
+      if (from <= lastUnread && lastUnread <= to) wholeFrom.set(kind, from);
       session.publish(({ recalled }) => ({ recalled: [...recalled, span] }));
     });
 
@@ -42,11 +47,25 @@ export function createHistory(session: Session) {
       const from = shiftDate(replica.recentFrom, -DAYS_OF_EATING_HABITS);
       await recall({ kind: 'foodEntry', from, to: LAST_DATE });
       await readPages(
-        pageThroughFoods(),
+        records.pageThroughFoods(),
         (food) => !replica.overlay.serverVersion(addressOf(food)),
       );
       session.publish();
     });
 
-  return { recall, recallLoggedFoods };
+  const recallLatestNaming = (kind: Kind, id: string) =>
+    inTurn(async () => {
+      replica.overlay.recall(await records.readLatestNaming(sql, kind, id, replica.recentFrom));
+      session.publish();
+    });
+
+  return {
+    recall,
+    recallLoggedFoods,
+    recallLatestNaming,
+    dateBack: (kind: Kind, before: LocalDate, count: number) =>
+      inTurn(() => records.readDateBack(sql, kind, before, count)),
+    olderDayTotals: (series: string) =>
+      inTurn(() => records.readDayTotals(sql, series, replica.recentFrom)),
+  };
 }
