@@ -13,3 +13,8 @@ export const textLine = (field: string, longest: number, shortest = 1) =>
     .refine((text) => !UNSTORABLE.test(text), `${field} has a character that cannot be saved`);
 
 export const byName = (a: { name: string }, b: { name: string }) => a.name.localeCompare(b.name);
+
+export const dotted = (...pieces: (string | false | 0 | null | undefined)[]) =>
+  pieces.filter(Boolean).join(' · ');
+
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);

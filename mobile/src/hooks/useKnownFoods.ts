@@ -3,7 +3,7 @@ import { KnownFoods } from '@tracker/core/food/knownFoods';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import { localDateOf } from '@/lib/localDate';
+import { localDateNow } from '@/lib/localDate';
 import { recallLoggedFoods, recordsOf } from '@/store/records';
 import { useSyncStatus } from '@/store/sync';
 
@@ -13,7 +13,7 @@ export function readKnownFoods() {
   const entries = recordsOf('foodEntry');
   const ownFoods = recordsOf('ownFood');
   const portions = recordsOf('namedPortion');
-  const today = localDateOf(Date.now());
+  const today = localDateNow();
   const from = [ownFoods, portions, today];
   const last = built.get(entries);
   if (last && shallow(last.from, from)) return last.known;

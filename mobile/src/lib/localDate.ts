@@ -43,6 +43,9 @@ export function localMinuteOf(instant: Instant): LocalMinute {
 
 export const localDateOf = (instant: Instant): LocalDate => localMinuteOf(instant).slice(0, 10);
 
+export const localMinuteNow = () => localMinuteOf(Date.now());
+export const localDateNow = () => localDateOf(Date.now());
+
 /** As `HH:mm`. */
 export const localTimeOf = (instant: Instant) => localMinuteOf(instant).slice(11);
 

@@ -4,12 +4,10 @@ import type { KeptMeal } from '@tracker/core/food/keptMeals';
 import { kcalOf } from '@tracker/core/food/nutrients';
 import type { Offer } from '@tracker/core/food/offers';
 import { describeAmount } from '@tracker/core/food/portionLabels';
+import { dotted } from '@tracker/core/text';
 import { brandToShow } from './itemText';
 import { mealLabel } from './mealNames';
 import { kcalText } from './nutrientText';
-
-export const dotted = (...pieces: (string | false | null | undefined)[]) =>
-  pieces.filter(Boolean).join(' · ');
 
 /** What a row says of an offer: its calories, and then its amount and whose food it is. */
 export function offerText({ food, helping }: Offer) {

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@tracker/core/dates';
 import type { Meal } from '@tracker/core/food/entries';
 import { create } from 'zustand';
-import { localDateOf } from '@/lib/localDate';
+import { localDateNow } from '@/lib/localDate';
 import { useRecordsOn, type Saved } from './records';
 import { onSignedOut } from './session';
 
@@ -24,7 +24,7 @@ export const useDiaryView = create<DiaryView>(() => ({
 onSignedOut(() => useDiaryView.setState(useDiaryView.getInitialState()));
 
 export function turnDiaryTo(day: LocalDate, arrival: string | null = null) {
-  const date = day === localDateOf(Date.now()) ? null : day;
+  const date = day === localDateNow() ? null : day;
   useDiaryView.setState((view) => ({
     date,
     arrival,

@@ -1,12 +1,12 @@
 import type { CodeToLookUp, DiaryMeal, MealItem } from '@tracker/core/food/entries';
 import { describeAmount } from '@tracker/core/food/portionLabels';
 import { formatCount } from '@tracker/core/format';
+import { dotted } from '@tracker/core/text';
 import { dayLabel } from '@/lib/dayLabel';
 import { haptics } from '@/lib/haptics';
 import { itemsKcalText } from '@/lib/itemText';
-import { localDateOf } from '@/lib/localDate';
+import { localDateNow } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
-import { dotted } from '@/lib/offerText';
 import type { Edit } from '@/lib/sync/edits';
 import { waitingCode } from './codesToLookUp';
 import { turnDiaryTo } from './diary';
@@ -20,7 +20,7 @@ const LONG_NAME = /^(.{36}).{5,}$/u;
 function addedMessage(items: readonly MealItem[], { date, meal }: DiaryMeal) {
   const only = items.length === 1 ? items[0] : undefined;
   const what = only?.name.replace(LONG_NAME, '$1…') ?? formatCount(items.length, 'food');
-  const today = localDateOf(Date.now());
+  const today = localDateNow();
   const day = date !== today && dayLabel(date, today);
   const amount = only && describeAmount(only);
   return dotted(`${what} added to ${meal}`, day, amount, itemsKcalText(items));

@@ -4,15 +4,7 @@ import { useMemo } from 'react';
 import { haptics } from '@/lib/haptics';
 import { useDevice } from './device';
 import { useOlderDays, useRecentFrom } from './history';
-import {
-  put,
-  recordsOf,
-  remove,
-  saveRecords,
-  useInMemory,
-  type Fold,
-  type Saved,
-} from './records';
+import { put, recordsOf, remove, saveRecords, useInMemory, type Fold, type Saved } from './records';
 
 /** By habit, as day numbers, which are quick to walk. */
 const CHECKED_DAYS: Fold<Saved<'habitCheck'>, Map<string, Set<number>>> = {

@@ -5,7 +5,7 @@ import {
   type Habit,
   type HabitCheck,
 } from '@tracker/core/habits/habits';
-import { localDateOf } from '@/lib/localDate';
+import { localDateNow, localDateOf } from '@/lib/localDate';
 import type { IconName } from '@/theme/icons';
 import { derivedFrom, put, recordsOf, saveRecords, type Saved } from './records';
 
@@ -53,7 +53,7 @@ export async function saveHabit(habit: Habit) {
   const habits = recordsOf('habit');
   if (!hasRoomFor(habit, [...habits.values()])) throw new Error(TOO_MANY_HABITS);
   const before = habits.get(habit.id);
-  const pauses = pausesSince(localDateOf(Date.now()), {
+  const pauses = pausesSince(localDateNow(), {
     ...habit,
     pauses: before && pausesOf(before),
   });

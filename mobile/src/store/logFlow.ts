@@ -11,7 +11,7 @@ import { helpingOf, type FoodHelping } from '@tracker/core/food/helpings';
 import { router, type Href } from 'expo-router';
 import { createStore } from 'zustand';
 import type { ScanOutcome } from '@/lib/barcodeLookUp';
-import { localMinuteOf } from '@/lib/localDate';
+import { localMinuteNow } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
 import { waitingCode } from './codesToLookUp';
 import { logItems, type LogOptions } from './foodLog';
@@ -66,7 +66,7 @@ class LogFlow {
 
   constructor(private readonly id: string) {}
 
-  mealAt(now = localMinuteOf(Date.now())): DiaryMeal {
+  mealAt(now = localMinuteNow()): DiaryMeal {
     const { destination, typedMeal } = this.store.getState();
     return {
       date: typedMeal?.date ?? destination.date ?? now.slice(0, 10),

@@ -26,7 +26,8 @@ const ofKind = <K extends Kind>(records: RecordsByKind, kind: K) =>
 export const recordsOf = <K extends Kind>(kind: K) => ofKind(device.store.getState().records, kind);
 
 /** Of a kind that piles up, the recent records and whichever older ones have been read. */
-export const useInMemory = <K extends Kind>(kind: K) => useDevice((state) => ofKind(state.records, kind));
+export const useInMemory = <K extends Kind>(kind: K) =>
+  useDevice((state) => ofKind(state.records, kind));
 
 /** Whether the phone's records of these dates are in memory. If not, it has them read. */
 function useRecall(kind: Kind, from: LocalDate, to = LAST_DATE) {

@@ -4,18 +4,11 @@ import { runsOf, streakOn } from '@tracker/core/game/streaks';
 import { waterGoalOn } from '@tracker/core/water/water';
 import { useMemo } from 'react';
 import { haptics } from '@/lib/haptics';
-import { localDateOf } from '@/lib/localDate';
+import { localDateNow } from '@/lib/localDate';
 import { newId } from '@/lib/newId';
 import { useDevice } from './device';
 import { useOlderDays } from './history';
-import {
-  put,
-  saveRecords,
-  useRecordList,
-  useRecordsOn,
-  type Fold,
-  type Saved,
-} from './records';
+import { put, saveRecords, useRecordList, useRecordsOn, type Fold, type Saved } from './records';
 import { useMe } from './session';
 
 export const waterByDate = (entries: Iterable<Saved<'waterEntry'>>) =>
@@ -90,7 +83,7 @@ export function useWaterStreaks(today: LocalDate) {
 }
 
 export async function logWater(amountMl: number) {
-  const entry = { id: newId(), date: localDateOf(Date.now()), amountMl };
+  const entry = { id: newId(), date: localDateNow(), amountMl };
   await saveRecords([put('waterEntry', entry)]);
   haptics.success();
   return entry;

@@ -2,7 +2,7 @@ import type { CheckIn } from '@tracker/core/game/progress';
 import { CardList } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/Confirm';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
+import { DeleteButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { Spinner } from '@/components/ui/Spinner';
@@ -37,10 +37,8 @@ export function CheckInsScreen() {
               title={checkIn.placeName}
               detail={momentLabel(checkIn.at, today)}
               trailing={
-                <IconButton
-                  icon="trash-outline"
-                  tone="bad"
-                  label={`Delete the check-in at ${checkIn.placeName}`}
+                <DeleteButton
+                  name={`the check-in at ${checkIn.placeName}`}
                   onPress={() => askToDelete(checkIn)}
                 />
               }

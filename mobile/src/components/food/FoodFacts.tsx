@@ -1,6 +1,7 @@
 import type { Loggable } from '@tracker/core/food/entries';
 import { brandLine } from '@tracker/core/food/sources';
 import { formatQuantity } from '@tracker/core/format';
+import { dotted } from '@tracker/core/text';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
@@ -20,7 +21,7 @@ function warningAbout({ doubtful, menuYear, kcalEstimated }: Loggable) {
 /** What the picked food is, and how far its figures can be trusted. */
 export function FoodFacts({ food, children }: { food: Loggable; children?: ReactNode }) {
   const maker = food.menuYear ? brandLine(food) : brandToShow(food);
-  const facts = [maker, kcalPerHundredText(food)].filter(Boolean).join(' · ');
+  const facts = dotted(maker, kcalPerHundredText(food));
   const warning = warningAbout(food);
   return (
     <Card>

@@ -1,6 +1,7 @@
 import { BARCODE_MESSAGES, readBarcode } from '@tracker/core/food/barcode';
 import { fromOwnFood } from '@tracker/core/food/entries';
 import { itemFor } from '@tracker/core/food/helpings';
+import { capitalised } from '@tracker/core/text';
 import { useLocalSearchParams } from 'expo-router';
 import { LabelForm } from '@/components/label/LabelForm';
 import { Notice } from '@/components/ui/Notice';
@@ -16,7 +17,7 @@ export function ManualEntry() {
   return (
     <LabelForm
       title="Manual entry"
-      start={{ typed: { name: name.charAt(0).toUpperCase() + name.slice(1), barcode } }}
+      start={{ typed: { name: capitalised(name), barcode } }}
       notice={
         (isShopLabel || scanned === 'unknown') && (
           <Notice

@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { FormError, FormField, useZodForm } from '@/components/ui/Form';
-import { IconButton } from '@/components/ui/IconButton';
+import { DeleteButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Row } from '@/components/ui/Stack';
@@ -107,10 +107,8 @@ function PortionSheet(props: PortionNamerProps & { foodId: string; onClose: () =
               title={portion.name}
               value={weightText(portion.amount, portion.unit)}
               trailing={
-                <IconButton
-                  icon="trash-outline"
-                  tone="bad"
-                  label={`Delete ${portion.name}`}
+                <DeleteButton
+                  name={portion.name}
                   // The sheet would cover the Undo.
                   onPress={() =>
                     deleteWithUndo('namedPortion', portion, portion.name).then(onClose)

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Confirm';
-import { IconButton } from '@/components/ui/IconButton';
+import { DeleteButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
@@ -114,11 +114,7 @@ function Picker({ picked }: { picked: PickedFood }) {
     <Screen
       title={entryId ? 'Edit entry' : 'Choose a serving'}
       subtitle={destinationLabel}
-      action={
-        entryId && (
-          <IconButton icon="trash-outline" tone="bad" label="Delete entry" onPress={deleteEntry} />
-        )
-      }
+      action={entryId && <DeleteButton name="entry" onPress={deleteEntry} />}
       footer={
         <SaveButtons
           label={list ? 'Done' : 'Save'}

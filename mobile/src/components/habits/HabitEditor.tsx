@@ -1,7 +1,6 @@
 import { habitSchema } from '@tracker/core/habits/habits';
 import { useLocalSearchParams } from 'expo-router';
-import { Button } from '@/components/ui/Button';
-import { FormChoice, FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { FormChoice, FormField, SubmitButton, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { goBack } from '@/lib/navigation';
@@ -29,12 +28,7 @@ export function HabitEditor() {
     <Screen
       title={saved ? 'Edit habit' : 'New habit'}
       backTo="/habits"
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label="Save habit" busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Save habit" />}
     >
       <FormField
         control={form.control}

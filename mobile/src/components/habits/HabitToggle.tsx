@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
-import { localDateOf } from '@/lib/localDate';
+import { localDateNow } from '@/lib/localDate';
 import { toggleCheck } from '@/store/habitChecks';
 import type { TrackedHabit } from '@/store/habits';
 import { useRecordsOn } from '@/store/records';
@@ -16,7 +16,7 @@ export function HabitToggle({ habit }: { habit: TrackedHabit }) {
       role="checkbox"
       aria-label={`${habit.name} done today`}
       aria-checked={isDone}
-      onPress={() => toggleCheck(habit.id, localDateOf(Date.now()))}
+      onPress={() => toggleCheck(habit.id, localDateNow())}
       style={styles.toggle}
     >
       <Icon

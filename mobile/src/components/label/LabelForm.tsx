@@ -12,7 +12,6 @@ import { useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { SaveButtons } from '@/components/food/SaveButtons';
 import { FormError, useZodForm } from '@/components/ui/Form';
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { newId } from '@/lib/newId';
@@ -20,7 +19,6 @@ import type { Edit } from '@/lib/sync/edits';
 import type { WayIn } from '@/store/logFlow';
 import { put } from '@/store/records';
 import { hideToast } from '@/store/toast';
-import { deleteWithUndo } from '@/store/undo';
 import { AmountEaten } from './AmountEaten';
 import { FilledFrom, type LabelControl } from './FigureField';
 import { BarcodeField, EssentialFields, OptionalFields } from './LabelFields';
@@ -57,7 +55,6 @@ function formFor({ own, copyOf, typed }: LabelFormProps['start']) {
 
 /** A food's label, typed as it is printed. */
 export function LabelForm({ title, start, notice, logging, onSave, onDeleted }: LabelFormProps) {
-  const { own } = start;
   const [{ origin, identity, schema, label }] = useState(() => formFor(start));
   const [typingIn, setTypingIn] = useState<FigureKey>();
   const wantsNext = useRef(false);
@@ -69,7 +66,9 @@ export function LabelForm({ title, start, notice, logging, onSave, onDeleted }: 
     await onSave({ food, edits, eaten: entry.helping, wantsNext: wantsNext.current });
   });
   const { control } = form;
-  const deleteAndLeave = useLeaveGuard(form.dirty && !form.busy);
+  const edited =
+    onDeleted && ({ kind: 'ownFood', noun: 'food', saved: start.own, leave: onDeleted } as const);
+  const deleteButton = useLeaveGuard(form.dirty && !form.busy, edited);
   useEffect(hideToast, []);
 
   function submit(andNext: boolean) {
@@ -80,19 +79,7 @@ export function LabelForm({ title, start, notice, logging, onSave, onDeleted }: 
   return (
     <Screen
       title={title}
-      action={
-        own &&
-        onDeleted && (
-          <IconButton
-            icon="trash-outline"
-            tone="bad"
-            label="Delete food"
-            onPress={() =>
-              deleteAndLeave(own.name, () => deleteWithUndo('ownFood', own, own.name), onDeleted)
-            }
-          />
-        )
-      }
+      action={deleteButton}
       footer={
         <>
           <FormError control={control} />

@@ -13,14 +13,13 @@ import {
 } from '@tracker/core/food/recipe';
 import { carryHelping } from '@tracker/core/food/remeasure';
 import { editableNumber, formatCount } from '@tracker/core/format';
+import { dotted } from '@tracker/core/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { SearchStatus } from '@/components/search/SearchStatus';
-import { Button } from '@/components/ui/Button';
-import { FormError, FormField, useZodForm } from '@/components/ui/Form';
-import { IconButton } from '@/components/ui/IconButton';
+import { FormField, SubmitButton, useZodForm } from '@/components/ui/Form';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stack';
@@ -34,11 +33,9 @@ import { useMealRows } from '@/hooks/useMealRows';
 import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
 import { kcalText } from '@/lib/nutrientText';
-import { dotted } from '@/lib/offerText';
 import { dishDrafts } from '@/store/dishDraft';
 import { put, recordsOf, saveRecords } from '@/store/records';
 import { showToast } from '@/store/toast';
-import { deleteWithUndo } from '@/store/undo';
 import { Inert } from './Inert';
 import { MealCard } from './MealCard';
 
@@ -91,8 +88,10 @@ export function DishEditor() {
     }
     showToast(`${name} is saved in your own foods`);
   });
-  const deleteAndLeave = useLeaveGuard(
+  const edited = { kind: 'ownFood', noun: 'dish', saved, leave } as const;
+  const deleteButton = useLeaveGuard(
     (form.dirty || text !== '' || card.changes.size > 0) && !form.busy,
+    edited,
   );
 
   // The name and servings follow what the list states, until the player gives their own.
@@ -117,29 +116,16 @@ export function DishEditor() {
     <Screen
       title={saved ? 'Edit dish' : 'New dish'}
       backTo="/food/own"
-      action={
-        saved && (
-          <IconButton
-            icon="trash-outline"
-            tone="bad"
-            label="Delete dish"
-            onPress={() =>
-              deleteAndLeave(saved.name, () => deleteWithUndo('ownFood', saved, saved.name), leave)
-            }
-          />
-        )
-      }
+      action={deleteButton}
       footer={
         <Inert when={line.isStale}>
-          <FormError control={form.control} />
-          <Button
+          <SubmitButton
+            form={form}
             label={dotted(
               'Save dish',
               each && `${hedge}${kcalText(each.kcal)} in ${each.servingLabel}`,
             )}
             aria-label="Save dish"
-            busy={form.busy}
-            onPress={form.submit}
           />
         </Inert>
       }

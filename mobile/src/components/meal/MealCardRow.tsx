@@ -1,4 +1,5 @@
 import type { MealRow } from '@tracker/core/food/mealRows';
+import { dotted } from '@tracker/core/text';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useShownOn } from '@/components/ui/FormScroll';
@@ -8,7 +9,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsCramped } from '@/hooks/useIsCramped';
-import { dotted, offerText, wordsNote } from '@/lib/offerText';
+import { offerText, wordsNote } from '@/lib/offerText';
 import { space } from '@/theme/tokens';
 import { ANSWERS_TO_A_QUESTION, OfferChoices } from './OfferChoices';
 import { Question } from './Question';

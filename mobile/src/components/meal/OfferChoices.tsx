@@ -1,10 +1,11 @@
 import type { Offer } from '@tracker/core/food/offers';
+import { dotted } from '@tracker/core/text';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useIsCramped } from '@/hooks/useIsCramped';
-import { dotted, offerText, wordsNote } from '@/lib/offerText';
+import { offerText, wordsNote } from '@/lib/offerText';
 import { MIN_TARGET, space } from '@/theme/tokens';
 
 /** The reader makes this many of its proposals unlike each other. */

@@ -1,8 +1,9 @@
 import { isPaused, messageOf } from '@tracker/core/reminders/message';
 import { hasPassed, planAlarms } from '@tracker/core/reminders/schedule';
 import { useEffect } from 'react';
-import { localMinuteNow, useLocalMinute } from '@/hooks/useLocalMinute';
+import { useLocalMinute } from '@/hooks/useLocalMinute';
 import { describeFailure } from '@/lib/failures';
+import { localMinuteNow } from '@/lib/localDate';
 import { pushGateway } from '@/lib/notifications/gateway';
 import { useNotificationPermission } from '@/lib/notifications/permission';
 import { put, recordsOf, saveRecords, useRecordList, useRecords } from '@/store/records';

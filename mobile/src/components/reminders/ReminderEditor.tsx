@@ -3,9 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { PermissionNotice } from '@/components/notifications/PermissionNotice';
-import { Button } from '@/components/ui/Button';
-import { FormChoice, FormError, FormField, useZodForm } from '@/components/ui/Form';
-import { IconButton } from '@/components/ui/IconButton';
+import { FormChoice, FormField, SubmitButton, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
@@ -14,7 +12,6 @@ import { newId } from '@/lib/newId';
 import { askForNotifications } from '@/lib/notifications/permission';
 import { put, recordsOf, saveRecords, useRecordList } from '@/store/records';
 import { showToast } from '@/store/toast';
-import { deleteWithUndo } from '@/store/undo';
 import { fieldsOf, REMINDER_TYPES, reminderForm } from './reminderForm';
 import { WhenFields } from './WhenFields';
 
@@ -32,9 +29,9 @@ const leave = () => goBack('/reminders');
 
 export function ReminderEditor() {
   const { id = '', turnOn } = useLocalSearchParams<{ id?: string; turnOn?: string }>();
-  const [existing] = useState(() => recordsOf('reminder').get(id));
+  const [saved] = useState(() => recordsOf('reminder').get(id));
   const [initial] = useState(() =>
-    existing ? { ...existing, enabled: existing.enabled || Boolean(turnOn) } : newReminder(),
+    saved ? { ...saved, enabled: saved.enabled || Boolean(turnOn) } : newReminder(),
   );
   const form = useZodForm(reminderForm, fieldsOf(initial, useToday()), async (reminder) => {
     await saveRecords([put('reminder', reminder)]);
@@ -45,37 +42,18 @@ export function ReminderEditor() {
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
   const habits = useRecordList('habit')
-    .filter((habit) => !habit.archived || habit.id === existing?.habitId)
+    .filter((habit) => !habit.archived || habit.id === saved?.habitId)
     .map((habit) => ({ value: habit.id, label: habit.name }));
 
-  const deleteAndLeave = useLeaveGuard(form.dirty && !form.busy);
+  const edited = { kind: 'reminder', noun: 'reminder', saved, leave } as const;
+  const deleteButton = useLeaveGuard(form.dirty && !form.busy, edited);
 
   return (
     <Screen
-      title={existing ? 'Edit reminder' : 'New reminder'}
+      title={saved ? 'Edit reminder' : 'New reminder'}
       backTo="/reminders"
-      action={
-        existing && (
-          <IconButton
-            icon="trash-outline"
-            label="Delete reminder"
-            tone="bad"
-            onPress={() =>
-              deleteAndLeave(
-                'this reminder',
-                () => deleteWithUndo('reminder', existing, 'Reminder'),
-                leave,
-              )
-            }
-          />
-        )
-      }
-      footer={
-        <>
-          <FormError control={control} />
-          <Button label="Save reminder" busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      action={deleteButton}
+      footer={<SubmitButton form={form} label="Save reminder" />}
     >
       <PermissionNotice />
       <FormChoice control={control} name="type" label="Remind me about" options={TYPES} />

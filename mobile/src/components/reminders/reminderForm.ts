@@ -1,7 +1,7 @@
 import { reminderSchema, type Reminder } from '@tracker/core/reminders/reminders';
 import { hasPassed } from '@tracker/core/reminders/schedule';
 import { z } from 'zod';
-import { localMinuteNow } from '@/hooks/useLocalMinute';
+import { localMinuteNow } from '@/lib/localDate';
 
 export const REMINDER_TYPES = {
   food: { label: 'Food', icon: 'nutrition', hue: 'good' },

@@ -3,8 +3,7 @@ import { editableNumber } from '@tracker/core/format';
 import { fromKg } from '@tracker/core/weight/weight';
 import { useState } from 'react';
 import { allDailyGoalsForm, weightGoalForm } from '@/components/account/goalForms';
-import { Button } from '@/components/ui/Button';
-import { FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { FormField, SubmitButton, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -61,12 +60,7 @@ export function GoalsScreen() {
     <Screen
       title="Goals"
       backTo="/settings"
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label="Save goals" busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Save goals" />}
     >
       <FormField
         {...number}

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
-import { FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { FormField, SubmitButton, useZodForm } from '@/components/ui/Form';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -24,7 +24,6 @@ import { useMealEntries } from '@/store/diary';
 import { logTo } from '@/store/logFlow';
 import { put, recordsOf, saveRecords } from '@/store/records';
 import { showToast } from '@/store/toast';
-import { deleteWithUndo } from '@/store/undo';
 
 const leave = () => goBack('/templates');
 
@@ -40,7 +39,8 @@ export function TemplateEditor() {
     showToast(`${template.name} saved`);
     leave();
   });
-  const deleteAndLeave = useLeaveGuard(form.dirty && !form.busy);
+  const edited = { kind: 'mealTemplate', noun: 'template', saved, leave } as const;
+  const deleteButton = useLeaveGuard(form.dirty && !form.busy, edited);
 
   const { field, fieldState } = useController({ control: form.control, name: 'items' });
   const [known] = useKnownFoods();
@@ -62,28 +62,8 @@ export function TemplateEditor() {
     <Screen
       title={saved ? 'Edit template' : 'New template'}
       backTo="/templates"
-      action={
-        saved && (
-          <IconButton
-            icon="trash-outline"
-            tone="bad"
-            label="Delete template"
-            onPress={() =>
-              deleteAndLeave(
-                saved.name,
-                () => deleteWithUndo('mealTemplate', saved, saved.name),
-                leave,
-              )
-            }
-          />
-        )
-      }
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label="Save template" busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      action={deleteButton}
+      footer={<SubmitButton form={form} label="Save template" />}
     >
       <FormField control={form.control} name="name" label="Name" selectTextOnFocus />
       <SectionHeading title={items.length > 0 ? itemsSummary(items) : 'No foods yet'} />

@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeFailure } from '@/lib/failures';
+import { Button } from './Button';
 import { ChipGroup, type ChoiceProps } from './Chip';
 import { Notice } from './Notice';
 import { Column } from './Stack';
@@ -135,4 +136,23 @@ export function FormError<Typed extends FieldValues, Parsed>({
 }: Pick<Binding<Typed, Parsed>, 'control'>) {
   const message = useFormState({ control }).errors.root?.message;
   return message ? <Notice kind="error" message={message} /> : null;
+}
+
+interface SubmitButtonProps<Typed extends FieldValues, Parsed> {
+  form: ReturnType<typeof useZodForm<Typed, Parsed>>;
+  label: string;
+  'aria-label'?: string;
+}
+
+/** The save button, under why the last save failed. */
+export function SubmitButton<Typed extends FieldValues, Parsed>({
+  form,
+  ...labels
+}: SubmitButtonProps<Typed, Parsed>) {
+  return (
+    <>
+      <FormError control={form.control} />
+      <Button {...labels} busy={form.busy} onPress={form.submit} />
+    </>
+  );
 }

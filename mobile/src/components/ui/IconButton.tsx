@@ -23,6 +23,10 @@ export function IconButton({ icon, label, look = 'plain', tone, ...rest }: IconB
   );
 }
 
+export const DeleteButton = ({ name, onPress }: TapProps & { name: string }) => (
+  <IconButton icon="trash-outline" tone="bad" label={`Delete ${name}`} onPress={onPress} />
+);
+
 const useStyles = themedStyles((palette) => ({
   button: {
     width: MIN_TARGET,

@@ -5,7 +5,7 @@ import { useScreenReader } from '@/hooks/useScreenReader';
 import { radius } from '@/theme/tokens';
 import { themedStyles } from '@/theme/usePalette';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
+import { DeleteButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { PressesIgnored, Touchable } from './Touchable';
@@ -39,7 +39,7 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
     return (
       <Row gap="none" style={[styles.front, rounded && styles.rounded]}>
         <Column grow>{children}</Column>
-        <IconButton icon="trash-outline" tone="bad" label={`Delete ${name}`} onPress={onDelete} />
+        <DeleteButton name={name} onPress={onDelete} />
       </Row>
     );
   }

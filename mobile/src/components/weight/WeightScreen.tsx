@@ -3,7 +3,7 @@ import { fromKg, weightText } from '@tracker/core/weight/weight';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { CardList } from '@/components/ui/Card';
-import { FormError, FormField } from '@/components/ui/Form';
+import { FormField, SubmitButton } from '@/components/ui/Form';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenList } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
@@ -70,8 +70,7 @@ function EditWeight({ entry, onClose }: { entry: Entry; onClose: () => void }) {
   return (
     <Sheet title={dayLabel(entry.date, useToday())} icon="scale" onClose={onClose}>
       <FormField {...field} />
-      <FormError control={form.control} />
-      <Button label="Save changes" busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label="Save changes" />
       <Button
         look="outline"
         label="Delete entry"

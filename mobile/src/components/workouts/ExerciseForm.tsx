@@ -1,7 +1,6 @@
 import { BUILT_IN_EXERCISES } from '@tracker/core/workouts/builtInExercises';
 import { exerciseSchema, type Exercise } from '@tracker/core/workouts/workouts';
-import { Button } from '@/components/ui/Button';
-import { FormChoice, FormError, FormField, useZodForm } from '@/components/ui/Form';
+import { FormChoice, FormField, SubmitButton, useZodForm } from '@/components/ui/Form';
 import { newId } from '@/lib/newId';
 import { EXERCISE_KINDS } from '@/lib/workoutWords';
 import { put, saveRecords } from '@/store/records';
@@ -53,8 +52,7 @@ export function ExerciseForm({ exercise, onSaved }: ExerciseFormProps) {
           options={KINDS}
         />
       )}
-      <FormError control={form.control} />
-      <Button label="Save exercise" busy={form.busy} onPress={form.submit} />
+      <SubmitButton form={form} label="Save exercise" />
     </>
   );
 }

@@ -1,15 +1,9 @@
-import {
-  renamed,
-  routineSchema,
-  type Exercise,
-  type Routine,
-} from '@tracker/core/workouts/workouts';
+import { renamed, routineSchema, type Exercise } from '@tracker/core/workouts/workouts';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
-import { FormError, FormField, useZodForm } from '@/components/ui/Form';
-import { IconButton } from '@/components/ui/IconButton';
+import { FormField, SubmitButton, useZodForm } from '@/components/ui/Form';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { FieldError } from '@/components/ui/TextField';
@@ -18,7 +12,6 @@ import { goBack } from '@/lib/navigation';
 import { newId } from '@/lib/newId';
 import { put, saveRecords, useRecords } from '@/store/records';
 import { showToast } from '@/store/toast';
-import { deleteWithUndo } from '@/store/undo';
 import { useExerciseFinder } from '@/store/workouts';
 import { ExercisePicker } from './ExercisePicker';
 import { RoutineItem } from './RoutineItem';
@@ -45,7 +38,8 @@ export function RoutineEditor() {
   );
   const { field, fieldState } = useController({ control: form.control, name: 'items' });
   const { value: items, onChange: setItems } = field;
-  const deleteAndLeave = useLeaveGuard(form.dirty && !form.busy);
+  const edited = { kind: 'routine', noun: 'routine', saved, leave } as const;
+  const deleteButton = useLeaveGuard(form.dirty && !form.busy, edited);
 
   function add({ id: exerciseId, name, kind }: Exercise) {
     if (items.some((item) => item.exerciseId === exerciseId))
@@ -61,29 +55,12 @@ export function RoutineEditor() {
           )
       : undefined;
 
-  const remove = (routine: Routine) =>
-    deleteAndLeave(routine.name, () => deleteWithUndo('routine', routine, routine.name), leave);
-
   return (
     <Screen
       title={id ? 'Edit routine' : 'New routine'}
       backTo="/workouts"
-      action={
-        saved && (
-          <IconButton
-            icon="trash-outline"
-            tone="bad"
-            label="Delete routine"
-            onPress={() => remove(saved)}
-          />
-        )
-      }
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button label="Save routine" busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      action={deleteButton}
+      footer={<SubmitButton form={form} label="Save routine" />}
     >
       <FormField
         control={form.control}

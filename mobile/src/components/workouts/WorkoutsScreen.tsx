@@ -1,4 +1,5 @@
 import { formatCount } from '@tracker/core/format';
+import { dotted } from '@tracker/core/text';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -15,11 +16,7 @@ import { localDateOf } from '@/lib/localDate';
 import { EXERCISE_KINDS, exerciseIdsOf, lengthText } from '@/lib/workoutWords';
 import { useNewestFirst } from '@/store/history';
 import type { Saved } from '@/store/records';
-import {
-  useExerciseFinder,
-  useRecordsSetIn,
-  useWorkoutName,
-} from '@/store/workouts';
+import { useExerciseFinder, useRecordsSetIn, useWorkoutName } from '@/store/workouts';
 import { Refusable } from './Refusable';
 import { StartWorkout, useStartWorkout } from './StartWorkout';
 
@@ -103,13 +100,11 @@ function HistoryRow({ workout }: { workout: Saved<'workout'> }) {
           icon={icon}
           hue={hue}
           title={name ?? contents ?? 'Workout'}
-          detail={[
+          detail={dotted(
             formatCount(sets.length, 'set'),
             lengthText(workout),
             records > 0 && formatCount(records, 'record'),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          )}
           onPress={() => router.push({ pathname: '/workout/[id]', params: { id } })}
         />
       </Refusable>

@@ -24,7 +24,10 @@ export function createHistory(session: Session) {
   }
 
   // Each page takes its own turn, so that a save waits for one page at most.
-  async function readPages(nextPage: records.Pager, isWanted: (change: Change) => boolean = () => true) {
+  async function readPages(
+    nextPage: records.Pager,
+    isWanted: (change: Change) => boolean = () => true,
+  ) {
     async function readPage() {
       const page = await nextPage(sql);
       replica.overlay.recall(page.filter(isWanted));
