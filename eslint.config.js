@@ -66,6 +66,18 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['e2e/*.spec.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "AwaitExpression > CallExpression[callee.property.name='click']",
+          message: 'Use tap or press, which wait for the work that they start.',
+        },
+      ],
+    },
+  },
   mayNotImport(['core/src/**'], mobile, server),
   mayNotImport(['server/src/**'], mobile),
   mayNotImport(['mobile/src/app/**'], server, bareControls),

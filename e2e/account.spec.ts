@@ -1,14 +1,14 @@
 import { freshName } from './support/account';
-import { tab } from './support/controls';
+import { tab, tap } from './support/controls';
 import { enterCode, expect, test } from './support/test';
 
 test('Acceptance check 1: New account', async ({ page, server }) => {
   await enterCode(page, server, 'ari@example.com');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await tap(page.getByRole('button', { name: 'Continue' }));
   await expect(page.getByLabel('Goal weight (optional)')).toBeVisible();
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await tap(page.getByRole('button', { name: 'Continue' }));
   await page.getByLabel('Username').fill('ari_9');
-  await page.getByRole('button', { name: 'Start tracking' }).click();
+  await tap(page.getByRole('button', { name: 'Start tracking' }));
 
   await expect(page.getByText('Level 1', { exact: true })).toBeVisible();
   await expect(page.getByText('0 XP', { exact: true })).toBeVisible();
@@ -19,7 +19,7 @@ test('Acceptance check 1: New account', async ({ page, server }) => {
     await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
   }
 
-  await tab(page, 'Diary').click();
+  await tap(tab(page, 'Diary'));
   for (const name of ['Breakfast', 'Lunch', 'Dinner', 'Snack']) {
     await expect(page.getByRole('region', { name })).toContainText(`${name}0 kcal`);
   }
@@ -49,20 +49,20 @@ test('sign-up names each mistake at its field and keeps what was typed', async (
   await page.getByLabel('6-digit code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
 
   await page.getByLabel('Calorie goal').fill('20');
-  await next.click();
+  await tap(next);
   await expect(page.getByRole('alert')).toContainText('between 500 and 10,000 kcal');
   await page.getByLabel('Calorie goal').fill('2,400');
-  await next.click();
-  await page.getByRole('radio', { name: 'Pounds (lb)' }).click();
+  await tap(next);
+  await tap(page.getByRole('radio', { name: 'Pounds (lb)' }));
   await page.getByLabel('Goal weight (optional)').fill('30');
-  await next.click();
+  await tap(next);
   await expect(page.getByRole('alert')).toContainText('44.1 to 881.8 lb');
   await page.getByLabel('Goal weight (optional)').fill('150,5');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await tap(page.getByRole('button', { name: 'Back' }));
   await expect(page.getByLabel('Calorie goal')).toHaveValue('2,400');
-  await next.click();
+  await tap(next);
   await expect(page.getByLabel('Goal weight (optional)')).toHaveValue('150,5');
-  await next.click();
+  await tap(next);
 
   await page.getByLabel('Username').fill(rival.username.toUpperCase());
   await page.keyboard.press('Enter');
@@ -85,7 +85,7 @@ test('sign-up names each mistake at its field and keeps what was typed', async (
     await expect(second.getByText('Open in another tab')).toBeVisible();
 
     await page.close();
-    await second.getByRole('button', { name: 'Try again' }).click();
+    await tap(second.getByRole('button', { name: 'Try again' }));
     await expect(second.getByText('Level 1', { exact: true })).toBeVisible();
   });
 });

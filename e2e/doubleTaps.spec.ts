@@ -1,10 +1,9 @@
-import { button, field, heading, press, shown, tab } from './support/controls';
+import { button, field, heading, press, shown, tab, tap } from './support/controls';
 import { row, searchFor } from './support/food';
 import { followLink } from './support/links';
 import { HURRIED_TAPS, tapHurriedly, tapInQuickTurn } from './support/taps';
 import { expect, test } from './support/test';
 
-// The clock is left alone here, since Playwright's own would redate the touches.
 test.use({ hasTouch: true });
 
 const hurry = (page, name) => tapHurriedly(button(page, name));
@@ -37,7 +36,7 @@ test('a double tap logs once', async ({ player }) => {
 
   await test.step('a double tap invents no set, and keeps the finished workout', async () => {
     const sets = button(page, /^Set \d: 60 kg/);
-    await tab(page, 'Workouts').click();
+    await tap(tab(page, 'Workouts'));
     await hurry(page, 'Start workout');
     await hurry(page, 'Add exercise');
     await field(page, 'Search exercises').fill('bench');
@@ -48,11 +47,11 @@ test('a double tap logs once', async ({ player }) => {
     await hurry(page, 'Log set');
     await expect(sets).toHaveCount(2);
 
-    await sets.first().click();
+    await tap(sets.first());
     await field(page, 'Reps').fill('8');
     await hurry(page, 'Save set');
     await expect(sets).toHaveCount(2);
-    await sets.last().click();
+    await tap(sets.last());
     await hurry(page, 'Delete set');
     await expect(sets).toHaveCount(1);
 

@@ -2,9 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { visitEveryScreen } from './support/everyScreen';
 import { followLink } from './support/links';
 import { liveIn } from './support/livedIn';
-import { expect, test } from './support/test';
+import { expect, test, TODAY } from './support/test';
 
-const TODAY = '2027-03-10';
 const CONTROLS =
   'button, input, [role=button], [role=radio], [role=checkbox], [role=tab], [role=switch], [role=link]';
 

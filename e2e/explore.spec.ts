@@ -1,4 +1,4 @@
-import { press } from './support/controls';
+import { press, tap } from './support/controls';
 import { expect, test } from './support/test';
 
 // Bryant Park is built in. A thousandth of a degree of latitude is 111 m.
@@ -9,7 +9,7 @@ test('Acceptance check 8: Check-in range', async ({ player }) => {
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation(northOfPark(0.0045));
   await press(page, 'Explore');
-  await page.getByRole('button', { name: /Bryant Park.*500 m/ }).click();
+  await tap(page.getByRole('button', { name: /Bryant Park.*500 m/ }));
   const sheet = page.getByRole('dialog');
   const checkIn = sheet.getByRole('button', { name: 'Check in' });
   await expect(sheet.getByText('500 m away')).toBeVisible();
@@ -21,8 +21,8 @@ test('Acceptance check 8: Check-in range', async ({ player }) => {
 
   await page.context().setGeolocation(northOfPark(0.0009));
   await expect(sheet.getByText('100 m away')).toBeVisible();
-  await checkIn.click();
-  await sheet.getByRole('button', { name: 'Done' }).click();
+  await tap(checkIn);
+  await tap(sheet.getByRole('button', { name: 'Done' }));
   await expect(page.getByRole('button', { name: /Bryant Park.*Checked in today/ })).toBeVisible();
   expect(await player.records('xpEvent')).toContainEqual(
     expect.objectContaining({ source: 'checkIn', amount: 15 }),
@@ -42,19 +42,19 @@ test('Explore says what it lacks, and what is near', async ({ player }) => {
 
   await test.step('explains a denied location, and needs a connection', async () => {
     await page.context().grantPermissions([]);
-    await page.getByRole('button', { name: 'Explore' }).click();
+    await tap(page.getByRole('button', { name: 'Explore' }));
     await expect(page.getByText('Explore needs your location')).toBeVisible();
 
     await page.context().grantPermissions(['geolocation']);
     await page.context().setGeolocation(northOfPark(0));
-    await page.getByRole('button', { name: 'Try again' }).click();
-    await page.getByRole('button', { name: /Bryant Park/ }).click();
+    await tap(page.getByRole('button', { name: 'Try again' }));
+    await tap(page.getByRole('button', { name: /Bryant Park/ }));
 
     await page.context().setOffline(true);
     const sheet = page.getByRole('dialog');
-    await sheet.getByRole('button', { name: 'Check in' }).click();
+    await tap(sheet.getByRole('button', { name: 'Check in' }));
     await expect(sheet.getByText('Needs connection')).toBeVisible();
-    await sheet.getByRole('button', { name: 'Close' }).click();
+    await tap(sheet.getByRole('button', { name: 'Close' }));
     await expect(page.getByText('Needs connection')).toHaveCount(1);
     await page.context().setOffline(false);
     await expect(page.getByRole('button', { name: /Bryant Park.*Close enough/ })).toBeVisible();
@@ -68,7 +68,7 @@ test('Explore says what it lacks, and what is near', async ({ player }) => {
       ['Park', /Bryant/],
       ['Wellness', /Still/],
     ] as const) {
-      await page.getByRole('radio', { name: filter }).click();
+      await tap(page.getByRole('radio', { name: filter }));
       await expect(rows).toHaveText([name]);
     }
     await expect(page.getByText('© OpenStreetMap contributors')).toBeVisible();

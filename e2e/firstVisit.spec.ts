@@ -1,4 +1,4 @@
-import { tab } from './support/controls';
+import { tab, tap } from './support/controls';
 import { holdBack } from './support/holdBack';
 import { expect, test } from './support/test';
 
@@ -21,7 +21,7 @@ test('a first visit shows a splash, and signing in waits for neither fonts nor S
   });
   const { email } = await newAccount();
   await page.getByLabel('Email').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
+  await tap(page.getByRole('button', { name: 'Send code' }));
   await page.getByLabel('6-digit code').fill(await server.codeFor(email));
 
   sendTheRest();

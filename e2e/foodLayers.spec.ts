@@ -1,5 +1,6 @@
-import { button, field, heading, radio, region, shown } from './support/controls';
+import { button, field, heading, press, radio, region, shown, tap } from './support/controls';
 import { entry, openRow, row, searchFor } from './support/food';
+import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
 test('a search can be left, or left open', async ({ setClock, newAccount, signIn }) => {
@@ -12,7 +13,7 @@ test('a search can be left, or left open', async ({ setClock, newAccount, signIn
     await openRow(page, 'Banana');
     await expect(heading(page, 'Diary')).toHaveCount(0);
 
-    await button(page, 'Back').click();
+    await press(page, 'Back');
     await expect(page).toHaveURL(/search/);
     await page.goBack();
     await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
@@ -25,7 +26,7 @@ test('a search can be left, or left open', async ({ setClock, newAccount, signIn
     async function addAt(now: string, meal: string, expected: string) {
       await setClock(now);
       await expect(button(page, `Meal: ${meal}`)).toBeVisible();
-      await button(page, 'Add Maple crunch bar').first().click();
+      await tap(button(page, 'Add Maple crunch bar').first());
       await expect(shown(page, /added to .* · 1 bar \(40 g\) · 150 kcal$/)).toBeVisible();
       await expect.poll(saved).toContain(expected);
     }
@@ -33,8 +34,8 @@ test('a search can be left, or left open', async ({ setClock, newAccount, signIn
     await searchFor(page, 'maple crunch bar');
     await addAt('2027-03-10T12:30:00Z', 'Lunch', '2027-03-10 lunch');
     await addAt('2027-03-11T00:30:00Z', 'Snack', '2027-03-11 snack');
-    await button(page, 'Meal: Snack').click();
-    await radio(page, 'Dinner').click();
+    await press(page, 'Meal: Snack');
+    await tap(radio(page, 'Dinner'));
     await addAt('2027-03-12T08:00:00Z', 'Dinner', '2027-03-11 dinner');
   });
 });
@@ -52,8 +53,8 @@ test('a row saved at the foot of a long day is in view, and the diary can be use
   const page = await signIn(account);
   await searchFor(page, 'banana');
   await openRow(page, 'Banana');
-  await radio(page, 'Snack').click();
-  await button(page, 'Save').click();
+  await tap(radio(page, 'Snack'));
+  await press(page, 'Save');
 
   await expect(button(page, 'Undo')).toBeVisible();
   await expect(row(region(page, 'Snack'), 'Banana')).toBeInViewport({ ratio: 1 });
@@ -71,18 +72,18 @@ test('a half-filled form beneath the picker can still be kept', async ({
   const account = await newAccount();
   await account.seed('reminder', { type: 'food', time: '12:00', weekdays: [3], enabled: true });
   const page = await signIn(account);
-  await page.goto('/habits/edit');
+  await followLink(page, '/habits/edit');
   await field(page, 'Name').fill('Stretch');
 
   await setClock('2027-03-10T12:00:00Z');
-  await page.getByRole('alert').getByRole('button').first().click();
+  await tap(page.getByRole('alert').getByRole('button').first());
   await field(page, 'Search foods').fill('banana');
   await openRow(page, 'Banana');
-  await button(page, 'Save').click({ delay: 300 });
-  await button(page, 'Keep editing').click();
+  await tap(button(page, 'Save'), { delay: 300 });
+  await press(page, 'Keep editing');
 
-  await button(page, 'Back').click();
-  await button(page, 'Back').click();
+  await press(page, 'Back');
+  await press(page, 'Back');
   await expect(field(page, 'Name')).toHaveValue('Stretch');
   await expect.poll(() => account.records('foodEntry')).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { button, field, heading, radio, region, shown } from './support/controls';
+import { button, field, heading, press, radio, region, shown, tap } from './support/controls';
 import { openDiary, openRow, row, searchFor, typeCode } from './support/food';
 import { expect, test } from './support/test';
 
@@ -7,7 +7,7 @@ test('codes scanned with no connection wait in their meal, and take one tap once
   holdUp,
 }) => {
   const { page } = player;
-  await button(page, 'Scan barcode').click();
+  await press(page, 'Scan barcode');
   await page.route('**/foods/barcode/*', (route) =>
     route.fulfill({ contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' }),
   );
@@ -15,41 +15,39 @@ test('codes scanned with no connection wait in their meal, and take one tap once
   await expect(shown(page, 'Needs connection')).toBeVisible();
   await expect(shown(page, '4006381333931 is kept in')).toBeVisible();
   await expect(page.locator('video')).toBeVisible();
-  await button(page, 'Close').click();
+  await press(page, 'Close');
 
   await page.unrouteAll();
   await page.context().setOffline(true);
   holdUp('upca', '036000291452');
-  await button(page, 'Scan barcode').click();
+  await press(page, 'Scan barcode');
   await expect(shown(page, '036000291452 is kept in')).toBeVisible();
-  await button(page, 'Try again').click();
-  await button(page, 'Close').click();
+  await press(page, 'Try again');
+  await press(page, 'Close');
   await openDiary(page);
   await expect(shown(page, /^To look up/)).toHaveCount(2);
 
   await page.context().setOffline(false);
   await expect.poll(() => player.records('codeToLookUp')).toHaveLength(2);
   await expect(region(page, 'Day total')).toContainText(/^0 \//);
-  await button(page, 'Add Maple crunch bar').click();
+  await press(page, 'Add Maple crunch bar');
   await expect(region(page, 'Day total')).toContainText(/^150 \//);
   await expect(button(page, 'Add Maple crunch bar')).toHaveCount(0);
-  await button(page, 'Undo').click();
+  await press(page, 'Undo');
   await expect(region(page, 'Day total')).toContainText(/^0 \//);
-  await button(page, 'Remove Maple crunch bar').click();
+  await press(page, 'Remove Maple crunch bar');
 
   holdUp('ean13', '4006381333931');
-  await button(page, /Not in the catalogue/).click();
+  await press(page, /Not in the catalogue/);
   await field(page, 'Name').fill('Rice cakes');
   await field(page, 'Calories').fill('35');
   await field(page, 'Amount eaten').fill('2');
-  await page
-    .getByRole('radiogroup', { name: 'Meal' })
-    .getByRole('radio', { checked: false })
-    .first()
-    .click();
-  await button(page, 'Save and scan next').click();
-  await button(page, 'Add the same again').click();
-  await button(page, 'Save').click();
+  await tap(
+    page.getByRole('radiogroup', { name: 'Meal' }).getByRole('radio', { checked: false }).first(),
+  );
+  await press(page, 'Save and scan next');
+  await press(page, 'Add the same again');
+  await press(page, 'Save');
   await expect(region(page, 'Day total')).toContainText(/^140 \//);
   await expect.poll(() => player.records('codeToLookUp')).toEqual([]);
 });
@@ -62,13 +60,13 @@ test('the picker keeps a named portion, switches to raw, and says what it does n
   const preview = region(page, 'Preview');
   await searchFor(page, 'skyr');
   await openRow(page, 'Vanilla skyr yogurt');
-  await button(page, 'Name a portion').click();
+  await press(page, 'Name a portion');
   await field(page, 'Name').fill('my bowl');
   await field(page, 'It holds').fill('320');
-  await button(page, 'Keep this portion').click();
+  await press(page, 'Keep this portion');
   await expect(radio(page, 'my bowl (320 g)')).toBeChecked();
-  await radio(page, '1 pot (125 g)').click();
-  await button(page, 'Save and add more').click();
+  await tap(radio(page, '1 pot (125 g)'));
+  await press(page, 'Save and add more');
   await field(page, 'Search foods').fill('my bowl of skyr');
   await expect(row(page, 'Vanilla skyr yogurt').first()).toContainText('256 kcal');
 
@@ -78,7 +76,7 @@ test('the picker keeps a named portion, switches to raw, and says what it does n
     await page.route('**/foods/barcode/*', (route) =>
       route.fulfill({ json: { ...bar, ...changes } }),
     );
-    await button(page, 'Scan barcode').click();
+    await press(page, 'Scan barcode');
     await typeCode(page, '036000291452');
   }
 
@@ -95,13 +93,13 @@ test('the picker keeps a named portion, switches to raw, and says what it does n
     grade: 'A',
   });
   await expect(shown(page, 'check the packet')).toBeVisible();
-  await radio(page, '1 cup (90 g), estimated').click();
+  await tap(radio(page, '1 cup (90 g), estimated'));
   await expect(shown(page, 'weight is estimated')).toBeVisible();
-  await radio(page, 'g').click();
-  await radio(page, 'Cooked').click();
+  await tap(radio(page, 'g'));
+  await tap(radio(page, 'Cooked'));
   await expect(heading(page, 'Maple crunch bar')).toBeVisible();
   await expect(preview).toContainText(/^337.5 kcal.*90 g/);
-  await button(page, 'Back').click();
+  await press(page, 'Back');
 
   await scanAs({
     id: 'later:2',
@@ -112,7 +110,7 @@ test('the picker keeps a named portion, switches to raw, and says what it does n
     menuYear: 2018,
   });
   await expect(shown(page, /^Larkfield, 2018 menu$/)).toBeVisible();
-  await button(page, 'More').click();
+  await press(page, 'More');
   await expect(preview).toContainText(/^300 kcal.*2 itemsProtein/);
   await expect(radio(page, 'g')).toHaveCount(0);
 });

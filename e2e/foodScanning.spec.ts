@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
-import { button, field, heading, radio, region, shown } from './support/controls';
+import { field, heading, press, radio, region, shown } from './support/controls';
 import { row, typeCode } from './support/food';
 import { expect, test } from './support/test';
 
-const scan = (page: Page) => button(page, 'Scan barcode').click();
-const back = (page: Page) => button(page, 'Back').click();
+const scan = (page: Page) => press(page, 'Scan barcode');
+const back = (page: Page) => press(page, 'Back');
 
 test('Acceptance check 3: Unknown barcode', async ({ player, holdUp }) => {
   const { page } = player;
@@ -16,7 +16,7 @@ test('Acceptance check 3: Unknown barcode', async ({ player, holdUp }) => {
 
   await field(page, 'Name').fill('Rice cakes');
   await field(page, 'Calories').fill('35');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(row(page, 'Rice cakes')).toContainText('+5 XP');
 
   // From now on the phone knows it by itself.
@@ -31,24 +31,24 @@ test('a product that is scanned again is known', async ({ player, holdUp }) => {
   await test.step('"Save and scan next" passes over the product just saved', async () => {
     holdUp('upce', '04963406');
     await scan(page);
-    await button(page, 'Save and scan next').click();
+    await press(page, 'Save and scan next');
     await expect(shown(page, 'That one is saved')).toBeVisible();
-    await button(page, 'Add the same again').click();
+    await press(page, 'Add the same again');
     await expect(heading(page, 'Classic cola')).toBeVisible();
 
     holdUp('upca', '036000291452');
-    await button(page, 'Save and scan next').click();
+    await press(page, 'Save and scan next');
     await expect(heading(page, 'Maple crunch bar')).toBeVisible();
-    await button(page, 'Save').click();
+    await press(page, 'Save');
     await expect(region(page, 'Day total')).toContainText('426.9 / 2,000 kcal');
   });
 
   await test.step('a product whose numbers were fixed scans as the own copy', async () => {
     holdUp('upce', '04963406');
     await scan(page);
-    await button(page, 'Fix these numbers').click();
+    await press(page, 'Fix these numbers');
     await field(page, 'Calories').fill('150');
-    await button(page, 'Save').click();
+    await press(page, 'Save');
     await expect(shown(page, /^Your own food$/)).toBeVisible();
     await back(page);
 
@@ -95,7 +95,7 @@ test('every code is read, whatever fails on the way', async ({ player, holdUp, f
     await expect(shown(page, 'The barcode reader did not load')).toBeVisible();
     faults.length = 0;
     await page.unrouteAll();
-    await button(page, 'Try again').click();
+    await press(page, 'Try again');
     await expect(heading(page, 'Mint pastilles')).toBeVisible();
     await back(page);
   });
@@ -105,7 +105,7 @@ test('every code is read, whatever fails on the way', async ({ player, holdUp, f
     holdUp('ean8', '96385074');
     await scan(page);
     await expect(shown(page, 'Needs connection')).toBeVisible();
-    await button(page, 'Manual entry').click();
+    await press(page, 'Manual entry');
     await expect(field(page, 'Barcode')).toHaveValue('96385074');
     await expect(shown(page, 'not in the catalogue')).toHaveCount(0);
 
@@ -113,7 +113,7 @@ test('every code is read, whatever fails on the way', async ({ player, holdUp, f
     await scan(page);
     await expect(shown(page, 'Needs connection')).toBeVisible();
     await page.unrouteAll();
-    await button(page, 'Try again').click();
+    await press(page, 'Try again');
     await expect(heading(page, 'Mint pastilles')).toBeVisible();
     await back(page);
   });
@@ -154,8 +154,8 @@ test('with the camera denied, the code can still be typed', async ({ player }) =
   });
   await typeCode(page, '96385074');
   await expect(heading(page, 'Mint pastilles')).toBeVisible();
-  await button(page, 'Save and scan next').click();
-  await button(page, 'Add the same again').click();
-  await button(page, 'Save').click();
+  await press(page, 'Save and scan next');
+  await press(page, 'Add the same again');
+  await press(page, 'Save');
   await expect(row(page, 'Mint pastilles')).toHaveCount(2);
 });

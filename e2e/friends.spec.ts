@@ -1,4 +1,4 @@
-import { press, shown, tab } from './support/controls';
+import { press, shown, tab, tap } from './support/controls';
 import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
@@ -14,23 +14,23 @@ const meals = (date, count) =>
 test('Acceptance check 9: Nudge limit and deep link', async ({ newAccount, signIn, newPage }) => {
   const [a, b] = [await newAccount(), await newAccount()];
   const pageA = await signIn(a);
-  await tab(pageA, 'Friends').click();
+  await tap(tab(pageA, 'Friends'));
   await pageA.getByLabel('Search by username').fill(b.username);
   await press(pageA, `Add ${b.username}`);
   await expect(shown(pageA, 'Cancel request')).toBeVisible();
 
   const pageB = await signIn(b, await newPage());
-  await pageB.getByRole('button', { name: /Friend request/ }).click();
+  await tap(pageB.getByRole('button', { name: /Friend request/ }));
   await press(pageB, `Accept ${a.username}`);
   await expect(pageB.getByRole('heading', { name: 'Your friends' })).toBeVisible();
 
-  await pageA.getByRole('button', { name: new RegExp(`^${b.username}`) }).click();
+  await tap(pageA.getByRole('button', { name: new RegExp(`^${b.username}`) }));
   await press(pageA, 'Nudge');
   await expect(shown(pageA, `You nudged ${b.username}`)).toBeVisible();
   await press(pageA, 'Nudge');
   await expect(shown(pageA, /^Already nudged. Try again in 12 hours/)).toBeVisible();
 
-  await pageB.getByRole('button', { name: new RegExp(`^${a.username} nudged you`) }).click();
+  await tap(pageB.getByRole('button', { name: new RegExp(`^${a.username} nudged you`) }));
   await expect(pageB.getByRole('heading', { name: a.username })).toBeVisible();
   await expect(pageB).toHaveURL(`/player/${a.id}`);
 });
@@ -51,14 +51,14 @@ test('claims pay, a level-up shows, and friends see it in the feed and on the bo
 
   await press(page, 'Claim the daily reward');
   await expect(shown(page, 'Claimed. Come back tomorrow.')).toBeVisible();
-  await page.getByRole('button', { name: /^Claim: Log \d foods/ }).click();
+  await tap(page.getByRole('button', { name: /^Claim: Log \d foods/ }));
   await expect(shown(page, 'Level up! You reached level 2')).toBeVisible();
 
   const friendsPage = await signIn(b, await newPage());
   await followLink(friendsPage, '/feed');
   await expect(shown(friendsPage, `${a.username} reached level 2`)).toBeVisible();
   await followLink(friendsPage, '/leaderboard');
-  await friendsPage.getByRole('radio', { name: 'Friends' }).click();
+  await tap(friendsPage.getByRole('radio', { name: 'Friends' }));
   await expect(friendsPage.getByRole('button', { name: `Rank 1, ${a.username}` })).toBeVisible();
   await expect(
     friendsPage.getByRole('button', { name: `Rank 2, ${b.username} (you), 0 XP` }),

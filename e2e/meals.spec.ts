@@ -1,4 +1,4 @@
-import { button, field, heading, radio, region, shown } from './support/controls';
+import { button, field, heading, press, radio, region, shown, tap } from './support/controls';
 import { entry, openRow, row, searchFor } from './support/food';
 import { expect, test } from './support/test';
 
@@ -24,11 +24,11 @@ test('a line of foods becomes one card, changed in place, saved and undone as on
     await expect(card.getByRole('group')).toHaveCount(5);
     await expect(row(card, '2 eggs')).toContainText(/Egg143 kcal.*2 .*eggs/);
     await expect(card).toContainText('to Dinner · Yesterday');
-    await button(page, 'Add all').click();
+    await press(page, 'Add all');
     await expect(region(page, 'Dinner').getByRole('group')).toHaveCount(5);
     expect(calls).toHaveLength(1);
     await expect.poll(entries).toMatchObject(Array(5).fill({ date: YESTERDAY, meal: 'dinner' }));
-    await button(page, 'Undo').click();
+    await press(page, 'Undo');
     await expect.poll(entries).toEqual([]);
   });
 
@@ -52,37 +52,35 @@ test('a line of foods becomes one card, changed in place, saved and undone as on
   await test.step('changes to rows outlast more typing', async () => {
     await search.fill('2 eggs\na banana\nan apple');
     await expect(card).toContainText('to Lunch · Today');
-    await row(card, '2 eggs').getByText('Egg', { exact: true }).click();
+    await tap(row(card, '2 eggs').getByText('Egg', { exact: true }));
     await field(page, 'Quantity').fill('3');
-    await row(card, 'a banana').getByText('Banana', { exact: true }).click();
+    await tap(row(card, 'a banana').getByText('Banana', { exact: true }));
     await field(page, 'Swap for').fill('a pear');
-    await button(page, /^Choose Pear,/)
-      .first()
-      .click();
-    await button(page, 'Remove an apple').click();
+    await tap(button(page, /^Choose Pear,/).first());
+    await press(page, 'Remove an apple');
     await search.fill('2 eggs\na banana\nan apple\nzzqxv\nstew 400 kcal');
     await expect(row(card, 'zzqxv')).toContainText('No match');
     await expect(row(card, '2 eggs')).toContainText(/3 .*eggs/);
     await expect(button(page, 'Put back an apple')).toBeVisible();
-    await button(page, 'Back').click();
-    await button(page, 'Keep editing').click();
+    await press(page, 'Back');
+    await press(page, 'Keep editing');
   });
 
   await test.step('words with no food are never dropped unasked', async () => {
     await expect(button(page, 'Add all')).toContainText('1 to check first');
-    await button(page, 'Add all').click();
-    await button(page, 'Find it').click();
-    await button(page, 'Enter it manually').click();
+    await press(page, 'Add all');
+    await press(page, 'Find it');
+    await press(page, 'Enter it manually');
     await expect(field(page, 'Name')).toHaveValue('Zzqxv');
     await field(page, 'Calories').fill('50');
-    await button(page, /^Save/).click();
+    await press(page, /^Save/);
     await expect(row(card, 'zzqxv')).toContainText('50 kcal');
     expect(await entries()).toEqual([]);
 
     await search.fill(`${await search.inputValue()}\nqqzzv`);
-    await expect(row(card, 'qqzzv')).toBeVisible();
-    await button(page, 'Add all').click();
-    await button(page, 'Leave it out').click();
+    await expect(row(card, 'qqzzv')).toContainText('No match');
+    await press(page, 'Add all');
+    await press(page, 'Leave it out');
     await expect
       .poll(entries)
       .toMatchObject([
@@ -100,7 +98,7 @@ test('a line of foods becomes one card, changed in place, saved and undone as on
     await expect(shown(page, 'Not among your foods')).toBeVisible();
     await search.fill('a pear and 1 egg');
     await expect(row(card, '1 egg')).toContainText('71.5 kcal');
-    await button(page, 'Add all').click();
+    await press(page, 'Add all');
     await expect(region(page, 'Lunch').getByRole('group')).toHaveCount(6);
   });
 });
@@ -127,57 +125,57 @@ test('dishes, templates and past meals are found again, and follow a correction'
 
   await test.step('a past meal is named by when it was eaten, and goes to this meal', async () => {
     await searchFor(page, "yesterday's dinner");
-    await button(page, 'Add Dinner · Yesterday').click();
+    await press(page, 'Add Dinner · Yesterday');
     await expect(region(page, 'So far')).toHaveText('Lunch 200 kcal · 25 g protein1,800 kcal left');
   });
 
   await test.step('a pasted list is kept as a dish and logged as one entry', async () => {
     await search.fill('• 400g maple crunch bar, finely chopped\n• 500 g vanilla skyr yogurt');
-    await button(page, 'Keep as a dish').click();
+    await press(page, 'Keep as a dish');
     await field(page, 'Name').fill('Trifle pots');
-    await button(page, 'Save dish').click();
+    await press(page, 'Save dish');
     await expect(shown(page, 'Give the servings or the cooked weight')).toBeVisible();
     const list = field(page, 'Ingredients');
     await list.fill(`${await list.inputValue()}\nServes 4`);
     await expect(field(page, 'Servings')).toHaveValue('4');
     await field(page, 'Cooked weight').fill('1,000');
-    await button(page, 'Save dish').click();
-    await button(page, 'Save').click();
+    await press(page, 'Save dish');
+    await press(page, 'Save');
     await expect(row(lunch, 'Trifle pots')).toContainText('(250 g)475');
   });
 
   await test.step('a correction reaches the dish and the template, but no entry', async () => {
     await searchFor(page, 'maple crunch bar');
     await openRow(page, 'Maple crunch bar');
-    await button(page, 'Fix these numbers').click();
+    await press(page, 'Fix these numbers');
     await field(page, 'Calories').fill('160');
-    await button(page, /^Save/).click();
+    await press(page, /^Save/);
     await expect(heading(page, 'Choose a serving')).toBeVisible();
-    await button(page, 'Back').click();
+    await press(page, 'Back');
     await search.fill('trail snack');
     await expect(row(page, 'Trail snack')).toContainText('320 kcal');
     await search.fill('200g trifle pots');
     await expect(row(page, 'Trifle pots')).toContainText('400 kcal');
-    await button(page, 'Back').click();
+    await press(page, 'Back');
   });
 
   await test.step('its ingredients are edited later', async () => {
-    await button(page, /Your own foods/).click();
-    await button(page, /^Trifle pots/).click();
-    await button(page, 'Remove Vanilla skyr yogurt').click();
+    await press(page, /Your own foods/);
+    await press(page, /^Trifle pots/);
+    await press(page, 'Remove Vanilla skyr yogurt');
     await field(page, 'More ingredients').fill('custard 200 kcal');
     await expect(button(page, 'Save dish')).toContainText('450 kcal');
-    await button(page, 'Save dish').click();
+    await press(page, 'Save dish');
     await expect(button(page, /^Trifle pots/)).toContainText('450 kcal');
-    await button(page, 'Back').click();
+    await press(page, 'Back');
     await expect(row(lunch, 'Trifle pots')).toContainText('(250 g)475');
   });
 
   await test.step('a meal is copied to any other, with the dish as it is now', async () => {
-    await button(page, 'More for lunch').click();
-    await button(page, /^Copy to another meal/).click();
-    await radio(page, 'Dinner').click();
-    await button(page, 'Copy to Dinner · Tomorrow').click();
+    await press(page, 'More for lunch');
+    await press(page, /^Copy to another meal/);
+    await tap(radio(page, 'Dinner'));
+    await press(page, 'Copy to Dinner · Tomorrow');
     await expect(button(page, 'Date: Tomorrow')).toBeVisible();
     await expect(region(page, 'Dinner')).toContainText('Dinner650 kcal');
   });

@@ -7,7 +7,7 @@ import { createAccount } from './support/account';
 import { press } from './support/controls';
 import { searchFor } from './support/food';
 import { startTestServer } from './support/server';
-import { pauseBetweenClicks } from './support/taps';
+import { steady } from './support/steadyBrowser';
 import { enterCode } from './support/test';
 
 const output = (program, ...args) => execFileSync(program, args, { encoding: 'utf8' }).trim();
@@ -30,7 +30,7 @@ test('the packed command serves the app outside the checkout, and a meal can be 
 
   const server = await startTestServer({ WEB_DIR: '' }, command);
   const { email, me } = await createAccount(server);
-  await pauseBetweenClicks(page.context());
+  await steady(page.context());
   await enterCode(page, server, email);
   await searchFor(page, 'a banana and 2 eggs');
   await press(page, 'Add all');

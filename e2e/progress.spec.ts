@@ -1,17 +1,14 @@
 import { datesUpTo } from '@tracker/core/dates';
-import { press, radio, shown, tab } from './support/controls';
+import { press, radio, shown, tab, tap } from './support/controls';
 import { followLink } from './support/links';
-import { expect, test } from './support/test';
+import { expect, test, TODAY } from './support/test';
 
-const TODAY = '2027-03-10';
 const LONG_AGO = '2026-12-01T09:00:00Z';
 
 test('past days keep their own figures, and a late check mends a long streak', async ({
   newAccount,
   signIn,
-  setClock,
 }) => {
-  await setClock(`${TODAY}T09:00:00Z`);
   const account = await newAccount({ weightUnit: 'lb', waterGoalMl: 2000, calorieGoal: 1800 });
   const habits = ['Stretch', 'Read'].map((name) => ({ name, icon: 'leaf' }));
   const [stretch, read] = await account.seed('habit', habits, LONG_AGO);
@@ -48,18 +45,18 @@ test('past days keep their own figures, and a late check mends a long streak', a
 
   await followLink(page, `/habits/${stretch.id}`);
   const { totalXp } = await account.me();
-  await page.getByRole('button', { name: /\b9 March 2027/ }).click();
+  await tap(page.getByRole('button', { name: /\b9 March 2027/ }));
   await expect(page.getByRole('group', { name: 'Best streak: 46 days' })).toBeVisible();
   await expect.poll(() => account.records('habitCheck')).toHaveLength(46);
   expect(await account.me()).toMatchObject({ totalXp });
   await page.goto('/');
-  await page.getByRole('button', { name: /Stretch.*Streak: 46 days/ }).click();
+  await tap(page.getByRole('button', { name: /Stretch.*Streak: 46 days/ }));
   await press(page, 'Archive habit');
   await press(page, 'Back');
 
-  await tab(page, 'Progress').click();
+  await tap(tab(page, 'Progress'));
   const tapFirstDay = (name) =>
-    page.getByRole('img', { name }).click({ position: { x: 60, y: 80 } });
+    tap(page.getByRole('img', { name }), { position: { x: 60, y: 80 } });
   await tapFirstDay('Calories chart');
   await expect(shown(page, 'Thu 4 Mar: 700 kcal · goal 1,800 kcal')).toBeVisible();
   await tapFirstDay('Water chart');
@@ -67,6 +64,6 @@ test('past days keep their own figures, and a late check mends a long streak', a
   for (const average of ['12 reps', '30 min', '3.11 mi', '83% on 6 days']) {
     await expect(shown(page, `Average ${average}`)).toBeVisible();
   }
-  await radio(page, '90 days').click();
+  await tap(radio(page, '90 days'));
   await expect(shown(page, 'Average 28% on 89 days')).toBeVisible();
 });

@@ -1,22 +1,23 @@
+import { tap } from './support/controls';
 import { followLink } from './support/links';
 import { expect, test } from './support/test';
 
 test('Acceptance check 10: Weekday reminder', async ({ newAccount, signIn, setClock }) => {
   await setClock('2031-03-02T20:00:00Z');
   const page = await signIn(await newAccount());
-  await page.getByRole('button', { name: 'Reminders' }).click();
-  await page.getByRole('button', { name: 'Add reminder' }).click();
-  await page.getByRole('radio', { name: 'Water' }).click();
+  await tap(page.getByRole('button', { name: 'Reminders' }));
+  await tap(page.getByRole('button', { name: 'Add reminder' }));
+  await tap(page.getByRole('radio', { name: 'Water' }));
   await page.getByLabel('Time', { exact: true }).fill('08:00');
-  await page.getByRole('checkbox', { name: 'Monday' }).click();
-  await page.getByRole('checkbox', { name: 'Wednesday' }).click();
-  await page.getByRole('button', { name: 'Save reminder' }).click();
+  await tap(page.getByRole('checkbox', { name: 'Monday' }));
+  await tap(page.getByRole('checkbox', { name: 'Wednesday' }));
+  await tap(page.getByRole('button', { name: 'Save reminder' }));
   await expect(page.getByText('08:00 · Mon, Wed')).toBeVisible();
   const notice = page.getByRole('alert').getByRole('button', { name: 'Drink water' });
   await expect(notice).toBeHidden();
 
   await setClock('2031-03-03T08:00:00Z');
-  await notice.click();
+  await tap(notice);
   await expect(page).toHaveURL('/water');
 });
 
@@ -28,16 +29,16 @@ test('reminders are kept as they were set', async ({ newAccount, signIn, setCloc
 
   await test.step('a reminder that is off is edited, deleted and brought back', async () => {
     const row = page.getByRole('button', { name: /^Log food/ });
-    await page.getByRole('button', { name: 'Reminders' }).click();
-    await row.click();
+    await tap(page.getByRole('button', { name: 'Reminders' }));
+    await tap(row);
     await page.getByLabel('Time', { exact: true }).fill('19:15');
-    await page.getByRole('button', { name: 'Save reminder' }).click();
+    await tap(page.getByRole('button', { name: 'Save reminder' }));
     await expect(row).toContainText('19:15 · Sat');
 
-    await row.click();
-    await page.getByRole('button', { name: 'Delete reminder' }).click();
+    await tap(row);
+    await tap(page.getByRole('button', { name: 'Delete reminder' }));
     await expect(page.getByText('No reminders yet')).toBeVisible();
-    await page.getByRole('button', { name: 'Undo' }).click();
+    await tap(page.getByRole('button', { name: 'Undo' }));
     await expect(row).toBeVisible();
     await expect
       .poll(() => player.records('reminder'))
@@ -47,16 +48,16 @@ test('reminders are kept as they were set', async ({ newAccount, signIn, setCloc
   await test.step('a one-time reminder must lie ahead, and then switches itself off', async () => {
     const save = page.getByRole('button', { name: 'Save reminder' });
     await followLink(page, '/reminders/edit');
-    await page.getByRole('radio', { name: 'Custom' }).click();
-    await page.getByRole('radio', { name: 'Once' }).click();
-    await save.click();
+    await tap(page.getByRole('radio', { name: 'Custom' }));
+    await tap(page.getByRole('radio', { name: 'Once' }));
+    await tap(save);
     await expect(page.getByText('A custom reminder needs a label')).toBeVisible();
     await expect(page.getByText('That time has passed')).toBeVisible();
 
     await page.getByLabel('Label').fill('Book a swim');
-    await page.getByRole('button', { name: 'Date,' }).click();
-    await page.getByRole('button', { name: 'Monday 3 March 2031' }).click();
-    await save.click();
+    await tap(page.getByRole('button', { name: 'Date,' }));
+    await tap(page.getByRole('button', { name: 'Monday 3 March 2031' }));
+    await tap(save);
     await expect(page.getByRole('switch', { name: 'Book a swim' })).toBeChecked();
 
     await setClock('2031-03-03T08:00:00Z');

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
-import { button, field, shown } from './support/controls';
+import { field, press, shown } from './support/controls';
 import { openDiary, row, searchFor } from './support/food';
+import { returnToApp } from './support/links';
 import { expect, test } from './support/test';
 
 async function fillManualEntry(page: Page, name: string) {
   await searchFor(page, 'zzzz');
-  await button(page, 'Manual entry').click();
+  await press(page, 'Manual entry');
   await field(page, 'Name').fill(name);
   await field(page, 'Calories').fill('420');
 }
@@ -19,12 +20,13 @@ test("any text survives the browser's database, the server and a second device",
   const { page } = player;
   await page.route('**/sync', (route) => route.abort());
   await fillManualEntry(page, name);
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(row(page, name)).toContainText('Not synced yet');
   await page.reload();
   await expect(row(page, name)).toContainText('Not synced yet');
 
   await page.unrouteAll();
+  await returnToApp(page);
   await expect.poll(() => player.records('foodEntry')).toMatchObject([{ name }]);
   const second = await signIn(player, await newPage());
   await openDiary(second);
@@ -43,12 +45,12 @@ test('a browser that is out of space says so, and saves once there is room', asy
   // An open file keeps the room that it was granted before.
   await page.reload();
   await fillManualEntry(page, 'Lentil stew');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(shown(page, /Not saved: this device may be out of space/)).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Lentil stew');
 
   await setQuota();
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(row(page, 'Lentil stew')).toContainText('+5 XP');
   await page.reload();
   await expect(row(page, 'Lentil stew')).toHaveCount(1);

@@ -1,7 +1,8 @@
-import { button, field, shown } from './support/controls';
+import { field, press, shown, tap } from './support/controls';
 import { searchFor } from './support/food';
 import { holdBack } from './support/holdBack';
 import { followLink, returnToApp } from './support/links';
+import { shiftClockOf } from './support/steadyBrowser';
 import { enterCode, expect, test } from './support/test';
 
 test('a refused change shows its reason, and can be tried again or discarded', async ({
@@ -12,26 +13,26 @@ test('a refused change shows its reason, and can be tried again or discarded', a
   const habits = Array.from({ length: 28 }, (_, index) => ({ name: `H${index}`, icon: 'walk' }));
   const [first] = await player.seed('habit', habits);
   const page = await signIn(player);
-  await page.getByRole('button', { name: 'Habits', exact: true }).click();
+  await tap(page.getByRole('button', { name: 'Habits', exact: true }));
 
   // Another device fills the last places while this one is offline.
   await page.context().setOffline(true);
   for (const name of ['Read', 'Floss']) {
-    await page.getByRole('button', { name: /(Add|New) habit/ }).click();
+    await tap(page.getByRole('button', { name: /(Add|New) habit/ }));
     await page.getByRole('textbox', { name: 'Name' }).fill(name);
-    await page.getByRole('button', { name: /^Save/ }).click();
+    await tap(page.getByRole('button', { name: /^Save/ }));
     await expect(page.getByRole('checkbox', { name })).toBeVisible();
   }
   await player.seed('habit', habits.slice(0, 2));
   await page.context().setOffline(false);
 
-  await page.getByRole('button', { name: 'Review' }).click();
+  await tap(page.getByRole('button', { name: 'Review' }));
   await expect(page.getByRole('main').getByText('up to 30 active habits')).toHaveCount(2);
   await player.seed('habit', { ...first, archived: true });
-  await page.getByRole('button', { name: 'Try again' }).first().click();
+  await tap(page.getByRole('button', { name: 'Try again' }).first());
   await expect(page.getByText('Habit: Read')).toBeHidden();
-  await page.getByRole('button', { name: 'Discard' }).click();
-  await page.getByRole('button', { name: 'Discard change' }).click();
+  await tap(page.getByRole('button', { name: 'Discard' }));
+  await tap(page.getByRole('button', { name: 'Discard change' }));
   await expect(page.getByText('Nothing to review')).toBeVisible();
 
   const names = async () => (await player.records('habit')).map(({ name }) => name);
@@ -62,6 +63,7 @@ test('a long history shows its progress, and today, while it arrives', async ({
 
 test('a server fault, a Wi-Fi login and a wrong clock are each told as what they are', async ({
   player,
+  server,
   faults,
 }) => {
   const { page } = player;
@@ -78,13 +80,13 @@ test('a server fault, a Wi-Fi login and a wrong clock are each told as what they
   await expect(shown(page, /^Offline/)).toBeVisible();
 
   await page.unrouteAll();
-  await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + 3 * 86_400_000);
+  await shiftClockOf(page.context(), server.clockShift() + 3 * 86_400_000);
   await returnToApp(page);
   await expect(shown(page, "This device's date is 3 days ahead")).toBeVisible();
 
   await followLink(page, '/settings');
-  await button(page, 'Sign out everywhere').click();
-  await button(page, 'Sign out all devices').click();
+  await press(page, 'Sign out everywhere');
+  await press(page, 'Sign out all devices');
   await expect(field(page, 'Email')).toBeVisible();
   await expect(player.records('habit')).rejects.toThrow('401');
   expect(faults.splice(0).filter((fault) => !fault.includes('status of 503'))).toEqual([]);

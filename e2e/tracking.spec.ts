@@ -1,9 +1,6 @@
-import { press, shown, tab } from './support/controls';
+import { press, shown, tab, tap } from './support/controls';
 import { followLink } from './support/links';
-import { expect, test } from './support/test';
-
-const TODAY = '2027-03-10';
-test.beforeEach(({ setClock }) => setClock(`${TODAY}T09:00:00Z`));
+import { expect, test, TODAY } from './support/test';
 
 test('Acceptance check 5: Habit streak', async ({ newAccount, signIn }) => {
   const account = await newAccount();
@@ -12,9 +9,9 @@ test('Acceptance check 5: Habit streak', async ({ newAccount, signIn }) => {
   await account.seed('habitCheck', { habitId: habit.id, date: '2027-03-09' }, yesterday);
   const page = await signIn(account);
   await followLink(page, '/habits');
-  await page.getByRole('button', { name: /Stretch.*Streak: 1 day/ }).click();
+  await tap(page.getByRole('button', { name: /Stretch.*Streak: 1 day/ }));
 
-  await page.getByRole('checkbox', { name: 'Stretch done today' }).click();
+  await tap(page.getByRole('checkbox', { name: 'Stretch done today' }));
   await expect(page.getByRole('group', { name: 'Streak: 2 days', exact: true })).toBeVisible();
   await expect(page.getByRole('group', { name: 'Last 30 days: 100%' })).toBeVisible();
   await expect(page.getByRole('button', { name: /, done$/ })).toHaveText(['9', '10']);
@@ -89,9 +86,9 @@ test('a player with many habits tracks meals and weight', async ({ newAccount, s
   const page = await signIn(account);
 
   await test.step('charts average over logged days only, for the chosen period', async () => {
-    await tab(page, 'Progress').click();
+    await tap(tab(page, 'Progress'));
     await expect(shown(page, 'Average 1,500 kcal on 2 logged days')).toBeVisible();
-    await page.getByRole('radio', { name: '30 days' }).click();
+    await tap(page.getByRole('radio', { name: '30 days' }));
     await expect(shown(page, 'Average 2,000 kcal on 3 logged days')).toBeVisible();
     await expect(shown(page, 'Average 15 XP on 1 logged day')).toBeVisible();
   });
@@ -106,10 +103,10 @@ test('a player with many habits tracks meals and weight', async ({ newAccount, s
     const chart = page.getByRole('img', { name: /Latest 181.3 lb.*goal 165.35 lb/ });
     await expect(chart).toContainText(/^185180175170165/);
 
-    await page.getByRole('button', { name: /^Today.*181.3 lb/ }).click();
+    await tap(page.getByRole('button', { name: /^Today.*181.3 lb/ }));
     await page.getByRole('dialog').getByRole('textbox', { name: 'Weight' }).fill('180');
     await press(page, 'Save changes');
-    await page.getByRole('button', { name: /^Today.*180 lb/ }).click();
+    await tap(page.getByRole('button', { name: /^Today.*180 lb/ }));
     await press(page, 'Delete entry');
     await expect.poll(() => account.records('weightEntry')).toEqual([]);
   });

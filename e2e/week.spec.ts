@@ -1,4 +1,5 @@
 import { datesUpTo } from '@tracker/core/dates';
+import { tap } from './support/controls';
 import { returnToApp } from './support/links';
 import { expect, test } from './support/test';
 
@@ -14,7 +15,7 @@ test('a week of evenings in an app left open: days turn, the streak grows, and a
   await setClock(`${week[0]}T19:00:00-08:00`);
   const account = await newAccount();
   const page = await signIn(account);
-  const press = (name) => page.getByRole('button', { name }).first().click();
+  const pressFirst = (name) => tap(page.getByRole('button', { name }).first());
   const streak = (days) => page.getByRole('group', { name: `Streak: ${days} day` });
   async function returnOn(date) {
     await setClock(`${date}T19:00:00-08:00`);
@@ -24,12 +25,12 @@ test('a week of evenings in an app left open: days turn, the streak grows, and a
   for (const [day, date] of week.entries()) {
     await returnOn(date);
     await expect(page.getByRole('main')).toContainText('2,000 left');
-    await press(/^Search/);
+    await pressFirst(/^Search/);
     if (day === 0) await page.getByRole('textbox').fill('salmon');
-    await press(/^Add .*Salmon/);
-    await press('Back');
+    await pressFirst(/^Add .*Salmon/);
+    await pressFirst('Back');
     await expect(streak(day + 1)).toBeVisible();
-    await press('Claim the daily reward');
+    await pressFirst('Claim the daily reward');
     await expect(page.getByText('Claimed. Come back tomorrow.')).toBeVisible();
   }
   expect((await account.records('foodEntry')).map(({ date, meal }) => [date, meal])).toEqual(

@@ -1,8 +1,6 @@
-import { button, field, press, shown } from './support/controls';
+import { button, field, press, shown, tap } from './support/controls';
 import { followLink } from './support/links';
 import { expect, test } from './support/test';
-
-test.beforeEach(({ setClock }) => setClock('2027-03-10T09:00:00Z'));
 
 async function addExercise(page, typed, name) {
   await press(page, 'Add exercise');
@@ -45,14 +43,14 @@ test('Acceptance check 4: Personal record', async ({ newAccount, signIn }) => {
   );
 
   await press(page, 'Done');
-  await page.getByRole('button', { name: /Bench press.*1 record/ }).click();
+  await tap(page.getByRole('button', { name: /Bench press.*1 record/ }));
   await press(page, 'Delete workout');
   await expect.poll(account.me).toMatchObject({ totalXp: 30 });
   expect(await account.records('personalRecord')).toEqual([]);
   await press(page, 'Undo');
   await expect.poll(account.me).toMatchObject({ totalXp: 85 });
 
-  await page.getByRole('button', { name: /Bench press.*1 record/ }).click();
+  await tap(page.getByRole('button', { name: /Bench press.*1 record/ }));
   await press(page, 'Edit workout');
   await press(page, 'Set 1: 65 kg × 5');
   await enterSet(page, { Weight: '56' }, 'Save set');
@@ -91,7 +89,7 @@ test('a routine is followed in order, in pounds, through a restart', async ({
   await press(page, 'Save routine');
   await expect(shown(page, 'A routine needs at least one exercise')).toBeVisible();
   await addExercise(page, 'Sled push', 'Create “Sled push”');
-  await page.getByRole('radio', { name: 'Cardio' }).click();
+  await tap(page.getByRole('radio', { name: 'Cardio' }));
   await press(page, 'Save exercise');
   await addExercise(page, 'front squats', 'Front squat');
   await press(page, 'Fewer sets of Front squat');

@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { expect } from '@playwright/test';
+import { tap } from './controls';
 
 /** These show only after a choice made on another screen. */
 const REACHED_BY_TAPS = ['/food/serving', '/food/fix', '/workout/active'];
@@ -34,16 +35,13 @@ export async function visitEveryScreen(page, ids, inspect, open = (route) => pag
   const peach = page.getByRole('button', { name: /^Peach/ }).first();
   await peach.waitFor();
   await settled('food-results');
-  await peach.click();
+  await tap(peach);
   await page.getByRole('button', { name: 'Fix these numbers' }).waitFor();
   await settled('food-serving');
-  await page.getByRole('button', { name: 'Fix these numbers' }).click();
+  await tap(page.getByRole('button', { name: 'Fix these numbers' }));
   await settled('food-fix');
   await open('/workouts');
-  await page
-    .getByRole('button', { name: /^Start/ })
-    .first()
-    .click();
+  await tap(page.getByRole('button', { name: /^Start/ }).first());
   await page.waitForURL('**/workout/active');
   await settled('workout-active');
 }

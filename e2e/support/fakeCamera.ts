@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { renameSync, writeFileSync } from 'node:fs';
 import bwip from 'bwip-js/node';
 import sharp from 'sharp';
 
@@ -15,7 +15,9 @@ export const fakeCameraArgs = (file: string) => [
 function writeFrame(file: string, brightness: Buffer, width = WIDTH, height = HEIGHT) {
   const header = `YUV4MPEG2 W${width} H${height} F30:1 Ip A1:1 C420jpeg\nFRAME\n`;
   const colourless = Buffer.alloc((width * height) / 2, 128);
-  writeFileSync(file, Buffer.concat([Buffer.from(header), brightness, colourless]));
+  // A camera that is still running goes on with the file that it opened.
+  writeFileSync(`${file}.new`, Buffer.concat([Buffer.from(header), brightness, colourless]));
+  renameSync(`${file}.new`, file);
 }
 
 export const showNothing = (file: string) => writeFrame(file, Buffer.alloc(WIDTH * HEIGHT, 110));

@@ -1,22 +1,22 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, field, tab } from './controls';
+import { field, press, tab, tap } from './controls';
 
 /** A search result, a diary entry or a template. */
 export const row = (within: Page | Locator, name: string) =>
   within.getByRole('group', { name, exact: true });
 export const openRow = (within: Page | Locator, name: string) =>
-  row(within, name).getByText(name, { exact: true }).click();
+  tap(row(within, name).getByText(name, { exact: true }));
 
-export const openDiary = (page: Page) => tab(page, 'Diary').click();
+export const openDiary = (page: Page) => tap(tab(page, 'Diary'));
 
 export async function searchFor(page: Page, query: string) {
-  await button(page, 'Search food').click();
+  await press(page, 'Search food');
   await field(page, 'Search foods').fill(query);
 }
 
 export async function typeCode(page: Page, code: string) {
   await field(page, 'Barcode digits').fill(code);
-  await button(page, 'Look up').click();
+  await press(page, 'Look up');
 }
 
 /** An entry as another device would have saved it. */

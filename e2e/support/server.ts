@@ -18,10 +18,9 @@ export async function startTestServer(
       return code;
     },
     clockShift: () => shift,
-    /** Null puts the clock right. */
-    setClock(now: Date | null) {
-      shift = now ? now.getTime() - Date.now() : 0;
-      return server.setClock(now ?? new Date());
+    setClock(now: string) {
+      shift = Date.parse(now) - Date.now();
+      return server.setClock(now);
     },
   };
 }

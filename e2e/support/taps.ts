@@ -1,19 +1,5 @@
-import type { BrowserContext, Locator, Page } from '@playwright/test';
-
-/**
- * A script clicks sooner than anyone could have read the screen, which the app takes for a double
- * tap. Each single click of the mouse is therefore dated a second later. Double clicks and touches
- * keep their own pace.
- */
-export const pauseBetweenClicks = (context: BrowserContext) =>
-  context.addInitScript(() => {
-    let paused = 0;
-    const redate = (click) => {
-      if (click.pointerType === 'mouse' && click.detail === 1) paused += 1000;
-      Object.defineProperty(click, 'timeStamp', { value: click.timeStamp + paused });
-    };
-    addEventListener('click', redate, { capture: true });
-  });
+import type { Locator, Page } from '@playwright/test';
+import { untilIdle } from './controls';
 
 const FINGER_DOWN_MS = 50;
 /** Long enough for the last tap to be a thing of the past. */
@@ -33,16 +19,16 @@ async function touch(page: Page, taps: { x: number; y: number; at: number }[]) {
   await page.waitForTimeout(REST_MS);
   const screen = await page.context().newCDPSession(page);
   const start = Date.now();
-  async function send(type, touchPoints, at) {
-    await page.waitForTimeout(Math.max(0, start + at - Date.now()));
-    const timestamp = (start + at) / 1000;
-    await screen.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
-  }
+  const send = (type, touchPoints, at) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (start + at) / 1000 });
   for (const { at, ...point } of taps) {
-    await send('touchStart', [point], at);
-    await send('touchEnd', [], at + FINGER_DOWN_MS);
+    const lifted = at + FINGER_DOWN_MS;
+    await page.waitForTimeout(Math.max(0, start + lifted - Date.now()));
+    // Sent together, or a page that is slow to answer the first would make a long press of it.
+    await Promise.all([send('touchStart', [point], at), send('touchEnd', [], lifted)]);
   }
   await screen.detach();
+  await untilIdle(page);
 }
 
 /** Taps a control, and then the same spot again, straying a little as a hurried thumb does. */

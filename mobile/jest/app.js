@@ -1,6 +1,7 @@
 /* global __dirname, afterEach, expect */
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { WAITS_MS } from '@tracker/core/waits';
 import { AxiosError } from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { store as routerStore } from 'expo-router/build/global-state/router-store';
@@ -9,8 +10,9 @@ import { join } from 'node:path';
 import { api } from '@/lib/api';
 import { queryClient } from '@/lib/queryClient';
 import { device } from '@/store/device';
-import { hideToast } from '@/store/toast';
 import { createAccount } from '../../e2e/support/account';
+import { holdWaits } from '../../e2e/support/holdWaits';
+import { shiftClock } from '../../e2e/support/shiftClock';
 import { printedByServer } from './serverLog';
 
 export const server = {
@@ -21,6 +23,9 @@ export const server = {
 const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 const atLaunch = device.store.getInitialState();
 let running;
+
+shiftClock(Number(process.env.CLOCK_SHIFT));
+holdWaits(Object.values(WAITS_MS));
 
 api.defaults.proxy = false;
 api.interceptors.request.use((request) => {
@@ -40,12 +45,29 @@ export const pathname = () => routerStore.getRouteInfo().pathname;
 
 export const waitForPath = (path) => waitFor(() => expect(pathname()).toBe(path));
 
-/** Waits for a busy control, as a player would: it takes no press until its work is done. */
-export const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+function isBusy({ props, parent }) {
+  const { busy, disabled } = props.accessibilityState ?? {};
+  return busy || disabled || props['aria-busy'] || (parent !== null && isBusy(parent));
+}
 
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+/**
+ * Waits for a busy control, as a player would: it takes no press until its work is done. Finding
+ * and pressing are one step, since a press on what has just left the screen is dropped in silence.
+ */
+const pressWhenReady = (find) =>
+  waitFor(() => {
+    const control = find();
+    if (isBusy(control)) throw new Error('The control is busy or disabled.');
+    fireEvent.press(control);
+  });
+
+export const press = (name, role = 'button') =>
+  pressWhenReady(() => screen.getByRole(role, { name }));
+
+export const pressText = (text) => pressWhenReady(() => screen.getAllByText(text)[0]);
+
+export const type = (label, text) =>
+  waitFor(() => void fireEvent.changeText(screen.getByLabelText(label), text));
 
 /** Airplane mode: NetInfo says so, and every call fails. */
 export const setOffline = (offline) => act(async () => NetInfo.fake.setConnected(!offline));
@@ -76,7 +98,7 @@ export function closeApp() {
   running?.unmount();
   running = undefined;
   device.stop();
-  hideToast();
+  globalThis.endWaits();
   queryClient.clear();
   device.store.setState(atLaunch, true);
 }

@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { WAITS_MS } from '@tracker/core/waits';
 import { useState } from 'react';
 import { describeFailure } from '@/lib/failures';
-import { WAITS_MS } from '@/lib/waits';
 import { useLasting } from './useLasting';
 
 export const SEARCH_CACHING = { staleTime: 60_000, refetchOnWindowFocus: false };

@@ -1,10 +1,10 @@
 import { badgeName } from '@tracker/core/game/badges';
 import { STREAK_MILESTONES } from '@tracker/core/game/rewards';
+import { WAITS_MS } from '@tracker/core/waits';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { haptics } from '@/lib/haptics';
 import type { DeviceState } from '@/lib/sync/state';
-import { WAITS_MS } from '@/lib/waits';
 import { device } from './device';
 
 /** What the player has just achieved: a level, a streak milestone or a badge. */

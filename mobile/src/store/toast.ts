@@ -1,7 +1,7 @@
+import { WAITS_MS } from '@tracker/core/waits';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { describeFailure } from '@/lib/failures';
-import { WAITS_MS } from '@/lib/waits';
 import type { IconName } from '@/theme/icons';
 
 interface ToastOptions {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { REQUESTS_PER_MINUTE } from '../http/guards';
 import { oneOfEveryKind } from './support/everyKind';
 import { withTestServer } from './support/testServer';
@@ -70,6 +70,9 @@ describe('the request rate', () => {
     server.call('GET', url, { remoteAddress, headers: { 'x-forwarded-for': forwardedFor } });
 
   it('is limited per caller, whom only a trusted proxy can name', async () => {
+    // The count starts again after a minute on this clock.
+    vi.useFakeTimers({ toFake: ['Date'] });
+    onTestFinished(() => void vi.useRealTimers());
     for (let sent = 0; sent < REQUESTS_PER_MINUTE; sent++) {
       await from('10.0.0.1', '192.0.2.7', sent % 100 ? '/health' : '/me');
     }

@@ -1,3 +1,4 @@
+import { WAITS_MS } from '@tracker/core/waits';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
@@ -6,7 +7,6 @@ import { Text, Unscrolled } from '@/components/ui/Text';
 import { useCameraAccess } from '@/hooks/useCameraAccess';
 import { useLasting } from '@/hooks/useLasting';
 import { goBack } from '@/lib/navigation';
-import { WAITS_MS } from '@/lib/waits';
 import { darkPalette } from '@/theme/palettes';
 import { column, radius, space } from '@/theme/tokens';
 import { BarcodeCamera, type BarcodeCameraProps } from './BarcodeCamera';

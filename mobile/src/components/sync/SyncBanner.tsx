@@ -1,10 +1,10 @@
 import { formatCount } from '@tracker/core/format';
+import { WAITS_MS } from '@tracker/core/waits';
 import { router, usePathname } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useLasting } from '@/hooks/useLasting';
-import { WAITS_MS } from '@/lib/waits';
 import { useSession } from '@/store/session';
 import { syncNow, useSyncStatus } from '@/store/sync';
 import { column, space } from '@/theme/tokens';

@@ -71,7 +71,7 @@ test('a database from a newer version asks for an update', async () => {
   const database = await openDatabaseAsync('health-tracker.db');
   await database.execAsync('PRAGMA user_version = 999');
   await launchApp();
-  expect(screen.getByText('Update the app')).toBeOnTheScreen();
+  expect(await screen.findByText('Update the app')).toBeOnTheScreen();
 });
 
 // The provider and the server's two answers are stand-ins; the server tests its own verifier.

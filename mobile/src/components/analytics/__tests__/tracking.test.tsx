@@ -1,7 +1,7 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DayChart } from '@/components/charts/DayChart';
-import { openApp, press, type, waitForPath } from '../../../../jest/app';
+import { openApp, press, pressText, type, waitForPath } from '../../../../jest/app';
 
 const go = (path) => act(() => router.navigate(path));
 
@@ -21,7 +21,7 @@ it('saves water, a habit and a weight, and charts them', async () => {
   await press('Save habit');
   await waitForPath('/habits');
   await press('Stretch done today', 'checkbox');
-  fireEvent.press(await screen.findByText('Streak: 1 day'));
+  await pressText('Streak: 1 day');
   await screen.findByLabelText('Last 30 days: 100%');
   await press('Archive habit');
   await screen.findByRole('button', { name: 'Restore habit' });

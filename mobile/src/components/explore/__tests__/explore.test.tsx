@@ -27,7 +27,7 @@ test('Acceptance check 8: Check-in range', async () => {
 
   await act(async () => standNorthOfPark(0.0005));
   await screen.findByText('56 m away');
-  fireEvent.press(checkInButton());
+  await press('Check in');
   await press('Done');
   await screen.findByText('Park · Checked in today');
   expect(await player.records('checkIn')).toMatchObject([{ placeName: 'Bryant Park' }]);

@@ -13,6 +13,7 @@ import {
   openApp,
   pathname,
   press,
+  pressText,
   setOffline,
   type,
   waitForPath,
@@ -37,7 +38,7 @@ it('logs a searched food, from Home to the diary and its XP', async () => {
   const player = await openApp('/');
   await press('Search food');
   await type('Search foods', '2 eggs');
-  fireEvent.press((await screen.findAllByText('Egg'))[0]!);
+  await pressText('Egg');
   expect((await screen.findByLabelText('Quantity')).props.value).toBe('2');
   await type('Quantity', '1½');
   await press('Lunch', 'radio');
@@ -53,7 +54,7 @@ it('logs a searched food, from Home to the diary and its XP', async () => {
 it('shows a save that the phone could not store, and keeps the amount for another try', async () => {
   const player = await openApp('/food/search');
   await type('Search foods', 'banana');
-  fireEvent.press((await screen.findAllByText('Banana'))[0]!);
+  await pressText('Banana');
   await type('Quantity', '3');
   const database = await openDatabaseAsync('health-tracker.db');
   await database.execAsync('PRAGMA query_only = ON');
@@ -71,13 +72,13 @@ it('asks whether very many servings are a weight, and takes either answer', asyn
   await openApp('/diary');
   async function saveTwenty(answer: string) {
     act(() => router.push('/food/search?q=honey'));
-    fireEvent.press((await screen.findAllByText('Honey'))[0]!);
+    await pressText('Honey');
     await type('Quantity', '20');
     await press('Save');
     await press(answer);
   }
   await saveTwenty('No, servings');
-  await act(async () => {});
+  await screen.findByRole('button', { name: 'Save', busy: false });
   expect(recordsOf('foodEntry').size).toBe(0);
   await press('Save');
   await waitForPath('/diary');

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { newAccount, openApp, press, waitForPath } from '../../../../jest/app';
+import { newAccount, openApp, press, pressText, waitForPath } from '../../../../jest/app';
 
 const go = (path) => act(() => router.navigate(path));
 
@@ -14,7 +14,7 @@ it('claims the reward, accepts and nudges a friend, and shows boards and badges'
   go('/friends');
   await press(`Accept ${friend.username}`);
   await screen.findByText('Your friends');
-  fireEvent.press(screen.getByText(friend.username));
+  await pressText(friend.username);
   await waitForPath(`/player/${friend.id}`);
   await press('Nudge');
   await screen.findByText(`You nudged ${friend.username}`);

@@ -1,5 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { closeApp, launchApp, openApp, press, type, waitForPath } from '../../../../jest/app';
+import { screen } from '@testing-library/react-native';
+import {
+  closeApp,
+  launchApp,
+  openApp,
+  press,
+  pressText,
+  type,
+  waitForPath,
+} from '../../../../jest/app';
 
 it('makes a routine of an own exercise, runs it through a restart, and shows the record', async () => {
   const player = await openApp('/workouts');
@@ -7,7 +15,7 @@ it('makes a routine of an own exercise, runs it through a restart, and shows the
   await type('Name', 'Legs');
   await press('Add exercise');
   await type('Search exercises', 'Sled push');
-  fireEvent.press(await screen.findByText('Create “Sled push”'));
+  await pressText('Create “Sled push”');
   await press('Save exercise');
   await press('Fewer sets of Sled push');
   await press('Save routine');
@@ -33,6 +41,6 @@ it('makes a routine of an own exercise, runs it through a restart, and shows the
 
   await press('Done');
   await press('My exercises');
-  fireEvent.press(await screen.findByText('Sled push'));
+  await pressText('Sled push');
   await screen.findByText('It cannot be deleted while a workout or routine uses it.');
 });
