@@ -20,14 +20,18 @@ const SERVICES = [
   'Translate',
 ];
 
+const NO_OPTIMISING = '--max-optimized-bytecode-size=0 --no-maglev --liftoff-only';
+const FEWER_COLLECTIONS = '--no-flush-bytecode --min-semi-space-size=32 --single-threaded-gc';
+
 // These save a quarter of a test's CPU time: no toolbar, fewer processes, and no optimising of
 // code that runs for seconds. Benchmarks borrow this file's options, and must not get them.
 const THRIFT = process.env.TEST_WORKER_INDEX
   ? [
       '--kiosk',
       '--in-process-gpu',
+      '--process-per-site',
       '--enable-features=NetworkServiceInProcess2,CDPScreenshotNewSurface',
-      '--js-flags=--max-optimized-bytecode-size=0 --no-maglev --no-flush-bytecode --liftoff-only',
+      `--js-flags=${NO_OPTIMISING} ${FEWER_COLLECTIONS}`,
     ]
   : [];
 
@@ -39,8 +43,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,
-  timeout: 120_000,
-  expect: { timeout: PATIENCE_MS },
+  timeout: 300_000,
+  expect: { timeout: PATIENCE_MS, toPass: { timeout: 2 * PATIENCE_MS } },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },

@@ -31,6 +31,7 @@ test('sign-up names each mistake at its field and keeps what was typed', async (
   page,
   server,
   newAccount,
+  newPage,
 }) => {
   const rival = await newAccount();
   const username = freshName();
@@ -80,7 +81,7 @@ test('sign-up names each mistake at its field and keeps what was typed', async (
   await expect(page.getByText('Level 1', { exact: true })).toBeVisible();
 
   await test.step('a second tab says why it cannot start, and starts once the first is closed', async () => {
-    const second = await page.context().newPage();
+    const second = await newPage(page.context());
     await second.goto('/');
     await expect(second.getByText('Open in another tab')).toBeVisible();
 

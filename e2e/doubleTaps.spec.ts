@@ -4,7 +4,7 @@ import { followLink } from './support/links';
 import { HURRIED_TAPS, tapHurriedly, tapInQuickTurn } from './support/taps';
 import { expect, test } from './support/test';
 
-test.use({ hasTouch: true });
+test.use({ hasOwnWindow: true, hasTouch: true });
 
 const hurry = (page, name) => tapHurriedly(button(page, name));
 const holds = (account, kind) => expect.poll(() => account.records(kind));

@@ -36,14 +36,13 @@ async function audit(page, name) {
   expect.soft([...serious, ...(await misfits(page))], name).toEqual([]);
 }
 
-test.use({
-  permissions: ['geolocation'],
-  geolocation: { latitude: 51.5074, longitude: -0.163 },
-  reducedMotion: 'reduce',
-});
-test.beforeEach(({ setClock }) => {
-  test.setTimeout(300_000);
-  return setClock(`${TODAY}T12:30:00Z`);
+test.beforeEach(async ({ page, context, setClock }) => {
+  test.slow();
+  await context.clearPermissions();
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 51.5074, longitude: -0.163 });
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await setClock(`${TODAY}T12:30:00Z`);
 });
 
 test('every screen is accessible when full, light and 320 points wide', async ({

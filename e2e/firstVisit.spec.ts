@@ -2,6 +2,8 @@ import { tab, tap } from './support/controls';
 import { holdBack } from './support/holdBack';
 import { expect, test } from './support/test';
 
+test.use({ hasOwnWindow: true });
+
 test('a first visit shows a splash, and signing in waits for neither fonts nor SQLite', async ({
   page,
   context,

@@ -4,7 +4,7 @@ import { swipeLeft } from './support/taps';
 import { expect, test } from './support/test';
 
 test.describe('in Los Angeles', () => {
-  test.use({ timezoneId: 'America/Los_Angeles' });
+  test.use({ hasOwnWindow: true, timezoneId: 'America/Los_Angeles' });
 
   test('dinner at 19:00 is dated today, and each way of adding keeps a picked day', async ({
     setClock,

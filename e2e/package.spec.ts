@@ -30,7 +30,7 @@ test('the packed command serves the app outside the checkout, and a meal can be 
 
   const server = await startTestServer({ WEB_DIR: '' }, command);
   const { email, me } = await createAccount(server);
-  await steady(page.context());
+  await steady(page);
   await enterCode(page, server, email);
   await searchFor(page, 'a banana and 2 eggs');
   await press(page, 'Add all');

@@ -1,7 +1,7 @@
 import { datesUpTo } from '@tracker/core/dates';
 import { press, radio, shown, tab, tap } from './support/controls';
 import { followLink } from './support/links';
-import { expect, test, TODAY } from './support/test';
+import { expect, test } from './support/test';
 
 const LONG_AGO = '2026-12-01T09:00:00Z';
 

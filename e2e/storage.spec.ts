@@ -33,26 +33,30 @@ test("any text survives the browser's database, the server and a second device",
   await expect(row(second, name)).toHaveCount(1);
 });
 
-test('a browser that is out of space says so, and saves once there is room', async ({
-  player,
-  server,
-}) => {
-  const { page } = player;
-  const devTools = await page.context().newCDPSession(page);
-  const setQuota = (quotaSize?: number) =>
-    devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
-  await setQuota(1);
-  // An open file keeps the room that it was granted before.
-  await page.reload();
-  await fillManualEntry(page, 'Lentil stew');
-  await press(page, 'Save');
-  await expect(shown(page, /Not saved: this device may be out of space/)).toBeVisible();
-  await expect(field(page, 'Name')).toHaveValue('Lentil stew');
+test.describe(() => {
+  test.use({ hasOwnWindow: true });
 
-  await setQuota();
-  await press(page, 'Save');
-  await expect(row(page, 'Lentil stew')).toContainText('+5 XP');
-  await page.reload();
-  await expect(row(page, 'Lentil stew')).toHaveCount(1);
-  expect(await player.records('foodEntry')).toHaveLength(1);
+  test('a browser that is out of space says so, and saves once there is room', async ({
+    player,
+    server,
+  }) => {
+    const { page } = player;
+    const devTools = await page.context().newCDPSession(page);
+    const setQuota = (quotaSize?: number) =>
+      devTools.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize });
+    await setQuota(1);
+    // An open file keeps the room that it was granted before.
+    await page.reload();
+    await fillManualEntry(page, 'Lentil stew');
+    await press(page, 'Save');
+    await expect(shown(page, /Not saved: this device may be out of space/)).toBeVisible();
+    await expect(field(page, 'Name')).toHaveValue('Lentil stew');
+
+    await setQuota();
+    await press(page, 'Save');
+    await expect(row(page, 'Lentil stew')).toContainText('+5 XP');
+    await page.reload();
+    await expect(row(page, 'Lentil stew')).toHaveCount(1);
+    expect(await player.records('foodEntry')).toHaveLength(1);
+  });
 });

@@ -80,7 +80,7 @@ test('a server fault, a Wi-Fi login and a wrong clock are each told as what they
   await expect(shown(page, /^Offline/)).toBeVisible();
 
   await page.unrouteAll();
-  await shiftClockOf(page.context(), server.clockShift() + 3 * 86_400_000);
+  await shiftClockOf(page, server.clockShift() + 3 * 86_400_000);
   await returnToApp(page);
   await expect(shown(page, "This device's date is 3 days ahead")).toBeVisible();
 

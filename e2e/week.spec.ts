@@ -3,7 +3,7 @@ import { tap } from './support/controls';
 import { returnToApp } from './support/links';
 import { expect, test } from './support/test';
 
-test.use({ timezoneId: 'America/Los_Angeles' });
+test.use({ hasOwnWindow: true, timezoneId: 'America/Los_Angeles' });
 
 test('a week of evenings in an app left open: days turn, the streak grows, and a missed day ends it', async ({
   newAccount,

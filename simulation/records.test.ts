@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
 import { datesUpTo } from '@tracker/core/dates';
 import { put, remove } from '../mobile/src/lib/sync/edits';
 import { withTestServer } from '../server/src/__tests__/support/testServer';
@@ -75,6 +76,21 @@ describe('old records', () => {
     await phone.device.save([put('foodEntry', { ...tea, name: 'Coffee' })]);
     await recallAll(phone);
     expect(folded.toSorted()).toEqual(phone.foods());
+  });
+
+  it('give day totals, page starts and the latest mentions without being read whole', async () => {
+    const days = datesUpTo(LONG_AGO, 30);
+    const glass = (date) => put('waterEntry', { id: randomUUID(), date, amountMl: 250 });
+    const [spilt, ...glasses] = [LONG_AGO, ...days, ...days, MONDAY].map(glass);
+    const phone = await reopenedWith([spilt, ...glasses, remove('waterEntry', spilt.record)]);
+    const history = phone.device.history();
+
+    expect(await history.olderDayTotals('waterEntry')).toEqual(days.map((date) => [date, 500]));
+    expect(await history.dateBack('waterEntry', MONDAY, 20)).toBe(days[20]);
+    expect(await history.dateBack('waterEntry', MONDAY, 61)).toBeNull();
+    await history.recallLatestNaming('waterEntry', glasses[0].record.id);
+    const inMemory = [...phone.state().records.waterEntry.values()];
+    expect(inMemory.map(({ date }) => date)).toEqual([MONDAY, days[0]]);
   });
 
   it('are replaced by an edit although they were never read', async () => {

@@ -12,15 +12,17 @@ export const fakeCameraArgs = (file: string) => [
   `--use-file-for-fake-video-capture=${file}`,
 ];
 
-function writeFrame(file: string, brightness: Buffer, width = WIDTH, height = HEIGHT) {
-  const header = `YUV4MPEG2 W${width} H${height} F30:1 Ip A1:1 C420jpeg\nFRAME\n`;
+function writeFrame(file: string, brightness: Buffer, width = WIDTH, height = HEIGHT, rate = 30) {
+  const header = `YUV4MPEG2 W${width} H${height} F${rate}:1 Ip A1:1 C420jpeg\nFRAME\n`;
   const colourless = Buffer.alloc((width * height) / 2, 128);
   // A camera that is still running goes on with the file that it opened.
   writeFileSync(`${file}.new`, Buffer.concat([Buffer.from(header), brightness, colourless]));
   renameSync(`${file}.new`, file);
 }
 
-export const showNothing = (file: string) => writeFrame(file, Buffer.alloc(WIDTH * HEIGHT, 110));
+/** Small and slow, since the app would search every pixel and the browser draw every frame. */
+export const showNothing = (file: string) =>
+  writeFrame(file, Buffer.alloc(64 * 48, 110), 64, 48, 2);
 
 export type BarcodeFormat = 'ean13' | 'ean8' | 'upca' | 'upce';
 

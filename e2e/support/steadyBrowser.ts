@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { WAITS_MS } from '@tracker/core/waits';
 import { holdWaits } from './holdWaits';
 import { shiftClock } from './shiftClock';
@@ -20,15 +20,15 @@ function paceClicks() {
 }
 
 /** Takes the machine's speed out of what the app does. */
-export async function steady(context: BrowserContext) {
-  await context.addInitScript(paceClicks);
-  await context.addInitScript(holdWaits, Object.values(WAITS_MS));
+export async function steady(page: Page) {
+  await page.addInitScript(paceClicks);
+  await page.addInitScript(holdWaits, Object.values(WAITS_MS));
 }
 
 /** Lets the app's waits run out: toasts go, and a search under way counts as slow. */
 export const endWaits = (page: Page) => page.evaluate('endWaits()');
 
-export async function shiftClockOf(context: BrowserContext, milliseconds: number) {
-  await context.addInitScript(shiftClock, milliseconds);
-  await Promise.all(context.pages().map((page) => page.evaluate(shiftClock, milliseconds)));
+export async function shiftClockOf(page: Page, milliseconds: number) {
+  await page.addInitScript(shiftClock, milliseconds);
+  await page.evaluate(shiftClock, milliseconds);
 }

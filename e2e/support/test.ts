@@ -1,13 +1,14 @@
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import config from '../../playwright.config';
 import { createAccount, type Account } from './account';
 import { press, tab } from './controls';
 import { fakeCameraArgs, showBarcode, showNothing, type BarcodeFormat } from './fakeCamera';
 import { PRODUCTS_JSONL } from './products';
 import { startTestServer, type TestServer } from './server';
+import { shareWindow } from './sharedWindow';
 import { shiftClockOf, steady } from './steadyBrowser';
 import { watchForFaults } from './watch';
 
@@ -19,7 +20,14 @@ export const TODAY = '2027-03-10';
 type Settings = Record<string, unknown>;
 type Player = Account & { page: Page };
 
+interface WorkerFixtures {
+  server: TestServer;
+  sharedWindow: { context: BrowserContext; empty: () => Promise<void> };
+}
+
 interface Fixtures {
+  /** For a test that needs an empty cache, or sets an option of the window such as its zone. */
+  hasOwnWindow: boolean;
   /** What went wrong in any of the test's browsers. The test fails unless it ends empty. */
   faults: string[];
   /** A new onboarded player who is not signed in anywhere, to seed before the app opens. */
@@ -28,8 +36,8 @@ interface Fixtures {
   signIn: (account: Pick<Account, 'email'>, page?: Page) => Promise<Page>;
   /** A fresh player, signed in on the test's own page. */
   player: Player;
-  /** Another browser with its own storage, as a second device or a second player has. */
-  newPage: (options?: BrowserContextOptions) => Promise<Page>;
+  /** A tab in this window, or in a new one with its own storage, as a second device has. */
+  newPage: (window?: BrowserContext) => Promise<Page>;
   /** Sets the date on the server and in every browser of the test. Time runs on from there. */
   setClock: (now: string) => Promise<void>;
   /** Shows a barcode to the camera. */
@@ -41,15 +49,11 @@ process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
 const [products, film] = [join(folder, 'products.jsonl'), join(folder, 'camera.y4m')];
 writeFileSync(products, PRODUCTS_JSONL);
 showNothing(film);
-const { launchOptions } = config.use ?? {};
+const { launchOptions, viewport, locale, timezoneId } = config.use ?? {};
 
 // Every test has the same kind of server and browser, since each other kind would start its own.
-export const test = base.extend<Fixtures, { server: TestServer }>({
-  launchOptions: [
-    { ...launchOptions, args: [...(launchOptions?.args ?? []), ...fakeCameraArgs(film)] },
-    { scope: 'worker' },
-  ],
-  permissions: ['camera'],
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  hasOwnWindow: [false, { option: true }],
   server: [
     async ({}, use) => {
       const server = await startTestServer({
@@ -66,13 +70,34 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   ],
   baseURL: ({ server }, use) => use(server.url),
 
+  sharedWindow: [
+    async ({ playwright, server }, use) => {
+      const context = await playwright.chromium.launchPersistentContext(join(folder, 'profile'), {
+        ...{ ...launchOptions, viewport, locale, timezoneId, baseURL: server.url },
+        args: [...(launchOptions?.args ?? []), ...fakeCameraArgs(film)],
+      });
+      await use({ context, empty: await shareWindow(context, server.url) });
+      await context.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  browser: [({ sharedWindow }, use) => use(sharedWindow.context.browser()!), { scope: 'worker' }],
+
+  async context({ browser, sharedWindow, hasOwnWindow }, use) {
+    const context = hasOwnWindow ? await browser.newContext() : sharedWindow.context;
+    await context.grantPermissions(['camera']);
+    await use(context);
+    await (hasOwnWindow ? context.close() : sharedWindow.empty());
+  },
+  page: async ({ context, newPage }, use) => use(await newPage(context)),
+
   faults: [
-    async ({ context, server, setClock }, use) => {
+    async ({ context, server }, use) => {
       const faults: string[] = [];
-      watchForFaults(context, server.url, faults);
-      await steady(context);
-      await setClock(`${TODAY}T09:00:00Z`);
+      const stopWatching = watchForFaults(context, server.url, faults);
+      await server.setClock(`${TODAY}T09:00:00Z`);
       await use(faults);
+      stopWatching();
       expect(faults).toEqual([]);
     },
     { auto: true },
@@ -95,23 +120,27 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   },
 
   async newPage({ browser, server, faults }, use) {
-    const pages: Page[] = [];
-    await use(async (options) => {
-      const context = await browser.newContext(options);
+    const opened: BrowserContext[] = [];
+    async function newWindow() {
+      const context = await browser.newContext();
       watchForFaults(context, server.url, faults);
-      await steady(context);
-      await shiftClockOf(context, server.clockShift());
-      const page = await context.newPage();
-      pages.push(page);
+      opened.push(context);
+      return context;
+    }
+    await use(async (window) => {
+      const page = await (window ?? (await newWindow())).newPage();
+      await steady(page);
+      await shiftClockOf(page, server.clockShift());
       return page;
     });
-    await Promise.all(pages.map((page) => page.context().close()));
+    await Promise.all(opened.map((context) => context.close()));
   },
 
   setClock: ({ browser, server }, use) =>
     use(async (now) => {
       await server.setClock(now);
-      for (const context of browser.contexts()) await shiftClockOf(context, server.clockShift());
+      const pages = browser.contexts().flatMap((context) => context.pages());
+      await Promise.all(pages.map((page) => shiftClockOf(page, server.clockShift())));
     }),
 
   async holdUp({}, use) {

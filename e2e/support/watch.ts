@@ -3,7 +3,7 @@ import type { BrowserContext } from '@playwright/test';
 // Chromium logs these by itself for refusals and lost connections, which the app handles.
 const HANDLED = /^Failed to load resource: (net::ERR_|the server responded with a status of 4)/;
 
-/** Notes each console error or warning, uncaught error and request to another origin. */
+/** Notes console errors and warnings, uncaught errors and calls to other origins. Returns its undoing. */
 export function watchForFaults(context: BrowserContext, origin: string, faults: string[]) {
   context.on('console', (message) => {
     if (!['error', 'warning'].includes(message.type())) return;
@@ -16,4 +16,6 @@ export function watchForFaults(context: BrowserContext, origin: string, faults: 
     const url = request.url();
     if (/^https?:/.test(url) && new URL(url).origin !== origin) faults.push(`request to ${url}`);
   });
+  return () =>
+    ['console', 'weberror', 'request'].forEach((name) => context.removeAllListeners(name));
 }

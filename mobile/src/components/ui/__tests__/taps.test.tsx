@@ -76,9 +76,11 @@ test('a slow action runs one at a time, shows its failure and can be tried again
   tap('Save');
   tap('Save');
   expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.getByLabelText('Save')).toBeBusy();
 
   await act(async () => fail(new Error('No room')));
   expect(useToast.getState().toast).toMatchObject({ kind: 'error' });
+  expect(screen.getByLabelText('Save')).not.toBeBusy();
   tap('Save');
   expect(onPress).toHaveBeenCalledTimes(2);
 });
