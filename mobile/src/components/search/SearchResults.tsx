@@ -49,7 +49,6 @@ export function SearchResults({ search, logging, ...actions }: SearchResultsProp
       initialNumToRender={10}
       onScrollBeginDrag={Keyboard.dismiss}
       onEndReached={search.loadMore}
-      onEndReachedThreshold={0.5}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Column gap="none" style={styles.header}>

@@ -86,6 +86,7 @@ export function ScreenList<Item>({
   return (
     <FlatList
       {...SCROLLING}
+      onEndReachedThreshold={0.5}
       contentContainerStyle={[styles.body, styles.list, contentContainerStyle]}
       {...list}
     />
