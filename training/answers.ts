@@ -1,18 +1,21 @@
 import type { Weights } from '@tracker/core/food/reader/evidence';
 import { junctionOf } from '@tracker/core/food/reader/junction';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
-import { isBrandAsked, isPackaged, shownName } from '@tracker/core/food/reader/nameMatch';
+import { isAlias, isBrandAsked, isOtherFood } from '@tracker/core/food/reader/nameFit';
+import { isPackaged } from '@tracker/core/food/reader/nameMatch';
+import { shownName } from '@tracker/core/food/reader/shownName';
 import { bestFirst, type Option } from '@tracker/core/food/reader/option';
 import type { Line } from '@tracker/core/food/reader/senses';
 import { isArticle } from '@tracker/core/food/reader/tokens';
 import type { Answer } from './fit';
-import { verdictOn } from './judge';
+import { verdictOn, widened } from './judge';
 import type { LabelledFood } from './labels';
 
 const BEST_SEQUENCES = 30;
 const LEEWAY = 1.5;
+const JUST_OUTSIDE = 3.2;
 /** A right answer that is far-fetched hardly needs to lose. */
-const HARM = { right: -2.2, wrong: 0, far: 1 };
+const HARM = { right: -1.5, wrong: 0, far: 1 };
 
 export const asLogged = ({ match, kcal }: Option) => ({
   name: shownName(match),
@@ -25,19 +28,36 @@ export const foodsUnder = ({ tokens }: Line, { match }: Option, foods: LabelledF
     ({ start, end }) => tokens[match.first]!.start < end && tokens[match.last]!.end > start,
   );
 
+/**
+ * Labels are loose about names and strict about calories, and people are the other way round. They
+ * also take "toast with jam" as one food or as two.
+ */
+export function isRightEnough(line: Line, foods: LabelledFood[], sequence: Option[]) {
+  const logged = sequence.map(asLogged);
+  const joiners = line.tokens.filter(({ role }) => role === 'joiner').length;
+  const name = logged.map((item) => item.name).join(' ');
+  const isOneDish = foods.length === 1 && logged.length <= joiners + 1;
+  const named = isOneDish ? logged.map((item) => ({ ...item, name })) : logged;
+  return (
+    verdictOn(foods.map(widened), named) === 'right' &&
+    !sequence.some(({ match }) => isOtherFood(line, match))
+  );
+}
+
 /** In words: those that the food adds, less those that it accounts for. */
-function howFarFetched(line: Line, { match, fit, asked }: Option) {
+function howFarFetched(line: Line, { match, fit, asked, evidence }: Option) {
   const added = [...match.roles].filter(
     ([word, role]) => role < ROLE.plain && !match.asked.has(word),
   );
   const explained = [...match.explained.keys()].filter((at) => line.kinds[at]).length;
   const isNamesake = isPackaged(match.food) && !isBrandAsked(line, match);
-  const isAlias = shownName(match) !== match.food.name;
   return (
-    2 * Math.log1p(isAlias ? Math.min(2, added.length) : added.length) +
+    2 * Math.log1p(isAlias(match) ? Math.min(2, added.length) : added.length) +
+    (isAlias(match) ? 0 : (match.nominee.listed?.unaskedFoods ?? 0)) +
     (fit === 'guessed' && asked.holder?.family !== 'dish' ? 2 : 0) -
-    2 * explained +
-    (isNamesake ? 3.4 : 0)
+    2.6 * explained +
+    (evidence[2].features.includes('portion.typical') ? 1.6 : 0) +
+    (isNamesake ? 4 : 0)
   );
 }
 
@@ -75,7 +95,7 @@ export function answersTo(
   const foodsOf = (option: Option) => foodsUnder(line, option, foods);
   const allRight = options.filter((option) => {
     const covered = foodsOf(option);
-    return covered.length > 0 && verdictOn(covered, [asLogged(option)]) === 'right';
+    return covered.length > 0 && isRightEnough(line, covered, [option]);
   });
   // Labels accept many foods, of which people expect the plainest.
   const least = new Map<string, number>();
@@ -83,7 +103,13 @@ export function answersTo(
     foodsOf(option)
       .map(({ start }) => start)
       .join();
-  const farFetched = new Map(allRight.map((option) => [option, howFarFetched(line, option)]));
+  const farFetched = new Map(
+    allRight.map((option) => [
+      option,
+      howFarFetched(line, option) +
+        (verdictOn(foodsOf(option), [asLogged(option)]) === 'right' ? 0 : JUST_OUTSIDE),
+    ]),
+  );
   for (const [option, by] of farFetched) {
     least.set(keyOf(option), Math.min(by, least.get(keyOf(option)) ?? Infinity));
   }
@@ -127,7 +153,7 @@ export function answersTo(
     const covered = sequence.flatMap(foodsOf);
     const verdict = verdictOn(foods, sequence.map(asLogged));
     const isNamed = foods.length === 1 || sequence.every((option) => farFetched.has(option));
-    const isRight = verdict === 'right' && isNamed && usesEveryAmount(sequence);
+    const isRight = isRightEnough(line, foods, sequence) && isNamed && usesEveryAmount(sequence);
     const isCutRight =
       covered.length === foods.length &&
       new Set(covered).size === foods.length &&

@@ -5,27 +5,31 @@ import type { Model } from '@tracker/core/food/reader/model';
 import { catalogueNominees } from '@tracker/core/food/reader/nominees';
 import { riskOf } from '@tracker/core/food/reader/risk';
 import { scoredOptions } from '@tracker/core/food/reader/scoredOptions';
-import type { LineFinder } from '../server/src/foods/reading/lineFinder';
-import { answersTo, asLogged, foodsUnder } from './answers';
+import type { CatalogueReader } from '../server/src/foods/file/catalogueReader';
+import { LineFinder } from '../server/src/foods/reading/lineFinder';
+import { TypicalCalories } from '../server/src/foods/reading/typicalCalories';
+import { answersTo, asLogged, foodsUnder, isRightEnough } from './answers';
+import { calorieTable } from './calorieTable';
 import { Fit } from './fit';
 import { joined } from './joined';
 import { verdictOn } from './judge';
-import type { LabelledFood, LabelledLine } from './labels';
+import type { LabelledLine } from './labels';
 import { mistyped } from './mistyped';
 import { boundsOf, PRIOR } from './prior';
 
 /** Which readings are tried, and which agree, depends on the weights, so a rough fit comes first. */
 const ONE_EXAMPLE_IN = [6, 1];
-const JOINED_LINES = 400;
+const JOINED_LINES = 1000;
+/** Each is read with the typical calories of the others, or its own label would give the answer away. */
+const FOLDS = 10;
 /** The share of foods that the risk asks about. */
-const ASKED_SHARE = 0.1;
+const ASKED_SHARE = 0.12;
 /** A question is worth a tap where it prevents a far miss, and hardly for one within a label's noise. */
 const COUNTS_AS = { right: 1, wrong: 1, far: 4 };
-const LABEL_NOISE = 1.2;
 
 async function exampleOf(finder: LineFinder, { line: text, foods }: LabelledLine) {
-  const { line, findings } = await finder.findAll(text);
-  const nominees = catalogueNominees(line, findings.candidates);
+  const { line, candidates } = await finder.findAll(text);
+  const nominees = catalogueNominees(line, candidates);
   return { line, foods, scored: (weights: Weights) => scoredOptions(line, nominees, weights) };
 }
 type Example = Awaited<ReturnType<typeof exampleOf>>;
@@ -42,11 +46,6 @@ function fitScore(examples: Example[]): Weights {
   return weights;
 }
 
-const widened = ({ kcal: [least, most], ...food }: LabelledFood): LabelledFood => ({
-  ...food,
-  kcal: [least / LABEL_NOISE, most * LABEL_NOISE],
-});
-
 function fitRisk(examples: Example[], score: Weights) {
   const fit = new Fit();
   const seen: Evidence[] = [];
@@ -55,10 +54,10 @@ function fitRisk(examples: Example[], score: Weights) {
     for (const cut of cuts.filter(({ chosen }) => chosen.fit !== 'unknown')) {
       const { first, last } = phraseAround(line, cut.chosen, cut.from, cut.to);
       const facts = riskOf(line, cut, unmatchedBy(line, cut.chosen, first, last), new Map());
-      const logged = (foods.length === 1 ? cuts : [cut]).map(({ chosen }) => asLogged(chosen));
+      const sequence = (foods.length === 1 ? cuts : [cut]).map(({ chosen }) => chosen);
       const labelled = foodsUnder(line, cut.chosen, foods);
-      const isRight = verdictOn(labelled.map(widened), logged) === 'right';
-      for (let times = COUNTS_AS[verdictOn(labelled, logged)]; times > 0; times--) {
+      const isRight = isRightEnough(line, labelled, sequence);
+      for (let times = COUNTS_AS[verdictOn(labelled, sequence.map(asLogged))]; times > 0; times--) {
         fit.add([
           { evidence: [], isRight, harm: 0 },
           { evidence: [facts], isRight: !isRight, harm: 0 },
@@ -75,13 +74,21 @@ function fitRisk(examples: Example[], score: Weights) {
 }
 
 export async function fitModel(
-  finder: LineFinder,
-  foods: LabelledLine[],
-  meals: LabelledLine[],
+  catalogue: CatalogueReader,
+  allFoods: LabelledLine[],
+  allMeals: LabelledLine[],
 ): Promise<Model> {
   const examples = [];
-  for (const labelled of [...foods, ...mistyped(foods), ...joined(foods, JOINED_LINES), ...meals]) {
-    examples.push(await exampleOf(finder, labelled));
+  for (let fold = 0; fold < FOLDS; fold++) {
+    const isIn = (_: unknown, at: number) => at % FOLDS === fold;
+    const others = [allFoods, allMeals].flatMap((all) => all.filter((_, at) => !isIn(_, at)));
+    const finder = new LineFinder(catalogue, new TypicalCalories(calorieTable(others)));
+    const foods = allFoods.filter(isIn);
+    const meals = allMeals.filter(isIn);
+    const made = [...mistyped(foods), ...joined([...foods, ...meals], JOINED_LINES / FOLDS)];
+    for (const labelled of [...foods, ...made, ...meals]) {
+      examples.push(await exampleOf(finder, labelled));
+    }
   }
   const score = fitScore(examples);
   return { score, ...fitRisk(examples, score) };

@@ -60,3 +60,5 @@ export const readLabels = (name: string): LabelledLine[] =>
     .trim()
     .split('\n')
     .map(readRow);
+
+export const linesOf = (name: string) => readLabels(name).map(({ line }) => line);

@@ -1,5 +1,6 @@
 import { fact } from './evidence';
-import { isWhatWasAsked, makerOf } from './nameMatch';
+import { isWhatWasAsked } from './nameFit';
+import { makerOf } from './nameMatch';
 import { bestFirst, bestOfEachFood, type Option } from './option';
 
 /** How many of the best foods have a say. */
@@ -12,6 +13,9 @@ const closeness = (log: number, other: number) => Math.exp(-8 * (log - other) **
 
 /** 1 for the same calories, a half for a third more or less, and next to nothing for double. */
 export const likeness = (kcal: number, other: number) => closeness(logOf(kcal), logOf(other));
+
+/** The logarithm of their ratio, in which a few calories count for little. */
+export const stepsApart = (kcal: number, other: number) => Math.abs(logOf(kcal) - logOf(other));
 
 const figuresOf = ({ match: { food }, kcal, helping }: Option) => ({
   kcal: logOf(kcal),

@@ -1,10 +1,12 @@
 import type { Loggable } from '../entries';
 import type { Helping } from '../helpings';
-import { isCanned, type AskedAmount } from './askedAmounts';
+import { isCanned, saysNoAmount, type AskedAmount } from './amountSaid';
 import { fact, type Evidence } from './evidence';
 import { kcalIn } from './helpingOption';
-import { isWhatWasAsked, makerOf, type NameMatch } from './nameMatch';
+import { isWhatWasAsked } from './nameFit';
+import { makerOf, type NameMatch } from './nameMatch';
 import { isInWrongState } from './option';
+import { addProseAmount, addProseWithoutAmount } from './proseEvidence';
 import { isDetail } from './reading';
 import { styleOf, type Line } from './senses';
 import { isAmountWord, isArticle } from './tokens';
@@ -50,25 +52,13 @@ export function addWordingEvidence(
     fact`${styleOf(line)}.wholePhrase.${hasAmount ? 'counted' : 'uncounted'}`,
     isWholePhrase,
   );
+  evidence.add('size.ofAWeight', Boolean(asked.size && asked.unit?.g));
   evidence.add('amount.twice', asked.given > 1);
   evidence.add('amount.beforeAName', asked.to > match.last && Boolean(kinds[asked.to + 1]));
-  if (!hasAmount) {
-    const style = styleOf(line);
-    evidence.add(fact`${style}.noAmount.after.${leadTo(line, asked.from)}`, 1);
-    evidence.add(
-      'prose.ingredientWords',
-      line.isProse && tokens[asked.from]!.isIngredient && match.explained.size,
-    );
-    evidence.add('amount.missingAmongWeighed', line.isWeighed && line.isProse);
-    const isLater = line.isProse && asked.from > line.firstAmount;
-    evidence.add('prose.noAmount.later', isLater);
-    evidence.add('prose.noAmount.wordy', line.isProse && Math.log(line.text.length / 70));
-    evidence.add(
-      'prose.noAmount.beforeAnAmount',
-      isLater && line.tokens.slice(asked.to).some(isAmountWord),
-    );
-    evidence.add(fact`prose.noAmount.${makerOf(match.food)}`, line.isProse);
-  }
+  if (!hasAmount)
+    evidence.add(fact`${styleOf(line)}.noAmount.after.${leadTo(line, asked.from)}`, 1);
+  if (line.isProse)
+    (hasAmount ? addProseAmount : addProseWithoutAmount)(evidence, line, match, asked);
 
   const { state = 'ready', counterpartId } = match.food;
   const form = state === 'ready' && counterpartId ? 'cooked' : state;
@@ -79,6 +69,10 @@ export function addWordingEvidence(
   evidence.add(
     'state.uncookedAsAsked',
     asked.state === 'uncooked' && hasCookedForm && isWhatWasAsked(match),
+  );
+  evidence.add(
+    'state.cookedUnsaid',
+    asked.state === 'cooked' && form === 'cooked' && tokens[match.first - 1]?.word === 'cooked',
   );
   evidence.add('holder.canned', isCanned(asked) && match.roles.has('canned'));
   evidence.add(fact`${makerOf(match.food)}.${sort}`, 1);
@@ -110,7 +104,7 @@ export function addSizeEvidence(
   if (asked.unit) return;
   const kcal = kcalIn(food, helping);
   const weight = helping.quantity * (helping.measure.amount ?? 0);
-  const isOneHelping = !asked.holder && !asked.size && asked.quantity === undefined;
+  const isOneHelping = saysNoAmount(asked);
   const typed = isOneHelping ? 'helping' : (asked.quantity ?? 1) < 1 ? 'part' : 'count';
   evidence.add(fact`${typed}.kcal.high`, beyond(kcal, 600));
   const trust = makerOf(food) === 'generic' && !helping.measure.estimated ? 'published' : 'other';

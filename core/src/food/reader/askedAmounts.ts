@@ -1,49 +1,26 @@
-import { HOLDERS, SIZES, UNITS, type Holder, type Size, type Unit } from './measureWords';
+import { amountSaid, goTogether, isCanned, type AskedAmount } from './amountSaid';
+import { HOLDERS, UNITS } from './measureWords';
 import type { NameMatch } from './nameMatch';
 import { isDetail } from './reading';
 import { saysHowCooked, type Line } from './senses';
 import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
-import { HOT_DRINKS, UNCOOKED_WORDS, wordSet } from './wordLists';
-
-/** How much of a food the tokens from `from` to `to` ask for. */
-export interface AskedAmount {
-  from: number;
-  to: number;
-  /** Of the unit if there is one, else of the holder or the food. */
-  quantity?: number;
-  unit?: Unit;
-  holder?: Holder & { word: string };
-  size?: Size;
-  /** The word after a count, as in "3 egg omelette". */
-  counted?: string;
-  state?: 'uncooked' | 'cooked';
-  /** How many separate amounts were given. More than one are likely two foods'. */
-  given: number;
-}
+import { HOT_DRINKS, UNCOOKED_WORDS } from './wordLists';
 
 const MOST_WORDS_BETWEEN = 6;
 const MOST_WORDS_IN_AN_AMOUNT = 10;
-const LINKS = wordSet('of x my the');
-const isLink = (token?: Token) => LINKS.has(token?.word ?? '');
 const isWordy = (token?: Token) => token?.role === 'name' || token?.role === 'grammar';
-
-/** Whether `token` and the one after it can belong to one amount, as in "half of a 12 oz can". */
-function goTogether(tokens: Token[], at: number) {
-  const [token, next] = [tokens[at], tokens[at + 1]];
-  if (token?.word === 'or') return tokens[at - 1]?.role === 'unit' && next?.role === 'number';
-  if (!isAmountWord(token)) return isLink(token) && (isAmountWord(next) || isLink(next));
-  if (next?.word === 'or') return goTogether(tokens, at + 1);
-  if (isLink(next)) return true;
-  // A weight may follow, as in "2 slices (60 g)", but a count starts the next food's amount.
-  if (next?.role !== 'number' || token?.role === 'number') return isAmountWord(next);
-  return token?.role !== 'unit' && tokens[at + 2]?.role === 'unit';
-}
 
 /** Where the amount before a name may start: at the name itself only if another food could use it. */
 function startsBefore(line: Line, first: number): number[] {
   const { tokens, text, kinds } = line;
   let at = first - 1;
-  while (isWordy(tokens[at]) && first - at <= MOST_WORDS_BETWEEN) at--;
+  // "A slice of warm, crusty bread".
+  const partsDetails = () =>
+    line.isProse &&
+    tokens[at]?.role === 'comma' &&
+    isDetail(kinds[at - 1]) &&
+    isDetail(kinds[at + 1]);
+  while ((isWordy(tokens[at]) || partsDetails()) && first - at <= MOST_WORDS_BETWEEN) at--;
   if (!isAmountWord(tokens[at])) return [first];
 
   const starts = [first];
@@ -80,7 +57,9 @@ function endsAfter({ tokens, isProse }: Line, last: number): number[] {
   // A sentence may describe the food at length before it says how much there was.
   const isDescribing = (token?: Token) => token && !isAmountWord(token) && token.role !== 'break';
   while (isProse && isDescribing(tokens[at]) && at - last <= 2 * MOST_WORDS_BETWEEN) at++;
-  if (!isAmountWord(tokens[at]) || isArticle(tokens[at]) || tokens[at + 1]?.role === 'energy') {
+  const startsAnother =
+    isArticle(tokens[at]) && !(tokens[at + 1]?.role === 'unit' && isBoundary(tokens[at + 2]));
+  if (!isAmountWord(tokens[at]) || startsAnother || tokens[at + 1]?.role === 'energy') {
     return [last];
   }
 
@@ -96,9 +75,6 @@ function endsAfter({ tokens, isProse }: Line, last: number): number[] {
     return hasComma ? [last] : [...ends.slice(0, 2), at];
   return isApart ? [last, at] : [at];
 }
-
-export const isCanned = ({ holder }: AskedAmount) =>
-  holder?.word === 'can' || holder?.word === 'tin';
 
 function stateNear({ tokens }: Line, from: number, to: number): AskedAmount['state'] {
   while (tokens[from - 1]?.role === 'name' && saysHowCooked(tokens[from - 1]!)) from--;
@@ -122,54 +98,7 @@ function isStirredIn(tokens: Token[], from: number, to: number) {
 
 function readAmount(line: Line, match: NameMatch, from: number, to: number): AskedAmount {
   const { tokens } = line;
-  // With every field from the start, all have one shape, which the engine reads far quicker.
-  const asked: AskedAmount = {
-    from,
-    to,
-    given: 0,
-    quantity: undefined,
-    unit: undefined,
-    holder: undefined,
-    size: undefined,
-    counted: undefined,
-    state: undefined,
-  };
-  let count: number | undefined;
-  let isPluralHolder = false;
-  let isEach = tokens[to + 1]?.word === 'each';
-  for (let at = from; at <= to; at++) {
-    const { role, word, value = 1 } = tokens[at]!;
-    const next = tokens[at + 1];
-    // A "single serving bag" is a bag.
-    const isInName = match.explained.has(at) && at < match.last && match.food.source !== 'menustat';
-    if (role === 'holder' && !isInName && (asked.holder?.family ?? 'serving') === 'serving')
-      asked.holder = { ...HOLDERS.get(word)!, word };
-    if (word === asked.holder?.word) isPluralHolder = tokens[at]!.spelling !== word;
-    if (match.explained.has(at)) continue;
-    if (role === 'size') asked.size ??= SIZES.get(word);
-    if (role === 'unit' && !asked.unit) asked.unit = UNITS.get(word);
-    // Nor is the "a" of "chicken a la king" a count.
-    if (role !== 'number' || (isArticle(tokens[at]) && at > match.first && at < match.last))
-      continue;
-
-    const follows = isAmountWord(tokens[at - 1]) || goTogether(tokens, at - 1);
-    const isWeight = next?.role === 'unit' && !UNITS.get(next.word)?.isHousehold;
-    const isRestated = isWeight && (!asked.unit || asked.unit.isHousehold);
-    if (asked.given === 0 || !(follows || isRestated || isArticle(tokens[at]))) asked.given++;
-    if (isRestated && tokens[at - 1]?.word !== 'or') {
-      // "2 x 100 g" and "2 12 oz cans" multiply, where "2 slices (60 g)" gives the sum.
-      isEach ||= at > from && (tokens[at - 1]!.role === 'number' || tokens[at - 1]!.word === 'x');
-      Object.assign(asked, { quantity: value, unit: UNITS.get(next.word) });
-    } else if (!asked.unit || tokens[at - 1]?.word === 'x') {
-      if (count === undefined || follows) count = (count ?? 1) * value;
-      isEach ||= asked.unit !== undefined;
-      if (!isArticle(tokens[at])) asked.counted ??= next?.word ?? '';
-    }
-  }
-  asked.quantity =
-    asked.quantity === undefined ? count : asked.quantity * (isEach ? (count ?? 1) : 1);
-  // "Apple slices" says how it was cut, and not how many.
-  if (asked.quantity === undefined && isPluralHolder) asked.holder = undefined;
+  const asked = amountSaid(tokens, from, to, match);
   if (!asked.unit && !asked.holder && isStirredIn(tokens, from, to)) {
     const { servingUnit, sugar, servingAmount } = match.food;
     if (servingUnit === 'ml' && from === match.first)
@@ -177,12 +106,13 @@ function readAmount(line: Line, match: NameMatch, from: number, to: number): Ask
     else if ((sugar ?? 0) > 0.7 * (servingAmount ?? Infinity)) asked.unit ??= UNITS.get('tsp');
   }
   // Dried pasta is uncooked, but dried fruit is another food.
-  const isDried = tokens.slice(from, to + 1).some(({ word }) => word === 'dried');
+  const isDried = tokens
+    .slice(from, to + 1)
+    .some(({ word }, at, said) => word === 'dried' && said[at - 1]?.word !== 'from');
+  const hasDryForm = match.food.counterpartId || match.food.name.includes('from dried');
   asked.state =
     stateNear(line, from, to) ??
-    ((isDried && match.food.counterpartId) || (line.recipe && !isCanned(asked))
-      ? 'uncooked'
-      : undefined);
+    ((isDried && hasDryForm) || (line.recipe && !isCanned(asked)) ? 'uncooked' : undefined);
   return asked;
 }
 

@@ -1,25 +1,29 @@
 import type { Loggable } from '../entries';
 import type { Helping } from '../helpings';
-import type { AskedAmount } from './askedAmounts';
+import type { AskedAmount } from './amountSaid';
 import { holderFit, isCountable, type Counter, type Request } from './counter';
 import { countersMeant } from './countersMeant';
 import { fact } from './evidence';
 import { madeUp, type HelpingOption } from './helpingOption';
 import { SIZES, type Size } from './measureWords';
 import { isNamedInThePlural, makerOf, wordsOf } from './nameMatch';
-import { isCutInHelpings, type PortionFacts } from './portionFacts';
-import type { Token } from './tokens';
+import { isCutInHelpings, portionFacts, type PortionFacts } from './portionFacts';
+import { isPlural, type Token } from './tokens';
 import { wordSet } from './wordLists';
 
 /** What labels count where they do not say what shape it has. */
 const UNNAMED = wordSet('piece item whole medium small large');
 const SPOON_ML = 15;
+const SHOTS = new Map([
+  ['double', 2],
+  ['triple', 3],
+]);
 const ALL_OF_IT = wordSet('whole entire single');
 
-function wantOf({ quantity, holder, size, counted }: AskedAmount, isPlural: boolean) {
+function wantOf({ quantity, holder, size, counted }: AskedAmount, isSeveral: boolean) {
   if (holder) return holder.family;
-  if (quantity === undefined) return size ? 'sized' : isPlural ? 'plural' : 'bare';
-  if (quantity === 1) return counted !== undefined ? 'single' : isPlural ? 'plural' : 'one';
+  if (quantity === undefined) return size ? 'sized' : isSeveral ? 'plural' : 'bare';
+  if (quantity === 1) return counted !== undefined ? 'single' : isSeveral ? 'plural' : 'one';
   if (quantity < 1) return 'part';
   return quantity <= 3 ? 'few' : 'many';
 }
@@ -42,12 +46,26 @@ function fits(request: Request, counter: Counter) {
   // Half a pizza is not half a slice, and "a walnut" no helping of walnuts.
   if (isCountable(counter)) return want !== 'part' || as !== 'slice';
   const isNamed = request.typed.includes(wordsOf(food).lead.at(-1) ?? '');
-  const isPlural = (isNamed || makerOf(food) === 'generic') && isNamedInThePlural(food);
+  const isSeveral = (isNamed || makerOf(food) === 'generic') && isNamedInThePlural(food);
   const isNoThing = as === 'several' || (counter.portion.unit?.ml ?? Infinity) <= SPOON_ML;
-  const asksForOne = want === 'single' ? isPlural || isNoThing : want === 'one' && isPlural;
+  const asksForOne = want === 'single' ? isSeveral || isNoThing : want === 'one' && isSeveral;
   const comesSingly =
     as === 'container' || food.servingUnit === 'ml' || (food.source === 'own' && as === 'serving');
   return called > 0 || (quantity === 1 && !asksForOne) || (comesSingly && quantity <= 6);
+}
+
+/** As a submarine is, to someone who asked for a sandwich. */
+function isOtherThing({ food, typed }: Request, { portion, as }: Counter) {
+  const usual = portionFacts(food)[0]!;
+  const isKnown = (word: string) =>
+    typed.includes(word) || wordsOf(food).roles.has(word) || usual.words.includes(word);
+  const nouns = portion.words.filter((word) => !SIZES.has(word));
+  return (
+    as === 'whole' &&
+    usual.kind === 'whole' &&
+    portion.tellingWords.length > 0 &&
+    !nouns.some(isKnown)
+  );
 }
 
 function factsOn(request: Request, counter: Counter): string[] {
@@ -67,6 +85,7 @@ function factsOn(request: Request, counter: Counter): string[] {
   const isNamed = as === portion.kind && words.some((word) => typed.includes(word));
   note(isHelping ? 'helping.named' : 'count.named', isNamed && !holder && !size);
   note('portion.called', counter.called);
+  note('portion.otherThing', isOtherThing(request, counter));
   note('portion.second', counter.isSecond);
   note('portion.particular', counter.isParticular && !isUsual);
   note(isUsual ? 'portion.estimatedUsual' : 'portion.estimated', measure.estimated);
@@ -84,6 +103,14 @@ function resized(food: Loggable, portion: PortionFacts, quantity: number, size?:
   return { quantity, measure: madeUp(food, label, measure.amount * factor, measure.kind) };
 }
 
+/** A double is two shots. */
+function poured(food: Loggable, helping: Helping, typed: string[]): Helping {
+  const { label, amount, kind } = helping.measure;
+  const word = label.startsWith('1 shot') && typed.find((each) => SHOTS.has(each));
+  if (!word) return helping;
+  return { ...helping, measure: madeUp(food, `1 ${word} shot`, amount! * SHOTS.get(word)!, kind) };
+}
+
 /** The ways in which a count, a size or no amount at all can use a food's own portions. */
 export function byPortion(food: Loggable, asked: AskedAmount, tokens: Token[]): HelpingOption[] {
   // A word just before may say which portion: "whole avocado", "silver dollar pancakes".
@@ -96,10 +123,14 @@ export function byPortion(food: Loggable, asked: AskedAmount, tokens: Token[]): 
     !holder &&
     (quantity ?? 1) === 1 &&
     typed.some((word) => ALL_OF_IT.has(word) && !wordsOf(food).roles.has(word));
-  const want = isEntire ? 'entire' : wantOf(asked, noun?.word !== noun?.spelling);
+  const want = isEntire ? 'entire' : wantOf(asked, isPlural(noun));
   const request = { quantity, holder, size, food, typed, want };
   return countersMeant(request).map((counter) => {
-    const helping = resized(food, counter.portion, (quantity ?? 1) * counter.each, size);
+    const helping = poured(
+      food,
+      resized(food, counter.portion, (quantity ?? 1) * counter.each, size),
+      typed,
+    );
     const facts = factsOn(request, counter);
     if (fits(request, counter)) return { helping, facts, fit: 'measured' };
     return { helping, facts: [...facts, fact`${want}.guessed`], fit: 'guessed' };

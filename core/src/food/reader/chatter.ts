@@ -1,19 +1,11 @@
 import type { ParsedLine } from './parseLine';
 import { isDetail, type WordKind } from './reading';
 import { isAmountWord, type Token } from './tokens';
-import {
-  DENYING_WORDS,
-  FILLER_WORDS,
-  MAKING_WORDS,
-  UNCOOKED_WORDS,
-  VAGUE_WORDS,
-} from './wordLists';
+import { DENYING_WORDS, isFiller, MAKING_WORDS, VAGUE_WORDS } from './wordLists';
 
 const FEWEST_SIGNS_OF_PROSE = 3;
 
 type Kinds = (WordKind | undefined)[];
-
-const isFiller = (word: string) => FILLER_WORDS.has(word) && !UNCOOKED_WORDS.has(word);
 
 function isSentence(tokens: Token[], kinds: Kinds) {
   const grammar = tokens.filter(
@@ -41,8 +33,12 @@ function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
   if (isCounted && after[0]?.role === 'holder' && after[1]?.word === 'of') return true;
 
   if (kinds[at] !== 'ordinary' || MAKING_WORDS.has(word) || DENYING_WORDS.has(word)) return false;
+  // The j of "pb and j".
+  if (word.length === 1) return false;
   const isAllOrdinary = run.every((kind) => kind === 'ordinary');
-  if (VAGUE_WORDS.has(word)) return isAllOrdinary;
+  // Two vague words can name something that is measured out: a cup of snack mix.
+  const isTwoWords = run.length > 1 || after[0]?.role === 'holder';
+  if (VAGUE_WORDS.has(word)) return isAllOrdinary && !(before?.role === 'unit' && isTwoWords);
   const isProperName =
     /\p{Lu}/u.test(text.charAt(start)) && at > 0 && tokens[at - 1]!.role !== 'break';
   // In "a can of sprite" it is all that the amount could be of.

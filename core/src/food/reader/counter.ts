@@ -1,5 +1,5 @@
 import type { Loggable } from '../entries';
-import type { AskedAmount } from './askedAmounts';
+import type { AskedAmount } from './amountSaid';
 import { HOLDERS, SIZES } from './measureWords';
 import { wordsOf } from './nameMatch';
 import { portionFacts, type PortionFacts } from './portionFacts';

@@ -1,5 +1,6 @@
 import type { Weights } from './evidence';
 import { junctionOf, REACH } from './junction';
+import { hasUnaskedLead } from './nameFit';
 import { bestFirst, type Option } from './option';
 import { isDetail } from './reading';
 import type { Line } from './senses';
@@ -30,7 +31,10 @@ function worthOf({ tokens, kinds, isProse }: Line, { score, asked, match }: Opti
   const hasAmount =
     asked.from < match.first || asked.to > match.last || tokens[asked.from - 1]?.word === 'some';
   const isPhrase = !kinds[match.first - 1] && !kinds[asked.to + 1] && match.isComplete;
-  const namesAFood = !isDetail(kinds[match.last]);
+  const isVague =
+    hasUnaskedLead(match) && !asked.unit && !asked.holder && kinds[match.last] !== 'rare';
+  const isAside = isProse && (isVague || tokens[match.first]!.isIngredient);
+  const namesAFood = !isDetail(kinds[match.last]) && !isAside;
   return isPhrase && namesAFood && (hasAmount || !isProse) ? Math.max(score, 0.01) : score;
 }
 

@@ -1,8 +1,10 @@
 import type { Loggable } from '../entries';
 import { hasUsualAmount, usualHelping } from '../helpings';
 import type { KnownFood } from '../knownFoods';
+import { saysNoAmount } from './amountSaid';
 import { kcalIn } from './helpingOption';
-import { isExact, isPackaged, wordsOf } from './nameMatch';
+import { isExact } from './nameFit';
+import { isPackaged, wordsOf } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { bestFirst, bestOfEachFood, isGuessed, isInWrongState, type Option } from './option';
 import { wordsFor } from './proposals';
@@ -77,18 +79,10 @@ function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option)
 
 /** With no amount typed, the last one. A count never depends on it. */
 function withUsualAmount(option: Option, { last }: KnownFood) {
-  const { quantity, unit, holder, size } = option.asked;
   const isOwnPortion = option.match.food.namedPortions?.some(
     (own) => own === option.helping.measure,
   );
-  if (
-    !(last ?? hasUsualAmount(option.match.food)) ||
-    isOwnPortion ||
-    quantity !== undefined ||
-    unit ||
-    holder ||
-    size
-  )
+  if (!(last ?? hasUsualAmount(option.match.food)) || isOwnPortion || !saysNoAmount(option.asked))
     return;
   option.helping = usualHelping(option.match.food, last);
   option.kcal = kcalIn(option.match.food, option.helping);

@@ -1,15 +1,13 @@
 import { Evidence, fact, type Weights } from './evidence';
-import { isNamedInThePlural, isPackaged, wordsOf } from './nameMatch';
+import { hasUnaskedLead } from './nameFit';
+import { isNamedInThePlural, isPackaged } from './nameMatch';
 import { ROLE } from './nameRoles';
 import type { Option } from './option';
 import { styleOf, type Line } from './senses';
-import { isBoundary } from './tokens';
+import { isBoundary, isPlural } from './tokens';
 
 /** Foods that are more tokens apart than this say nothing about each other. */
 export const REACH = 4;
-
-const isLoose = ({ match }: Option) =>
-  wordsOf(match.food).lead.some((word) => !match.asked.has(word));
 
 const mentions = (one: Option, other: Option) =>
   [...other.match.asked].filter((word) => (one.match.roles.get(word) ?? ROLE.related) < ROLE.plain)
@@ -27,25 +25,35 @@ export function junctionOf(line: Line, before: Option, after: Option, weights: W
     fact`${style}.cut.repeats.${counted}`,
     Math.max(mentions(before, after), mentions(after, before)),
   );
+  // What a sandwich is on is part of it.
+  evidence.add(
+    'cut.offItsBread',
+    before.match.roles.has('sandwich') &&
+      !after.asked.unit &&
+      between.some(({ word }) => word === 'on' || word === 'in'),
+  );
   if (between.some(isBoundary)) return evidence;
 
   const hasAmountBetween =
     (isCounted && after.asked.from < after.match.first) || before.asked.to > before.match.last;
   const parted = hasAmountBetween ? 'byAmount' : 'byNothing';
   evidence.add(fact`${style}.cut.${parted}`, 1);
-  evidence.add(fact`cut.${parted}.loose`, +isLoose(before) + +isLoose(after));
+  evidence.add(
+    fact`cut.${parted}.loose`,
+    +hasUnaskedLead(before.match) + +hasUnaskedLead(after.match),
+  );
   evidence.add(fact`cut.${parted}.afterPackaged`, isPackaged(before.match.food));
   // Those words were most likely the next food's brand.
   evidence.add(
     'cut.afterBrand',
-    !hasAmountBetween && isPackaged(before.match.food) && isLoose(before),
+    !hasAmountBetween && isPackaged(before.match.food) && hasUnaskedLead(before.match),
   );
   // A food that only describes the next is in the singular: "oat latte", but "oats latte".
-  const { word, spelling } = line.tokens[before.match.last]!;
-  evidence.add(fact`cut.${parted}.afterPlural`, word !== spelling);
+  const isSeveral = isPlural(line.tokens[before.match.last]);
+  evidence.add(fact`cut.${parted}.afterPlural`, isSeveral);
   evidence.add(
     fact`cut.${parted}.afterSingular`,
-    word === spelling && isNamedInThePlural(before.match.food),
+    !isSeveral && isNamedInThePlural(before.match.food),
   );
   const isAlone =
     isBoundary(line.tokens[before.asked.from - 1]) && isBoundary(line.tokens[after.asked.to + 1]);

@@ -16,7 +16,12 @@ function matters({ tokens, kinds, isProse }: Line, at: number): boolean {
 }
 
 /** The phrase around an option, as far as `from` and `to` allow. */
-export function phraseAround(line: Line, { asked, match }: Option, from: number, to: number) {
+export function phraseAround(
+  line: Line,
+  { asked, match }: Pick<Option, 'asked' | 'match'>,
+  from: number,
+  to: number,
+) {
   const { tokens, isProse } = line;
   // In a sentence, what lies beyond the amount, or a word such as "at", is about something else.
   const ends = (token?: Token) =>

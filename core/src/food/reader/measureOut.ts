@@ -10,21 +10,21 @@ import {
   type Measure,
 } from '../helpings';
 import { describeAmount } from '../portionLabels';
-import type { AskedAmount } from './askedAmounts';
+import type { AskedAmount } from './amountSaid';
 import { byPortion } from './byPortion';
 import { fact } from './evidence';
 import { madeUp, type HelpingOption } from './helpingOption';
 import { UNITS, type Unit } from './measureWords';
 import { amountPerMl, isCutInHelpings, portionFacts, wordsOfOwn } from './portionFacts';
 import type { Line } from './senses';
-import type { Token } from './tokens';
+import { isPlural, type Token } from './tokens';
 
 const MOST_SERVINGS = 50;
 const FEWEST_BARE_GRAMS = 25;
 const isAmount = (amount: number) => amount >= 0.1 && amount <= 5000;
 
 /** A helping within an entry's limits: 60 almonds are one serving of 60. */
-function savable(food: Loggable, { quantity, measure }: Helping): Helping | undefined {
+export function savable(food: Loggable, { quantity, measure }: Helping): Helping | undefined {
   const helping = { quantity: Math.round(quantity * 1000) / 1000, measure };
   const isServings = helping.quantity >= 0.1 && helping.quantity <= MOST_SERVINGS;
   if (!measure.amount) return isServings ? helping : undefined;
@@ -103,9 +103,9 @@ function byOwnPortion(food: Loggable, asked: AskedAmount, { tokens }: Line): Hel
 
 /** "Cheddar 30" leaves off the unit, where "30 almonds" counts. */
 function mayBeGrams({ tokens }: Line, { from, to, quantity = 0, unit, holder }: AskedAmount) {
-  const isPlural = ({ word, spelling, role }: Token) => role === 'name' && word !== spelling;
+  const isCounted = (token: Token) => token.role === 'name' && isPlural(token);
   return (
-    quantity >= FEWEST_BARE_GRAMS && !unit && !holder && !tokens.slice(from, to + 1).some(isPlural)
+    quantity >= FEWEST_BARE_GRAMS && !unit && !holder && !tokens.slice(from, to + 1).some(isCounted)
   );
 }
 

@@ -28,6 +28,7 @@ export const UNITS = bySpelling<Unit>([
   ['dl', { name: 'dl', ml: 100 }],
   ['l ltr litre liter', { name: 'l', ml: 1000 }],
   ['floz', { name: 'fl oz', ml: UNIT_SIZES['fl oz'] }],
+  ['cubicinch', { name: 'cubic inch', ml: 16.4, isHousehold: true }],
   ['quart qt', { name: 'quart', ml: 946, isHousehold: true }],
   ['pint pt', { name: 'pint', ml: 473, britishMl: 568, isHousehold: true }],
   ['cup c cupful', { name: 'cup', ml: 240, isHousehold: true }],
@@ -73,6 +74,7 @@ export const HOLDERS = bySpelling<Holder>([
   ['scoop', { family: 'heap', ml: 120, g: 30 }],
   ['ladle ladleful', { family: 'heap', ml: 120, g: 120 }],
   ['dollop schmear', { family: 'dab', ml: 30, g: 30 }],
+  ['forkful mouthful', { family: 'dab', ml: 20, g: 20 }],
   ['splash', { family: 'dab', ml: 30, g: 9 }],
   ['knob drizzle squirt squeeze smear', { family: 'dab', ml: 11, g: 10 }],
   ['glug', { family: 'dab', ml: 40, g: 18 }],
@@ -100,6 +102,7 @@ export const SIZES = bySpelling<Size>([
 /** Measures that are written as two words, and the one word that the tables know them by. */
 export function joinedMeasure(first: string, second: string) {
   if ((first === 'fl' || first === 'fluid') && UNITS.get(second)?.name === 'oz') return 'floz';
+  if (first === 'cubic' && second === 'inch') return 'cubicinch';
   const isSize = second === 'size' || second === 'sized';
   if (isSize && SIZES.has(first)) return first;
   const joined = first + (isSize ? 'size' : second);

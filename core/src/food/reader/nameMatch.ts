@@ -1,11 +1,10 @@
 import type { Loggable } from '../entries';
-import { LONGEST_FOOD_NAME } from '../food';
 import type { KnownFood } from '../knownFoods';
 import { nameRoles, namingWords, ROLE, type Role, type Roles } from './nameRoles';
 import { once } from './once';
 import type { Candidate } from './reading';
 import type { Line, Sense } from './senses';
-import { KIND_WORDS, UNCOOKED_WORDS } from './wordLists';
+import { DENYING_WORDS, PLAIN_WORDS, UNCOOKED_WORDS } from './wordLists';
 
 /** A food put forward for the tokens from `first` to `last`. */
 export interface Nominee {
@@ -35,7 +34,10 @@ export const isPackaged = (food: Loggable) => food.packaged ?? Boolean(food.bran
 export const makerOf = (food: Loggable) =>
   food.source === 'menustat' ? 'menu' : isPackaged(food) ? 'product' : 'generic';
 
-const leadOf = (name: string) => namingWords(name.replace(/(?:[,(]| (?:with|in|on|from) ).*/i, ''));
+const leadOf = (name: string) =>
+  namingWords(name.replace(/(?:[,(]| (?:with|in|on|from|for) ).*/i, '')).filter(
+    (word, at, all) => at === 0 || at < all.length - 1 || !PLAIN_WORDS.has(word),
+  );
 
 function analyse(food: Loggable) {
   const { name, brand, source, state, family } = food;
@@ -45,11 +47,14 @@ function analyse(food: Loggable) {
   return {
     roles,
     inOrder,
+    telling: inOrder.filter((word) => roles.get(word)! < ROLE.plain),
     head: inOrder.find((word) => roles.get(word) === ROLE.head),
     /** Words of which the name says "one or other". */
     choices: isPackaged(food) ? [] : (name.match(/\w+ or \w+/g) ?? []).map(namingWords),
     /** What the food is, before anything is said about it. */
     lead,
+    /** The omelet of "Egg omelet or scrambled egg". */
+    otherHead: namingWords(/^\w+ (\w+) or \w+ \w/.exec(name)?.[1] ?? '')[0],
     /** What it is a variety of. */
     family: family ? leadOf(family) : lead,
   };
@@ -81,6 +86,8 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
     for (const sense of line.senses[at]!) {
       const role = Math.max(...sense.meant.map(roleOf)) as Role;
       if (Number.isNaN(role) || sense.places.at(-1)! > last) continue;
+      // "No bun" is not answered by a bun.
+      if (line.tokens[at]!.isDenied && !inOrder.some((word) => DENYING_WORDS.has(word))) continue;
       // Nor is a count the "2%" of some other name.
       if (!line.kinds[at] && sense.how === 'typed' && role >= ROLE.otherName) continue;
       fitting.push({ sense, role, cost: sense.cost + Math.max(0, role - ROLE.implied) });
@@ -115,56 +122,6 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
     if (line.kinds[at] && (role === ROLE.related || sense!.cost > 0.5)) isComplete = false;
   }
   return { nominee, food: nominee.food, first, last, roles, explained, asked, isComplete };
-}
-
-export const isRelated = ({ explained }: NameMatch) =>
-  [...explained.values()].some(({ role }) => role === ROLE.related);
-
-/** Someone who had havarti should not find only "Brick cheese" in the diary. */
-export function shownName(match: NameMatch) {
-  const { nominee, explained } = match;
-  const { name, source } = match.food;
-  const related = nominee.listed?.relatedName;
-  if (!related || !isRelated(match) || source === 'own') return name;
-  const both =
-    namingWords(related).length >= explained.size
-      ? `${related[0]!.toUpperCase()}${related.slice(1)} (${name})`
-      : `${name} (${related})`;
-  return both.length > LONGEST_FOOD_NAME ? name : both;
-}
-
-/** Its name says nothing that was not asked for. */
-export const isExact = ({ roles, asked }: NameMatch) =>
-  [...roles].every(([word, role]) => role >= ROLE.plain || asked.has(word));
-
-export const isInOwnName = ({ explained }: NameMatch) =>
-  [...explained.values()].every(({ role }) => role < ROLE.otherName);
-
-/** An everyday food, named in full. */
-export const isEveryday = (match: NameMatch) =>
-  match.food.source === 'starter' &&
-  isExact(match) &&
-  isInOwnName(match) &&
-  [...match.explained.values()].every(({ sense }) => sense.cost <= 0.1);
-
-/** As opposed to a food that only has those words: a jam sandwich is no jam. */
-export function isWhatWasAsked({ food, asked }: NameMatch) {
-  const { family, lead } = wordsOf(food);
-  return (
-    family.every((word) => asked.has(word) || KIND_WORDS.has(word)) || asked.has(lead.at(-1) ?? '')
-  );
-}
-
-export const isOfBrand = (role: number) => role >= ROLE.brand && role <= ROLE.chain;
-
-/** "Pizza" does not ask for Pizza Hut, but "hut" and "taco bell" ask for theirs. */
-export function isBrandAsked({ kinds }: Line, { explained, roles, asked }: NameMatch) {
-  const places = [...explained].filter(([, { role }]) => isOfBrand(role)).map(([at]) => at);
-  if (places.some((at) => kinds[at] === 'rare' || kinds[at] === 'ordinary')) return true;
-  return (
-    places.length > 1 ||
-    (places.length > 0 && [...roles].every(([word, role]) => !isOfBrand(role) || asked.has(word)))
-  );
 }
 
 export const isNamedInThePlural = ({ name }: Loggable) => /^[^,(]*[^su]s(?:$|,)/.test(name);

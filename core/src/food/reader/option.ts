@@ -1,8 +1,9 @@
-import type { AskedAmount } from './askedAmounts';
+import { isCanned, type AskedAmount } from './amountSaid';
 import type { Evidence } from './evidence';
 import type { HelpingOption } from './helpingOption';
 import { wordsOf, type NameMatch } from './nameMatch';
 import type { Sense } from './senses';
+import type { Expected } from './typical';
 import { COOKING_WORDS } from './wordLists';
 
 /** One food in one amount, for one stretch of a line. */
@@ -10,6 +11,7 @@ export interface Option extends Omit<HelpingOption, 'facts'> {
   match: NameMatch;
   asked: AskedAmount;
   kcal: number;
+  expected?: Expected;
   /** Of the name, of the amount's words, and of this helping. */
   evidence: [Evidence, Evidence, Evidence];
   score: number;
@@ -36,7 +38,10 @@ export function isInWrongState({
   match: { food, roles, asked: words },
 }: Pick<Option, 'asked' | 'match'>) {
   const isUncooked = food.state === 'raw' || food.state === 'dry';
-  if (asked.state !== 'uncooked') return asked.state === 'cooked' && isUncooked;
-  const isCooked = [...roles.keys()].some((word) => COOKING_WORDS.has(word) && !words.has(word));
+  if (asked.state !== 'uncooked')
+    return asked.state === 'cooked' ? isUncooked : isCanned(asked) && food.state === 'raw';
+  const isCooked =
+    food.name.includes('from dried') ||
+    [...roles.keys()].some((word) => COOKING_WORDS.has(word) && !words.has(word));
   return !isUncooked && !roles.has('raw') && (isCooked || food.counterpartId !== undefined);
 }

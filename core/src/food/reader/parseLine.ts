@@ -3,7 +3,14 @@ import { withWholeNumbers } from './numbers';
 import { takeOccasion } from './occasion';
 import type { LineOptions, Occasion } from './reading';
 import { dropRecipeNotes } from './recipeNotes';
-import { isAmountWord, isBoundary, tokensOf, type Token, type TokenRole } from './tokens';
+import {
+  isAmountWord,
+  isArticle,
+  isBoundary,
+  tokensOf,
+  type Token,
+  type TokenRole,
+} from './tokens';
 import { DENYING_WORDS, MAKING_WORDS, NAMED_AFTER_A_NUMBER, wordSet } from './wordLists';
 
 export interface ParsedLine extends LineOptions {
@@ -87,13 +94,16 @@ export function parseLine(text: string, options: LineOptions = {}): ParsedLine {
   const tokens = withWholeNumbers(withoutEchoes(tokensOf(text)));
   if (options.recipe) dropRecipeNotes(text, tokens);
   const occasion = takeOccasion(tokens);
-  let isMaking = false;
+  let [isMaking, isInClause] = [false, false];
   tokens.forEach((token, at) => {
     const before = tokens[at - 1];
     token.role = roleInContext(tokens, at);
     if (token.word === 'with') isMaking = MAKING_WORDS.has(before?.word ?? '');
     isMaking &&= !isAmountWord(token) && token.role !== 'break' && token.word !== 'some';
-    if (isMaking && token.role === 'name') token.isIngredient = true;
+    isInClause =
+      token.word === 'which' ||
+      (isInClause && (token.role === 'name' || token.role === 'grammar' || isArticle(token)));
+    if ((isMaking || isInClause) && token.role === 'name') token.isIngredient = true;
     if (token.role === 'name' && before && (DENYING_WORDS.has(before.word) || before.isDenied)) {
       token.isDenied = true;
     }

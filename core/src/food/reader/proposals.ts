@@ -2,7 +2,7 @@ import { LONGEST_FOOD_NAME } from '../food';
 import type { Cut } from './cutLine';
 import { unmatchedBy } from './leftOver';
 import type { Model } from './model';
-import { shownName } from './nameMatch';
+import { shownName } from './shownName';
 import { bestOfEachFood, headOf, type Option } from './option';
 import { likeness } from './agreement';
 import { textOf } from './parseLine';

@@ -1,15 +1,18 @@
 import { poursASolid } from './amountEvidence';
 import type { Cut } from './cutLine';
 import type { Model } from './model';
-import { isEveryday, isExact, isPackaged, wordsOf } from './nameMatch';
+import { hasUnaskedLead, isExact, isPlain } from './nameFit';
+import { isPackaged, wordsOf } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { headOf, isGuessed, isInWrongState, type Option } from './option';
 import { textOf } from './parseLine';
 import { riskOf } from './risk';
 import { isDetail } from './reading';
 import type { Line } from './senses';
+import { isSurprising } from './typical';
+import { SLIMMING_WORDS } from './wordLists';
 
-/** A correction that costs more doubts a word that packets use, or changes two letters. */
+/** A guess that costs more doubts a word that is in use, or changes two letters. */
 const LIKELY_SLIP = 2.2;
 const LEEWAY_IN_A_MEAL = 0.6;
 
@@ -41,10 +44,13 @@ function isFarFetched({ kinds, tokens }: Line, { chosen, from, to }: Cut) {
     kinds.filter(Boolean).length === 2;
   const isLastResort = chosen.score < 0 && (isPackaged(food) || !isExact(match));
   const isDoubtfulSlip = [...match.explained.values()].some(
-    ({ sense }) => sense.how === 'respelt' && sense.cost > LIKELY_SLIP,
+    ({ sense }) => sense.cost > LIKELY_SLIP,
   );
+  // Of all burgers, only the veggie one is listed with no bun.
+  const isOnlyOneWithout = tokens[match.last]!.isDenied && hasUnaskedLead(match);
   return (
     isLastResort ||
+    isOnlyOneWithout ||
     isDoubtfulSlip ||
     isForMakingIt ||
     isGuessedProduct ||
@@ -61,19 +67,23 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
   const isJudged = option === cut.chosen && !isHabit;
   // The meal card shows every row before it is added, and a slip in one is a part of the whole.
   const leeway = cut.from > 0 || cut.to < line.tokens.length - 1 ? LEEWAY_IN_A_MEAL : 0;
-  const isPlain =
+  const isObvious =
     fit === 'measured' &&
     (asked.holder !== undefined || !option.helping.measure.estimated) &&
     unmatched.length === 0 &&
-    isEveryday(match);
+    isPlain(match);
+  const isOdd =
+    isSurprising(option.kcal, option.expected) && !(isObvious && match.food.source === 'starter');
   const isRisky =
     isJudged &&
-    !isPlain &&
-    riskOf(line, cut, unmatched, model.risk).score > model.askAbove + leeway;
+    (isOdd ||
+      (!isObvious && riskOf(line, cut, unmatched, model.risk).score > model.askAbove + leeway));
 
   // What a phrase ends in is what it names, be that plain English: "white claw".
   const couldBeTheFood = (at: number) =>
-    !isDetail(line.kinds[at]) || (line.kinds[at] === 'ordinary' && at === match.last + 1);
+    !isDetail(line.kinds[at]) ||
+    SLIMMING_WORDS.has(line.tokens[at]!.word) ||
+    (line.kinds[at] === 'ordinary' && at === match.last + 1);
   if (unmatched.length > 0 && (isRisky || unmatched.length > 1 || unmatched.some(couldBeTheFood))) {
     return `No match for ‘${unmatched.map((at) => textOf(line, at, at)).join(' ')}’`;
   }

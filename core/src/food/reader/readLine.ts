@@ -21,6 +21,7 @@ import {
   type LineReading,
 } from './reading';
 import { withSenses, type Line } from './senses';
+import { keyOf } from './wording';
 
 export interface Sources extends LineOptions {
   /** The catalogue's answer to this very line. Without it, the player's foods answer alone. */
@@ -73,7 +74,10 @@ export function readLine(text: string, sources: Sources): LineReading {
   const parsed = parseLine(text, options);
   const quick = takeQuickCalories(parsed);
   const guesses = [...(findings?.guesses ?? []), ...ownCompletions(parsed, known)];
-  const line = withSenses(parsed, { words: [], bonds: [], ...findings, guesses });
+  const typical = new Map(findings?.typical);
+  const line = withSenses(parsed, { words: [], bonds: [], ...findings, guesses }, (wording) =>
+    typical.get(keyOf(wording)),
+  );
   const { occasion } = line;
   const refused = { parts: [], occasion, refusal: LINE_REFUSALS.tooManyFoods };
   if (findings && line.nameWords > MOST_NAME_WORDS) return refused;

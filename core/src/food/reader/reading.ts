@@ -75,6 +75,17 @@ const guessSchema = z.object({
 });
 export type Guess = z.infer<typeof guessSchema>;
 
+/**
+ * The calories that labelled lines give one of a measure: lines with this very `wording`, with
+ * this `food` in a like measure, or with foods whose names end alike. Those are of a `kind` if
+ * they agree, and otherwise only of a `sort`.
+ */
+const typicalSchema = z.object({
+  kcal: z.number(),
+  from: z.enum(['wording', 'food', 'kind', 'sort']),
+});
+export type Typical = z.infer<typeof typicalSchema>;
+
 const candidateSchema = z.object({
   food: foodSchema,
   /** The characters of the line that it may answer. */
@@ -84,6 +95,8 @@ const candidateSchema = z.object({
   standing: z.number(),
   /** How far it is from the usual answer to these words. */
   oddness: z.number().optional(),
+  /** How many other foods its name brings in: the tomatoes of an omelette with tomatoes. */
+  unaskedFoods: z.int().optional(),
   /** Typed words that it also goes by, and those of foods that its figures also serve for. */
   otherWords: z.array(z.string()),
   relatedWords: z.array(z.string()),
@@ -98,6 +111,8 @@ export const findingsSchema = z.object({
   guesses: z.array(guessSchema),
   /** How strongly two words in a row belong to one name: "kettle corn", but not "eggs toast". */
   bonds: z.array(z.tuple([z.string(), z.number()])),
+  typical: z.array(z.tuple([z.string(), typicalSchema])),
   candidates: z.array(candidateSchema),
 });
 export type Findings = z.infer<typeof findingsSchema>;
+export type WordFindings = Pick<Findings, 'words' | 'guesses' | 'bonds'>;

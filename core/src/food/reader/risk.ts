@@ -1,7 +1,8 @@
 import type { Cut } from './cutLine';
 import { Evidence, fact, type Weights } from './evidence';
-import { isBrandAsked, isPackaged } from './nameMatch';
-import { likeness } from './agreement';
+import { isBrandAsked } from './nameFit';
+import { isPackaged } from './nameMatch';
+import { likeness, stepsApart } from './agreement';
 import { type Option } from './option';
 import type { Line } from './senses';
 
@@ -12,8 +13,7 @@ export function chancesOf(rivals: Option[]): number[] {
   return odds.map((each) => each / all);
 }
 
-const isFarFrom = (kcal: number, other: number) =>
-  Math.abs(Math.log((kcal + 15) / (other + 15))) > Math.LN2;
+const isFarFrom = (kcal: number, other: number) => stepsApart(kcal, other) > Math.LN2;
 
 /** Its score is the log-odds that the chosen option is not what was eaten. */
 export function riskOf(line: Line, cut: Cut, unmatched: number[], weights: Weights): Evidence {

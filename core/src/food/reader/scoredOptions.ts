@@ -1,135 +1,82 @@
 import { addAgreement } from './agreement';
 import { addSizeEvidence, addWordingEvidence } from './amountEvidence';
+import { saysNoAmount, type AskedAmount } from './amountSaid';
 import { askedAmounts } from './askedAmounts';
+import { byTypical } from './byTypical';
 import { Evidence, fact, type Weights } from './evidence';
-import { kcalIn } from './helpingOption';
+import { groupedBy } from './groupedBy';
+import { kcalIn, type HelpingOption } from './helpingOption';
 import { measureOut } from './measureOut';
-import { addNameEvidence } from './nameEvidence';
-import {
-  isBrandAsked,
-  isExact,
-  isInOwnName,
-  isWhatWasAsked,
-  makerOf,
-  matchName,
-  type NameMatch,
-  type Nominee,
-} from './nameMatch';
+import { isInOwnName, isPlain } from './nameFit';
+import { matchName, type Nominee } from './nameMatch';
 import { bestFirst, type Option } from './option';
-import { styleOf, type Line } from './senses';
+import { scoredNames, type ScoredName } from './scoredNames';
+import type { Line } from './senses';
+import { addTypicalKcal, expectedOf, type Expected } from './typical';
+import { worthMeasuring } from './worthMeasuring';
 
-/** Only the best-named foods for some words are measured out. */
-const MOST_FOODS_MEASURED = 10;
 const MOST_HELPINGS_OF_A_FOOD = 3;
 
-function groupedBy<Item>(items: Item[], keyOf: (item: Item) => number): Item[][] {
-  const groups = new Map<number, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return [...groups.values()];
+function helpingEvidence(
+  { match, isDefault }: ScoredName,
+  asked: AskedAmount,
+  { helping, facts, fit }: HelpingOption,
+  expected: Expected | undefined,
+  weights: Weights,
+) {
+  const { food } = match;
+  const { quantity, measure } = helping;
+  const evidence = new Evidence(weights);
+  for (const each of facts) evidence.add(each, 1);
+  evidence.add(fact`amount.${fit}`, fit !== 'measured');
+  addSizeEvidence(evidence, food, helping, asked);
+  const isUsual = fit === 'measured' && quantity === 1 && measure === food.portions?.[0];
+  const isHelping = isUsual && !asked.holder && !asked.unit;
+  evidence.add('plain.usual', isHelping && isPlain(match) && !measure.estimated);
+  if (!expected) return evidence;
+
+  // Nothing overrules the player, the everyday list's default or a portion called by name.
+  const isOneOfSeveral = expected.wording.measure === 'plural' && measure.kind === 'whole';
+  const isStated = isDefault && isUsual && saysNoAmount(asked) && !isOneOfSeveral;
+  const isCalled = facts.includes('portion.called') && match.isComplete && isInOwnName(match);
+  const isBeyondDoubt =
+    expected.from !== 'longer' && (food.source === 'own' || isStated || isCalled);
+  addTypicalKcal(evidence, food, isBeyondDoubt ? expected.kcal : kcalIn(food, helping), expected);
+  return evidence;
 }
 
-/** The food of someone who says just these words. */
-const isPlain = (match: NameMatch) =>
-  (match.nominee.listed?.standing ?? 0) > 0 && isExact(match) && isInOwnName(match);
-
-function optionsFor(line: Line, match: NameMatch, ofName: Evidence, weights: Weights): Option[] {
+function optionsFor(line: Line, name: ScoredName, weights: Weights): Option[] {
+  const { match, evidence: ofName } = name;
   return askedAmounts(line, match).flatMap((asked) => {
     const ofWording = new Evidence(weights);
     addWordingEvidence(ofWording, line, match, asked);
-    return measureOut(line, match.food, asked)
-      .map(({ helping, facts, fit }): Option => {
-        const ofHelping = new Evidence(weights);
-        for (const each of facts) ofHelping.add(each, 1);
-        ofHelping.add(fact`amount.${fit}`, fit !== 'measured');
-        addSizeEvidence(ofHelping, match.food, helping, asked);
-        const isUsual =
-          fit === 'measured' &&
-          helping.quantity === 1 &&
-          helping.measure === match.food.portions?.[0];
-        ofHelping.add(
-          'plain.usual',
-          isUsual && isPlain(match) && !helping.measure.estimated && !asked.holder && !asked.unit,
-        );
+    const expected = expectedOf(line, match, asked);
+    const listed = measureOut(line, match.food, asked);
+    return [...listed, ...(expected ? byTypical(line, match, asked, expected, listed) : [])]
+      .map((option): Option => {
+        const { helping, fit } = option;
+        const ofHelping = helpingEvidence(name, asked, option, expected, weights);
+        const evidence: Option['evidence'] = [ofName, ofWording, ofHelping];
         const score = ofName.score + ofWording.score + ofHelping.score;
         const kcal = kcalIn(match.food, helping);
-        return {
-          match,
-          asked,
-          helping,
-          fit,
-          kcal,
-          score,
-          evidence: [ofName, ofWording, ofHelping],
-        };
+        return { match, asked, helping, fit, kcal, expected, score, evidence };
       })
       .sort(bestFirst)
       .slice(0, MOST_HELPINGS_OF_A_FOOD);
   });
 }
 
-const isName = (kind?: string) => kind !== undefined && kind !== 'filler';
-
-/** A Baconator is one chain's, but a mushroom omelette is anyone's. */
-const hasNameOfItsOwn = ({ kinds }: Line, { explained }: NameMatch) =>
-  [...explained.keys()].some((at) => kinds[at] !== 'food' && kinds[at] !== 'describing');
-
-/** The options of the foods that answer to the same words. */
-function optionsOfRivals(line: Line, matches: NameMatch[], weights: Weights): Option[] {
-  const complete = matches.filter(({ isComplete }) => isComplete);
-  const hasGeneric = complete.some(
-    (match) => makerOf(match.food) === 'generic' && isWhatWasAsked(match),
-  );
-  const hasPlain = complete.some(isPlain);
-  const hasExact = complete.some(
-    (match) => match.food.source === 'usda-survey' && isExact(match) && isInOwnName(match),
-  );
-  const hasProduct = complete.some(({ food }) => makerOf(food) === 'product');
-  return matches
-    .map((match) => {
-      const evidence = new Evidence(weights);
-      const maker = makerOf(match.food);
-      addNameEvidence(evidence, line, match);
-      evidence.add('any.besidePlain', hasPlain && !isExact(match));
-      evidence.add(
-        'generic.besideExact',
-        hasExact && maker === 'generic' && !isExact(match) && match.food.source !== 'starter',
-      );
-      evidence.add(
-        fact`${styleOf(line)}.plain.followsAName`,
-        hasPlain && isName(line.kinds[match.first - 1]),
-      );
-      evidence.add(
-        fact`${styleOf(line)}.plain.precedesAName`,
-        hasPlain && isName(line.kinds[match.last + 1]),
-      );
-      if (maker !== 'generic') {
-        const isAsked = isBrandAsked(line, match);
-        evidence.add(fact`${maker}.brandAsked`, isAsked);
-        evidence.add(fact`${maker}.besideGeneric`, hasGeneric && !isAsked);
-        evidence.add(
-          'menu.notAskedFor',
-          maker === 'menu' && !isAsked && !hasNameOfItsOwn(line, match),
-        );
-        evidence.add('menu.besideProduct', maker === 'menu' && hasProduct && !isAsked);
-      }
-      return { match, evidence, score: evidence.score };
-    })
-    .sort(bestFirst)
-    .filter(({ match }, rank) => rank < MOST_FOODS_MEASURED || match.nominee.mine)
-    .flatMap(({ match, evidence }) => optionsFor(line, match, evidence, weights));
-}
-
 /** Scores the nominees in every amount. Gives the options for each stretch of the line, best first. */
 export function scoredOptions(line: Line, nominees: Nominee[], weights: Weights): Option[][] {
   const keyOf = (first: number, last: number) => first * line.tokens.length + last;
   const matches = nominees.flatMap((nominee) => matchName(line, nominee) ?? []);
-  const stretches = groupedBy(matches, ({ first, last }) => keyOf(first, last)).flatMap((rivals) =>
-    groupedBy(optionsOfRivals(line, rivals, weights), ({ asked }) => keyOf(asked.from, asked.to)),
+  const names = groupedBy(matches, ({ first, last }) => keyOf(first, last)).map((rivals) =>
+    scoredNames(line, rivals, weights),
   );
+  const options = worthMeasuring(names, line.tokens.length).flatMap((name) =>
+    optionsFor(line, name, weights),
+  );
+  const stretches = groupedBy(options, ({ asked }) => keyOf(asked.from, asked.to));
   addAgreement(stretches);
   return stretches.map((rivals) => rivals.sort(bestFirst));
 }

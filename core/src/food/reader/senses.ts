@@ -2,10 +2,17 @@ import { singular } from '../words';
 import { withoutChatter } from './chatter';
 import { NUMBER_WORDS, UNITS } from './measureWords';
 import type { ParsedLine } from './parseLine';
-import type { Findings, Guess, WordKind } from './reading';
+import type { Guess, Typical, WordFindings, WordKind } from './reading';
 import { BRITISH_MEANINGS, SYNONYMS } from './synonyms';
 import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
-import { COOKING_WORDS, FOODS_ONLY_IN_THE_PLURAL, UNCOOKED_WORDS, VAGUE_WORDS } from './wordLists';
+import {
+  COOKING_WORDS,
+  FOODS_ONLY_IN_THE_PLURAL,
+  MAKING_WORDS,
+  UNCOOKED_WORDS,
+  VAGUE_WORDS,
+} from './wordLists';
+import type { Wording } from './wording';
 
 /** Words that a food must have to account for some of a line's tokens. */
 export interface Sense {
@@ -13,6 +20,8 @@ export interface Sense {
   meant: string[];
   how: Guess['how'] | 'typed' | 'synonym' | 'broader';
   cost: number;
+  /** What was typed, where `meant` is only the kind that it belongs to. */
+  narrower?: string;
 }
 
 /** A line with all that its words may mean. */
@@ -27,6 +36,7 @@ export interface Line extends ParsedLine {
   isWeighed: boolean;
   nameWords: number;
   firstAmount: number;
+  typicalOf(wording: Wording): Typical | undefined;
 }
 
 /** With more name words than this, less is tried for each, so that no line holds the server long. */
@@ -65,7 +75,11 @@ function sensesAt({ tokens, british, unfinished }: ParsedLine, at: number, guess
   const senses: Sense[] = [];
   const add = (typed: string[], meant: string[], how: Sense['how'], cost: number) => {
     const places = placesOf(tokens, at, typed);
-    if (places) senses.push({ places, meant, how, cost });
+    const narrower =
+      how === 'broader' && typed[0] !== meant[0]
+        ? places?.map((place) => tokens[place]!.spelling).join(' ')
+        : undefined;
+    if (places) senses.push({ places, meant, how, cost, narrower });
   };
 
   // "Tortilla chips" are the same everywhere.
@@ -95,7 +109,11 @@ export function pairAt(tokens: Token[], at: number): [string, string] | undefine
   return one.role === 'name' || other.role === 'name' ? [one.word, other.word] : undefined;
 }
 
-export function withSenses(parsed: ParsedLine, notes: Omit<Findings, 'candidates'>): Line {
+export function withSenses(
+  parsed: ParsedLine,
+  notes: WordFindings,
+  typicalOf: Line['typicalOf'] = () => undefined,
+): Line {
   const guesses = new Map<string, Guess[]>();
   for (const guess of notes.guesses) {
     const first = singular(guess.typed[0] ?? '');
@@ -106,6 +124,7 @@ export function withSenses(parsed: ParsedLine, notes: Omit<Findings, 'candidates
   const bonds = new Map(notes.bonds);
   return {
     ...line,
+    typicalOf,
     bonds: tokens.map((_, at) => bonds.get(pairAt(tokens, at)?.join(' ') ?? '')),
     nameWords: line.kinds.filter(Boolean).length,
     firstAmount: [...tokens, undefined].findIndex((token) => !token || isAmountWord(token)),
@@ -125,6 +144,8 @@ export const styleOf = ({ isProse }: Line) => (isProse ? 'prose' : 'list');
 export function nameEnds({ tokens, senses, nameWords }: Line, first: number): number[] {
   const ends: number[] = [];
   if (!senses[first]?.length || tokens[first]!.isDenied) return ends;
+  // "Stuffed with meat" is said of the food before it.
+  if (MAKING_WORDS.has(tokens[first]!.word) && tokens[first + 1]?.word === 'with') return ends;
   let isNamed = false;
   let isMeasured = false;
   const longest = LONGEST_NAME[nameWords > LONG_LINE ? 'inALongLine' : 'usual'];

@@ -44,7 +44,7 @@ spaghetti sauce > marinara sauce; ranch > ranch dressing; chilli > chili; chile 
 pb > peanut butter; pbj > peanut butter jelly sandwich; pb j > peanut butter jelly sandwich
 blt > bacon lettuce tomato sandwich; mac = macaroni; lasagne > lasagna; spag > spaghetti
 spag bol > spaghetti meat sauce; bolognese > meat sauce; sarnie > sandwich; hoagie > sub
-toastie > grilled sandwich; slaw > coleslaw; potsticker < dumpling; gyoza < dumpling
+toastie > grilled sandwich; toasties > grilled sandwich; slaw > coleslaw; potsticker < dumpling; gyoza < dumpling
 kebab > kabob; portobello > portabella; dhal > dal; daal > dal; oj > orange juice; soda > cola; soda > soft drink
 pop > cola; soda pop > cola; fizzy drink > soft drink; coke = coca cola
 mtn = mountain; dr = doctor; seltzer > sparkling water; fizzy water > sparkling water
@@ -63,7 +63,7 @@ chai < chai latte; whey > protein powder; soba > japanese noodle soba
 meatloaf > meat loaf; kimchee > kimchi; salame > salami
 garden salad < salad; side salad < salad; green salad < salad; basmati > basmati rice
 cabernet > cabernet sauvignon; orzo < pasta
-dried > dry; lite = light; tinned > canned; steamed > cooked; boiled > cooked; grilled > cooked
+fruity > fruit; flavored > flavor; dried > dry; lite = light; tinned > canned; steamed > cooked; boiled > cooked; grilled > cooked
 baked > cooked; roasted > cooked; roast = roasted
 frijoles > beans; frijoles negros > black beans; frijoles refritos > refried beans; arroz > rice
 arroz con leche > rice pudding; pollo > chicken; carne de res > beef; carne molida > ground beef
@@ -97,6 +97,17 @@ filo > phyllo; wombok > napa cabbage; nugs > nuggets; nuggies > nuggets; tendies
 glizzy > hot dog; sammich > sandwich; sammie > sandwich; sando > sandwich
 acv > apple cider vinegar; broc > broccoli; cauli > cauliflower; zukes > zucchini
 zoodles > zucchini noodles; strawbs > strawberries; nanner > banana; kraut > sauerkraut
+curd > yogurt; chole < chickpea curry; sabzi = bhaji; sabji > bhaji; subzi > bhaji; halwa > halva
+phulka < chapati; pav < bread roll; parotta > paratha; chaas < buttermilk; kheer < rice pudding
+payasam < rice pudding; chikoo > sapodilla; mosambi < orange; sabudana > tapioca; dalia < bulgur
+methi > fenugreek; jeera > cumin; lauki > bottle gourd; malai < cream; khichdi > khichadi
+jalebi > jellabi; pulao = pilau; pulao < pilaf; kabab > kebab; momo < dumpling; mandu < dumpling
+siu mai < dumpling; shumai < dumpling; kimbap < sushi roll; sashimi < raw; goujon < tender
+bap < roll; chipolata < sausage; pud > pudding; benny > benedict; tatties > potato
+broccolini < broccoli; tenderstem < broccoli; beefsteak tomato < tomato; roma tomato < plum tomato
+instant noodle < ramen; long black < coffee; mezcal < tequila
+porter < beer; sambuca < liqueur; limoncello < liqueur; ouzo < liqueur
+bk > burger king; dq > dairy queen; mcd > mcdonald; maccas > mcdonald; sbux > starbucks
 crawdads > crayfish; chitlins > chitterlings; brewski > beer; booch > kombucha
 `;
 

@@ -28,7 +28,7 @@ export interface Token {
   value?: number;
   /** Follows "no" or "without". */
   isDenied?: boolean;
-  /** Follows "made with", and has no amount of its own. */
+  /** Follows "made with" or "which", and has no amount of its own. */
   isIngredient?: boolean;
   /** The words after it that were left out as chatter. A portion may still go by one. */
   asides?: string[];
@@ -114,5 +114,7 @@ export const isAmountWord = (token?: Token) =>
 /** Where a phrase ends, as the line's own ends do. */
 export const isBoundary = (token?: Token) =>
   !token || token.role === 'joiner' || token.role === 'comma' || token.role === 'break';
+
+export const isPlural = (token?: Token) => token?.word !== token?.spelling;
 
 export const isArticle = (token?: Token) => token?.word === 'a' || token?.word === 'an';

@@ -1,9 +1,10 @@
 import { fact, type Evidence } from './evidence';
-import { isOfBrand, wordsOf, type NameMatch } from './nameMatch';
+import { hasUnaskedLead, isOfBrand } from './nameFit';
+import type { NameMatch } from './nameMatch';
 import { ROLE, ROLE_NAMES } from './nameRoles';
 import { styleOf, type Line } from './senses';
-import { isBoundary } from './tokens';
-import { HOT_DRINKS, UNCOOKED_WORDS } from './wordLists';
+import { isPlural } from './tokens';
+import { HOT_DRINKS, SLIMMING_WORDS, UNCOOKED_WORDS } from './wordLists';
 
 const JOINS_FOODS = / (?:and|&|'?n'?|with|on|in) /i;
 
@@ -11,6 +12,7 @@ const JOINS_FOODS = / (?:and|&|'?n'?|with|on|in) /i;
 export function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, maker: string) {
   const { tokens, kinds } = line;
   const style = styleOf(line);
+  const relatedName = match.nominee.listed?.relatedName;
   let namesAFood = false;
   let isOnlyBrand = true;
   let isJoined = false;
@@ -21,9 +23,11 @@ export function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, 
     if (!sense || role === undefined) {
       const joiner = token.word === 'and' || token.word === 'with' ? token.word : kind;
       evidence.add(fact`${style}.skips.${joiner}`, 1);
+      evidence.add(fact`${style}.skips.bonded`, kinds[at] && line.bonds[at]);
       evidence.add('product.spansAComma', token.role === 'comma' && maker === 'product');
       if (token.role !== 'joiner') continue;
       isJoined = true;
+      evidence.add('product.spansWith', token.word === 'with' && maker === 'product');
       // The survey's "tea with milk" is half milk.
       evidence.add(
         'name.takesWhatIsStirredIn',
@@ -33,6 +37,11 @@ export function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, 
       evidence.add(fact`${maker}.${name}`, 1);
       continue;
     }
+    // A food that only describes the next is in the singular.
+    const describesAFood = kind === 'food' && at < match.last && kinds[at + 1] === 'food';
+    evidence.add('name.pluralWithin', describesAFood && isPlural(token) && !isOfBrand(role));
+    const isHearsay = role >= ROLE.otherName && !relatedName && match.food.source !== 'starter';
+    evidence.add('describing.inOtherName', kind === 'describing' && isHearsay);
     namesAFood ||= kind === 'food' || kind === 'rare';
     isOnlyBrand &&= role === ROLE.maker || role === ROLE.chain || !kinds[at];
     evidence.add(fact`explains.${kind}`, 1);
@@ -50,6 +59,11 @@ export function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, 
     evidence.add(fact`by.${sense.how}.packaged`, maker !== 'generic');
     evidence.add(fact`by.${sense.how}.cost`, sense.cost / sense.places.length);
   }
+  const around = tokens.slice(Math.max(0, match.first - 1), match.last + 2);
+  evidence.add(
+    'name.isNotSlimmed',
+    around.some(({ word }) => SLIMMING_WORDS.has(word) && !match.asked.has(word)),
+  );
   const [before, after] = [kinds[match.first - 1], kinds[match.last + 1]];
   evidence.add(fact`${style}.noFoodWord`, !namesAFood);
   // Dictated foods should not run together into somebody's ready meal.
@@ -60,8 +74,7 @@ export function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, 
   evidence.add(fact`${maker}.onlyBrand`, isOnlyBrand);
   if (before) evidence.add(fact`${style}.follows.${before}`, 1);
   // Plantain chips may be chips, but they are not tortilla chips.
-  const replaces = before && wordsOf(match.food).lead.some((word) => !match.asked.has(word));
-  evidence.add('name.replacesAWord', Boolean(replaces));
+  evidence.add('name.replacesAWord', before && hasUnaskedLead(match));
   if (after) evidence.add(fact`${style}.precedes.${after}`, 1);
   evidence.add(fact`${maker}.precedesAName`, after === 'food' || after === 'describing');
 }
@@ -78,33 +91,4 @@ export function addBrokenBonds(
     tokens[outside]?.role !== 'name' ? 'amount' : Math.abs(outside - inside) > 1 ? 'joined' : side;
   evidence.add(fact`breaks.${sortOf(before, first, 'before')}`, bonds[before]);
   evidence.add(fact`breaks.${sortOf(after, last, 'after')}`, bonds[last]);
-}
-
-/** An English name ends in what the food is: chocolate milk is not milk chocolate. */
-export function addWordOrder(evidence: Evidence, line: Line, match: NameMatch, maker: string) {
-  const { inOrder, lead } = wordsOf(match.food);
-  let before = -1;
-  let typedHead = '';
-  let isLead = true;
-  for (let at = match.first; at <= match.last; at++) {
-    const token = line.tokens[at]!;
-    isLead &&= !isBoundary(token) || token.word === 'and';
-    const word = match.explained.get(at)?.sense.meant.at(-1);
-    if (word && isLead && (line.kinds[at] !== 'describing' || !typedHead)) typedHead = word;
-    const place = word && !UNCOOKED_WORDS.has(word) ? inOrder.indexOf(word) : -1;
-    if (place < 0) continue;
-    evidence.add(fact`${maker}.inOrder`, before >= 0 && place === before + 1);
-    evidence.add(fact`${maker}.outOfOrder`, place < before);
-    before = place;
-  }
-  evidence.add(fact`endsOn.${ROLE_NAMES[match.roles.get(typedHead) ?? ROLE.related]}`, 1);
-  evidence.add(fact`${maker}.endsAlike`, typedHead === lead.at(-1));
-  evidence.add(
-    'name.reversed',
-    lead.includes(typedHead) &&
-      typedHead !== lead.at(-1) &&
-      match.asked.has(lead.at(-1)!) &&
-      !wordsOf(match.food).choices[0],
-  );
-  evidence.add(fact`${maker}.inLead`, lead.includes(typedHead));
 }

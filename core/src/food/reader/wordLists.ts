@@ -24,6 +24,9 @@ export const VARIANT_WORDS = wordSet(`
   diet zero light lite free reduced less low mini minis thin bites powder mix kids variety
   treats marinade seasoning family party catering double triple holes`);
 
+/** Without one of these, a food may have many times the calories. */
+export const SLIMMING_WORDS = wordSet('diet zero slimline');
+
 export const UNCOOKED_WORDS = wordSet('raw dry uncooked');
 
 export const COOKING_WORDS = wordSet(`
@@ -32,7 +35,7 @@ export const COOKING_WORDS = wordSet(`
 /** What is done to a food that makes another of it, and not a kind. */
 export const PROCESSING_WORDS = wordSet(`
   dried dehydrated concentrate powdered fried breaded battered coated candied glazed pickled
-  creamed stuffed`);
+  creamed stuffed sour whipped`);
 
 /** Before "with" or "in", these lead to what a food is made of. */
 export const MAKING_WORDS = wordSet(`
@@ -47,6 +50,8 @@ export const FILLER_WORDS = wordSet(`
   slice sliced chopped diced piece cup glass bowl plate bottle can serving handful scoop
   boneless skinless classic leftover heaped level single entire`);
 
+export const isFiller = (word: string) => FILLER_WORDS.has(word) && !UNCOOKED_WORDS.has(word);
+
 /** Words that may stand between two foods, or inside the name of one. */
 export const JOINING_WORDS = wordSet('and n with plus then on in over alongside or but');
 
@@ -56,7 +61,7 @@ export const GRAMMAR_WORDS = wordSet(`
   i im id ive we me my our us myself you he she they his her their it its them this that these
   those there which who when some any each per just only also too so very really
   is are was were be been being had have has having ate eat eating drank got did do didnt dont
-  couldnt wasnt x`);
+  couldnt wasnt weighed weighing weighs x`);
 
 /** Words for food at large, which say nothing of what it was. */
 export const VAGUE_WORDS = wordSet(`

@@ -46,7 +46,7 @@ function partsOf(shownName: string, { name, category }: GenericRow): NameParts {
 function withFatSaid({ name, otherNames, category, figures }: GenericRow) {
   const isAssumed = FAT_ASSUMED.test([name, ...otherNames].join(', '));
   const hasFat = isAssumed && LEAN_CATEGORY.test(category) && (figures.fat ?? 0) > 2.3;
-  return hasFat && !/fat added|fried|avocado/i.test(name) ? `${name}, fat added` : name;
+  return hasFat && !/fat added|added fat|fried|avocado/i.test(name) ? `${name}, fat added` : name;
 }
 
 export function genericDraft(row: GenericRow, tally: Tally): FoodDraft | void {

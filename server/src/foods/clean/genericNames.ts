@@ -103,7 +103,7 @@ const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1
 function offTheShelf(parts: string[]): string[] {
   const [head = '', kind = ''] = parts;
   const isShelved =
-    kind && SHELF.test(head) && !STATE.test(kind) && !/^(?:stick|white|cake|patty)/.test(kind);
+    kind && SHELF.test(head) && !STATE.test(kind) && !/^(?:stick|white|hard|cake|patty)/.test(kind);
   return isShelved ? offTheShelf(parts.slice(1)) : parts;
 }
 

@@ -10,7 +10,7 @@ import { CatalogueWriter } from './catalogueWriter';
 import { isIntact } from './checksum';
 import { FORMAT, isBarcodeKey, keyOfId, loadFood } from './format';
 
-const RECENT_FOODS = 4000;
+const RECENT_FOODS = 6000;
 
 export class OtherFormat extends Error {
   constructor(readonly newer: boolean) {

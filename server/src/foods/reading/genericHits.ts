@@ -32,6 +32,7 @@ export class GenericFinder {
   private readonly roles: Uint8Array;
   /** By food: its score with none of its words asked for. */
   private readonly merits: Float32Array;
+  private readonly isListed: Uint8Array;
 
   constructor(
     private readonly index: SearchIndex,
@@ -39,6 +40,7 @@ export class GenericFinder {
   ) {
     const { words, wordStarts, standings, singulars } = index;
     this.roles = new Uint8Array(singulars.length);
+    this.isListed = new Uint8Array(firstProductIn(index));
     this.merits = standings
       .slice(0, firstProductIn(index))
       .map((standing, food) =>
@@ -67,7 +69,8 @@ export class GenericFinder {
 
     const uncooked = (line.recipe && this.lexicon.termFor('uncooked')) || -1;
     for (const food of this.foodsWith(places[0]!.senses.map(({ terms }) => terms[0]!))) {
-      const [from, to] = [index.wordStarts[food]!, index.wordStarts[food + 1]!];
+      const from = index.wordStarts[food]!;
+      const to = index.wordStarts[food + 1]!;
       for (let at = from; at < to; at++)
         roles[termOf(index.words[at]!)] = roleOf(index.words[at]!) + 1;
 
@@ -84,7 +87,8 @@ export class GenericFinder {
             const role = roles[term]! - 1;
             gain += role < 0 ? -Infinity : COST_UNASKED[role]! - COST_ASKED[role]!;
           }
-          if (gain > bestGain) [best, bestGain] = [sense, gain];
+          if (gain > bestGain) best = sense;
+          bestGain = Math.max(gain, bestGain);
         }
         if (!best) {
           skipped += at === 0 ? Infinity : skipCost;
@@ -119,20 +123,21 @@ export class GenericFinder {
 
   anyHas(one: number, other: number): boolean {
     const { words, wordStarts } = this.index;
-    return [...this.foodsWith([one])].some((food) =>
+    return this.foodsWith([one]).some((food) =>
       words.subarray(wordStarts[food], wordStarts[food + 1]).some((word) => termOf(word) === other),
     );
   }
 
-  private foodsWith(terms: number[]): Set<number> {
+  private foodsWith(terms: number[]): number[] {
     const { postings, postingStarts } = this.index;
-    const foods = new Set<number>();
+    const foods: number[] = [];
     for (const term of terms) {
       const end = postingStarts[term + 1]!;
       for (let at = postingStarts[term]!; at < end && postings[at]! < this.merits.length; at++) {
-        foods.add(postings[at]!);
+        if (this.isListed[postings[at]!]!++ === 0) foods.push(postings[at]!);
       }
     }
+    for (const food of foods) this.isListed[food] = 0;
     return foods;
   }
 }

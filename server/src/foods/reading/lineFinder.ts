@@ -12,9 +12,11 @@ import {
   type Candidate,
   type Findings,
   type LineOptions,
+  type Typical,
 } from '@tracker/core/food/reader/reading';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { nameEnds, withSenses, type Line } from '@tracker/core/food/reader/senses';
+import { keyOf } from '@tracker/core/food/reader/wording';
 import type { CatalogueReader } from '../file/catalogueReader';
 import type { FoodSearch } from '../search/foodSearch';
 import { roleOf, termOf } from '../search/searchIndex';
@@ -23,15 +25,18 @@ import { GenericFinder, type GenericHits } from './genericHits';
 import { productReadings } from './productReadings';
 import { relatedNameFor } from './relatedName';
 import { turnTaker } from './turns';
+import { TYPICAL } from './typicalCalories';
 import { WordNotes } from './wordNotes';
 
 /** How many foods are scored for some words, and for words within a longer name that fits. */
 const TRIED = { generic: 12, product: 9 };
 const TRIED_WITHIN = { generic: 2, product: 0 };
+/** For part of a phrase, only foods within this of the best one's score are tried. */
+const NEAR = 1.2;
 /** In a whole line. Past this, each stretch keeps only its best few. */
 const MOST_TRIED = 300;
 /** How many foods an answer holds for each part, and about how many in all. */
-const SENT = { most: 10, fewest: 4, inAll: 50 };
+const SENT = { most: 8, fewest: 4, inAll: 50 };
 
 const brief = (value: number) => Math.round(value * 100) / 100;
 
@@ -43,10 +48,13 @@ export class LineFinder {
   private readonly notes: WordNotes;
   private readonly generics: GenericFinder;
 
-  constructor(private readonly catalogue: CatalogueReader) {
+  constructor(
+    private readonly catalogue: CatalogueReader,
+    private readonly typical = TYPICAL,
+  ) {
     const { index, lexicon } = (this.search = catalogue.foodSearch);
     this.generics = new GenericFinder(index, lexicon);
-    this.notes = new WordNotes(index, lexicon, this.generics);
+    this.notes = new WordNotes(index, lexicon, this.generics, typical);
   }
 
   /** The candidates for the best way to cut the line, with their closest rivals. */
@@ -59,11 +67,12 @@ export class LineFinder {
         words: [],
         guesses: [],
         bonds: [],
+        typical: [],
         candidates: products.map((food) => ({ food, ...whole })),
       };
     }
-    const { line, findings } = await this.findAll(text, options);
-    const nominees = catalogueNominees(line, findings.candidates);
+    const { line, notes, typical, candidates } = await this.findAll(text, options);
+    const nominees = catalogueNominees(line, candidates);
     const cuts = cutLine(line, scoredOptions(line, nominees, MODEL.score), MODEL.score);
     const each = Math.max(SENT.fewest, Math.min(SENT.most, Math.floor(SENT.inAll / cuts.length)));
     const kept = new Set(
@@ -73,10 +82,13 @@ export class LineFinder {
           [food.sourceId, line.tokens[first]!.start, line.tokens[last]!.end].join(),
         ),
     );
-    const candidates = findings.candidates.filter(({ food, start, end }) =>
-      kept.has([food.id, start, end].join()),
-    );
-    return { ...findings, candidates };
+    return {
+      ...notes,
+      typical: [...typical].flatMap(([key, found]) => (found ? [[key, found]] : [])),
+      candidates: candidates.filter(({ food, start, end }) =>
+        kept.has([food.id, start, end].join()),
+      ),
+    };
   }
 
   async findAll(text: string, options: LineOptions = {}) {
@@ -84,8 +96,14 @@ export class LineFinder {
     const parsed = parseLine(text, options);
     takeQuickCalories(parsed);
     const notes = this.notes.on(parsed);
-    const line = withSenses(parsed, notes);
-    if (line.nameWords > MOST_NAME_WORDS) return { line, findings: { ...notes, candidates: [] } };
+    // Whatever scoring asks for is noted, since the app will ask the same.
+    const typical = new Map<string, Typical | undefined>();
+    const line = withSenses(parsed, notes, (wording) => {
+      const key = keyOf(wording);
+      if (!typical.has(key)) typical.set(key, this.typical.of(wording));
+      return typical.get(key);
+    });
+    if (line.nameWords > MOST_NAME_WORDS) return { line, notes, typical, candidates: [] };
 
     const found: { span: Span; hit: Hit; rank: number }[] = [];
     let explainedTo = -1;
@@ -102,11 +120,16 @@ export class LineFinder {
           hits.forEach((hit, place) =>
             found.push({ span, hit, rank: place + (isPhrase ? 0 : span.isExplained ? 1 : 3) }),
           );
-        add(span.hits.slice(0, isPhrase ? tried.generic : Math.min(tried.generic, 4)));
-        if (hasProducts && tried.product > 0 && (isPhrase || !span.isExplained)) {
+        const near = isPhrase
+          ? span.hits
+          : span.hits.filter(({ oddness }) => oddness! < NEAR).slice(0, 4);
+        add(near.slice(0, tried.generic));
+        const mayBeAProduct = isPhrase || (!span.isExplained && isBonded(line, span));
+        if (hasProducts && tried.product > 0 && mayBeAProduct) {
           const readings = productReadings(line, span.first, span.last, this.search.lexicon);
           const products = this.search.products(readings);
-          hasProducts = products.length > 0;
+          // A size or a count may turn out to lie within the name.
+          hasProducts = products.length > 0 || !line.kinds[span.last];
           const isWanted = isPhrase && !span.isExplained;
           add(products.slice(0, isWanted ? tried.product : 2));
         }
@@ -118,7 +141,7 @@ export class LineFinder {
       .slice(0, MOST_TRIED)
       .map(({ span, hit }) => this.candidate(line, span, hit));
     await giveWay();
-    return { line, findings: { ...notes, candidates } };
+    return { line, notes, typical, candidates };
   }
 
   private spansFrom(line: Line, first: number): Span[] {
@@ -135,10 +158,16 @@ export class LineFinder {
     const { index, lexicon } = this.search;
     const otherWords: string[] = [];
     const relatedWords: string[] = [];
+    let unaskedFoods = 0;
     for (const word of index.words.subarray(index.wordStarts[food], index.wordStarts[food + 1])) {
       const [role, spelling] = [roleOf(word), lexicon.spellingOf(termOf(word))];
-      if (!asked.has(spelling)) continue;
-      if (role === ROLE.related) relatedWords.push(spelling);
+      if (!asked.has(spelling))
+        unaskedFoods += +(
+          role < ROLE.plain &&
+          role !== ROLE.choice &&
+          this.notes.isAFood(termOf(word))
+        );
+      else if (role === ROLE.related) relatedWords.push(spelling);
       else if (role === ROLE.otherName) otherWords.push(spelling);
     }
     const row = index.rows[food]!;
@@ -148,6 +177,7 @@ export class LineFinder {
       end: tokens[span.last]!.end,
       standing: brief(index.standings[food]!),
       oddness: oddness && brief(oddness),
+      unaskedFoods: unaskedFoods || undefined,
       otherWords,
       relatedWords,
       relatedName:
@@ -163,6 +193,12 @@ function wordsMeant({ senses }: Line, first: number, last: number) {
   }
   return words;
 }
+
+/** Whether some name has each two of its words side by side. */
+const isBonded = ({ bonds, kinds }: Line, { first, last }: Span) =>
+  bonds
+    .slice(first, last)
+    .every((bond, at) => bond || !kinds[first + at] || !kinds[first + at + 1]);
 
 /** Whether no other word that could name or describe a food stands next to it. */
 function isWholePhrase({ kinds }: Line, { first, last }: Span) {

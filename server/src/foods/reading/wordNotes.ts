@@ -1,6 +1,6 @@
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import type { ParsedLine } from '@tracker/core/food/reader/parseLine';
-import type { Findings, Guess, WordKind } from '@tracker/core/food/reader/reading';
+import type { Guess, WordFindings, WordKind } from '@tracker/core/food/reader/reading';
 import { pairAt } from '@tracker/core/food/reader/senses';
 import { SYNONYMS } from '@tracker/core/food/reader/synonyms';
 import { isAmountWord, type Token } from '@tracker/core/food/reader/tokens';
@@ -16,6 +16,7 @@ import { firstProductIn, roleOf, termOf, type SearchIndex } from '../search/sear
 import { bondOf } from './bonds';
 import { COMMONEST_WORDS, ENGLISH_WORDS } from './englishWords';
 import type { GenericFinder } from './genericHits';
+import type { TypicalCalories } from './typicalCalories';
 
 /** A word names a food if it ends this share of the generic names that have it. */
 const LEAST_SHARE_AS_HEAD = 0.04;
@@ -23,6 +24,7 @@ const FEWEST_USES_TO_DESCRIBE = 4;
 /** Bounds the work on a line that is nothing but odd words. */
 const MOST_CORRECTED_WORDS = 8;
 const IN_USE = 2;
+const COST_OF_DOUBTING_A_FOOD = 1.5;
 const MOST_COMPLETIONS = 5;
 /** In a line this short, even a real word may be a slip: "flower tortilla". */
 const SHORT_LINE = 3;
@@ -36,6 +38,7 @@ export class WordNotes {
     private readonly index: SearchIndex,
     private readonly lexicon: Lexicon,
     private readonly generics: GenericFinder,
+    private readonly typical: TypicalCalories,
   ) {
     this.genericUses = new Uint16Array(index.singulars.length);
     this.usesAsHead = new Uint16Array(index.singulars.length);
@@ -45,7 +48,7 @@ export class WordNotes {
     }
   }
 
-  on({ tokens: all, unfinished }: ParsedLine): Omit<Findings, 'candidates'> {
+  on({ tokens: all, unfinished }: ParsedLine): WordFindings {
     const tokens = all.filter(({ word }) => word !== '-');
     const names = new Map(tokens.filter(({ role }) => role === 'name').map((t) => [t.spelling, t]));
     const kinds = new Map([...names].map(([spelling, token]) => [spelling, this.kindOf(token)]));
@@ -72,12 +75,24 @@ export class WordNotes {
     return { words: [...kinds], guesses, bonds: [...bonds] };
   }
 
+  /** Leaves out the nouns that go without saying. */
+  isAFood(term: number): boolean {
+    const word = this.lexicon.spellingOf(term);
+    return (
+      this.usesAsHead[term]! > 0 &&
+      !KIND_WORDS.has(word) &&
+      this.kindOf({ word, spelling: word }) === 'food'
+    );
+  }
+
   private guessesAt(tokens: Token[], names: Token[], unfinished?: Token): Guess[] {
     const { lexicon } = this;
     const guesses: Guess[] = [];
-    const guess = (how: Guess['how'], { spelling }: Token, meanings: Meaning[]) => {
+    const guess = (how: Guess['how'], { spelling, word }: Token, meanings: Meaning[]) => {
       for (const { term, cost } of meanings) {
-        guesses.push({ typed: [spelling], meant: [lexicon.spellingOf(term)], how, cost });
+        const meant = lexicon.spellingOf(term);
+        const doubt = this.typical.standsApart(word, meant) ? COST_OF_DOUBTING_A_FOOD : 0;
+        guesses.push({ typed: [spelling], meant: [meant], how, cost: cost + doubt });
       }
     };
     const respace = (typed: string[], wording?: Wording) => {

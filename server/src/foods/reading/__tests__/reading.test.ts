@@ -60,6 +60,8 @@ it.each([
   ['tin of tuna', /^Tuna/, 80, 150],
   ['bottle of white wine', /^White wine/, 550, 700],
   ['splash of olive oil', /^Olive oil/, 30, 100],
+  ['double vodka', /^Vodka/, 170, 210],
+  ['tablespoon of cream', /cream$/, 20, 60],
   ['thé', /^Tea$/, 0, 5],
   ['strawb', /^Strawberries/, 20, 70],
 ])('logs %j with one tap', async (line, ...expected) =>
@@ -69,7 +71,7 @@ it.each([
 it.each([
   ['2 eggs, toast with butter and a latte', [/egg/i, /toast/i, /butter/i, /latte/i]],
   ['two eggs two slices of toast black coffee', [/egg/i, /toast/i, /coffee/i]],
-  ['tea with milk', [/^Tea$/, /milk/]],
+  ['porridge raspberries flat white', [/oat/i, /raspberries/i, /flat white/i]],
   ['i had some grapes and a yogurt at my desk on Monday', [/grape/i, /yogurt/i]],
   ['mac and cheese + an apple', [/mac and cheese/i, /apple/i]],
   ['After a long run I enjoyed a lovely banana with 30g of almonds.', [/banana/i, /almond/i]],
@@ -79,6 +81,9 @@ it.each([
     names.map((name) => [name]),
   );
 });
+
+it('puts only a splash of milk in tea', async () =>
+  expectSure(await offered('tea with milk'), [[/^Tea$/], [/milk/, 10, 30]]));
 
 it('asks about a word that matches nothing, and finds nothing for nonsense', async () => {
   const [{ proposals }] = (await read('zqxv tofu')).parts;
