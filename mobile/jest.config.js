@@ -24,5 +24,5 @@ module.exports = {
   globalSetup: '<rootDir>/jest/startServer.js',
   globalTeardown: '<rootDir>/jest/stopServer.js',
   // The first test of a cold run also transforms the whole app.
-  testTimeout: 180_000,
+  testTimeout: 300_000,
 };

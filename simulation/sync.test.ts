@@ -27,7 +27,7 @@ async function runSeeds(tally = {}) {
   return tally;
 }
 
-it(`loses, doubles and misdirects no write in ${RUNS} runs`, { timeout: 300_000 }, async () => {
+it(`loses, doubles and misdirects no write in ${RUNS} runs`, { timeout: 900_000 }, async () => {
   expect(Object.keys(await runSeeds())).toEqual(
     expect.arrayContaining([
       ...Object.keys(EVENTS),

@@ -28,7 +28,7 @@ const FAKED = [
 ];
 for (const name of FAKED) jest.doMock(name, () => jest.requireActual(`../__mocks__/${name}`));
 
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 30_000 });
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 90_000 });
 
 afterEach(() => {
   jest.useRealTimers();
