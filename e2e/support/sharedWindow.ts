@@ -24,5 +24,7 @@ export async function shareWindow(context: BrowserContext, origin: string) {
     await context.setGeolocation(null);
     await context.clearPermissions();
     await expect(() => keeper.evaluate(emptyStorage)).toPass();
+    // Or the closed tabs would pile up to a gigabyte.
+    await keeper.requestGC();
   };
 }
