@@ -62,7 +62,10 @@ export function addAgreement(stretches: Option[][]) {
   const electorates = stretches.map(votersOf);
   const complete = electorates
     .map((voters) =>
-      voters.filter(({ option: { match } }) => match.isComplete && isWhatWasAsked(match)),
+      voters.filter(
+        ({ option: { match, isChancePair } }) =>
+          match.isComplete && isWhatWasAsked(match) && !isChancePair,
+      ),
     )
     .filter((voters) => voters.length > 0);
   stretches.forEach((rivals, at) => {

@@ -48,7 +48,8 @@ function fits(request: Request, counter: Counter) {
   const isNamed = request.typed.includes(wordsOf(food).lead.at(-1) ?? '');
   const isSeveral = (isNamed || makerOf(food) === 'generic') && isNamedInThePlural(food);
   const isNoThing = as === 'several' || (counter.portion.unit?.ml ?? Infinity) <= SPOON_ML;
-  const asksForOne = want === 'single' ? isSeveral || isNoThing : want === 'one' && isSeveral;
+  const asksForOne =
+    want === 'entire' || (want === 'single' ? isSeveral || isNoThing : want === 'one' && isSeveral);
   const comesSingly =
     as === 'container' || food.servingUnit === 'ml' || (food.source === 'own' && as === 'serving');
   return called > 0 || (quantity === 1 && !asksForOne) || (comesSingly && quantity <= 6);
@@ -84,7 +85,7 @@ function factsOn(request: Request, counter: Counter): string[] {
   else note('size.unasked', !portion.isOrdinary);
   const isNamed = as === portion.kind && words.some((word) => typed.includes(word));
   note(isHelping ? 'helping.named' : 'count.named', isNamed && !holder && !size);
-  note('portion.called', counter.called);
+  note('portion.called', counter.called || (want === 'entire' && as === 'whole'));
   note('portion.otherThing', isOtherThing(request, counter));
   note('portion.second', counter.isSecond);
   note('portion.particular', counter.isParticular && !isUsual);
@@ -126,12 +127,10 @@ export function byPortion(food: Loggable, asked: AskedAmount, tokens: Token[]): 
   const want = isEntire ? 'entire' : wantOf(asked, isPlural(noun));
   const request = { quantity, holder, size, food, typed, want };
   return countersMeant(request).map((counter) => {
-    const helping = poured(
-      food,
-      resized(food, counter.portion, (quantity ?? 1) * counter.each, size),
-      typed,
-    );
+    const sized = resized(food, counter.portion, (quantity ?? 1) * counter.each, size);
+    const helping = poured(food, sized, typed);
     const facts = factsOn(request, counter);
+    if (helping !== sized) facts.push('portion.called');
     if (fits(request, counter)) return { helping, facts, fit: 'measured' };
     return { helping, facts: [...facts, fact`${want}.guessed`], fit: 'guessed' };
   });

@@ -1,7 +1,7 @@
 import type { ParsedLine } from './parseLine';
 import { isDetail, type WordKind } from './reading';
-import { isAmountWord, type Token } from './tokens';
-import { DENYING_WORDS, isFiller, MAKING_WORDS, VAGUE_WORDS } from './wordLists';
+import { isAmountWord, isDenial, type Token } from './tokens';
+import { isFiller, MAKING_WORDS, VAGUE_WORDS } from './wordLists';
 
 const FEWEST_SIGNS_OF_PROSE = 3;
 
@@ -32,7 +32,7 @@ function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
   const isCounted = before?.role === 'number' || before?.role === 'size';
   if (isCounted && after[0]?.role === 'holder' && after[1]?.word === 'of') return true;
 
-  if (kinds[at] !== 'ordinary' || MAKING_WORDS.has(word) || DENYING_WORDS.has(word)) return false;
+  if (kinds[at] !== 'ordinary' || MAKING_WORDS.has(word)) return false;
   // The j of "pb and j".
   if (word.length === 1) return false;
   const isAllOrdinary = run.every((kind) => kind === 'ordinary');
@@ -51,13 +51,13 @@ function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
 /** Leaves out of a sentence the plain English that packets use too: "refreshing", "hearty". */
 export function withoutChatter(line: ParsedLine, kindOf: Map<string, WordKind>) {
   const { tokens } = line;
-  const kinds: Kinds = tokens.map(({ role, spelling }) =>
-    role === 'name'
-      ? isFiller(spelling)
-        ? 'filler'
-        : (kindOf.get(spelling) ?? 'rare')
-      : undefined,
-  );
+  // What a food is without, or that it was whole, does not make it another.
+  const isSlight = (token: Token) =>
+    isFiller(token.spelling) || isDenial(token) || token.word === 'whole';
+  const kinds: Kinds = tokens.map((token) => {
+    if (token.role === 'name')
+      return isSlight(token) ? 'filler' : (kindOf.get(token.spelling) ?? 'rare');
+  });
   const isProse = !line.recipe && isSentence(tokens, kinds);
   // A hyphen has done its work once numbers are read.
   const kept = tokens.map(

@@ -15,6 +15,7 @@ import { KIND_WORDS, PROCESSING_WORDS, VARIETY_WORDS } from './wordLists';
 const MOST_DIFFERENCE = { atLeast: 14, share: 0.55 };
 
 const SCORE_OF_A_SURE_FOOD = 6;
+const MOST_HELPINGS_ON_THE_SIDE = 5;
 
 const isUncooked = ({ state }: Loggable) => state !== undefined && state !== 'ready';
 
@@ -78,15 +79,20 @@ function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option)
 }
 
 /** With no amount typed, the last one. A count never depends on it. */
-function withUsualAmount(option: Option, { last }: KnownFood) {
-  const isOwnPortion = option.match.food.namedPortions?.some(
-    (own) => own === option.helping.measure,
-  );
-  if (!(last ?? hasUsualAmount(option.match.food)) || isOwnPortion || !saysNoAmount(option.asked))
+function withUsualAmount({ tokens }: Line, option: Option, { last }: KnownFood) {
+  const { match, asked } = option;
+  const { food } = match;
+  // The bowl of "burrito bowl" is its name.
+  const holder = tokens[match.last]!.word === asked.holder?.word ? undefined : asked.holder;
+  const isOwnPortion = food.namedPortions?.some((own) => own === option.helping.measure);
+  if (!(last ?? hasUsualAmount(food)) || isOwnPortion || !saysNoAmount({ ...asked, holder }))
     return;
-  option.helping = usualHelping(option.match.food, last);
-  option.kcal = kcalIn(option.match.food, option.helping);
-  option.fit = 'measured';
+  const helping = usualHelping(food, last);
+  const kcal = kcalIn(food, helping);
+  // Nobody has toast with the stick of butter that went into a cake.
+  if (tokens[asked.from - 1]?.word === 'with' && kcal > MOST_HELPINGS_ON_THE_SIDE * option.kcal)
+    return;
+  Object.assign(option, { helping, kcal, fit: 'measured' });
 }
 
 interface Habits {
@@ -101,7 +107,7 @@ export function withHabitsFirst(line: Line, rivals: Option[], { habitOf, isOffli
   for (const option of bestOfEachFood(rivals)) {
     const { nominee, explained, food, first, last } = option.match;
     if (!nominee.mine) continue;
-    withUsualAmount(option, nominee.mine);
+    withUsualAmount(line, option, nominee.mine);
     if (!isMeant(line, option, nominee.mine, expected)) continue;
     option.isHabit = true;
     option.score =

@@ -3,14 +3,12 @@ import { wordsOfOwn } from './portionFacts';
 import { isDetail } from './reading';
 import { saysHowCooked, type Line } from './senses';
 import { isArticle, isBoundary, type Token } from './tokens';
-import { DENYING_WORDS } from './wordLists';
 
 /** Whether leaving this token out could change what was eaten. */
 function matters({ tokens, kinds, isProse }: Line, at: number): boolean {
   const token = tokens[at]!;
   if (token.role === 'number' || token.role === 'unit') return !isArticle(token);
-  if (!kinds[at] || token.isDenied || DENYING_WORDS.has(token.word)) return false;
-  if (kinds[at] === 'filler' || /^(?:raw|whole)$/.test(token.word) || token.word.length < 2)
+  if (!kinds[at] || kinds[at] === 'filler' || token.word === 'raw' || token.word.length < 2)
     return false;
   return kinds[at] === 'food' || kinds[at] === 'rare' || !isProse;
 }
@@ -76,7 +74,7 @@ export function foodlikePhrases({ text, tokens, kinds, isProse }: Line, from: nu
       if (isFoodlike) phrases.push({ first, last: at - 1 });
       [first, isFoodlike] = [at + 1, false];
     } else if (kinds[at] && (!isDetail(kinds[at]) || followsAMeasure(tokens, at))) {
-      isFoodlike ||= !tokens[at]!.isDenied && !tokens[at]!.isIngredient && !isProperName(at);
+      isFoodlike ||= !tokens[at]!.isIngredient && !isProperName(at);
     }
   }
   return phrases;

@@ -51,6 +51,10 @@ function analyse(food: Loggable) {
     head: inOrder.find((word) => roles.get(word) === ROLE.head),
     /** Words of which the name says "one or other". */
     choices: isPackaged(food) ? [] : (name.match(/\w+ or \w+/g) ?? []).map(namingWords),
+    /** Its name denies something, in wording that does not show what. */
+    deniesFreely: isPackaged(food)
+      ? inOrder.some((word) => DENYING_WORDS.has(word))
+      : name.includes('not eaten'),
     /** What the food is, before anything is said about it. */
     lead,
     /** The omelet of "Egg omelet or scrambled egg". */
@@ -62,10 +66,12 @@ function analyse(food: Loggable) {
 
 export const wordsOf = once(analyse);
 
+const WHOLE_GRAIN = /whole[ -]?(?:wheat|grain|meal)/i;
+
 /** Pairs typed words with the food's, the most direct first. Both ends must find one. */
 export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
   const { first, last, otherWords, listed } = nominee;
-  const { roles, inOrder, choices } = wordsOf(nominee.food);
+  const { roles, inOrder, choices, deniesFreely } = wordsOf(nominee.food);
   // "Pot pie" and "7 up" start with an amount's word, but "slice bread" is not "Bread slices".
   if (!line.kinds[first] && nominee.food.source !== 'menustat') {
     const alone = line.senses[first]!.filter(({ places }) => places.length === 1);
@@ -83,13 +89,18 @@ export function matchName(line: Line, nominee: Nominee): NameMatch | undefined {
 
   const fitting = [];
   for (let at = first; at <= last; at++) {
+    const isWhole = line.tokens[at]!.word === 'whole' && !WHOLE_GRAIN.test(line.text);
+    // A whole pizza is not one of whole wheat.
+    if (isWhole && WHOLE_GRAIN.test(nominee.food.name)) continue;
+    const isAmount = !line.kinds[at] || (isWhole && nominee.food.source !== 'starter');
     for (const sense of line.senses[at]!) {
       const role = Math.max(...sense.meant.map(roleOf)) as Role;
       if (Number.isNaN(role) || sense.places.at(-1)! > last) continue;
       // "No bun" is not answered by a bun.
-      if (line.tokens[at]!.isDenied && !inOrder.some((word) => DENYING_WORDS.has(word))) continue;
+      if (line.tokens[at]!.isDenied && role !== ROLE.denied && role !== ROLE.plain && !deniesFreely)
+        continue;
       // Nor is a count the "2%" of some other name.
-      if (!line.kinds[at] && sense.how === 'typed' && role >= ROLE.otherName) continue;
+      if (isAmount && sense.how === 'typed' && role >= ROLE.otherName) continue;
       fitting.push({ sense, role, cost: sense.cost + Math.max(0, role - ROLE.implied) });
     }
   }

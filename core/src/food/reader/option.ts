@@ -12,6 +12,8 @@ export interface Option extends Omit<HelpingOption, 'facts'> {
   asked: AskedAmount;
   kcal: number;
   expected?: Expected;
+  /** Its name merely happens to hold those of two foods. */
+  isChancePair: boolean;
   /** Of the name, of the amount's words, and of this helping. */
   evidence: [Evidence, Evidence, Evidence];
   score: number;

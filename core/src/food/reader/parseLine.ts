@@ -7,11 +7,12 @@ import {
   isAmountWord,
   isArticle,
   isBoundary,
+  isDenial,
   tokensOf,
   type Token,
   type TokenRole,
 } from './tokens';
-import { DENYING_WORDS, MAKING_WORDS, NAMED_AFTER_A_NUMBER, wordSet } from './wordLists';
+import { MAKING_WORDS, NAMED_AFTER_A_NUMBER, wordSet } from './wordLists';
 
 export interface ParsedLine extends LineOptions {
   text: string;
@@ -104,10 +105,15 @@ export function parseLine(text: string, options: LineOptions = {}): ParsedLine {
       token.word === 'which' ||
       (isInClause && (token.role === 'name' || token.role === 'grammar' || isArticle(token)));
     if ((isMaking || isInClause) && token.role === 'name') token.isIngredient = true;
-    if (token.role === 'name' && before && (DENYING_WORDS.has(before.word) || before.isDenied)) {
+    if (isDenial(before) && (token.role === 'name' || /^(?:the|any)$/.test(token.word))) {
       token.isDenied = true;
     }
   });
+  // "No added sugar squash" ends in the food.
+  if (isDenial(tokens[0])) {
+    const end = [...tokens, undefined].findIndex((token) => !isDenial(token));
+    tokens[end - 1]!.isDenied = false;
+  }
   const unfinished = /\p{L}$/u.test(text) ? tokens.at(-1) : undefined;
   if (unfinished && startsAName(tokens, unfinished)) unfinished.role = 'name';
   return { ...options, text, tokens, occasion, unfinished };

@@ -4,7 +4,7 @@ import { fact, type Evidence } from './evidence';
 import { hasUnaskedLead, isAlias, isWhatWasAsked } from './nameFit';
 import { makerOf, type NameMatch } from './nameMatch';
 import type { Line } from './senses';
-import { isAmountWord } from './tokens';
+import { isAmountWord, isArticle } from './tokens';
 
 /** In characters. The longer a sentence, the likelier that all its foods have amounts. */
 const SHORT_SENTENCE = 70;
@@ -13,7 +13,11 @@ export function addProseName(evidence: Evidence, { kinds, tokens, text }: Line, 
   const maker = makerOf(match.food);
   const isProperName = (at: number) =>
     kinds[at] === 'rare' || /\p{Lu}/u.test(text[tokens[at]!.start]!);
+  const before = tokens
+    .slice(0, match.first)
+    .findLast((token) => !isArticle(token) && token.word !== 'the');
   evidence.add(fact`prose.${maker}`, 1);
+  evidence.add('prose.isWhereItCameFrom', before?.word === 'from' && hasUnaskedLead(match));
   evidence.add(
     'prose.namesake',
     maker !== 'generic' && ![...match.explained.keys()].some(isProperName),

@@ -1,5 +1,6 @@
 import { poursASolid } from './amountEvidence';
 import type { Cut } from './cutLine';
+import { ignoredDenial } from './denials';
 import type { Model } from './model';
 import { hasUnaskedLead, isExact, isPlain } from './nameFit';
 import { isPackaged, wordsOf } from './nameMatch';
@@ -9,7 +10,7 @@ import { textOf } from './parseLine';
 import { riskOf } from './risk';
 import { isDetail } from './reading';
 import type { Line } from './senses';
-import { isSurprising } from './typical';
+import { isAsExpected, isSurprising } from './typical';
 import { SLIMMING_WORDS } from './wordLists';
 
 /** A guess that costs more doubts a word that is in use, or changes two letters. */
@@ -55,7 +56,7 @@ function isFarFetched({ kinds, tokens }: Line, { chosen, from, to }: Cut) {
     isForMakingIt ||
     isGuessedProduct ||
     isHalfOfAName ||
-    (poursASolid(asked, food) && isRich)
+    (poursASolid(asked, food) && (isRich || food.state === 'raw' || match.roles.has('raw')))
   );
 }
 
@@ -75,9 +76,10 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
   const isOdd =
     isSurprising(option.kcal, option.expected) && !(isObvious && match.food.source === 'starter');
   const isRisky =
-    isJudged &&
-    (isOdd ||
-      (!isObvious && riskOf(line, cut, unmatched, model.risk).score > model.askAbove + leeway));
+    (isOdd && !isHabit) ||
+    (isJudged &&
+      !isObvious &&
+      riskOf(line, cut, unmatched, model.risk).score > model.askAbove + leeway);
 
   // What a phrase ends in is what it names, be that plain English: "white claw".
   const couldBeTheFood = (at: number) =>
@@ -87,6 +89,8 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
   if (unmatched.length > 0 && (isRisky || unmatched.length > 1 || unmatched.some(couldBeTheFood))) {
     return `No match for ‘${unmatched.map((at) => textOf(line, at, at)).join(' ')}’`;
   }
+  const denial = ignoredDenial(line, match);
+  if (denial) return `No match for ‘${textOf(line, denial.first, denial.last)}’`;
   const hasAmount = asked.quantity !== undefined || asked.unit || asked.holder;
   if (fit === 'unknown' || asked.given > 1 || (line.recipe && !hasAmount)) return 'How much?';
   if (isInWrongState(option)) return 'Raw or cooked?';
@@ -95,7 +99,8 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
   const isLikeAHelping =
     asked.holder?.family === 'dish' ||
     (asked.holder?.family === 'vessel' && match.food.servingUnit === 'ml');
-  if (fit === 'guessed' && (!isJudged || isRisky || !isLikeAHelping)) return 'How big?';
+  const isGoodGuess = isLikeAHelping || isAsExpected(option.kcal, option.expected);
+  if (fit === 'guessed' && (!isJudged || isRisky || !isGoodGuess)) return 'How big?';
 
   const isOtherSpelling = isGuessed(option, 'respelt') && !isGuessed(cut.chosen, 'respelt');
   if (!isRisky && !isOtherSpelling && !(isJudged && isFarFetched(line, cut))) return null;

@@ -12,7 +12,7 @@ import { matchName, type Nominee } from './nameMatch';
 import { bestFirst, type Option } from './option';
 import { scoredNames, type ScoredName } from './scoredNames';
 import type { Line } from './senses';
-import { addTypicalKcal, expectedOf, type Expected } from './typical';
+import { addTypicalKcal, expectedOf, joinsStrangers, type Expected } from './typical';
 import { worthMeasuring } from './worthMeasuring';
 
 const MOST_HELPINGS_OF_A_FOOD = 3;
@@ -37,7 +37,10 @@ function helpingEvidence(
 
   // Nothing overrules the player, the everyday list's default or a portion called by name.
   const isOneOfSeveral = expected.wording.measure === 'plural' && measure.kind === 'whole';
-  const isStated = isDefault && isUsual && saysNoAmount(asked) && !isOneOfSeveral;
+  const leavesNoChoice = asked.unit
+    ? match.isComplete && isPlain(match) && !food.counterpartId
+    : isUsual && saysNoAmount(asked) && !isOneOfSeveral;
+  const isStated = isDefault && leavesNoChoice;
   const isCalled = facts.includes('portion.called') && match.isComplete && isInOwnName(match);
   const isBeyondDoubt =
     expected.from !== 'longer' && (food.source === 'own' || isStated || isCalled);
@@ -51,6 +54,8 @@ function optionsFor(line: Line, name: ScoredName, weights: Weights): Option[] {
     const ofWording = new Evidence(weights);
     addWordingEvidence(ofWording, line, match, asked);
     const expected = expectedOf(line, match, asked);
+    const isChancePair = joinsStrangers(line, match, expected);
+    ofWording.add('name.joinsStrangers', isChancePair);
     const listed = measureOut(line, match.food, asked);
     return [...listed, ...(expected ? byTypical(line, match, asked, expected, listed) : [])]
       .map((option): Option => {
@@ -59,7 +64,7 @@ function optionsFor(line: Line, name: ScoredName, weights: Weights): Option[] {
         const evidence: Option['evidence'] = [ofName, ofWording, ofHelping];
         const score = ofName.score + ofWording.score + ofHelping.score;
         const kcal = kcalIn(match.food, helping);
-        return { match, asked, helping, fit, kcal, expected, score, evidence };
+        return { match, asked, helping, fit, kcal, expected, isChancePair, score, evidence };
       })
       .sort(bestFirst)
       .slice(0, MOST_HELPINGS_OF_A_FOOD);

@@ -1,10 +1,11 @@
 import { singular } from '../words';
 import { withoutChatter } from './chatter';
+import { endDenials } from './denials';
 import { NUMBER_WORDS, UNITS } from './measureWords';
 import type { ParsedLine } from './parseLine';
 import type { Guess, Typical, WordFindings, WordKind } from './reading';
 import { BRITISH_MEANINGS, SYNONYMS } from './synonyms';
-import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
+import { isAmountWord, isArticle, isBoundary, isDenial, type Token } from './tokens';
 import {
   COOKING_WORDS,
   FOODS_ONLY_IN_THE_PLURAL,
@@ -119,9 +120,10 @@ export function withSenses(
     const first = singular(guess.typed[0] ?? '');
     guesses.set(first, [...(guesses.get(first) ?? []), guess]);
   }
-  const line = { ...parsed, ...withoutChatter(parsed, new Map(notes.words)) };
+  const [kinds, bonds] = [new Map(notes.words), new Map(notes.bonds)];
+  endDenials(parsed.tokens, kinds, bonds);
+  const line = { ...parsed, ...withoutChatter(parsed, kinds) };
   const { tokens } = line;
-  const bonds = new Map(notes.bonds);
   return {
     ...line,
     typicalOf,
@@ -156,7 +158,7 @@ export function nameEnds({ tokens, senses, nameWords }: Line, first: number): nu
     // "and 2" starts another food, where "on a bun" need not.
     const startsAnother =
       isBoundary(token) &&
-      next?.role === 'number' &&
+      (next?.role === 'number' || (token.role === 'comma' && next?.word === 'the')) &&
       !(isArticle(next) && /^(?:with|on|in)$/.test(token.word));
     if (token.role === 'break' || token.role === 'energy' || startsAnother) break;
     if (isBoundary(token) && !isNamed) break;
@@ -165,7 +167,8 @@ export function nameEnds({ tokens, senses, nameWords }: Line, first: number): nu
     isNamed ||= token.role === 'name';
     isMeasured ||= token.role === 'unit' && at > first;
     const isVague = at === first && nameWords > 1 && VAGUE_WORDS.has(token.word);
-    if (isNamed && !isVague && senses[at]!.length > 0) ends.push(at);
+    const isOnlyDenial = isDenial(tokens[first]) && isDenial(token);
+    if (isNamed && !isVague && !isOnlyDenial && senses[at]!.length > 0) ends.push(at);
   }
   return ends;
 }

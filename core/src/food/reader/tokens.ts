@@ -1,7 +1,7 @@
 import { parseAmount } from '../../amounts';
 import { foldedWords, singular } from '../words';
 import { HOLDERS, joinedMeasure, NUMBER_WORDS, SIZES, UNITS } from './measureWords';
-import { GRAMMAR_WORDS, JOINING_WORDS, SMALL_WORDS } from './wordLists';
+import { DENYING_WORDS, GRAMMAR_WORDS, JOINING_WORDS, SMALL_WORDS } from './wordLists';
 
 /** What a token may do in a line. An amount's word can still turn out to be part of a name. */
 export type TokenRole =
@@ -114,6 +114,9 @@ export const isAmountWord = (token?: Token) =>
 /** Where a phrase ends, as the line's own ends do. */
 export const isBoundary = (token?: Token) =>
   !token || token.role === 'joiner' || token.role === 'comma' || token.role === 'break';
+
+export const isDenial = (token?: Token) =>
+  Boolean(token && (token.isDenied || DENYING_WORDS.has(token.word)));
 
 export const isPlural = (token?: Token) => token?.word !== token?.spelling;
 

@@ -3,6 +3,7 @@ import { likeness, stepsApart } from './agreement';
 import type { AskedAmount } from './amountSaid';
 import { fact, type Evidence } from './evidence';
 import { phraseAround } from './leftOver';
+import { hasUnaskedLead, isBrandAsked } from './nameFit';
 import { isPackaged, type NameMatch } from './nameMatch';
 import type { Typical } from './reading';
 import type { Line } from './senses';
@@ -20,6 +21,9 @@ export interface Expected {
 const NOISE = 0.18;
 const FURTHEST = 1.2;
 
+const isKnown = (expected?: Expected): expected is Expected =>
+  expected?.from === 'wording' || expected?.from === 'food';
+
 export function expectedOf(line: Line, match: NameMatch, asked: AskedAmount): Expected | undefined {
   const { tokens, typicalOf } = line;
   const expect = (wording: Wording) => {
@@ -33,16 +37,24 @@ export function expectedOf(line: Line, match: NameMatch, asked: AskedAmount): Ex
   if (!isPart && last === match.last) return expect(own);
 
   const whole = expect(wordingOf(tokens, { ...asked, from: first, to: last }));
-  const isKnown = whole?.from === 'wording' || whole?.from === 'food';
-  if (!isKnown || whole.wording.words === own.words) return expect(own);
+  if (!isKnown(whole) || whole.wording.words === own.words) return expect(own);
   return isPart ? { ...whole, from: 'longer' } : whole;
 }
+
+/** Some food has the names of any two others, but few pairs are one dish to those who type them. */
+export const joinsStrangers = (line: Line, match: NameMatch, expected?: Expected) =>
+  !isKnown(expected) &&
+  line.tokens.slice(match.first, match.last).some(({ role }) => role === 'joiner') &&
+  (isPackaged(match.food) ? !isBrandAsked(line, match) : !line.isProse && hasUnaskedLead(match));
 
 /** Beyond these ratios, the food or the amount is more likely wrong than the labels. */
 const SURPRISING = { wording: 1.75, longer: 1.6, food: 2.5, kind: 2.8, sort: Infinity };
 
 export const isSurprising = (kcal: number, expected?: Expected) =>
   expected !== undefined && stepsApart(kcal, expected.kcal) > Math.log(SURPRISING[expected.from]);
+
+export const isAsExpected = (kcal: number, expected?: Expected) =>
+  expected?.from === 'wording' && stepsApart(kcal, expected.kcal) < NOISE;
 
 export function addTypicalKcal(
   evidence: Evidence,

@@ -1,3 +1,4 @@
+import { ignoredDenial } from './denials';
 import { fact, type Evidence } from './evidence';
 import { hasUnaskedLead, isOfBrand } from './nameFit';
 import type { NameMatch } from './nameMatch';
@@ -52,13 +53,20 @@ export function addTypedWords(evidence: Evidence, line: Line, match: NameMatch, 
       'prose.brandInLowerCase',
       line.isProse && isOfBrand(role) && /\p{Ll}/u.test(line.text[token.start]!),
     );
-    evidence.add('name.deniesWrongly', Boolean(token.isDenied) !== (role === ROLE.denied));
+    evidence.add(
+      token.isDenied ? 'name.deniesToo' : 'name.deniesWrongly',
+      token.isDenied || role === ROLE.denied,
+    );
     if (sense.how === 'typed') continue;
     evidence.add(fact`by.${sense.how}`, 1 / sense.places.length);
     evidence.add(fact`by.${sense.how}.${kind}`, kind === 'food' || kind === 'rare');
     evidence.add(fact`by.${sense.how}.packaged`, maker !== 'generic');
     evidence.add(fact`by.${sense.how}.cost`, sense.cost / sense.places.length);
   }
+  evidence.add(
+    'name.hasWhatWasDenied',
+    match.food.source !== 'starter' && ignoredDenial(line, match) !== undefined,
+  );
   const around = tokens.slice(Math.max(0, match.first - 1), match.last + 2);
   evidence.add(
     'name.isNotSlimmed',

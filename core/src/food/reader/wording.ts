@@ -21,7 +21,8 @@ export const keyOf = ({ size, measure, words }: Wording) =>
 export const leadingWords = (words: string) => words.split(' with ')[0]!.split(' ');
 
 function countOf(quantity: number | undefined, last?: Token) {
-  if (quantity === undefined) return isPlural(last) ? 'plural' : 'bare';
+  if (quantity === undefined)
+    return isPlural(last) ? 'plural' : last?.role === 'holder' ? 'few' : 'bare';
   return quantity < 1 ? 'part' : quantity <= 3 ? 'few' : 'many';
 }
 

@@ -60,6 +60,9 @@ it.each([
   ['tin of tuna', /^Tuna/, 80, 150],
   ['bottle of white wine', /^White wine/, 550, 700],
   ['splash of olive oil', /^Olive oil/, 30, 100],
+  ['coffee, no sugar', /^Coffee$/, 0, 5],
+  ['toast without the butter', /^Toast$/, 60, 90],
+  ['whole pineapple', /^Pineapple$/, 400, 600],
   ['double vodka', /^Vodka/, 170, 210],
   ['tablespoon of cream', /cream$/, 20, 60],
   ['thé', /^Tea$/, 0, 5],
@@ -73,6 +76,7 @@ it.each([
   ['two eggs two slices of toast black coffee', [/egg/i, /toast/i, /coffee/i]],
   ['porridge raspberries flat white', [/oat/i, /raspberries/i, /flat white/i]],
   ['i had some grapes and a yogurt at my desk on Monday', [/grape/i, /yogurt/i]],
+  ['coffee no milk toast', [/coffee/i, /toast/i]],
   ['mac and cheese + an apple', [/mac and cheese/i, /apple/i]],
   ['After a long run I enjoyed a lovely banana with 30g of almonds.', [/banana/i, /almond/i]],
 ])('cuts %j into its foods', async (line, names) => {
@@ -98,6 +102,18 @@ it.each(['3 pecans', '20 blueberries'])(
     expect(asks || kcal < 70).toBe(true);
   },
 );
+
+it('asks where the food has what the line is without', async () => {
+  const [{ proposals }] = (await read('pizza without cheese')).parts;
+  const cheesy = proposals.find(({ food }) => food.name === 'Cheese pizza');
+  expect(cheesy!.question).toBe('No match for ‘without cheese’');
+});
+
+it('does not put all the butter of a cake on toast', async () =>
+  expectSure(await offered('toast with butter', { history: ['200g butter'] }), [
+    [/^Toast/],
+    [/^Butter/, 30, 110],
+  ]));
 
 it('says which word it corrected', async () => {
   const [{ proposals }] = (await read('1 cup brocoli')).parts;
