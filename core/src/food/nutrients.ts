@@ -19,6 +19,9 @@ export const scaleNutrients = (nutrients: Nutrients, factor: number): Nutrients 
 
 export const kcalOf = (item: Pick<MealItem, 'kcal' | 'servings'>) => item.kcal * item.servings;
 
+export const kcalOfMacros = ({ protein, carbs, fat }: Nutrients) =>
+  4 * (protein ?? 0) + 4 * (carbs ?? 0) + 9 * (fat ?? 0);
+
 export interface NutrientTotals extends Nutrients {
   /** Nutrients that only some of the foods state: their totals are at least this much. */
   partial: NutrientKey[];

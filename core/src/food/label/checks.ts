@@ -1,7 +1,7 @@
 import { formatNumber, formatQuantity } from '../../format';
 import type { LabelStyle } from '../entries';
 import type { Nutrients, ServingUnit } from '../food';
-import { KJ_PER_KCAL, NUTRIENT_KEYS } from '../nutrients';
+import { kcalOfMacros, KJ_PER_KCAL, NUTRIENT_KEYS } from '../nutrients';
 import { printedUnitOf, SODIUM_MG_PER_SALT_G, type FigureKey } from './fields';
 
 /** Pure fat. */
@@ -52,8 +52,8 @@ export function impossibleFigures(
 
 /** A question about a serving's figures that do not fit each other, or null. They can be saved. */
 export function doubtAbout(food: Nutrients) {
-  const { kcal, protein, carbs, fat, fiber, sugar, sodium } = food;
-  const fromMacros = 4 * (protein ?? 0) + 4 * (carbs ?? 0) + 9 * (fat ?? 0);
+  const { kcal, carbs, fiber, sugar, sodium } = food;
+  const fromMacros = kcalOfMacros(food);
   const leeway = Math.max(20, fromMacros / 4);
   // Some labels count fibre among the carbs and some beside them, at about 2 kcal a gram.
   const isLow = kcal < fromMacros - leeway - 4 * (fiber ?? 0);

@@ -1,6 +1,7 @@
 import type { Loggable } from '../entries';
 import { hasUsualAmount, usualHelping } from '../helpings';
 import type { KnownFood } from '../knownFoods';
+import { kcalOfMacros } from '../nutrients';
 import { saysNoAmount } from './amountSaid';
 import { kcalIn } from './helpingOption';
 import { isExact } from './nameFit';
@@ -19,7 +20,12 @@ const MOST_HELPINGS_ON_THE_SIDE = 5;
 
 const isUncooked = ({ state }: Loggable) => state !== undefined && state !== 'ready';
 
+/** Alcohol is not listed, but shows as energy that nothing else accounts for. */
+const isAlcoholic = (food: Loggable) =>
+  food.carbs !== null && food.kcal > 1.5 * kcalOfMacros(food) + 10;
+
 function isMadeAlike(one: Loggable, other: Loggable) {
+  if (isAlcoholic(one) !== isAlcoholic(other)) return false;
   if (!one.servingAmount || !other.servingAmount) return true;
   let [difference, sum] = [0, 0];
   for (const key of ['protein', 'carbs', 'fat'] as const) {
@@ -48,7 +54,9 @@ function isKindAskedFor(option: Option, typed: string, { loggedAs }: KnownFood) 
       asked.has(lead.at(-1) ?? '') || [...loggedAs].some((words) => words.endsWith(` ${typed}`))
     );
   }
-  const goesUnsaid = (word: string) => KIND_WORDS.has(word) || VARIETY_WORDS.has(word);
+  // White rice is rice, but an egg white is no egg.
+  const goesUnsaid = (word: string) =>
+    KIND_WORDS.has(word) || (VARIETY_WORDS.has(word) && word !== lead.at(-1));
   const isAsked = (word: string) => asked.has(word);
   return (
     family.every(isAsked) ||
@@ -60,9 +68,9 @@ function isKindAskedFor(option: Option, typed: string, { loggedAs }: KnownFood) 
 function isMeant(line: Line, option: Option, mine: KnownFood, expected?: Option) {
   const { food, explained, first, last } = option.match;
   if (food === expected?.match.food) return true;
-  const skips = line.kinds
-    .slice(first, last + 1)
-    .some((kind, at) => kind && !explained.has(first + at));
+  const isOfTheName = (at: number) =>
+    (at >= first && at <= last) || expected?.match.explained.has(at);
+  const skips = line.kinds.some((kind, at) => kind && isOfTheName(at) && !explained.has(at));
   if (skips || (option.fit !== 'measured' && expected?.fit === 'measured')) return false;
   // A prefix leads only while it is no food itself, which only the catalogue can tell.
   const isGuessedToo = (how: Sense['how']) => expected !== undefined && isGuessed(expected, how);

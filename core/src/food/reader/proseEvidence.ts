@@ -4,7 +4,7 @@ import { fact, type Evidence } from './evidence';
 import { hasUnaskedLead, isAlias, isWhatWasAsked } from './nameFit';
 import { makerOf, type NameMatch } from './nameMatch';
 import type { Line } from './senses';
-import { isAmountWord, isArticle } from './tokens';
+import { isAmountWord } from './tokens';
 
 /** In characters. The longer a sentence, the likelier that all its foods have amounts. */
 const SHORT_SENTENCE = 70;
@@ -13,9 +13,8 @@ export function addProseName(evidence: Evidence, { kinds, tokens, text }: Line, 
   const maker = makerOf(match.food);
   const isProperName = (at: number) =>
     kinds[at] === 'rare' || /\p{Lu}/u.test(text[tokens[at]!.start]!);
-  const before = tokens
-    .slice(0, match.first)
-    .findLast((token) => !isArticle(token) && token.word !== 'the');
+  const before =
+    tokens[match.first - (/^(?:an?|the)$/.test(tokens[match.first - 1]?.word ?? '') ? 2 : 1)];
   evidence.add(fact`prose.${maker}`, 1);
   evidence.add('prose.isWhereItCameFrom', before?.word === 'from' && hasUnaskedLead(match));
   evidence.add(
