@@ -19,6 +19,8 @@ export interface Option extends Omit<HelpingOption, 'facts'> {
   score: number;
   /** What this player is known to mean by these words. */
   isHabit?: boolean;
+  /** This player may mean another food by them, with very different calories. */
+  isContested?: boolean;
 }
 
 export const bestFirst = (a: { score: number }, b: { score: number }) => b.score - a.score;

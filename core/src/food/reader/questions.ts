@@ -95,6 +95,7 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
   if (fit === 'unknown' || asked.given > 1 || (line.recipe && !hasAmount)) return 'How much?';
   if (isInWrongState(option)) return 'Raw or cooked?';
   if (match.food.doubtful) return 'Check the packet';
+  if (option.isContested && isJudged) return 'Is this the one?';
   // A bowl or a glass is much like a usual helping, but a count or a pack is not.
   const isLikeAHelping =
     asked.holder?.family === 'dish' ||

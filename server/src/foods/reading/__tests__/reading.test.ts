@@ -114,6 +114,11 @@ it('does not put all the butter of a cake on toast', async () =>
     [/^Butter/, 30, 110],
   ]));
 
+it('asks where a habit would change the calories a lot', async () => {
+  const [coke] = await offered('can of coke', { history: ['can of diet coke'] });
+  expect(coke).toMatchObject({ asks: true, name: expect.not.stringMatching(/diet/i) });
+});
+
 it('says which word it corrected', async () => {
   const [{ proposals }] = (await read('1 cup brocoli')).parts;
   expect(proposals[0].respelt).toEqual([{ typed: 'brocoli', meant: 'broccoli' }]);
