@@ -58,10 +58,12 @@ const AT_LEAST = {
 const AT_MOST = {
   'amount.guessed': -1.2,
   'amount.missingAmongWeighed': -3,
+  'amount.strandsAWeight': -6,
   'any.besidePlain': -1.5,
   'as.addition': -0.7,
   'as.related': -1.2,
   'breaks.amount': -1.2,
+  'count.beforeAName': -4,
   'by.completed.cost': -0.75,
   'by.completed.food': -4,
   'by.respaced.cost': -0.5,

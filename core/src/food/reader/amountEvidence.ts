@@ -9,7 +9,7 @@ import { isInWrongState } from './option';
 import { addProseAmount, addProseWithoutAmount } from './proseEvidence';
 import { isDetail } from './reading';
 import { styleOf, type Line } from './senses';
-import { isAmountWord, isArticle } from './tokens';
+import { isAmountWord, isArticle, isBoundary, type Token } from './tokens';
 
 /** What leads to a food with no amount: "made with milk" seldom adds a glass of it. */
 function leadTo({ tokens, kinds }: Line, from: number) {
@@ -22,6 +22,13 @@ function leadTo({ tokens, kinds }: Line, from: number) {
   if (role === 'joiner' && tokens[at - 1]?.asides) return 'wordy';
   if (role !== 'joiner') return role;
   return word === 'with' || word === 'and' || word === 'or' ? word : role;
+}
+
+function isLoneWeight(tokens: Token[], from: number) {
+  const at = tokens[from]?.role === 'comma' ? from + 1 : from;
+  return (
+    tokens[at]?.role === 'number' && tokens[at + 1]?.role === 'unit' && isBoundary(tokens[at + 2])
+  );
 }
 
 /** A glass or a pint of something that is no drink. */
@@ -55,6 +62,10 @@ export function addWordingEvidence(
   evidence.add('size.ofAWeight', Boolean(asked.size && asked.unit?.g));
   evidence.add('amount.twice', asked.given > 1);
   evidence.add('amount.beforeAName', asked.to > match.last && Boolean(kinds[asked.to + 1]));
+  // In dictation, "wings 10 grapes" counts the grapes.
+  const endsInACount = tokens[asked.to]!.role === 'number' && asked.to === match.last + 1;
+  evidence.add('count.beforeAName', endsInACount && Boolean(kinds[asked.to + 1]));
+  evidence.add('amount.strandsAWeight', !asked.unit && isLoneWeight(tokens, asked.to + 1));
   if (!hasAmount)
     evidence.add(fact`${styleOf(line)}.noAmount.after.${leadTo(line, asked.from)}`, 1);
   if (line.isProse)

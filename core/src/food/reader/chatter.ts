@@ -1,13 +1,24 @@
 import type { ParsedLine } from './parseLine';
 import { isDetail, type WordKind } from './reading';
 import { isAmountWord, isDenial, type Token } from './tokens';
-import { isFiller, MAKING_WORDS, VAGUE_WORDS } from './wordLists';
+import { isFiller, MAKING_WORDS, VAGUE_WORDS, wordSet } from './wordLists';
 
 const FEWEST_SIGNS_OF_PROSE = 3;
+const MOST_WORDS_IN_A_FRAME = 4;
+const EATING_WORDS = wordSet('had have having ate eating drank got some');
 
 type Kinds = (WordKind | undefined)[];
 
+/** "I had a magnum for lunch." is a few foods in a frame, and every word within it counts. */
+function isFramedList(tokens: Token[], kinds: Kinds) {
+  const start = tokens.findIndex((token) => token.role === 'name' || isAmountWord(token));
+  const isIntroduced = start === 0 || EATING_WORDS.has(tokens[start - 1]?.word ?? '');
+  const goesOn = tokens.slice(start).some(({ role, word }) => role === 'grammar' && word !== 'of');
+  return isIntroduced && !goesOn && kinds.filter(Boolean).length <= MOST_WORDS_IN_A_FRAME;
+}
+
 function isSentence(tokens: Token[], kinds: Kinds) {
+  if (isFramedList(tokens, kinds)) return false;
   const grammar = tokens.filter(
     ({ role, word }) =>
       (role === 'grammar' || role === 'break') && /^(?!of$|x$|perc|inch)[a-z.]/.test(word),

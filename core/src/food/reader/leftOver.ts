@@ -53,7 +53,7 @@ export function unmatchedBy(line: Line, option: Option, first: number, last: num
   return unmatched;
 }
 
-function followsAMeasure(tokens: Token[], at: number) {
+export function followsAMeasure(tokens: Token[], at: number) {
   const { role } = tokens[at - (tokens[at - 1]?.word === 'of' ? 2 : 1)] ?? {};
   return role === 'unit' || role === 'holder';
 }

@@ -1,6 +1,7 @@
 import { poursASolid } from './amountEvidence';
 import type { Cut } from './cutLine';
 import { ignoredDenial } from './denials';
+import { followsAMeasure } from './leftOver';
 import type { Model } from './model';
 import { hasUnaskedLead, isExact, isPlain } from './nameFit';
 import { isPackaged, wordsOf } from './nameMatch';
@@ -60,6 +61,16 @@ function isFarFetched({ kinds, tokens }: Line, { chosen, from, to }: Cut) {
   );
 }
 
+/** Even a describing word or plain English may be, by where it stands: "white claw", "poke bowl". */
+function couldBeAFood({ tokens, kinds }: Line, { match, asked }: Option, at: number) {
+  if (!isDetail(kinds[at]) || SLIMMING_WORDS.has(tokens[at]!.word)) return true;
+  if (at < asked.from) return followsAMeasure(tokens, at);
+  return (
+    at > match.last &&
+    (tokens[at + 1]?.role === 'holder' || (kinds[at] === 'ordinary' && at === match.last + 1))
+  );
+}
+
 /** What the player must settle before an option is logged, or null if it is sure. */
 export function questionOn(line: Line, option: Option, setting: Setting): string | null {
   const { cut, unmatched, runnerUp, model } = setting;
@@ -81,12 +92,10 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
       !isObvious &&
       riskOf(line, cut, unmatched, model.risk).score > model.askAbove + leeway);
 
-  // What a phrase ends in is what it names, be that plain English: "white claw".
-  const couldBeTheFood = (at: number) =>
-    !isDetail(line.kinds[at]) ||
-    SLIMMING_WORDS.has(line.tokens[at]!.word) ||
-    (line.kinds[at] === 'ordinary' && at === match.last + 1);
-  if (unmatched.length > 0 && (isRisky || unmatched.length > 1 || unmatched.some(couldBeTheFood))) {
+  if (
+    unmatched.length > 0 &&
+    (isRisky || unmatched.length > 1 || unmatched.some((at) => couldBeAFood(line, option, at)))
+  ) {
     return `No match for ‘${unmatched.map((at) => textOf(line, at, at)).join(' ')}’`;
   }
   const denial = ignoredDenial(line, match);
