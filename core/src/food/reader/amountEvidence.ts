@@ -65,6 +65,15 @@ export function addWordingEvidence(
   // In dictation, "wings 10 grapes" counts the grapes.
   const endsInACount = tokens[asked.to]!.role === 'number' && asked.to === match.last + 1;
   evidence.add('count.beforeAName', endsInACount && Boolean(kinds[asked.to + 1]));
+  const isOnBothSides =
+    asked.from < match.first &&
+    tokens
+      .slice(match.last + 1, asked.to + 1)
+      .some(({ role }) => role === 'number' || role === 'size');
+  evidence.add(
+    'amount.takesTheNextOne',
+    isOnBothSides && !isBoundary(tokens[asked.to + 1]) && !line.isProse,
+  );
   evidence.add('amount.strandsAWeight', !asked.unit && isLoneWeight(tokens, asked.to + 1));
   if (!hasAmount)
     evidence.add(fact`${styleOf(line)}.noAmount.after.${leadTo(line, asked.from)}`, 1);

@@ -13,7 +13,9 @@ type Kinds = (WordKind | undefined)[];
 function isFramedList(tokens: Token[], kinds: Kinds) {
   const start = tokens.findIndex((token) => token.role === 'name' || isAmountWord(token));
   const isIntroduced = start === 0 || EATING_WORDS.has(tokens[start - 1]?.word ?? '');
-  const goesOn = tokens.slice(start).some(({ role, word }) => role === 'grammar' && word !== 'of');
+  const goesOn = tokens
+    .slice(start)
+    .some(({ role, word }) => role === 'grammar' && word.length > 1 && word !== 'of');
   return isIntroduced && !goesOn && kinds.filter(Boolean).length <= MOST_WORDS_IN_A_FRAME;
 }
 

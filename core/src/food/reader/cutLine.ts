@@ -4,6 +4,7 @@ import { hasUnaskedLead } from './nameFit';
 import { bestFirst, type Option } from './option';
 import { isDetail } from './reading';
 import type { Line } from './senses';
+import { isKnownName } from './typical';
 
 /** The option chosen for one food, and all that could take its place. */
 export interface Cut {
@@ -27,15 +28,18 @@ interface Path {
 const better = (one: Path, other: Path) => (other.sum > one.sum ? other : one);
 
 /** A phrase that plainly names a food of its own is offered its best option, however poor. */
-function worthOf({ tokens, kinds, isProse }: Line, { score, asked, match }: Option) {
+function worthOf(line: Line, { score, asked, match }: Option) {
+  const { tokens, kinds, isProse } = line;
   const hasAmount =
     asked.from < match.first || asked.to > match.last || tokens[asked.from - 1]?.word === 'some';
   const isPhrase = !kinds[match.first - 1] && !kinds[asked.to + 1] && match.isComplete;
   const isVague =
     hasUnaskedLead(match) && !asked.unit && !asked.holder && kinds[match.last] !== 'rare';
   const isAside = isProse && (isVague || tokens[match.first]!.isIngredient);
-  const namesAFood = !isDetail(kinds[match.last]) && !isAside;
-  return isPhrase && namesAFood && (hasAmount || !isProse) ? Math.max(score, 0.01) : score;
+  if (score > 0 || !isPhrase || isAside || (isProse && !hasAmount)) return score;
+  const namesAFood =
+    !isDetail(kinds[match.last]) || (!isProse && isKnownName(line, match.first, match.last));
+  return namesAFood ? 0.01 : score;
 }
 
 /** The options, none overlapping, whose scores sum highest: dynamic programming over the tokens. */

@@ -5,6 +5,7 @@ import { ROLE } from './nameRoles';
 import type { Option } from './option';
 import { styleOf, type Line } from './senses';
 import { isBoundary, isPlural } from './tokens';
+import { isKnownName } from './typical';
 
 /** Foods that are more tokens apart than this say nothing about each other. */
 export const REACH = 4;
@@ -54,6 +55,12 @@ export function junctionOf(line: Line, before: Option, after: Option, weights: W
   evidence.add(
     fact`cut.${parted}.afterSingular`,
     !isSeveral && isNamedInThePlural(before.match.food),
+  );
+  evidence.add(
+    'cut.splitsAKnownName',
+    !isSeveral &&
+      before.match.last + 1 === after.match.first &&
+      isKnownName(line, before.match.first, after.match.last),
   );
   const isAlone =
     isBoundary(line.tokens[before.asked.from - 1]) && isBoundary(line.tokens[after.asked.to + 1]);

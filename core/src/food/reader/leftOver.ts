@@ -53,7 +53,7 @@ export function unmatchedBy(line: Line, option: Option, first: number, last: num
   return unmatched;
 }
 
-export function followsAMeasure(tokens: Token[], at: number) {
+function followsAMeasure(tokens: Token[], at: number) {
   const { role } = tokens[at - (tokens[at - 1]?.word === 'of' ? 2 : 1)] ?? {};
   return role === 'unit' || role === 'holder';
 }
@@ -66,6 +66,11 @@ export function foodlikePhrases({ text, tokens, kinds, isProse }: Line, from: nu
     kinds[at] === 'rare' &&
     /\p{Lu}/u.test(text[tokens[at]!.start]!) &&
     /^(?:at|on|in|from|to|for|after|before)$/.test(tokens[at - 1]?.word ?? '');
+  const isListedWithAnd = (at: number) =>
+    !isProse &&
+    tokens[at - 1]?.word === 'and' &&
+    kinds[at] !== 'filler' &&
+    !saysHowCooked(tokens[at]!);
   const phrases: { first: number; last: number }[] = [];
   let first = from;
   let isFoodlike = false;
@@ -73,7 +78,10 @@ export function foodlikePhrases({ text, tokens, kinds, isProse }: Line, from: nu
     if (at > to || isBoundary(tokens[at])) {
       if (isFoodlike) phrases.push({ first, last: at - 1 });
       [first, isFoodlike] = [at + 1, false];
-    } else if (kinds[at] && (!isDetail(kinds[at]) || followsAMeasure(tokens, at))) {
+    } else if (
+      kinds[at] &&
+      (!isDetail(kinds[at]) || followsAMeasure(tokens, at) || isListedWithAnd(at))
+    ) {
       isFoodlike ||= !tokens[at]!.isIngredient && !isProperName(at);
     }
   }

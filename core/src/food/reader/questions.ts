@@ -1,16 +1,16 @@
 import { poursASolid } from './amountEvidence';
 import type { Cut } from './cutLine';
 import { ignoredDenial } from './denials';
-import { followsAMeasure } from './leftOver';
 import type { Model } from './model';
 import { hasUnaskedLead, isExact, isPlain } from './nameFit';
-import { isPackaged, wordsOf } from './nameMatch';
+import { isPackaged, wordsOf, type NameMatch } from './nameMatch';
 import { ROLE } from './nameRoles';
 import { headOf, isGuessed, isInWrongState, type Option } from './option';
 import { textOf } from './parseLine';
 import { riskOf } from './risk';
 import { isDetail } from './reading';
-import type { Line } from './senses';
+import { saysHowCooked, type Line } from './senses';
+import { isAmountWord } from './tokens';
 import { isAsExpected, isSurprising } from './typical';
 import { SLIMMING_WORDS } from './wordLists';
 
@@ -62,13 +62,10 @@ function isFarFetched({ kinds, tokens }: Line, { chosen, from, to }: Cut) {
 }
 
 /** Even a describing word or plain English may be, by where it stands: "white claw", "poke bowl". */
-function couldBeAFood({ tokens, kinds }: Line, { match, asked }: Option, at: number) {
+function couldBeAFood({ tokens, kinds }: Line, { first, last }: NameMatch, at: number) {
   if (!isDetail(kinds[at]) || SLIMMING_WORDS.has(tokens[at]!.word)) return true;
-  if (at < asked.from) return followsAMeasure(tokens, at);
-  return (
-    at > match.last &&
-    (tokens[at + 1]?.role === 'holder' || (kinds[at] === 'ordinary' && at === match.last + 1))
-  );
+  if (at > last) return kinds[at] === 'ordinary' || tokens[at + 1]?.role === 'holder';
+  return !saysHowCooked(tokens[at]!) && tokens.slice(at, first).some(isAmountWord);
 }
 
 /** What the player must settle before an option is logged, or null if it is sure. */
@@ -94,7 +91,7 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
 
   if (
     unmatched.length > 0 &&
-    (isRisky || unmatched.length > 1 || unmatched.some((at) => couldBeAFood(line, option, at)))
+    (isRisky || unmatched.length > 1 || unmatched.some((at) => couldBeAFood(line, match, at)))
   ) {
     return `No match for ‘${unmatched.map((at) => textOf(line, at, at)).join(' ')}’`;
   }

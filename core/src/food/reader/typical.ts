@@ -21,8 +21,12 @@ export interface Expected {
 const NOISE = 0.18;
 const FURTHEST = 1.2;
 
-const isKnown = (expected?: Expected): expected is Expected =>
+const isKnown = <T extends Pick<Expected, 'from'>>(expected?: T): expected is T =>
   expected?.from === 'wording' || expected?.from === 'food';
+
+/** Whether labelled lines have these very words as one food. */
+export const isKnownName = ({ tokens, typicalOf }: Line, from: number, to: number) =>
+  isKnown(typicalOf(wordingOf(tokens, { from, to })));
 
 export function expectedOf(line: Line, match: NameMatch, asked: AskedAmount): Expected | undefined {
   const { tokens, typicalOf } = line;

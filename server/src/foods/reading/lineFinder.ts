@@ -16,6 +16,7 @@ import {
 } from '@tracker/core/food/reader/reading';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { nameEnds, withSenses, type Line } from '@tracker/core/food/reader/senses';
+import { isKnownName } from '@tracker/core/food/reader/typical';
 import { keyOf } from '@tracker/core/food/reader/wording';
 import type { CatalogueReader } from '../file/catalogueReader';
 import type { FoodSearch } from '../search/foodSearch';
@@ -124,7 +125,9 @@ export class LineFinder {
           ? span.hits
           : span.hits.filter(({ oddness }) => oddness! < NEAR).slice(0, 4);
         add(near.slice(0, tried.generic));
-        const mayBeAProduct = isPhrase || (!span.isExplained && isBonded(line, span));
+        const mayBeAProduct =
+          isPhrase ||
+          (!span.isExplained && (isBonded(line, span) || isKnownName(line, first, span.last)));
         if (hasProducts && tried.product > 0 && mayBeAProduct) {
           const readings = productReadings(line, span.first, span.last, this.search.lexicon);
           const products = this.search.products(readings);
