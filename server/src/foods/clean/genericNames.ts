@@ -77,8 +77,8 @@ const REWORDINGS: [RegExp, string][] = [
   [/^Squash, (?:summer|winter), (?!all )/, 'Squash, '],
 ];
 
-/** Shelves that USDA files foods under: "Fish, cod" is cod. */
-const SHELF = anyOf([
+/** Food groups that USDA files foods under: "Fish, cod" is cod. */
+const FOOD_GROUP = anyOf([
   'fish|crustaceans|mollusks|game meat|nuts|seeds|spices|snacks|candies|cereals|melons',
   '(?:alcoholic )?beverages?|fast foods?|restaurant|leavening agents|sweeteners|desserts',
 ]);
@@ -100,11 +100,14 @@ const STATE =
 
 const lowerFirst = (text: string) => text.charAt(0).toLowerCase() + text.slice(1);
 
-function offTheShelf(parts: string[]): string[] {
+function withoutFoodGroup(parts: string[]): string[] {
   const [head = '', kind = ''] = parts;
-  const isShelved =
-    kind && SHELF.test(head) && !STATE.test(kind) && !/^(?:stick|white|hard|cake|patty)/.test(kind);
-  return isShelved ? offTheShelf(parts.slice(1)) : parts;
+  const isGrouped =
+    kind &&
+    FOOD_GROUP.test(head) &&
+    !STATE.test(kind) &&
+    !/^(?:stick|white|hard|cake|patty)/.test(kind);
+  return isGrouped ? withoutFoodGroup(parts.slice(1)) : parts;
 }
 
 function inSpokenOrder(parts: string[]): string[] {
@@ -151,14 +154,14 @@ export function genericName(description: string): GenericName {
     .filter((part, at) => at === 0 || !JARGON.test(part));
 
   const others = parts.filter((part) => part !== parts.find(isMake));
-  const isNamed = others.some((part) => !SHELF.test(part));
+  const isNamed = others.some((part) => !FOOD_GROUP.test(part));
   const make = bracketedMake ?? (isNamed ? parts.find(isMake) : undefined);
-  const unshelved = offTheShelf(isNamed ? others : parts);
-  const name = inSpokenOrder(unshelved).join(', ');
+  const ungrouped = withoutFoodGroup(isNamed ? others : parts);
+  const name = inSpokenOrder(ungrouped).join(', ');
   return {
     name: shortened(withoutShouting(name), LONGEST_FOOD_NAME),
     brand: (make && brandName(make)) || null,
-    lead: shortened(withoutShouting(unshelved[0] ?? ''), LONGEST_FOOD_NAME),
+    lead: shortened(withoutShouting(ungrouped[0] ?? ''), LONGEST_FOOD_NAME),
   };
 }
 

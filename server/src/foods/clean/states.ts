@@ -13,18 +13,17 @@ const MADE_UP =
 /** Mixtures that are eaten as they come. */
 const EATEN_MIX =
   /\b(?:trail|snack|nuts?|party|fruit|berry|salad|spring|slaw|candy|chex|bombay|vegetable|seed|energy|cracker|olive) mix|\b(?:protein|whey) powder/i;
-const SHELF_OF_MIXES =
-  /\bmix(?:es)?\b(?<!lentil mixes|dinner mixes)|powdered drinks|herbs & spices/i;
-const SHELF_OF_BASES =
+const MIX_CATEGORY = /\bmix(?:es)?\b(?<!lentil mixes|dinner mixes)|powdered drinks|herbs & spices/i;
+const BASE_CATEGORY =
   /(?:cooking|ethnic|pizza) sauces|condensed soup|crusts & dough|water enhancer/i;
 
 const SAID_RAW = /\b(?:raw|uncooked|unprepared|unbaked)\b/i;
 const SAID_DRY = /\b(?:dry|dried)\b(?![- ](?:roast|heat))/i;
 const SAID_COOKED = /\b(?:cooked|smoked|grilled|roasted|fried|baked|boiled|cured|puffed|popped)\b/i;
-const GRAIN_SHELF =
+const GRAIN_CATEGORY =
   /grains|peas, legumes|\bpasta (?:by|dinners)|pasta\/|noodles|^rice$|rice dishes|lentil mixes|flours|stuffing/i;
-const RAW_SHELF = /(?:animals|fish)\W+unprepared/i;
-const NEVER_COOKED_SHELF = /spices|fruit|\bnuts?\b|cheese|milk/i;
+const RAW_CATEGORY = /(?:animals|fish)\W+unprepared/i;
+const NEVER_COOKED_CATEGORY = /spices|fruit|\bnuts?\b|cheese|milk/i;
 
 interface Described {
   /** As published, with the serving's text, which may say "dry" or "mix". */
@@ -39,14 +38,14 @@ function isForMaking({ text, parts, figures }: Described): boolean {
   const { category } = parts;
   // Soy sauce is too salty to be a dish's sauce, and a jar of gravy too wet to be a mix.
   const isSalty = (figures.sodium ?? 0) > 1500;
-  const isShelvedSo = SHELF_OF_MIXES.test(category)
+  const isFiledSo = MIX_CATEGORY.test(category)
     ? isSalty || (figures.carbs ?? 0) > 30
-    : SHELF_OF_BASES.test(category) && !isSalty;
+    : BASE_CATEGORY.test(category) && !isSalty;
   const isNamedSo =
     parts.heads.some((head) => FOR_MAKING.has(head)) &&
     !/snack|candy|chocolate|ice cream|pizza|nuts|fruit|frozen veg|yogurt|bars/i.test(category);
   const isSaidSo = (isNamedSo || SOLD_FOR_MAKING.test(text)) && !MADE_UP.test(text);
-  return (isShelvedSo || isSaidSo) && !EATEN_MIX.test(text);
+  return (isFiledSo || isSaidSo) && !EATEN_MIX.test(text);
 }
 
 /** Whether a food is eaten as it is, from its name, its category and its figures together. */
@@ -57,12 +56,12 @@ export function stateOf(food: Described): FoodState {
 
   const isRaw = SAID_RAW.test(text);
   const isDryStarch = starchIn(figures) > 40 && (figures.fat ?? 0) < 22;
-  if (!isDryStarch && !isRaw && !RAW_SHELF.test(category)) return 'ready';
-  if (SAID_COOKED.test(text) || NEVER_COOKED_SHELF.test(category)) {
+  if (!isDryStarch && !isRaw && !RAW_CATEGORY.test(category)) return 'ready';
+  if (SAID_COOKED.test(text) || NEVER_COOKED_CATEGORY.test(category)) {
     return 'ready';
   }
   if (isDryStarch) {
-    return isRaw || SAID_DRY.test(text) || GRAIN_SHELF.test(category) ? 'dry' : 'ready';
+    return isRaw || SAID_DRY.test(text) || GRAIN_CATEGORY.test(category) ? 'dry' : 'ready';
   }
   // A raw carrot is eaten as it is. Flesh, eggs and starchy roots are not.
   const isFlesh = (figures.protein ?? 0) >= 8 && (figures.carbs ?? 0) < 12;

@@ -62,7 +62,7 @@ it.each([
   ['splash of olive oil', /^Olive oil/, 30, 100],
   ['coffee, no sugar', /^Coffee$/, 0, 5],
   ['toast without the butter', /^Toast$/, 60, 90],
-  ['I had a diet coke for lunch.', /^Diet/, 0, 10],
+  ['I had a diet cola for lunch.', /^Diet/, 0, 10],
   ['double vodka', /^Vodka/, 170, 210],
   ['tablespoon of cream', /cream$/, 20, 60],
   ['thé', /^Tea$/, 0, 5],
@@ -117,8 +117,8 @@ it('does not put all the butter of a cake on toast', async () =>
   ]));
 
 it('asks where a habit would change the calories a lot', async () => {
-  const [coke] = await offered('can of coke', { history: ['can of diet coke'] });
-  expect(coke).toMatchObject({ asks: true, name: expect.not.stringMatching(/diet/i) });
+  const [cola] = await offered('can of cola', { history: ['can of diet cola'] });
+  expect(cola).toMatchObject({ asks: true, name: expect.not.stringMatching(/diet/i) });
 });
 
 it('says which word it corrected', async () => {
