@@ -37,7 +37,7 @@ const NEAR = 1.2;
 /** In a whole line. Past this, each stretch keeps only its best few. */
 const MOST_TRIED = 300;
 /** How many foods an answer holds for each part, and about how many in all. */
-const SENT = { most: 8, fewest: 4, inAll: 50 };
+const SENT = { most: 6, fewest: 4, inAll: 50 };
 
 const brief = (value: number) => Math.round(value * 100) / 100;
 
