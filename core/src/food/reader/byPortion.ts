@@ -23,6 +23,8 @@ const ALL_OF_IT = wordSet('whole entire single');
 function wantOf({ quantity, holder, size, counted }: AskedAmount, isSeveral: boolean) {
   if (holder) return holder.family;
   if (quantity === undefined) return size ? 'sized' : isSeveral ? 'plural' : 'bare';
+  // "1 large onion rings" is one order of them.
+  if (quantity === 1 && size && isSeveral) return 'sized';
   if (quantity === 1) return counted !== undefined ? 'single' : isSeveral ? 'plural' : 'one';
   if (quantity < 1) return 'part';
   return quantity <= 3 ? 'few' : 'many';

@@ -1,21 +1,24 @@
+import { isInAKnownName } from './knownNames';
 import type { ParsedLine } from './parseLine';
 import { isDetail, type WordKind } from './reading';
+import type { Line } from './senses';
 import { isAmountWord, isDenial, type Token } from './tokens';
-import { isFiller, MAKING_WORDS, VAGUE_WORDS, wordSet } from './wordLists';
+import { GRAMMAR_WORDS, isFiller, MAKING_WORDS, VAGUE_WORDS, wordSet } from './wordLists';
 
 const FEWEST_SIGNS_OF_PROSE = 3;
 const MOST_WORDS_IN_A_FRAME = 4;
-const EATING_WORDS = wordSet('had have having ate eating drank got some');
+const LEADS_TO_FOOD = wordSet('had have having ate eating drank got was some').add(':');
 
+type Sentence = ParsedLine & Pick<Line, 'typicalOf'>;
 type Kinds = (WordKind | undefined)[];
 
 /** "I had a magnum for lunch." is a few foods in a frame, and every word within it counts. */
 function isFramedList(tokens: Token[], kinds: Kinds) {
   const start = tokens.findIndex((token) => token.role === 'name' || isAmountWord(token));
-  const isIntroduced = start === 0 || EATING_WORDS.has(tokens[start - 1]?.word ?? '');
+  const isIntroduced = start === 0 || LEADS_TO_FOOD.has(tokens[start - 1]?.word ?? '');
   const goesOn = tokens
     .slice(start)
-    .some(({ role, word }) => role === 'grammar' && word.length > 1 && word !== 'of');
+    .some(({ role, word }) => role === 'grammar' && GRAMMAR_WORDS.has(word) && word !== 'of');
   return isIntroduced && !goesOn && kinds.filter(Boolean).length <= MOST_WORDS_IN_A_FRAME;
 }
 
@@ -38,7 +41,8 @@ function runAround(tokens: Token[], kinds: Kinds, at: number) {
   return { run: kinds.slice(first, last + 1), before, after: tokens.slice(last + 1, last + 3) };
 }
 
-function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
+function isChatter(line: Sentence, kinds: Kinds, at: number) {
+  const { text, tokens } = line;
   const { word, start } = tokens[at]!;
   const { run, before, after } = runAround(tokens, kinds, at);
   // "A juice box of" only says which box.
@@ -47,7 +51,7 @@ function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
 
   if (kinds[at] !== 'ordinary' || MAKING_WORDS.has(word)) return false;
   // The j of "pb and j".
-  if (word.length === 1) return false;
+  if (word.length === 1 || isInAKnownName(line, kinds, at)) return false;
   const isAllOrdinary = run.every((kind) => kind === 'ordinary');
   // Two vague words can name something that is measured out: a cup of snack mix.
   const isTwoWords = run.length > 1 || after[0]?.role === 'holder';
@@ -62,7 +66,7 @@ function isChatter({ text, tokens }: ParsedLine, kinds: Kinds, at: number) {
 }
 
 /** Leaves out of a sentence the plain English that packets use too: "refreshing", "hearty". */
-export function withoutChatter(line: ParsedLine, kindOf: Map<string, WordKind>) {
+export function withoutChatter(line: Sentence, kindOf: Map<string, WordKind>) {
   const { tokens } = line;
   // What a food is without, or that it was whole, does not make it another.
   const isSlight = (token: Token) =>

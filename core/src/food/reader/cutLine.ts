@@ -1,10 +1,10 @@
 import type { Weights } from './evidence';
 import { junctionOf, REACH } from './junction';
+import { isKnownName } from './knownNames';
 import { hasUnaskedLead } from './nameFit';
 import { bestFirst, type Option } from './option';
 import { isDetail } from './reading';
 import type { Line } from './senses';
-import { isKnownName } from './typical';
 
 /** The option chosen for one food, and all that could take its place. */
 export interface Cut {
@@ -35,11 +35,12 @@ function worthOf(line: Line, { score, asked, match }: Option) {
   const isPhrase = !kinds[match.first - 1] && !kinds[asked.to + 1] && match.isComplete;
   const isVague =
     hasUnaskedLead(match) && !asked.unit && !asked.holder && kinds[match.last] !== 'rare';
-  const isAside = isProse && (isVague || tokens[match.first]!.isIngredient);
-  if (score > 0 || !isPhrase || isAside || (isProse && !hasAmount)) return score;
-  const namesAFood =
-    !isDetail(kinds[match.last]) || (!isProse && isKnownName(line, match.first, match.last));
-  return namesAFood ? 0.01 : score;
+  if (score > 0 || !isPhrase || (isProse && tokens[match.first]!.isIngredient)) return score;
+  // In a sentence, one word alone may be only a figure of speech.
+  const isKnown =
+    (!isProse || match.first < match.last) && isKnownName(line, match.first, match.last);
+  const namesAFood = !isDetail(kinds[match.last]) && (!isProse || (hasAmount && !isVague));
+  return isKnown || namesAFood ? 0.01 : score;
 }
 
 /** The options, none overlapping, whose scores sum highest: dynamic programming over the tokens. */

@@ -1,11 +1,11 @@
 import { Evidence, fact, type Weights } from './evidence';
+import { isKnownName } from './knownNames';
 import { hasUnaskedLead } from './nameFit';
 import { isNamedInThePlural, isPackaged } from './nameMatch';
 import { ROLE } from './nameRoles';
 import type { Option } from './option';
 import { styleOf, type Line } from './senses';
 import { isBoundary, isPlural } from './tokens';
-import { isKnownName } from './typical';
 
 /** Foods that are more tokens apart than this say nothing about each other. */
 export const REACH = 4;

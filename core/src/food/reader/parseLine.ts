@@ -8,6 +8,7 @@ import {
   isArticle,
   isBoundary,
   isDenial,
+  isPlural,
   tokensOf,
   type Token,
   type TokenRole,
@@ -51,6 +52,11 @@ function roleInContext(tokens: Token[], at: number): TokenRole {
     const describes = tokens[at]!.spelling === 'calorie' && next?.role === 'name';
     if (!describes && next?.role !== 'holder') return 'energy';
     before.role = 'name';
+  }
+  // The sprinkles of "ice cream with sprinkles" are a food.
+  if (role === 'holder' && isPlural(tokens[at]) && isBoundary(next) && before) {
+    if (before.role === 'joiner' || before.word === 'of' || UNITS.get(before.word)?.isHousehold)
+      return 'name';
   }
   if (
     role !== 'unit' ||

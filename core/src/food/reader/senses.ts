@@ -122,7 +122,7 @@ export function withSenses(
   }
   const [kinds, bonds] = [new Map(notes.words), new Map(notes.bonds)];
   endDenials(parsed.tokens, kinds, bonds);
-  const line = { ...parsed, ...withoutChatter(parsed, kinds) };
+  const line = { ...parsed, ...withoutChatter({ ...parsed, typicalOf }, kinds) };
   const { tokens } = line;
   return {
     ...line,

@@ -21,12 +21,8 @@ export interface Expected {
 const NOISE = 0.18;
 const FURTHEST = 1.2;
 
-const isKnown = <T extends Pick<Expected, 'from'>>(expected?: T): expected is T =>
+const isKnown = (expected?: Expected): expected is Expected =>
   expected?.from === 'wording' || expected?.from === 'food';
-
-/** Whether labelled lines have these very words as one food. */
-export const isKnownName = ({ tokens, typicalOf }: Line, from: number, to: number) =>
-  isKnown(typicalOf(wordingOf(tokens, { from, to })));
 
 export function expectedOf(line: Line, match: NameMatch, asked: AskedAmount): Expected | undefined {
   const { tokens, typicalOf } = line;

@@ -16,7 +16,7 @@ import {
 } from '@tracker/core/food/reader/reading';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { nameEnds, withSenses, type Line } from '@tracker/core/food/reader/senses';
-import { isKnownName } from '@tracker/core/food/reader/typical';
+import { isKnownName } from '@tracker/core/food/reader/knownNames';
 import { keyOf } from '@tracker/core/food/reader/wording';
 import type { CatalogueReader } from '../file/catalogueReader';
 import type { FoodSearch } from '../search/foodSearch';

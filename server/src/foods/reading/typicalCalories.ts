@@ -1,3 +1,4 @@
+import { ANY_MEASURE } from '@tracker/core/food/reader/knownNames';
 import { HOLDERS, SIZES } from '@tracker/core/food/reader/measureWords';
 import type { Typical } from '@tracker/core/food/reader/reading';
 import { leadingWords, type Wording } from '@tracker/core/food/reader/wording';
@@ -85,6 +86,7 @@ export class TypicalCalories {
       entries.filter((entry) => same.includes(entry.measure));
 
     const own = this.byWords.get(inAnyOrder(words)) ?? [];
+    if (measure === ANY_MEASURE) return own[0] && typical(own, 'food');
     const anySize = inThisMeasure(own);
     const sized = anySize.filter((entry) => entry.size === size?.name);
     const exact = sized.filter((entry) => entry.measure === measure);

@@ -121,6 +121,16 @@ it('asks where a habit would change the calories a lot', async () => {
   expect(cola).toMatchObject({ asks: true, name: expect.not.stringMatching(/diet/i) });
 });
 
+it.each([
+  ['I had a quest bar and two slices of white toast for dinner', /quest bar/],
+  ['ice cream with sprinkles', /sprinkles/],
+  ['dinner was quark', /quark/],
+])('loses no food of %j, though it has no match', async (line, words) => {
+  const { parts } = await read(line);
+  const part = parts.find((each) => words.test(each.words));
+  expect(part!.proposals[0]?.question).not.toBeNull();
+});
+
 it('says which word it corrected', async () => {
   const [{ proposals }] = (await read('1 cup brocoli')).parts;
   expect(proposals[0].respelt).toEqual([{ typed: 'brocoli', meant: 'broccoli' }]);
