@@ -1,3 +1,4 @@
+import { isInAKnownName, isKnownName } from './knownNames';
 import type { Option } from './option';
 import { wordsOfOwn } from './portionFacts';
 import { isDetail } from './reading';
@@ -58,32 +59,33 @@ function followsAMeasure(tokens: Token[], at: number) {
   return role === 'unit' || role === 'holder';
 }
 
-/** The phrases from `from` to `to` that look like a food, as their first and last tokens. */
-export function foodlikePhrases({ text, tokens, kinds, isProse }: Line, from: number, to: number) {
+function looksLikeAFood(line: Line, at: number) {
+  const { text, tokens, kinds, isProse } = line;
+  const [token, kind, before] = [tokens[at]!, kinds[at], tokens[at - 1]?.word ?? ''];
   // In a sentence, an unknown word with a capital after "at" or "on" is a day, a place or a person.
-  const isProperName = (at: number) =>
+  const isProperName =
     isProse &&
-    kinds[at] === 'rare' &&
-    /\p{Lu}/u.test(text[tokens[at]!.start]!) &&
-    /^(?:at|on|in|from|to|for|after|before)$/.test(tokens[at - 1]?.word ?? '');
-  const isListedWithAnd = (at: number) =>
-    !isProse &&
-    tokens[at - 1]?.word === 'and' &&
-    kinds[at] !== 'filler' &&
-    !saysHowCooked(tokens[at]!);
+    kind === 'rare' &&
+    /\p{Lu}/u.test(text[token.start]!) &&
+    /^(?:at|on|in|from|to|for|after|before)$/.test(before);
+  if (!kind || token.isIngredient || isProperName) return false;
+  if (!isDetail(kind) || followsAMeasure(tokens, at)) return true;
+  if (kind === 'filler' || saysHowCooked(token)) return false;
+  return (
+    isInAKnownName(line, kinds, at) || (!isProse && (before === 'and' || isKnownName(line, at, at)))
+  );
+}
+
+/** The phrases from `from` to `to` that look like a food, as their first and last tokens. */
+export function foodlikePhrases(line: Line, from: number, to: number) {
   const phrases: { first: number; last: number }[] = [];
   let first = from;
   let isFoodlike = false;
   for (let at = from; at <= to + 1; at++) {
-    if (at > to || isBoundary(tokens[at])) {
+    if (at > to || isBoundary(line.tokens[at])) {
       if (isFoodlike) phrases.push({ first, last: at - 1 });
       [first, isFoodlike] = [at + 1, false];
-    } else if (
-      kinds[at] &&
-      (!isDetail(kinds[at]) || followsAMeasure(tokens, at) || isListedWithAnd(at))
-    ) {
-      isFoodlike ||= !tokens[at]!.isIngredient && !isProperName(at);
-    }
+    } else isFoodlike ||= looksLikeAFood(line, at);
   }
   return phrases;
 }

@@ -16,6 +16,7 @@ import {
 } from '@tracker/core/food/reader/reading';
 import { ROLE } from '@tracker/core/food/reader/nameRoles';
 import { nameEnds, withSenses, type Line } from '@tracker/core/food/reader/senses';
+import { foodlikePhrases } from '@tracker/core/food/reader/leftOver';
 import { isKnownName } from '@tracker/core/food/reader/knownNames';
 import { keyOf } from '@tracker/core/food/reader/wording';
 import type { CatalogueReader } from '../file/catalogueReader';
@@ -75,6 +76,8 @@ export class LineFinder {
     const { line, notes, typical, candidates } = await this.findAll(text, options);
     const nominees = catalogueNominees(line, candidates);
     const cuts = cutLine(line, scoredOptions(line, nominees, MODEL.score), MODEL.score);
+    // The app will also ask whether the words that are left over are known names.
+    foodlikePhrases(line, 0, line.tokens.length - 1);
     const each = Math.max(SENT.fewest, Math.min(SENT.most, Math.floor(SENT.inAll / cuts.length)));
     const kept = new Set(
       cuts
