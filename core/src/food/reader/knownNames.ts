@@ -1,4 +1,5 @@
 import type { Line } from './senses';
+import { isPlural } from './tokens';
 import { wordingOf } from './wording';
 
 type Words = Pick<Line, 'tokens' | 'typicalOf'>;
@@ -12,7 +13,7 @@ export const isKnownName = ({ tokens, typicalOf }: Words, from: number, to: numb
   typicalOf({ words: wordingOf(tokens, { from, to }).words, measure: ANY_MEASURE, times: 1 }) !==
   undefined;
 
-/** Whether a word makes a known name with its neighbours: "hemp hearts", "quest bar". */
+/** Whether plain English is surely a food here: "hemp hearts", "quest bar", "sprinkles". */
 export function isInAKnownName(line: Words, kinds: Line['kinds'], at: number) {
   const isNaming = (place: number) => kinds[place] !== undefined && kinds[place] !== 'filler';
   for (let from = at; isNaming(from) && at - from < MOST_WORDS; from--) {
@@ -21,5 +22,5 @@ export function isInAKnownName(line: Words, kinds: Line['kinds'], at: number) {
       if (mayEndIt && isKnownName(line, from, to)) return true;
     }
   }
-  return false;
+  return isPlural(line.tokens[at]) && isKnownName(line, at, at);
 }

@@ -84,7 +84,7 @@ export function questionOn(line: Line, option: Option, setting: Setting): string
   const isOdd =
     isSurprising(option.kcal, option.expected) && !(isObvious && match.food.source === 'starter');
   const isRisky =
-    (isOdd && !isHabit) ||
+    (isOdd && (isJudged || !match.nominee.mine)) ||
     (isJudged &&
       !isObvious &&
       riskOf(line, cut, unmatched, model.risk).score > model.askAbove + leeway);

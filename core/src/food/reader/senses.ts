@@ -161,7 +161,7 @@ export function nameEnds({ tokens, senses, nameWords }: Line, first: number): nu
       (next?.role === 'number' || (token.role === 'comma' && next?.word === 'the')) &&
       !(isArticle(next) && /^(?:with|on|in)$/.test(token.word));
     if (token.role === 'break' || token.role === 'energy' || startsAnother) break;
-    if (isBoundary(token) && !isNamed) break;
+    if (isBoundary(token) && (!isNamed || tokens[at - 1]!.isDenied)) break;
     if (nameWords > LONG_LINE && token.role === 'number') break;
     if (isMeasured && token.role === 'name' && !saysHowCooked(token)) break;
     isNamed ||= token.role === 'name';

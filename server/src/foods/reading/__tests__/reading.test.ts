@@ -77,6 +77,7 @@ it.each([
   ['porridge raspberries flat white', [/oat/i, /raspberries/i, /flat white/i]],
   ['i had some grapes and a yogurt at my desk on Monday', [/grape/i, /yogurt/i]],
   ['chicken wings 10 grapes', [/wings/i, /grapes/i]],
+  ['coffee no sugar and ice cream', [/coffee/i, /ice cream/i]],
   ['coffee no milk toast', [/coffee/i, /toast/i]],
   ['mac and cheese + an apple', [/mac and cheese/i, /apple/i]],
   ['After a long run I enjoyed a lovely banana with 30g of almonds.', [/banana/i, /almond/i]],
