@@ -55,7 +55,8 @@ export function SwipeToDelete({ name, onDelete, rounded, children }: SwipeToDele
 
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-LEAST_DRAG, LEAST_DRAG])
+    // On a closed row, a drag to the right is left to iOS's swipe back.
+    .activeOffsetX(restsAt === 0 ? -LEAST_DRAG : [-LEAST_DRAG, LEAST_DRAG])
     .onStart(() => {
       setAside(true);
       setDragged(true);
