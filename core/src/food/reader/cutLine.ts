@@ -33,9 +33,9 @@ function worthOf(line: Line, { score, asked, match }: Option) {
   const hasAmount =
     asked.from < match.first || asked.to > match.last || tokens[asked.from - 1]?.word === 'some';
   const isPhrase = !kinds[match.first - 1] && !kinds[asked.to + 1] && match.isComplete;
+  if (score > 0 || !isPhrase || (isProse && tokens[match.first]!.isIngredient)) return score;
   const isVague =
     hasUnaskedLead(match) && !asked.unit && !asked.holder && kinds[match.last] !== 'rare';
-  if (score > 0 || !isPhrase || (isProse && tokens[match.first]!.isIngredient)) return score;
   // In a sentence, one word alone may be only a figure of speech.
   const isKnown =
     (!isProse || match.first < match.last) && isKnownName(line, match.first, match.last);
@@ -53,9 +53,10 @@ function bestSequence(line: Line, stretches: Option[][], weights: Weights): Opti
   for (const options of endingAt) {
     const paths = options.map((last) => {
       const near = Math.max(0, last.asked.from - REACH - 1);
+      const worth = worthOf(line, last);
       const joinedTo = (before: Path): Path => {
         const junction = before.last ? junctionOf(line, before.last, last, weights).score : 0;
-        return { sum: before.sum + junction + worthOf(line, last), last, before };
+        return { sum: before.sum + junction + worth, last, before };
       };
       return [upTo[near]!, ...pathsTo.slice(near, last.asked.from).flat()]
         .map(joinedTo)

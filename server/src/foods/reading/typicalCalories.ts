@@ -53,8 +53,10 @@ export class TypicalCalories {
   private readonly byEnding = new Map<string, Entry[]>();
 
   constructor(table: CalorieTable) {
-    const file = (under: Map<string, Entry[]>, key: string, entries: Entry[]) =>
-      under.set(key, [...(under.get(key) ?? []), ...entries]);
+    const file = (under: Map<string, Entry[]>, key: string, entries: Entry[]) => {
+      if (under.has(key)) under.get(key)!.push(...entries);
+      else under.set(key, [...entries]);
+    };
     for (const [words, measures] of Object.entries(table)) {
       const entries = Object.entries(measures).map(([sized, kcal]) => {
         const [measure = '', size] = sized.split(', ');
