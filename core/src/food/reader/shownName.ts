@@ -1,3 +1,4 @@
+import { capitalised } from '../../text';
 import { LONGEST_FOOD_NAME } from '../food';
 import { isRelated } from './nameFit';
 import type { NameMatch } from './nameMatch';
@@ -13,7 +14,7 @@ export function shownName(match: NameMatch) {
   if (!related || source === 'own' || name.toLowerCase().includes(related)) return name;
   const both =
     namingWords(related).length >= explained.size
-      ? `${related[0]!.toUpperCase()}${related.slice(1)} (${name})`
+      ? `${capitalised(related)} (${name})`
       : `${name} (${related})`;
   return both.length > LONGEST_FOOD_NAME ? name : both;
 }
